@@ -1,0 +1,160 @@
+/** The API's bodies and answers, other than the synced records in `types.ts`. */
+import type { Instant, PointEntry, Profile, RecordLists } from './types';
+
+export const ERROR_CODES = [
+  'invalid_input',
+  'too_large',
+  'rate_limited',
+  'not_found',
+  'unauthorized',
+  'wrong_credentials',
+  'wrong_code',
+  'code_expired',
+  'too_many_tries',
+  'resend_too_soon',
+  'mail_failed',
+  'name_taken',
+  'not_an_image',
+  'unsupported_image',
+  'too_many_pixels',
+  'low_balance',
+  'out_of_stock',
+  'monthly_limit',
+  'cost_changed',
+  'conflict',
+  'server_error',
+] as const;
+export type ErrorCode = (typeof ERROR_CODES)[number];
+
+export interface ErrorAnswer {
+  error: ErrorCode;
+  message: string;
+}
+
+export interface AuthAnswer {
+  token: string;
+  verified: boolean;
+  /** Present once verified; the phone names her database after it. */
+  userId?: string;
+}
+
+export interface MemberProfile extends Profile {
+  userId: string;
+  email: string;
+  createdAt: Instant;
+  complete: boolean;
+  username: string;
+  /** A path on this server that changes with each new picture. */
+  avatarUri: string | null;
+}
+
+export interface UsernameAvailability {
+  available: boolean;
+  /** Free names like it, when it is taken. */
+  suggestions: string[];
+}
+
+export const REJECTION_CODES = [
+  'invalid_record',
+  'unknown_quiz',
+  'not_earned',
+  'streak_superseded',
+  'server_only',
+] as const;
+export type RejectionCode = (typeof REJECTION_CODES)[number];
+
+export type PushBody = Partial<RecordLists>;
+
+export interface PushAnswer {
+  accepted: string[];
+  rejected: { id: string; error: RejectionCode; message?: string }[];
+}
+
+export interface PullAnswer extends RecordLists {
+  cursor: string;
+  more: boolean;
+}
+
+export interface PointsAnswer {
+  balance: number;
+  entries: PointEntry[];
+}
+
+export interface QuizQuestion {
+  text: string;
+  options: string[];
+  correctIndex: number;
+  explanation?: string;
+}
+
+export interface Quiz {
+  id: string;
+  title: string;
+  publishedAt: Instant;
+  questions: QuizQuestion[];
+}
+
+export interface Video {
+  id: string;
+  side: 'right' | 'left';
+  title: string;
+  url: string;
+  /** Its captions, in order. */
+  chapters: { startSeconds: number; title: string; caption: string }[];
+}
+
+/** What in her profile or logs makes an article worth suggesting. */
+export const EDUCATION_TOPICS = [
+  'everyone',
+  'periods',
+  'pregnancy',
+  'breastfeeding',
+  'contraception',
+  'menopause',
+  'surgery',
+  'family_history',
+  'prior_condition',
+  'screening_age',
+  'breast_pain',
+  'lump',
+  'discharge',
+  'skin_change',
+  'heavy_flow',
+  'missed_periods',
+] as const;
+export type EducationTopic = (typeof EDUCATION_TOPICS)[number];
+
+export interface EducationItem {
+  id: string;
+  code: string;
+  title: string;
+  url: string;
+  summary: string;
+  topics: EducationTopic[];
+  fetchedAt: Instant;
+}
+
+export interface Reward {
+  id: string;
+  title: string;
+  description: string;
+  cost: number;
+  stock: number;
+  limitPerMonth: number | null;
+  howToCollect: string;
+  /** Hers in the server's current UTC month, cancelled ones aside. */
+  redeemedThisMonth: number;
+}
+
+export const REDEMPTION_STATUSES = ['requested', 'fulfilled', 'cancelled'] as const;
+
+export interface Redemption {
+  id: string;
+  rewardId: string;
+  title: string;
+  cost: number;
+  howToCollect: string;
+  claimCode: string;
+  status: (typeof REDEMPTION_STATUSES)[number];
+  createdAt: Instant;
+}
