@@ -1,0 +1,49 @@
+import { DAY_SYMPTOMS, FLOWS, type CycleLog } from './types';
+
+/** Flow that counts toward a period. */
+export function isPeriodFlow(log: CycleLog): boolean {
+  return log.flow !== 'none' && !log.spotting;
+}
+
+function sameContent(a: CycleLog, b: CycleLog): boolean {
+  if (a.deleted || b.deleted) return Boolean(a.deleted && b.deleted);
+  return (
+    a.flow === b.flow &&
+    a.note === b.note &&
+    Boolean(a.spotting) === Boolean(b.spotting) &&
+    DAY_SYMPTOMS.every((symptom) => a.symptoms.includes(symptom) === b.symptoms.includes(symptom))
+  );
+}
+
+function joinNotes(first: string, second: string): string {
+  if (first.includes(second)) return first;
+  return second.includes(first) ? second : `${first}\n${second}`;
+}
+
+function combine(stored: CycleLog, incoming: CycleLog, revision: string): CycleLog {
+  const both = [stored, incoming];
+  const spotting = both.some((log) => log.spotting) && !both.some(isPeriodFlow);
+  return {
+    id: stored.id,
+    date: stored.date,
+    flow: FLOWS.indexOf(incoming.flow) > FLOWS.indexOf(stored.flow) ? incoming.flow : stored.flow,
+    symptoms: DAY_SYMPTOMS.filter((symptom) => both.some((log) => log.symptoms.includes(symptom))),
+    note: joinNotes(stored.note, incoming.note),
+    ...(spotting && { spotting }),
+    revision,
+  };
+}
+
+/** The log to keep for a date when `incoming` arrives. It is `stored` itself when there is nothing to write. */
+export function mergeDayLog(stored: CycleLog | null, incoming: CycleLog, newRevision: string): CycleLog {
+  const { editedFrom, ...content } = incoming;
+  const replacement = { ...content, revision: incoming.revision ?? newRevision };
+  if (!stored || (stored.revision !== undefined && editedFrom?.includes(stored.revision))) return replacement;
+  if (sameContent(stored, incoming)) return stored;
+
+  const sameLog = stored.id === incoming.id;
+  if (stored.deleted) return sameLog ? stored : replacement;
+  // A client that tracks no revisions can only mean its latest word.
+  if (sameLog && incoming.revision === undefined && editedFrom === undefined) return replacement;
+  return incoming.deleted ? stored : combine(stored, incoming, newRevision);
+}

@@ -1,0 +1,20 @@
+/** The bounds of every input, shared by the forms and the server. */
+export const LIMITS = {
+  textureNote: 500,
+  dayNote: 300,
+  /** Merging joins two notes uncut, so an edit of a synced log may be longer than `dayNote`. */
+  mergedDayNote: 10_000,
+  lesionsPerSide: 5,
+  sizeMm: { min: 1, max: 150 },
+  cycleLength: { min: 21, max: 45 },
+  periodLength: { min: 2, max: 10 },
+  reminderDay: { min: 1, max: 28 },
+  username: { min: 3, max: 20 },
+  password: { min: 8, max: 128 },
+  syncBatch: 500,
+  avatarBytes: 10 * 1024 * 1024,
+  avatarPixels: 512,
+  adultAge: 18,
+  codeLength: 6,
+  resendSeconds: 60,
+} as const;

@@ -1,0 +1,41 @@
+import { PROFILE_SECTIONS, type CycleProfile, type Profile, type ProfileSection } from './types';
+
+export const DEFAULT_PROFILE: Profile = {
+  birthYear: null,
+  periodStatus: 'periods',
+  pauseReason: null,
+  periodStatusSince: null,
+  cycleLength: 28,
+  periodLength: 5,
+  lastPeriodStart: null,
+  familyHistory: null,
+  priorBreastCondition: null,
+  rightSideState: 'natural',
+  leftSideState: 'natural',
+  reminderDay: 1,
+  reminderTime: '09:00',
+};
+
+const REQUIRED_FIELDS: Record<ProfileSection, (keyof Profile)[]> = {
+  about: ['birthYear'],
+  cycle: ['cycleLength', 'periodLength', 'lastPeriodStart'],
+  history: ['familyHistory', 'priorBreastCondition'],
+};
+
+export function hasPeriods(profile: Pick<CycleProfile, 'periodStatus'>): boolean {
+  return (profile.periodStatus ?? 'periods') === 'periods';
+}
+
+function missingIn(section: ProfileSection, profile: Profile): (keyof Profile)[] {
+  if (section === 'cycle' && !hasPeriods(profile)) return [];
+  return REQUIRED_FIELDS[section].filter((field) => profile[field] === null || profile[field] === undefined);
+}
+
+/** In the order of the form. The profile is complete when this is empty. */
+export function missingProfileFields(profile: Profile): (keyof Profile)[] {
+  return PROFILE_SECTIONS.flatMap((section) => missingIn(section, profile));
+}
+
+export function completedSections(profile: Profile): ProfileSection[] {
+  return PROFILE_SECTIONS.filter((section) => missingIn(section, profile).length === 0);
+}
