@@ -1,0 +1,93 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+const TESTS = ['**/*.test.ts', '**/*.test.tsx'];
+const COLOUR = '/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})|(rgb|hsl)a?\\(.*|white|black)$/i';
+
+/** Keeps the files of `folders` from importing the given folders of src/, whether by alias or by relative path. */
+const layer = (folders, forbidden, ...more) => ({
+  files: folders.map((folder) => `${folder}/**/*.{ts,tsx}`),
+  ignores: TESTS,
+  rules: {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: `^(@/|(\\.\\./)+(src/)?)(${forbidden.join('|')})(/|$)`,
+            message: 'Imports run one way: routes, components, store and sync, then db, api and platform, then rules.',
+          },
+          { regex: '^(\\.\\./)+(app|server|testing|scripts)/', message: 'The app stands apart from this folder.' },
+          { regex: '^@expo/vector-icons$', message: 'Import @expo/vector-icons/Ionicons: the index ships 19 fonts.' },
+          ...more,
+        ],
+      },
+    ],
+  },
+});
+
+const noQueries = {
+  regex: '^(@/|(\\.\\./)+(src/)?)db(/|$)',
+  allowTypeImports: true,
+  message: 'Screens reach the database through a store.',
+};
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', 'ios', 'android', 'test-results', 'expo-env.d.ts'] },
+  expo,
+  {
+    // tsc checks these, and far more quickly.
+    rules: {
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['{app,src,server,scripts,bench}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    // A mock's factory loads what it needs itself, and Playwright's fixtures have a `use` that is not React's.
+    files: ['{testing,e2e}/**/*.{ts,tsx}', ...TESTS],
+    rules: { '@typescript-eslint/no-require-imports': 'off', 'react-hooks/rules-of-hooks': 'off' },
+  },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    ignores: ['src/theme.ts', ...TESTS],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: `Literal[value=${COLOUR}]`, message: 'Colours come from src/theme.ts.' },
+      ],
+    },
+  },
+  layer(['app', 'src/components'], ['e2e'], noQueries),
+  layer(['src/store', 'src/sync'], ['components']),
+  layer(['src/db', 'src/api', 'src/platform'], ['components', 'store', 'sync']),
+  layer(['src/rules'], ['components', 'store', 'sync', 'db', 'api', 'platform', 'i18n', 'theme'], {
+    regex: '^(@/|react|expo|@expo|@react|node:)',
+    message: 'The phone and the server share src/rules, so it imports nothing of either.',
+  }),
+  {
+    files: ['server/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(@/|(\\.\\./)+src/(?!rules))', message: 'The server imports only src/rules.' }] },
+      ],
+    },
+  },
+]);

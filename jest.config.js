@@ -1,0 +1,25 @@
+const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/testing'],
+  testMatch: ['**/*.phone.test.ts?(x)'],
+  moduleNameMapper: alias,
+});
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/{src,server,scripts,testing}/**/*.test.ts'],
+      testPathIgnorePatterns: ['\\.phone\\.test\\.'],
+      modulePathIgnorePatterns: ['<rootDir>/dist/'],
+      transform: { '\\.ts$': '<rootDir>/testing/transform.js' },
+      moduleNameMapper: alias,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

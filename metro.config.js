@@ -1,0 +1,23 @@
+const { createHash } = require('node:crypto');
+const { readFileSync } = require('node:fs');
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// expo-sqlite runs as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+// Every checkout on a machine shares Metro's cache, whose keys miss what Babel writes into a file: the public settings
+// and the app's manifest. Without this, a build could keep an earlier build's server address or version.
+const babelInputs = [
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+  require('./package.json').version,
+  require('babel-preset-expo/package.json').version,
+  ...['app.config.ts', 'babel.config.js'].map((file) => readFileSync(path.join(__dirname, file), 'utf8')),
+];
+config.cacheVersion = createHash('sha256').update(JSON.stringify(babelInputs)).digest('hex');
+
+module.exports = config;

@@ -1,0 +1,1 @@
+export { buildWeb as main } from '../lib/webBuild';

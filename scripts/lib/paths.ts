@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+export const ROOT = path.join(__dirname, '..', '..');
+export const DIST = path.join(ROOT, 'dist');
+export const WEB_DIR = path.join(DIST, 'web');

@@ -1,0 +1,46 @@
+import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { ROOT } from './paths';
+
+const ENTRIES = {
+  eslint: 'eslint/bin/eslint.js',
+  expo: 'expo/bin/cli',
+  jest: 'jest/bin/jest.js',
+  playwright: '@playwright/test/cli.js',
+  tsc: 'typescript/bin/tsc',
+  tsx: 'tsx/dist/cli.mjs',
+};
+
+export type Tool = keyof typeof ENTRIES;
+export type Settings = Record<string, string | undefined>;
+
+/** Expo's commands need none of its hosted services. */
+const EXPO_ALONE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+export function startTool(
+  tool: Tool,
+  args: string[],
+  settings: Settings = {},
+  stdio: SpawnOptions['stdio'] = 'inherit',
+): ChildProcess {
+  const entry = path.join(ROOT, 'node_modules', ENTRIES[tool]);
+  const env = { ...process.env, ...EXPO_ALONE, ...settings };
+  return spawn(process.execPath, [entry, ...args], { cwd: ROOT, env, stdio });
+}
+
+/** Runs a tool in the terminal, and rejects if it fails. */
+export async function runTool(tool: Tool, args: string[], settings?: Settings): Promise<void> {
+  const [code] = await once(startTool(tool, args, settings), 'close');
+  if (code !== 0) throw new Error(`${tool} ${args.join(' ')} failed.`);
+}
+
+/** Runs a tool out of sight and gives what it printed. If it fails, the error holds all of its output. */
+export async function readTool(tool: Tool, args: string[], settings?: Settings): Promise<string> {
+  const child = startTool(tool, args, settings, ['ignore', 'pipe', 'pipe']);
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream?.setEncoding('utf8').on('data', (text) => (output += text));
+  const [code] = await once(child, 'close');
+  if (code !== 0) throw new Error(`${output}\n${tool} ${args.join(' ')} failed.`);
+  return output;
+}
