@@ -24,19 +24,18 @@ export interface FigureLabel {
 
 // Her right side, in absolute `x,y` pairs so that the left is its mirror image.
 const NECK_AND_SHOULDER =
-  '772,0 C770,40 752,66 704,82 C630,106 520,120 440,128 C396,104 340,92 280,98 C230,102 190,104 140,94 C90,84 44,72 0,58';
+  '776,0 C774,40 756,62 708,78 C636,102 540,118 462,118 C404,118 366,96 296,96 C240,96 196,102 140,92 C90,82 44,70 0,56';
 const UNDER_ARM = '0,286 C50,300 104,312 142,340 C186,374 206,430 228,490';
-const WAIST = 'C332,880 340,940 346,1000';
-const FLANK = `C256,566 296,700 318,820 ${WAIST}`;
-const FLANK_ROUND_BREAST = 'C240,524 256,560 272,592 C262,670 276,744 318,796';
+const WAIST = 'C330,850 340,930 346,1000';
+const FLANK = `C254,562 294,664 316,774 ${WAIST}`;
+const FLANK_ROUND_BREAST = 'C240,524 254,560 271,596 C266,670 282,728 316,774';
 const BREAST =
-  'M318,440 C296,490 278,540 272,592 C262,670 276,744 318,796 C366,856 446,884 540,884 C676,884 790,820 830,700';
-const CHEST_FOLD = 'M168,236 C236,256 290,310 316,392';
-const ARMPIT_CREASES = 'M176,300 C208,314 232,344 244,384';
+  'M306,456 C286,500 274,548 271,596 C266,670 282,728 316,774 C366,850 452,900 550,900 C672,900 776,822 814,712';
+const CHEST_FOLD = 'M150,226 C236,246 300,306 314,384';
+const ARMPIT_CREASES = 'M178,304 C208,318 230,344 240,378';
 const COLLARBONES = 'M452,166 C530,150 600,168 680,182 C750,194 810,190 868,206 M972,206 C982,203 992,201 1000,199';
 const THROAT = 'M818,64 C836,108 856,144 880,172 M892,204 C904,226 936,226 948,204 M960,172 C974,156 988,134 1000,112';
-const SCAR = 'M340,560 C450,622 620,648 780,628';
-const SCAR_MARKS = 'M404,574 L392,604 M476,598 L468,630 M552,613 L548,645 M630,619 L629,651 M708,618 L710,650';
+const SCAR = 'M346,548 C450,616 620,648 776,630';
 
 function circle(x: number, y: number, radius: number): string {
   const pull = radius * 0.5523;
@@ -55,13 +54,13 @@ const CENTRE = { x: toUnits(nipple.x), y: toUnits(nipple.y) };
 const RADIUS = toUnits(breastRadius);
 
 function clockGuides(): string {
-  const hands = Array.from({ length: 12 }, (_, hour) => {
+  const ticks = Array.from({ length: 12 }, (_, hour) => {
     const angle = (hour * Math.PI) / 6;
     const at = (distance: number): string =>
       `${Math.round(CENTRE.x + distance * Math.sin(angle))},${Math.round(CENTRE.y - distance * Math.cos(angle))}`;
-    return `M${at(hour % 3 === 0 ? 84 : RADIUS - 26)} L${at(RADIUS)}`;
+    return `M${at(RADIUS - (hour % 3 === 0 ? 48 : 24))} L${at(RADIUS)}`;
   });
-  return `${circle(CENTRE.x, CENTRE.y, RADIUS)} ${hands.join(' ')}`;
+  return `${circle(CENTRE.x, CENTRE.y, RADIUS)} ${ticks.join(' ')}`;
 }
 
 function rightSide(state: SideState): FigurePath[] {
@@ -72,11 +71,11 @@ function rightSide(state: SideState): FigurePath[] {
     natural: `${areola} ${circle(CENTRE.x, CENTRE.y, 16)}`,
     // A reconstructed breast may have no nipple, so only its place is shown.
     reconstructed: areola,
-    flat: `${SCAR} ${SCAR_MARKS}`,
+    flat: SCAR,
   }[state];
   return [
     { kind: 'body', d: `M1000,1000 L1000,0 L${NECK_AND_SHOULDER} L${lowerEdge} Z` },
-    { kind: 'guide', d: `${clockGuides()} M${toUnits(breastboneX)},260 L${toUnits(breastboneX)},800` },
+    { kind: 'guide', d: `${clockGuides()} M${toUnits(breastboneX)},260 L${toUnits(breastboneX)},856` },
     { kind: 'detail', d: `${THROAT} ${COLLARBONES} ${CHEST_FOLD} ${ARMPIT_CREASES} ${centre}` },
     { kind: 'outline', d: `M${NECK_AND_SHOULDER} M${lowerEdge}${flat ? '' : ` ${BREAST}`}` },
   ];
@@ -96,6 +95,6 @@ export function figureLabels(side: Side): FigureLabel[] {
   return [
     { name: 'armpit', x: across(24), y: 452, anchor: right ? 'start' : 'end' },
     { name: 'collarbone', x: across(640), y: 252, anchor: 'middle' },
-    { name: 'breastbone', x: across(980), y: 912, anchor: right ? 'end' : 'start' },
+    { name: 'breastbone', x: across(984), y: 916, anchor: right ? 'end' : 'start' },
   ];
 }
