@@ -10,3 +10,27 @@ export { LIMITS } from './limits';
 export { awardKey, examAward, ledgerBalance, POINTS, quizAward, scoreQuiz, sectionAwards } from './points';
 export { completedSections, DEFAULT_PROFILE, hasPeriods, missingProfileFields } from './profile';
 export { countsTowardStreak, currentStreak, monthsToNextBonus, STREAK_BONUS_MONTHS, streakBonusesOwed } from './streak';
+
+export { currentBaseline } from './baseline';
+export { cycleOfCheck, cycleOn, daysAfterNextPeriod, phaseBands, readCycle } from './cycle';
+export {
+  answerQuestion,
+  editMark,
+  isStaleDraft,
+  marksOn,
+  newDraft,
+  placeMark,
+  remainingMarks,
+  removeMark,
+  reviewEarlierMark,
+} from './draft';
+export { completeDraft, stepIsComplete, unansweredQuestions, type RequiredQuestion } from './draftCompletion';
+export { nextDueDate } from './dueDate';
+export { educationTopics } from './education';
+export { draftFlags, openFlags } from './flags';
+export { logAdvisories } from './logAdvisories';
+export { describeMark, landmarkPoint, pointAt } from './markPosition';
+export { earlierMarks, markHistory, type MarkSighting } from './marks';
+export { learnedCycleLength, periodStarts, wouldStartShortCycle } from './periods';
+export { advisoryLevel, answerAdvisories, findingOf, reasonsFor, recommend } from './recommendation';
+export { baselineResetNeedsWarning, readReport } from './report';

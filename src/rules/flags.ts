@@ -1,0 +1,122 @@
+/** Red flags. Each stays open until a clinician contact names its key, or the draft or log behind it is corrected. */
+import { baselineFor, checkBefore, checkById, type CheckHistory } from './baseline';
+import { dateOfDay } from './dates';
+import { findingsSoFar } from './draftCompletion';
+import { advisoryOf, flaggedEpisodes, type Episode } from './logAdvisories';
+import { cachedOn } from './lookup';
+import type { Draft, RedFlag } from './readings';
+import {
+  advisoryLevel,
+  answerAdvisories,
+  distinctFindings,
+  findingKey,
+  findingOf,
+  firmerOf,
+  needsClinician,
+  reasonsFor,
+  recommendationFrom,
+  type Judged,
+} from './recommendation';
+import {
+  SIDES,
+  type Advisory,
+  type BaselineReset,
+  type ClinicianContact,
+  type HealthHistory,
+  type LocalDate,
+  type Reason,
+  type SelfCheck,
+} from './types';
+import { verdictOf } from './verdict';
+
+type Source = Pick<SelfCheck, 'id' | 'localDate' | 'findings'>;
+
+export function callsForClinician(advisory: Advisory): boolean {
+  return advisoryLevel(advisory) !== 'info';
+}
+
+function flagsOf(source: Source, reasons: Reason[], advisories: Advisory[]): RedFlag[] {
+  const findings = [...reasons.filter(needsClinician), ...advisories.filter(callsForClinician)];
+  return distinctFindings(findings).map((finding) => {
+    // A further lump in the same draft is a new finding, even after a contact.
+    const count = finding.code === 'lesions' ? `:${findingOf(source, finding.side).lesionsReported}` : '';
+    return {
+      key: `${source.id}:${findingKey(finding)}${count}`,
+      level: finding.code === 'hot_or_fever' ? 'urgent' : 'book',
+      date: source.localDate,
+      finding,
+      checkId: source.id,
+    };
+  });
+}
+
+/** Reads every check in its merged order too, since two phones that were offline never saw each other's. */
+function flagsOfChecks(history: CheckHistory): RedFlag[] {
+  const flags: RedFlag[] = [];
+  let previous: Judged | null = null;
+  for (const check of history.checks) {
+    const baseline = check.baseline ?? baselineFor(check, history);
+    const reasons = reasonsFor(check, baseline, previous);
+    const advisories = answerAdvisories(check, baseline, previous);
+    const recommendation = firmerOf(check.recommendation, recommendationFrom(reasons));
+    const mayFlag =
+      recommendation !== 'routine' || advisories.length > 0 || check.advisories?.length || !check.baseline;
+    if (mayFlag) {
+      const verdict = verdictOf(check, history);
+      flags.push(...flagsOf(check, [...verdict.reasons, ...reasons], [...verdict.advisories, ...advisories]));
+    }
+    previous = { findings: check.findings, recommendation };
+  }
+  return flags;
+}
+
+const checkFlagsCache = cachedOn((checks: SelfCheck[]) =>
+  cachedOn((baselineResets: BaselineReset[]) => flagsOfChecks({ checks, baselineResets })),
+);
+
+/** Open or closed. */
+export function checkFlags({ checks, baselineResets }: CheckHistory): RedFlag[] {
+  return checkFlagsCache(checks)(baselineResets);
+}
+
+/** From her answers so far, under the keys that the finished check will use. */
+export function draftFlags(draft: Draft, history: CheckHistory): RedFlag[] {
+  const source = { id: draft.id, localDate: draft.localDate, findings: findingsSoFar(draft) };
+  const baseline = baselineFor(draft, history);
+  const previous = checkBefore(history.checks, draft.id);
+  const bothSidesKnown = SIDES.every((side) => draft.answers[side].swelling !== null);
+  const advisories = answerAdvisories(source, baseline, previous).filter(
+    (advisory) => bothSidesKnown || advisory.code !== 'one_sided_swelling',
+  );
+  return flagsOf(source, reasonsFor(source, baseline, previous), advisories).map((flag) => ({
+    ...flag,
+    inDraft: true,
+  }));
+}
+
+const closedKeys = cachedOn((contacts: ClinicianContact[]) => new Set(contacts.flatMap((contact) => contact.flagKeys)));
+
+function openEpisodeFlags(episodes: Episode[], closed: Set<string>, today: LocalDate): RedFlag[] {
+  return episodes.flatMap((episode): RedFlag[] => {
+    const keyOn = (day: number): string => `log:${episode.code}:${dateOfDay(day)}`;
+    const key = keyOn(episode.heldFrom);
+    // Filling in earlier days moves the key, so a contact about any day of the run closes it.
+    if (closed.has(key) || episode.days.some((day) => closed.has(keyOn(day)))) return [];
+    const date = dateOfDay(episode.heldFrom);
+    // Travelling west puts today before a day that she has logged; the flag stays.
+    return [{ key, level: 'book', date: date < today ? date : today, finding: advisoryOf(episode) }];
+  });
+}
+
+function urgentThenNewest(a: RedFlag, b: RedFlag): number {
+  if (a.level !== b.level) return a.level === 'urgent' ? -1 : 1;
+  return Number(a.date < b.date) - Number(a.date > b.date);
+}
+
+/** From every check, the day logs and the draft. Neither time, a later check nor a baseline reset closes one. */
+export function openFlags(history: HealthHistory, draft: Draft | null, today: LocalDate): RedFlag[] {
+  const closed = closedKeys(history.clinicianContacts);
+  const drafted = draft && !checkById(history.checks, draft.id) ? draftFlags(draft, history) : [];
+  const answered = [...drafted, ...checkFlags(history)].filter((flag) => !closed.has(flag.key));
+  return [...answered, ...openEpisodeFlags(flaggedEpisodes(history), closed, today)].sort(urgentThenNewest);
+}
