@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export { auditScreen } from './audit';
+export { openApp, setOffline, setReachable, signIn } from './device';
+export { test } from './fixtures';
+export { shoot } from './shoot';

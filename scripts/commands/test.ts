@@ -1,0 +1,73 @@
+import path from 'node:path';
+import { DIST } from '../lib/paths';
+import { testDatabaseUrl } from '../lib/postgres';
+import { readTool, runTool } from '../lib/tools';
+import { buildWeb } from '../lib/webBuild';
+
+const TYPESCRIPT_PROJECTS = ['.', 'server', 'scripts'];
+
+const STAGES = {
+  lint: () => readTool('eslint', ['.', '--max-warnings=0']),
+
+  async types(): Promise<void> {
+    // Generates the types of the routes.
+    await readTool('expo', ['customize', 'tsconfig.json']);
+    for (const project of TYPESCRIPT_PROJECTS) await readTool('tsc', ['--noEmit', '--project', project]);
+  },
+
+  async jest(): Promise<void> {
+    const url = await testDatabaseUrl();
+    if (!url) console.log('PostgreSQL is not installed, so the API is tested on SQLite alone.');
+    await runTool('jest', ['--maxWorkers=2'], { TEST_DATABASE_URL: url });
+  },
+
+  web: buildWeb,
+
+  phones: () =>
+    readTool('expo', [
+      ...['export', '--platform', 'ios', '--platform', 'android', '--output-dir', path.join(DIST, 'phones')],
+      // React Native ships no Hermes compiler for Linux on Arm.
+      ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
+    ]),
+
+  browser: () => runTool('playwright', ['test', '--forbid-only']),
+};
+type Stage = keyof typeof STAGES;
+
+/** Rounds follow one another, and the lanes of a round run side by side. Tests that wait on a clock get a round alone. */
+const ROUNDS: Stage[][][] = [
+  [
+    ['lint', 'types'],
+    ['web', 'phones'],
+  ],
+  [['jest']],
+  [['browser']],
+];
+
+async function runStage(stage: Stage): Promise<{ line: string; passed: boolean }> {
+  console.log(`Running ${stage}…`);
+  const start = Date.now();
+  const passed = await STAGES[stage]().then(
+    () => true,
+    (error: Error) => {
+      console.error(error.message);
+      return false;
+    },
+  );
+  return { passed, line: `${passed ? 'passed' : 'FAILED'}  ${stage} (${Math.round((Date.now() - start) / 1000)} s)` };
+}
+
+/** Runs the named stages, or all of them. A failure stops no other stage. */
+export async function main(names: string[]): Promise<void> {
+  const unknown = names.find((name) => !(name in STAGES));
+  if (unknown) throw new Error(`There is no stage "${unknown}". Choose from: ${Object.keys(STAGES).join(', ')}.`);
+
+  const results: Awaited<ReturnType<typeof runStage>>[] = [];
+  const runLane = async (lane: Stage[]): Promise<void> => {
+    for (const stage of lane) if (names.length === 0 || names.includes(stage)) results.push(await runStage(stage));
+  };
+  for (const round of ROUNDS) await Promise.all(round.map(runLane));
+
+  console.log(`\n${results.map(({ line }) => line).join('\n')}`);
+  if (results.some(({ passed }) => !passed)) process.exitCode = 1;
+}

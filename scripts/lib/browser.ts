@@ -1,0 +1,47 @@
+import { existsSync } from 'node:fs';
+import { chromium, type LaunchOptions } from '@playwright/test';
+import { findProgram } from './programs';
+import { runTool } from './tools';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
+const OFF_THE_PATH = [
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
+];
+
+function findBrowser(): string | undefined {
+  return (
+    process.env.CHROME_PATH ??
+    NAMES.map((name) => findProgram(name)).find(Boolean) ??
+    [...OFF_THE_PATH, chromium.executablePath()].find((file) => existsSync(file))
+  );
+}
+
+export async function installBrowserIfNeeded(): Promise<void> {
+  if (findBrowser()) return;
+  console.log('No Chromium or Chrome is on PATH or in CHROME_PATH, so one is being installed…');
+  await runTool('playwright', ['install', 'chromium', '--no-shell']);
+}
+
+export function launchOptions(): LaunchOptions {
+  return {
+    executablePath: findBrowser() ?? chromium.executablePath(),
+    args: [
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-sync',
+      '--disable-quic',
+      '--disable-gpu',
+      // No name resolves, so nothing that a page asks for can leave this machine.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    ],
+  };
+}
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  colorScheme: 'dark',
+  locale: 'en-GB',
+  timezoneId: 'UTC',
+} as const;

@@ -1,0 +1,76 @@
+import { act, cleanup, render } from '@testing-library/react-native';
+import { Api, type Member } from '../api';
+import { startStandIn, type RunningServer } from '../server';
+import { storedMeta, storedSession } from '../session';
+import { phoneFetch } from './network';
+import { listen, phone, system } from './state';
+
+interface Launch {
+  /** Signs her in first. */
+  member?: Member;
+  path?: string;
+  /** Leaves the Beta notice unread. */
+  firstRun?: boolean;
+}
+
+// A launch loads every module afresh but these, which the test's own `screen` and `userEvent` share with the app.
+for (const name of ['react', 'react/jsx-runtime', 'react-test-renderer', '@testing-library/react-native']) {
+  const loaded = jest.requireActual(name);
+  jest.doMock(name, () => loaded);
+}
+
+const realFetch = fetch;
+let server: Promise<RunningServer> | undefined;
+
+/** This test's own stand-in server, started at the first call. */
+export async function standIn(): Promise<Api> {
+  return new Api((await (server ??= startStandIn())).url, realFetch);
+}
+
+/** Ends the app's timers with it, as the end of its process would. */
+function ownTimers(): void {
+  const timers: NodeJS.Timeout[] = [];
+  for (const name of ['setTimeout', 'setInterval'] as const) {
+    const start = globalThis[name];
+    const tracked = (...args: Parameters<typeof start>) => timers[timers.push(start(...args)) - 1];
+    Object.assign(globalThis, { [name]: Object.assign(tracked, start) });
+    listen('close', () => Object.assign(globalThis, { [name]: start }));
+  }
+  listen('close', () => timers.forEach(clearTimeout));
+}
+
+function closeApp(): void {
+  cleanup();
+  system.emit('close');
+  system.removeAllListeners();
+  globalThis.fetch = realFetch;
+}
+
+/** Starts the real routes against the stand-in. A second call is a restart: only what the phone stored is left. */
+export async function launchApp({ member, path = '/', firstRun = false }: Launch = {}) {
+  closeApp();
+  process.env.EXPO_PUBLIC_API_URL = (await standIn()).url;
+  const store = (into: Map<string, string>, entries: object) =>
+    Object.entries(entries).forEach(([key, value]) => into.set(key, value));
+  if (!firstRun && phone.storage.size === 0) store(phone.storage, storedMeta());
+  if (member) store(phone.keychain, storedSession(member));
+
+  jest.resetModules();
+  ownTimers();
+  globalThis.fetch = phoneFetch(realFetch);
+  // The app updates as its database and server answer, which no `act` can wrap.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
+  // This is expo-router's `renderRouter` without its fake timers, under which no real call would return.
+  const { getMockContext } = require('expo-router/testing-library');
+  const { ExpoRoot, router } = require('expo-router') as typeof import('expo-router');
+  render(<ExpoRoot context={getMockContext('app')} location={path} />);
+  await act(async () => {});
+  return { router, native: require('react-native') as typeof import('react-native') };
+}
+
+afterEach(async () => {
+  closeApp();
+  await (await server)?.stop();
+  server = undefined;
+});

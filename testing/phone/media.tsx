@@ -1,0 +1,62 @@
+import type { AVPlaybackStatusToSet, VideoProps } from 'expo-av';
+import { Component, useEffect } from 'react';
+import { View } from 'react-native';
+import { askPermission, permission, phone } from './state';
+
+/** Loads at once and obeys its controls. To play it on, fire `playbackStatusUpdate` or `error` at test id `video`. */
+class Video extends Component<VideoProps> {
+  private status = { isLoaded: true, isPlaying: false, positionMillis: 0, durationMillis: 60_000 };
+
+  componentDidMount() {
+    this.props.onLoad?.(this.status as never);
+    void this.setStatusAsync({ shouldPlay: this.props.shouldPlay });
+  }
+
+  componentDidUpdate({ shouldPlay }: VideoProps) {
+    if (shouldPlay !== this.props.shouldPlay) void this.setStatusAsync({ shouldPlay: this.props.shouldPlay });
+  }
+
+  setStatusAsync = async (change: AVPlaybackStatusToSet) => {
+    this.status = { ...this.status, ...change, isPlaying: change.shouldPlay ?? this.status.isPlaying };
+    this.props.onPlaybackStatusUpdate?.(this.status as never);
+    return this.status;
+  };
+  getStatusAsync = async () => this.status;
+  playAsync = () => this.setStatusAsync({ shouldPlay: true });
+  pauseAsync = () => this.setStatusAsync({ shouldPlay: false });
+  setPositionAsync = (positionMillis: number) => this.setStatusAsync({ positionMillis });
+  playFromPositionAsync = (positionMillis: number) => this.setStatusAsync({ positionMillis, shouldPlay: true });
+  replayAsync = () => this.playFromPositionAsync(0);
+
+  render() {
+    return <View testID="video" {...this.props} />;
+  }
+}
+
+export const av = {
+  ...jest.requireActual('expo-av/build/Video.types'),
+  Video,
+  Audio: { setAudioModeAsync: jest.fn(async () => {}) },
+};
+
+export const speech = {
+  speak: (text: string) => void phone.spoken.push(text),
+  stop: jest.fn(async () => {}),
+};
+
+export const keepAwake = {
+  activateKeepAwakeAsync: async (tag = 'default') => void phone.awakeTags.add(tag),
+  deactivateKeepAwake: async (tag = 'default') => void phone.awakeTags.delete(tag),
+  useKeepAwake: (tag = 'default') =>
+    useEffect(() => {
+      phone.awakeTags.add(tag);
+      return () => void phone.awakeTags.delete(tag);
+    }, [tag]),
+};
+
+export const imagePicker = {
+  ...jest.requireActual('expo-image-picker/src/ImagePicker.types'),
+  getMediaLibraryPermissionsAsync: async () => permission('photos'),
+  requestMediaLibraryPermissionsAsync: jest.fn(async () => askPermission('photos')),
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: !phone.photo, assets: phone.photo && [phone.photo] })),
+};

@@ -1,0 +1,59 @@
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { datePicker } from './datePicker';
+import { av, imagePicker, keepAwake, speech } from './media';
+import { netInfo } from './network';
+import { notifications } from './notifications';
+import { phone, resetPhone, system } from './state';
+import { asyncStorage, eraseDatabases, secureStore, sqlite } from './storage';
+
+const FAKES = {
+  '@react-native-async-storage/async-storage': { default: asyncStorage },
+  '@react-native-community/datetimepicker': datePicker,
+  '@react-native-community/netinfo': netInfo,
+  'expo-av': av,
+  'expo-clipboard': { setStringAsync: async (text: string) => Boolean((phone.clipboard = text)) },
+  'expo-constants': {
+    ExecutionEnvironment: { Bare: 'bare', Standalone: 'standalone', StoreClient: 'storeClient' },
+    default: {
+      executionEnvironment: 'bare',
+      get expoConfig() {
+        return { version: phone.appVersion, scheme: 'breasthealth' };
+      },
+    },
+  },
+  'expo-crypto': {
+    randomUUID,
+    getRandomBytes: (count: number) => Uint8Array.from(randomBytes(count)),
+    getRandomBytesAsync: async (count: number) => Uint8Array.from(randomBytes(count)),
+  },
+  'expo-image-picker': imagePicker,
+  'expo-keep-awake': keepAwake,
+  'expo-notifications': notifications,
+  'expo-secure-store': secureStore,
+  'expo-speech': speech,
+  'expo-sqlite': sqlite,
+};
+for (const [name, fake] of Object.entries(FAKES)) jest.doMock(name, () => ({ __esModule: true, ...fake }));
+
+jest.doMock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+// Nothing has a size here, and FlashList draws no row until it has measured.
+jest.doMock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));
+
+// The first sight of a screen can include compiling it.
+configure({ asyncUtilTimeout: 20_000 });
+
+afterEach(() => {
+  system.emit('close');
+  system.removeAllListeners();
+  eraseDatabases();
+  resetPhone();
+  jest.clearAllMocks();
+});

@@ -1,0 +1,66 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { openTestDatabase, type TestDatabase } from '../sqlite';
+import { phone, system } from './state';
+
+let folder: string | undefined;
+const databaseFile = (name: string) => path.join((folder ??= mkdtempSync(path.join(tmpdir(), 'phone-'))), name);
+
+export function eraseDatabases(): void {
+  if (folder) rmSync(folder, { recursive: true, force: true });
+  folder = undefined;
+}
+
+/** Once the app is closed its calls never return, as if its process had ended. */
+function untilClosed(database: TestDatabase): TestDatabase {
+  let closed = false;
+  system.once('close', () => {
+    closed = true;
+    void database.closeAsync();
+  });
+  const calls = Object.entries(database).map(([name, call]) => [
+    name,
+    async (...args: unknown[]) => {
+      if (closed) return new Promise(() => {});
+      if (phone.diskFull && /\b(insert|update|delete)\b/i.test(String(args[0]))) {
+        throw new Error('database or disk is full');
+      }
+      return call(...args);
+    },
+  ]);
+  return Object.fromEntries(calls);
+}
+
+export const sqlite = {
+  openDatabaseAsync: async (name: string) => untilClosed(openTestDatabase(databaseFile(name))),
+  async deleteDatabaseAsync(name: string) {
+    rmSync(databaseFile(name));
+    for (const suffix of ['-wal', '-shm']) rmSync(databaseFile(name + suffix), { force: true });
+  },
+};
+
+function keychainKey(key: string): string {
+  if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key provided to SecureStore: ${key}`);
+  return key;
+}
+
+export const secureStore = {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
+  getItemAsync: jest.fn(async (key: string) => phone.keychain.get(keychainKey(key)) ?? null),
+  setItemAsync: jest.fn(async (key: string, value: string) => void phone.keychain.set(keychainKey(key), value)),
+  deleteItemAsync: jest.fn(async (key: string) => void phone.keychain.delete(keychainKey(key))),
+};
+
+export const asyncStorage = {
+  getItem: jest.fn(async (key: string) => phone.storage.get(key) ?? null),
+  setItem: jest.fn(async (key: string, value: string) => {
+    if (phone.diskFull) throw new Error('database or disk is full');
+    phone.storage.set(key, value);
+  }),
+  removeItem: async (key: string) => void phone.storage.delete(key),
+  multiRemove: async (keys: string[]) => keys.forEach((key) => phone.storage.delete(key)),
+  getAllKeys: async () => [...phone.storage.keys()],
+  clear: async () => phone.storage.clear(),
+};

@@ -1,0 +1,44 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { SERVER_DIR, WEB_DIR } from '../scripts/lib/paths';
+
+export const ADMIN_TOKEN = 'an-admin-token-for-tests-and-nothing-else';
+
+export interface RunningServer {
+  url: string;
+  /** All that it has printed so far. */
+  output(): string;
+  stop(signal?: NodeJS.Signals): Promise<void>;
+}
+
+/** Starts the built server in a process of its own, on a free port, with none of this shell's settings. */
+export async function startServer(entry: 'main' | 'standIn', settings: Record<string, string>): Promise<RunningServer> {
+  const web = existsSync(WEB_DIR) ? { WEB_DIR } : {};
+  const env: Record<string, string | undefined> = { PORT: '0', RATE_LIMITS: 'off', ADMIN_TOKEN, ...web, ...settings };
+  const child = spawn(process.execPath, [path.join(SERVER_DIR, `${entry}.js`)], { env: env as NodeJS.ProcessEnv });
+  const closed = once(child, 'close');
+
+  let output = '';
+  const url = await new Promise<string>((resolve, reject) => {
+    const read = (text: string): void => {
+      output += text;
+      const address = /http:\/\/[\w.]+:(\d+)/.exec(output);
+      if (address) resolve(`http://127.0.0.1:${address[1]}`);
+    };
+    for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', read);
+    closed.then(() => reject(new Error(`The server ended before it was ready:\n${output}`)), reject);
+  });
+
+  return {
+    url,
+    output: () => output,
+    async stop(signal = 'SIGKILL') {
+      child.kill(signal);
+      await closed;
+    },
+  };
+}
+
+export const startStandIn = (): Promise<RunningServer> => startServer('standIn', {});
