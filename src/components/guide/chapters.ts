@@ -1,0 +1,23 @@
+/** The bundled videos' steps. The app and `npm run media` both read this, so run that after a change. */
+const SECONDS = {
+  lookArmsDown: 8,
+  lookArmsUp: 6,
+  lieDown: 7,
+  fingerPads: 7,
+  pressure: 9,
+  pattern: 10,
+  wholeArea: 8,
+  armpit: 6,
+  nipple: 6,
+  upright: 7,
+} as const;
+
+export type ChapterId = keyof typeof SECONDS;
+
+const lengths: number[] = Object.values(SECONDS);
+
+export const CHAPTERS = (Object.keys(SECONDS) as ChapterId[]).map((id, index) => ({
+  id,
+  seconds: SECONDS[id],
+  startSeconds: lengths.slice(0, index).reduce((sum, seconds) => sum + seconds, 0),
+}));
