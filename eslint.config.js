@@ -4,8 +4,15 @@ const expo = require('eslint-config-expo/flat');
 const TESTS = ['**/*.test.ts', '**/*.test.tsx'];
 const COLOUR = '/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})|(rgb|hsl)a?\\(.*|white|black)$/i';
 
-/** Keeps the files of `folders` from importing the given folders of src/, whether by alias or by relative path. */
-const layer = (folders, forbidden, ...more) => ({
+/** Matches these folders of src/, whether they are imported by alias or by relative path. */
+const inSrc = (...folders) => `^(@/|(\\.\\./)+(src/)?)(${folders.join('|')})(/|$)`;
+
+const above = (...folders) => ({
+  regex: inSrc(...folders),
+  message: 'Imports run one way: routes, components, store and sync, then db, api and platform, then rules.',
+});
+
+const layer = (folders, ...forbidden) => ({
   files: folders.map((folder) => `${folder}/**/*.{ts,tsx}`),
   ignores: TESTS,
   rules: {
@@ -13,24 +20,14 @@ const layer = (folders, forbidden, ...more) => ({
       'error',
       {
         patterns: [
-          {
-            regex: `^(@/|(\\.\\./)+(src/)?)(${forbidden.join('|')})(/|$)`,
-            message: 'Imports run one way: routes, components, store and sync, then db, api and platform, then rules.',
-          },
           { regex: '^(\\.\\./)+(app|server|testing|scripts)/', message: 'The app stands apart from this folder.' },
           { regex: '^@expo/vector-icons$', message: 'Import @expo/vector-icons/Ionicons: the index ships 19 fonts.' },
-          ...more,
+          ...forbidden,
         ],
       },
     ],
   },
 });
-
-const noQueries = {
-  regex: '^(@/|(\\.\\./)+(src/)?)db(/|$)',
-  allowTypeImports: true,
-  message: 'Screens reach the database through a store.',
-};
 
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'ios', 'android', 'test-results', 'expo-env.d.ts'] },
@@ -73,10 +70,14 @@ module.exports = defineConfig([
       ],
     },
   },
-  layer(['app', 'src/components'], ['e2e'], noQueries),
-  layer(['src/store', 'src/sync'], ['components']),
-  layer(['src/db', 'src/api', 'src/platform'], ['components', 'store', 'sync']),
-  layer(['src/rules'], ['components', 'store', 'sync', 'db', 'api', 'platform', 'i18n', 'theme'], {
+  layer(['app', 'src/components'], {
+    regex: inSrc('db'),
+    allowTypeImports: true,
+    message: 'Screens reach the database through a store.',
+  }),
+  layer(['src/store', 'src/sync'], above('components')),
+  layer(['src/db', 'src/api', 'src/platform'], above('components', 'store', 'sync')),
+  layer(['src/rules'], above('components', 'store', 'sync', 'db', 'api', 'platform', 'i18n', 'theme'), {
     regex: '^(@/|react|expo|@expo|@react|node:)',
     message: 'The phone and the server share src/rules, so it imports nothing of either.',
   }),

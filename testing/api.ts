@@ -28,8 +28,9 @@ export class Api {
   private clockOffset = 0;
 
   constructor(
- readonly url: string,
- private readonly send = fetch) {}
+    readonly url: string,
+    private readonly send = fetch,
+  ) {}
 
   /** Any call, by its path under /api. Rejects unless it succeeds. */
   async call<Answer>(method: string, path: string, token?: string, body?: unknown): Promise<Answer> {

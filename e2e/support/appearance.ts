@@ -48,9 +48,8 @@ function doubleText(): void {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
     const holdsText = [...element.childNodes].some((node) => node instanceof Text);
     if (/ionicons/i.test(fontFamily) || !(holdsText || element.matches('input, textarea, [dir=auto]'))) continue;
-    const scale = Math.min(2, Number(element.closest<HTMLElement>('[data-max-font-scale]')?.dataset.maxFontScale ?? 2));
-    const height = lineHeight === 'normal' ? lineHeight : `${parseFloat(lineHeight) * scale}px`;
-    const declarations = `font-size:${parseFloat(fontSize) * scale}px!important;line-height:${height}!important`;
+    const height = lineHeight === 'normal' ? lineHeight : `${parseFloat(lineHeight) * 2}px`;
+    const declarations = `font-size:${parseFloat(fontSize) * 2}px!important;line-height:${height}!important`;
     element.dataset.largeText = declarations;
     rules.add(`[data-large-text="${declarations}"]{${declarations}}`);
   }

@@ -3,3 +3,4 @@ export { launchApp, standIn } from './launch';
 export { setOnline } from './network';
 export { tapNotification } from './notifications';
 export { phone } from './state';
+export { pressBack, setAppState } from './lifecycle';

@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { datePicker } from './datePicker';
+import { appState, backHandler } from './lifecycle';
 import { av, imagePicker, keepAwake, speech } from './media';
 import { netInfo } from './network';
 import { notifications } from './notifications';
@@ -34,6 +35,8 @@ const FAKES = {
   'expo-secure-store': secureStore,
   'expo-speech': speech,
   'expo-sqlite': sqlite,
+  'react-native/Libraries/AppState/AppState': { default: appState },
+  'react-native/Libraries/Utilities/BackHandler': { default: backHandler },
 };
 for (const [name, fake] of Object.entries(FAKES)) jest.doMock(name, () => ({ __esModule: true, ...fake }));
 
