@@ -1,0 +1,64 @@
+import { create } from 'zustand';
+
+import { newId, now, today } from '@/platform/stamps';
+import { newDraft, type Draft } from '@/rules';
+import { finishCheck } from '@/sync/edits';
+
+import { memberLink } from './member';
+import { saveEdit } from './saving';
+
+interface DraftState {
+  /** Runs ahead of the disk, so that an answer shows at once and outlives a failed save. */
+  draft: Draft | null;
+  saveFailed: boolean;
+}
+
+export const useDraft = create<DraftState>(() => ({ draft: null, saveFailed: false }));
+
+/** While a draft is being finished or discarded, a late edit must not write it back. */
+let closing = false;
+
+export const loadDraft = (draft: Draft | null): void => useDraft.setState({ draft, saveFailed: false });
+
+/** Writes the newest draft, so answers that come faster than the disk share one write. */
+export async function saveDraft(): Promise<void> {
+  try {
+    await memberLink().replica.apply(({ documents }) => {
+      const { draft } = useDraft.getState();
+      return draft === documents.draft ? {} : { documents: { draft } };
+    });
+    useDraft.setState({ saveFailed: false });
+  } catch {
+    useDraft.setState({ saveFailed: true });
+  }
+}
+
+/** Does nothing when there already is a draft. */
+export function startDraft(): void {
+  if (useDraft.getState().draft) return;
+  loadDraft(newDraft(newId(), now(), today()));
+  void saveDraft();
+}
+
+export function editDraft(edit: (draft: Draft) => Draft): void {
+  const { draft } = useDraft.getState();
+  if (!draft || closing) return;
+  useDraft.setState({ draft: { ...edit(draft), updatedAt: now(), localDate: today() } });
+  void saveDraft();
+}
+
+async function closeDraft(close: () => Promise<unknown>): Promise<void> {
+  closing = true;
+  try {
+    await close();
+    loadDraft(null);
+  } finally {
+    closing = false;
+  }
+}
+
+/** The check takes the draft's id. If this rejects, the draft is as it was. */
+export const finishDraft = (draft: Draft): Promise<void> => closeDraft(() => saveEdit(finishCheck(draft)));
+
+export const discardDraft = (): Promise<void> =>
+  closeDraft(() => memberLink().replica.apply(() => ({ documents: { draft: null } })));

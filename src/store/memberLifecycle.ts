@@ -1,0 +1,58 @@
+import { queryClient, serverClient } from '@/api/connection';
+import { eraseMemberDatabase, openMemberDatabase } from '@/platform/memberDatabase';
+import { newId, now, today } from '@/platform/stamps';
+import { openReplica } from '@/sync/replica';
+import { EMPTY_SNAPSHOT, type Snapshot } from '@/sync/snapshot';
+
+import { loadDraft } from './draft';
+import { currentLink, setMemberLink, useMember } from './member';
+import { forgetOutbox, noteOutbox, noteStreak } from './outbox';
+import { keepInSync, requestSync, syncNow, useSyncStatus } from './syncing';
+
+let stopSyncing: (() => void) | undefined;
+
+/** The database is the truth, so a note that cannot be written loses nothing. */
+function noteProgress(userId: string, snapshot: Snapshot, before: Snapshot): void {
+  const stepMoved = snapshot.documents.draft?.step !== before.documents.draft?.step;
+  if (stepMoved || snapshot.pending !== before.pending) {
+    noteOutbox(userId, snapshot, useSyncStatus.getState().failures).catch(() => undefined);
+  }
+  if (snapshot.history.checks !== before.history.checks) noteStreak(snapshot, today()).catch(() => undefined);
+}
+
+/** Opens her data. On a new phone this waits for her history, since Home without her red flags would mislead. */
+export async function openMember(userId: string, token: string, onUnauthorized: () => void): Promise<void> {
+  await closeMember();
+  const replica = await openReplica(await openMemberDatabase(userId), { now, today, newId }, (snapshot) => {
+    if (currentLink()?.replica !== replica) return;
+    noteProgress(userId, snapshot, useMember.getState());
+    useMember.setState(snapshot);
+  });
+  const api = serverClient(token, () => currentLink()?.replica === replica && onUnauthorized());
+  const snapshot = replica.snapshot();
+  setMemberLink({ userId, replica, api });
+  loadDraft(snapshot.documents.draft);
+  noteProgress(userId, snapshot, EMPTY_SNAPSHOT);
+  stopSyncing = keepInSync();
+
+  if (snapshot.documents.restored) requestSync();
+  else await syncNow();
+}
+
+/** Takes her data out of memory, after every save under way has reached the disk. */
+export async function closeMember(): Promise<void> {
+  const link = currentLink();
+  if (!link) return;
+  stopSyncing?.();
+  setMemberLink(null);
+  await link.replica.close();
+  loadDraft(null);
+  queryClient.clear();
+  await noteStreak(EMPTY_SNAPSHOT, today()).catch(() => undefined);
+}
+
+/** For an account that is not open. */
+export async function eraseMember(userId: string): Promise<void> {
+  await eraseMemberDatabase(userId);
+  await forgetOutbox(userId);
+}

@@ -1,0 +1,73 @@
+/** What a member can record. Each record is saved together with the points that it claims. */
+import {
+  completeDraft,
+  examAward,
+  quizAward,
+  scoreQuiz,
+  sectionAwards,
+  type Draft,
+  type LocalDate,
+  type Profile,
+  type Quiz,
+} from '@/rules';
+
+import { claimAwards, settleStreakClaims } from './awards';
+import { rowOf } from './recordKinds';
+import type { Edit } from './replica';
+
+export const finishCheck =
+  (draft: Draft): Edit =>
+  (snapshot, stamps) => {
+    const { checks } = snapshot.history;
+    if (checks.some(({ id }) => id === draft.id)) return { documents: { draft: null } };
+
+    const check = completeDraft(draft, snapshot.history, stamps.now(), stamps.today());
+    const streak = settleStreakClaims(snapshot, stamps, [...checks, check]);
+    return {
+      write: [
+        rowOf('checks', check, 'pending'),
+        ...claimAwards(snapshot, stamps, [examAward(check.id)]),
+        ...streak.write,
+      ],
+      remove: streak.remove,
+      documents: { draft: null },
+    };
+  };
+
+export const editProfile =
+  (fields: Partial<Profile>): Edit =>
+  (snapshot, stamps) => {
+    const { profile } = snapshot.history;
+    // Only what she changed is sent, so that another phone's edits to other fields stand.
+    const changed = Object.entries(fields).filter(([field, value]) => profile[field as keyof Profile] !== value);
+    return {
+      write: claimAwards(snapshot, stamps, sectionAwards({ ...profile, ...fields })),
+      documents: { profileEdits: { ...snapshot.documents.profileEdits, ...Object.fromEntries(changed) } },
+    };
+  };
+
+export const attemptQuiz =
+  (quiz: Quiz, answers: number[]): Edit =>
+  (snapshot, stamps) => {
+    const score = scoreQuiz(quiz, answers);
+    const isFirst = !snapshot.records.quizAttempts.some(({ quizId }) => quizId === quiz.id);
+    if (!isFirst) return {};
+
+    const attempt = { id: stamps.newId(), quizId: quiz.id, answers, score, completedAt: stamps.now() };
+    const award = quizAward(quiz, score);
+    return {
+      write: [rowOf('quizAttempts', attempt, 'pending'), ...claimAwards(snapshot, stamps, award ? [award] : [])],
+    };
+  };
+
+export const resetBaseline =
+  (checkId: string): Edit =>
+  (_snapshot, stamps) => ({
+    write: [rowOf('baselineResets', { id: stamps.newId(), checkId, createdAt: stamps.now() }, 'pending')],
+  });
+
+export const recordContact =
+  (date: LocalDate, flagKeys: string[]): Edit =>
+  (_snapshot, stamps) => ({
+    write: [rowOf('clinicianContacts', { id: stamps.newId(), date, flagKeys, createdAt: stamps.now() }, 'pending')],
+  });

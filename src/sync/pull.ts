@@ -1,0 +1,44 @@
+import { ApiError, type ApiClient } from '@/api/client';
+import type { RecordRow } from '@/db/records';
+import { RECORD_KINDS, type PullAnswer } from '@/rules';
+
+import { settleStreakClaims } from './awards';
+import { keyOf, rowOf } from './recordKinds';
+import type { Edit, Replica } from './replica';
+import { pendingRowOf } from './snapshot';
+
+const takePage =
+  (page: PullAnswer): Edit =>
+  (snapshot) => {
+    const write = RECORD_KINDS.flatMap((kind): RecordRow[] =>
+      page[kind]
+        // An unsent edit of a day stays; the server merges it and sends the result.
+        .filter((record) => !(pendingRowOf(snapshot, kind, record) && kind === 'cycleLogs'))
+        .map((record) => rowOf(kind, record, 'synced')),
+    );
+    return page.cursor === snapshot.documents.cursor ? { write } : { write, documents: { cursor: page.cursor } };
+  };
+
+/** A server restored from a backup has forgotten records that this phone holds, so all go up again. */
+const startOver: Edit = ({ records }) => ({
+  write: RECORD_KINDS.filter((kind) => kind !== 'pointEntries').flatMap((kind) =>
+    records[kind].map((record) => rowOf(kind, record, 'pending')),
+  ),
+  remove: records.pointEntries.map((entry) => ({ kind: 'pointEntries', key: keyOf('pointEntries', entry) })),
+  documents: { cursor: null },
+});
+
+export async function pullRecords(replica: Replica, api: ApiClient): Promise<void> {
+  for (let more = true; more;) {
+    const { cursor } = replica.snapshot().documents;
+    try {
+      const page = await api<PullAnswer>(cursor === null ? '/sync' : `/sync?since=${encodeURIComponent(cursor)}`);
+      await replica.apply(takePage(page));
+      more = page.more;
+    } catch (error) {
+      if (cursor === null || !(error instanceof ApiError) || error.code !== 'conflict') throw error;
+      await replica.apply(startOver);
+    }
+  }
+  await replica.apply((snapshot, stamps) => settleStreakClaims(snapshot, stamps, snapshot.history.checks));
+}

@@ -1,0 +1,36 @@
+import type { ApiClient } from '@/api/client';
+
+import { pullProfile, pushProfile } from './profile';
+import { pullRecords } from './pull';
+import { pushRecords, queuedRows } from './push';
+import type { Replica } from './replica';
+import type { Snapshot } from './snapshot';
+
+/** One round with the server. It may stop at any point and be run again; only one may run at a time. */
+export async function synchronize(replica: Replica, api: ApiClient): Promise<void> {
+  // Pulling first shows a server that has lost records before new ones can hide the gap.
+  await pullProfile(replica, api);
+  await pullRecords(replica, api);
+  await replica.apply(({ documents }) => (documents.restored ? {} : { documents: { restored: true } }));
+
+  // Read together, so that no claim goes up without the record or the profile section that earned it.
+  const snapshot = replica.snapshot();
+  const { profileEdits } = snapshot.documents;
+  const rows = queuedRows(snapshot);
+  if (rows.length + Object.keys(profileEdits).length > 0) {
+    await pushProfile(replica, api, profileEdits);
+    await pushRecords(replica, api, rows);
+    await pullRecords(replica, api);
+  }
+}
+
+export type UnsentKind = 'draft' | 'profile' | Exclude<keyof Snapshot['records'], 'pointEntries'>;
+
+/** What only this phone holds. Points are left out, since the server derives them from the rest. */
+export function unsentWork({ pending, documents }: Snapshot): Partial<Record<UnsentKind, number>> {
+  const counts: Partial<Record<UnsentKind, number>> = {};
+  for (const { kind } of pending.values()) if (kind !== 'pointEntries') counts[kind] = (counts[kind] ?? 0) + 1;
+  if (documents.draft) counts.draft = 1;
+  if (Object.keys(documents.profileEdits).length > 0) counts.profile = 1;
+  return counts;
+}
