@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { PageTitle } from '@/components/ui/PageTitle';
+import { Screen } from '@/components/ui/Screen';
+import { t } from '@/i18n';
+
+export default function HomeScreen(): ReactElement {
+  return (
+    <Screen>
+      <PageTitle title={t('shell.tabs.index')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+
+import { queryClient, watchConnection } from '@/api/connection';
+import { AppStack } from '@/components/shell/AppStack';
+import { Standalone } from '@/components/shell/Standalone';
+import { StartFailure } from '@/components/shell/StartFailure';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Spinner } from '@/components/ui/Spinner';
+import { t } from '@/i18n';
+import { useFontsSettled } from '@/platform/fonts';
+import { startApp, useAccount } from '@/store/account';
+import { watchToday } from '@/store/today';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactElement {
+  const stage = useAccount((account) => account.stage);
+  const fontsSettled = useFontsSettled();
+
+  useEffect(() => void startApp(), []);
+  useEffect(() => watchConnection(), []);
+  useEffect(() => watchToday(), []);
+
+  if (stage === 'starting' || !fontsSettled) {
+    return (
+      <Standalone>
+        <Spinner />
+      </Standalone>
+    );
+  }
+  if (stage === 'failed') return <StartFailure />;
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <AppStack />
+      <StatusBar style="auto" />
+    </QueryClientProvider>
+  );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <Standalone>
+      <EmptyState icon="alert-circle-outline" title={t('shell.crashed.title')} text={t('shell.crashed.message')}>
+        <Button icon="refresh" label={t('common.retry')} onPress={retry} />
+      </EmptyState>
+    </Standalone>
+  );
+}

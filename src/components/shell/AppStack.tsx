@@ -1,0 +1,48 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+
+import { dismissQuestion } from '@/components/ui/ask';
+import { hideToast } from '@/components/ui/toast';
+import { useReducedMotion } from '@/components/ui/useReducedMotion';
+import { useAccount } from '@/store/account';
+import { palettes, useColors } from '@/theme';
+
+/** Full screen rather than a sheet, so that a swipe cannot drop a form and the keyboard's offset holds. */
+const MODAL = { presentation: 'fullScreenModal', gestureEnabled: false } as const;
+
+export function AppStack(): ReactElement {
+  const stage = useAccount((account) => account.stage);
+  const colors = useColors();
+  const reducedMotion = useReducedMotion();
+
+  // What was said to one member must not wait for the next.
+  useEffect(
+    () => () => {
+      dismissQuestion();
+      hideToast();
+    },
+    [],
+  );
+
+  const base = colors === palettes.dark ? DarkTheme : DefaultTheme;
+  const { primary, background, card, text, border } = colors;
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, primary, background, card, text, border } }}>
+      <Stack screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}>
+        <Stack.Protected guard={stage === 'member'}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="profile-setup" />
+          <Stack.Screen name="self-check" options={MODAL} />
+        </Stack.Protected>
+        <Stack.Protected guard={stage === 'signedOut'}>
+          <Stack.Screen name="(auth)/sign-in" />
+          <Stack.Screen name="(auth)/sign-up" />
+        </Stack.Protected>
+        <Stack.Protected guard={stage === 'unverified'}>
+          <Stack.Screen name="(auth)/confirm-code" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { fonts, MAX_TEXT_SCALE, typeScale, useColors, type ColorName } from '@/theme';
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof typeScale;
+  color?: ColorName;
+  bold?: boolean;
+  centered?: boolean;
+  /** Marks the text as a heading: 1 for a screen's title, 2 for a section, 3 within one. */
+  level?: 1 | 2 | 3;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  bold,
+  centered,
+  level,
+  style,
+  ...props
+}: AppTextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...props}
+      style={[
+        styles.base,
+        styles[variant],
+        bold && styles.bold,
+        centered && styles.centered,
+        { color: colors[color] },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  base: { flexShrink: 1, maxWidth: '100%' },
+  bold: { fontFamily: fonts.bold },
+  centered: { textAlign: 'center' },
+});

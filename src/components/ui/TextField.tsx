@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { MAX_TEXT_SCALE, useColors } from '@/theme';
+
+import { FieldFrame, type FieldWords } from './FieldFrame';
+import { useFieldStyle } from './fieldStyle';
+import { Row } from './Layout';
+
+export interface TextFieldProps extends FieldWords, Omit<TextInputProps, 'children'> {
+  ref?: Ref<TextInput>;
+  /** A control beside the box. */
+  accessory?: ReactNode;
+  /** Goes under the box, such as a character count. */
+  children?: ReactNode;
+}
+
+export function TextField({ label, hint, error, accessory, children, style, ...props }: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const box = useFieldStyle(Boolean(error));
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <Row gap="xs">
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={hint}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          placeholderTextColor={colors.muted}
+          {...props}
+          style={[box, styles.input, props.multiline && styles.multiline, style]}
+        />
+        {accessory}
+      </Row>
+      {children}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ input: { flex: 1 }, multiline: { minHeight: 96, textAlignVertical: 'top' } });

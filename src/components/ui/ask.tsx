@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { create } from 'zustand';
+
+import { t } from '@/i18n';
+
+import { Button, type ButtonProps } from './Button';
+import { Dialog, type DialogProps } from './Dialog';
+import { Column } from './Layout';
+
+interface Question<Value extends string> extends Omit<DialogProps, 'onDismiss'> {
+  /** The first is filled and the rest outlined, unless they say otherwise. */
+  answers: (Pick<ButtonProps, 'label' | 'tone' | 'variant' | 'icon'> & { value: Value })[];
+  cancelLabel?: string;
+}
+
+type OpenQuestion = Question<string> & { settle: (value: string | null) => void };
+
+const useOpenQuestion = create<OpenQuestion | null>(() => null);
+
+/** Withdraws the open question, as if she had cancelled. */
+export const dismissQuestion = (): void => useOpenQuestion.getState()?.settle(null);
+
+/** Asks in a dialog over the current screen. Resolves to null when she cancels. */
+export function ask<Value extends string>(question: Question<Value>): Promise<Value | null> {
+  dismissQuestion();
+  return new Promise((resolve) => {
+    const settle = (value: string | null): void => {
+      useOpenQuestion.setState(null, true);
+      resolve(value as Value | null);
+    };
+    useOpenQuestion.setState({ ...question, settle }, true);
+  });
+}
+
+export function QuestionHost(): ReactElement | null {
+  const question = useOpenQuestion();
+  if (!question) return null;
+
+  const { answers, cancelLabel = t('common.cancel'), settle, children, ...dialog } = question;
+  return (
+    <Dialog {...dialog} onDismiss={dismissQuestion}>
+      {children}
+      <Column>
+        {answers.map(({ value, ...button }, index) => (
+          <Button key={value} variant={index === 0 ? 'filled' : 'outlined'} {...button} onPress={() => settle(value)} />
+        ))}
+        <Button variant="plain" label={cancelLabel} onPress={dismissQuestion} />
+      </Column>
+    </Dialog>
+  );
+}

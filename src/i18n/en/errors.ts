@@ -1,0 +1,28 @@
+import type { FailureCode } from '@/api/client';
+
+export const errors = {
+  storage: 'This phone could not save that. Free some storage space, then try again. Nothing you entered is lost.',
+  offline: 'The server cannot be reached. Check your connection, then try again.',
+  timeout: 'The server took more than 15 seconds to answer.',
+  invalid_input: 'The server did not accept what was entered. Check it, then try again.',
+  too_large: 'That is too large to send.',
+  rate_limited: 'There have been too many tries. Wait a few minutes, then try again.',
+  not_found: 'That is no longer available.',
+  unauthorized: 'Your session has ended. Sign in again.',
+  wrong_credentials: 'That e-mail address and password do not match.',
+  wrong_code: 'That code is not right. Check the newest e-mail.',
+  code_expired: 'That code has expired. Ask for a new one.',
+  too_many_tries: 'That code was tried too many times. Ask for a new one.',
+  resend_too_soon: 'A code was sent less than a minute ago. Wait a moment before asking for another.',
+  mail_failed: 'The e-mail could not be sent. Try again in a moment.',
+  name_taken: 'Name taken',
+  not_an_image: 'That file is not a picture, or it is damaged.',
+  unsupported_image: 'That kind of picture cannot be used. Choose a JPEG or PNG.',
+  too_many_pixels: 'That picture has too many pixels. Choose a smaller one.',
+  low_balance: 'You do not have enough points for this reward.',
+  out_of_stock: 'This reward is out of stock.',
+  monthly_limit: 'You have reached this month’s limit for this reward.',
+  cost_changed: 'The cost of this reward has changed. No points were spent.',
+  conflict: 'That changed in the meantime. Try again.',
+  server_error: 'The server had a problem. Try again in a moment.',
+} as const satisfies Record<FailureCode | 'storage', string>;

@@ -1,0 +1,41 @@
+import { assessment } from './assessment';
+import { auth } from './auth';
+import { calendar } from './calendar';
+import { check } from './check';
+import { common } from './common';
+import { errors } from './errors';
+import { findings } from './findings';
+import { guide } from './guide';
+import { history } from './history';
+import { home } from './home';
+import { notices } from './notices';
+import { points } from './points';
+import { privacy } from './privacy';
+import { profile } from './profile';
+import { quiz } from './quiz';
+import { report } from './report';
+import { shell } from './shell';
+import { summary } from './summary';
+import { validation } from './validation';
+
+export const en = {
+  assessment,
+  auth,
+  calendar,
+  check,
+  common,
+  errors,
+  findings,
+  guide,
+  history,
+  home,
+  notices,
+  points,
+  privacy,
+  profile,
+  quiz,
+  report,
+  shell,
+  summary,
+  validation,
+} as const;
