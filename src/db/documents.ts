@@ -17,6 +17,10 @@ export interface Documents extends SavedLists {
   member: MemberProfile | null;
   /** Changes that the server has not taken yet. */
   profileEdits: Partial<Profile>;
+  /** The server's picture as base64, with the `avatarUri` that it had. */
+  picture: { avatarUri: string; jpeg: string } | null;
+  /** A new picture that the server has not taken yet or, with no `jpeg`, a removal. */
+  pictureEdit: { jpeg: string | null } | null;
   cursor: string | null;
   /** This phone has had her whole history at least once. */
   restored: boolean;
@@ -30,6 +34,8 @@ export const NO_DOCUMENTS: Documents = {
   draft: null,
   member: null,
   profileEdits: {},
+  picture: null,
+  pictureEdit: null,
   cursor: null,
   restored: false,
 };

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { t } from '@/i18n';
+import { usePicture, useUsername } from '@/store/identity';
+import { useColors } from '@/theme';
+
+import { initialsOf } from './initials';
+
+const INITIALS_SHARE = 0.38;
+
+/** Her picture in a circle, or her initials when she has none. */
+export function Avatar({ size }: { size: number }): ReactElement {
+  const colors = useColors();
+  const jpeg = usePicture();
+  const initials = initialsOf(useUsername());
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={jpeg ? t('profile.picture.yours') : t('profile.picture.initials', { initials })}
+      testID="avatar"
+      style={[
+        styles.circle,
+        { width: size, height: size, borderRadius: size / 2, backgroundColor: colors.primaryTint },
+      ]}
+    >
+      {jpeg ? (
+        <Image aria-hidden source={{ uri: `data:image/jpeg;base64,${jpeg}` }} style={StyleSheet.absoluteFill} />
+      ) : (
+        <AppText
+          bold
+          color="primary"
+          allowFontScaling={false}
+          style={{ fontSize: size * INITIALS_SHARE, lineHeight: size / 2 }}
+        >
+          {initials}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ circle: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' } });
