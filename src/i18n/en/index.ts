@@ -1,5 +1,6 @@
 import { assessment } from './assessment';
 import { auth } from './auth';
+import { bodyMap } from './bodyMap';
 import { calendar } from './calendar';
 import { check } from './check';
 import { common } from './common';
@@ -21,6 +22,7 @@ import { validation } from './validation';
 export const en = {
   assessment,
   auth,
+  bodyMap,
   calendar,
   check,
   common,

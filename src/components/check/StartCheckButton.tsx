@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { t } from '@/i18n';
+import { useDraft } from '@/store/draft';
+
+const openCheck = (): void => router.navigate('/self-check');
+
+export function StartCheckButton(): ReactElement {
+  const step = useDraft((state) => state.draft?.step);
+  if (!step) return <Button icon="add-circle-outline" label={t('check.start')} onPress={openCheck} />;
+  return (
+    <Button
+      tone="success"
+      icon="play"
+      label={t('check.resume')}
+      detail={t(`check.steps.${step}`)}
+      onPress={openCheck}
+    />
+  );
+}
