@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 
 import { queryClient, watchConnection } from '@/api/connection';
+import { prepareGuide } from '@/components/guide/prepareGuide';
 import { AppStack } from '@/components/shell/AppStack';
 import { Standalone } from '@/components/shell/Standalone';
 import { StartFailure } from '@/components/shell/StartFailure';
@@ -24,6 +25,7 @@ export default function RootLayout(): ReactElement {
   useEffect(() => void startApp(), []);
   useEffect(() => watchConnection(), []);
   useEffect(() => watchToday(), []);
+  useEffect(() => (stage === 'member' ? prepareGuide() : undefined), [stage]);
 
   if (stage === 'starting' || !fontsSettled) {
     return (

@@ -1,5 +1,20 @@
 export const guide = {
   sides: { right: 'right', left: 'left' },
+  format: { label: 'How to follow the steps', video: 'Video', text: 'Text' },
+  readAloud: 'Read aloud',
+  voiceLanguage: 'en',
+  play: 'Play',
+  pause: 'Pause',
+  playAgain: 'Play again',
+  previous: 'Previous step',
+  following: 'Following step',
+  repeat: 'Repeat',
+  numbered: '{{number}} of {{total}} · {{title}}',
+  spoken: '{{title}}. {{caption}}',
+  videoLabel: 'Video of the check for your {{side}} side',
+  hint: 'Go at your own pace. The figure faces you, so her right side is on the left of the picture.',
+  videoFailed: 'The video could not be played, so here are the same steps as text.',
+  voiceFailed: 'The voice did not work. Check the text-to-speech settings on this device, or follow the captions.',
   // A caption's `_flat` or `_reconstructed` form replaces it for such a side.
   chapters: {
     lookArmsDown: {

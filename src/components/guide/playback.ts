@@ -1,0 +1,66 @@
+/** Keeps the video, its caption and the voice on the same step. */
+export interface Playback {
+  /** When each step starts in the video, in seconds. */
+  starts: number[];
+  step: number;
+  status: 'playing' | 'paused' | 'finished';
+  /** The step's sentence is to be read now, was cut short by a pause, or needs no more reading. */
+  sentence: 'due' | 'interrupted' | 'done';
+  /** The video has reached the end of the step, and waits there while the sentence is due. */
+  atStepEnd: boolean;
+  /** Where the video was last sent. A new object is a new jump, even to the same place. */
+  jump: { seconds: number };
+}
+
+export type PlaybackEvent =
+  | { type: 'play' | 'pause' | 'videoEnded' | 'sentenceEnded' }
+  | { type: 'goTo'; step: number }
+  | { type: 'reached'; seconds: number; voiceOn: boolean };
+
+// A browser reports the position four times a second, so the wait has to begin a little early.
+const WAIT_AHEAD_SECONDS = 0.4;
+
+export function startPlayback(starts: number[]): Playback {
+  return { starts, step: 0, status: 'paused', sentence: 'interrupted', atStepEnd: false, jump: { seconds: 0 } };
+}
+
+function goTo(playback: Playback, step: number): Playback {
+  const seconds = playback.starts[step];
+  if (seconds === undefined) return playback;
+  const status = playback.status === 'finished' ? 'paused' : playback.status;
+  return { ...playback, step, status, sentence: 'due', atStepEnd: false, jump: { seconds } };
+}
+
+function reached(playback: Playback, seconds: number, voiceOn: boolean): Playback {
+  const nextStart = playback.starts[playback.step + 1];
+  if (playback.status !== 'playing' || nextStart === undefined) return playback;
+  if (voiceOn && playback.sentence === 'due') {
+    return !playback.atStepEnd && seconds >= nextStart - WAIT_AHEAD_SECONDS
+      ? { ...playback, atStepEnd: true }
+      : playback;
+  }
+  return seconds >= nextStart ? { ...playback, step: playback.step + 1, sentence: 'due', atStepEnd: false } : playback;
+}
+
+export function advancePlayback(playback: Playback, event: PlaybackEvent): Playback {
+  const { status, sentence } = playback;
+  switch (event.type) {
+    case 'play':
+      if (status === 'finished') return { ...goTo(playback, 0), status: 'playing' };
+      return { ...playback, status: 'playing', sentence: sentence === 'done' ? 'done' : 'due' };
+    case 'pause':
+      return {
+        ...playback,
+        status: status === 'finished' ? status : 'paused',
+        sentence: sentence === 'done' ? 'done' : 'interrupted',
+      };
+    case 'goTo':
+      return goTo(playback, event.step);
+    case 'reached':
+      return reached(playback, event.seconds, event.voiceOn);
+    case 'videoEnded':
+      return status === 'playing' ? { ...playback, status: 'finished' } : playback;
+    case 'sentenceEnded':
+      return { ...playback, sentence: 'done' };
+  }
+}

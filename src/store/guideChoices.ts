@@ -1,0 +1,24 @@
+import { create } from 'zustand';
+
+import { readPreference, writePreference } from '@/platform/preferences';
+
+export interface GuideChoices {
+  format: 'video' | 'text';
+  voiceOn: boolean;
+}
+
+const NAME = 'guide-choices';
+
+/** How she likes to be guided, remembered on this phone. The voice is off until she asks for it. */
+export const useGuideChoices = create<GuideChoices>(() => ({ format: 'video', voiceOn: false }));
+
+export function chooseGuide(choices: Partial<GuideChoices>): void {
+  useGuideChoices.setState(choices);
+  // A choice that cannot be stored still holds until the app closes.
+  writePreference(NAME, useGuideChoices.getState()).catch(() => undefined);
+}
+
+export async function loadGuideChoices(): Promise<void> {
+  const stored = await readPreference<GuideChoices>(NAME).catch(() => null);
+  if (stored) useGuideChoices.setState(stored);
+}
