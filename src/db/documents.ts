@@ -21,6 +21,8 @@ export interface Documents extends SavedLists {
   picture: { avatarUri: string; jpeg: string } | null;
   /** A new picture that the server has not taken yet or, with no `jpeg`, a removal. */
   pictureEdit: { jpeg: string | null } | null;
+  /** The learned cycle length that she last turned down. */
+  declinedCycleLength: number | null;
   cursor: string | null;
   /** This phone has had her whole history at least once. */
   restored: boolean;
@@ -36,6 +38,7 @@ export const NO_DOCUMENTS: Documents = {
   profileEdits: {},
   picture: null,
   pictureEdit: null,
+  declinedCycleLength: null,
   cursor: null,
   restored: false,
 };

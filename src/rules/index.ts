@@ -33,4 +33,4 @@ export { describeMark, landmarkPoint, pointAt } from './markPosition';
 export { earlierMarks, markHistory, type MarkSighting } from './marks';
 export { learnedCycleLength, periodStarts, wouldStartShortCycle } from './periods';
 export { advisoryLevel, answerAdvisories, findingOf, reasonsFor, recommend } from './recommendation';
-export { baselineResetNeedsWarning, readReport } from './report';
+export { baselineResetNeedsWarning, readReport, standingOf } from './report';

@@ -100,6 +100,9 @@ export interface LogSummary {
   longestPainRun: number;
 }
 
+/** The firmest thing that a check has to say. `flag_open` is a routine check while a flag from elsewhere is open. */
+export type Standing = 'urgent' | 'see_clinician' | 'book' | 'monitor' | 'flag_open' | 'calm';
+
 export interface Report {
   check: SelfCheck;
   recommendation: Recommendation;

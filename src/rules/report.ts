@@ -6,8 +6,15 @@ import { callsForClinician, checkFlags } from './flags';
 import { logAdvisoriesWithin } from './logAdvisories';
 import { RECENT_DAYS, summariseLogs } from './logSummary';
 import { goneMarks } from './marks';
-import type { RedFlag, Report, ScaleChange } from './readings';
-import { distinctFindings, findingKey, findingOf, mostPressingFirst, type Answered } from './recommendation';
+import type { RedFlag, Report, ScaleChange, Standing } from './readings';
+import {
+  advisoryLevel,
+  distinctFindings,
+  findingKey,
+  findingOf,
+  mostPressingFirst,
+  type Answered,
+} from './recommendation';
 import { SCALE_SYMPTOMS, SIDES, type Advisory, type HealthHistory, type LocalDate, type SelfCheck } from './types';
 import { verdictOf } from './verdict';
 
@@ -60,6 +67,17 @@ export function readReport(check: SelfCheck, history: HealthHistory, flags: RedF
     logSummary: summariseLogs(dayNumber(check.localDate), check.cycleProfile ?? history.profile, history.cycleLogs),
     goneLesions: goneMarks(check, history),
   };
+}
+
+/** For a tag beside a check, without the cost of a whole report. */
+export function standingOf(check: SelfCheck, history: HealthHistory, flags: RedFlag[]): Standing {
+  const { recommendation, advisories } = verdictOf(check, history);
+  const levels = [...advisories, ...logAdvisoriesFor(check, history)].map(advisoryLevel);
+  if (levels.includes('urgent')) return 'urgent';
+  if (recommendation === 'see_clinician') return recommendation;
+  if (levels.includes('book')) return 'book';
+  if (recommendation === 'monitor') return recommendation;
+  return flags.length > 0 ? 'flag_open' : 'calm';
 }
 
 /** Whether making this check her baseline could make a symptom look usual. A scale of 2 or more is an advisory. */

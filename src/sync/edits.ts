@@ -71,3 +71,7 @@ export const recordContact =
   (_snapshot, stamps) => ({
     write: [rowOf('clinicianContacts', { id: stamps.newId(), date, flagKeys, createdAt: stamps.now() }, 'pending')],
   });
+
+export const declineCycleLength =
+  (days: number): Edit =>
+  () => ({ documents: { declinedCycleLength: days } });

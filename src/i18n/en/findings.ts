@@ -1,1 +1,78 @@
-export const findings = {} as const;
+export const findings = {
+  names: {
+    new_lump: 'New lump or thickening',
+    discharge: 'Nipple discharge',
+    skin_change: 'Change in skin, nipple or shape',
+    lesions: 'Marked lump or spot',
+    repeated_pain: 'Moderate or severe pain in two checks in a row',
+    above_baseline: '{{Symptom}} two or more steps above baseline',
+    hot_or_fever: 'Hot, red or darker area, or fever with breast pain',
+    severe_symptom: 'Severe {{symptom}}',
+    one_sided_swelling: 'More swelling than the other side',
+    monitor_twice: 'Well above baseline in two checks in a row',
+    lasting_pain: 'Breast pain 14 days in a row',
+    bleeding_after_menopause: 'Bleeding after menopause',
+    moderate_symptom: 'Moderate {{symptom}}',
+    texture_note: 'Note about texture',
+    heavy_flow: 'Heavy flow',
+    spotting: 'Bleeding between periods',
+    long_period: 'Period longer than 7 days',
+    missed_periods: 'No period logged for 90 days',
+  },
+  onSide: { right: '{{name}}, right side', left: '{{name}}, left side', both: '{{name}}, both sides' },
+  repeated: '{{count}} times since {{date}}',
+  inDraft: 'in your unfinished check',
+  more_one: 'and 1 more finding',
+  more_other: 'and {{count}} more findings',
+  advice: {
+    urgent: {
+      title: 'Contact a clinician today',
+      text: 'Heat, a change of colour or fever should not wait, even without a lump.',
+    },
+    book: {
+      title: 'Book an appointment',
+      text: 'Contact a clinician as soon as you can. Do not wait for your next check or mammogram.',
+    },
+    alsoMention: 'Tell them about this too:',
+  },
+  info: {
+    title: 'For your information',
+    mention: 'Mention this when you speak to a clinician.',
+    soreness:
+      'See a clinician if it gets worse, stays in one spot, disrupts your day or is there daily for about two weeks.',
+    swelling: 'See a clinician if it does not settle, gets worse or is more on one side.',
+    texture_note:
+      'The app does not read your note. See a clinician if it describes a lump, thickening or anything new.',
+    heavy_flow:
+      'See a clinician if heavy periods affect your life or have gone on a while. Call your emergency number if you need a fresh pad or tampon hourly for over 2 hours and feel dizzy or breathless, or have chest pain.',
+    spotting: 'If this was bleeding between periods or after sex, see a clinician about it.',
+    long_period:
+      'Periods usually last up to 7 days. See a clinician if yours ran longer, or if your pattern has changed.',
+    missed_periods: 'If you have had a period, log it. If you have missed three in a row, book an appointment.',
+  },
+  banner: { title: 'Contact a clinician', openReport: 'Open the report', contacted: 'I have contacted a clinician' },
+  standing: {
+    urgent: 'Contact a clinician today',
+    see_clinician: 'Contact a clinician',
+    book: 'Book an appointment',
+    monitor: 'Check again soon',
+    flag_open: 'Another finding is open',
+    calm: 'Keep checking monthly',
+  },
+  changes: {
+    reported: 'You reported: {{findings}}.',
+    first: 'There is no earlier baseline to compare this check with.',
+    none: 'Tenderness, swelling and pain match your baseline.',
+    some: 'Since your baseline: {{changes}}.',
+    more: 'and {{count}} more',
+    up: '{{symptom}} up from {{from}} to {{to}}',
+    down: '{{symptom}} down from {{from}} to {{to}}',
+  },
+  learned: {
+    title: 'Your cycle looks like {{learned}} days',
+    text: 'That is the middle length of your recent cycles. Your profile says {{current}}. Changing it moves the estimates ahead, and leaves past checks as they are.',
+    accept: 'Use {{learned}} days',
+    decline: 'Keep {{current}} days',
+    saved: 'Cycle length set to {{learned}} days',
+  },
+} as const;
