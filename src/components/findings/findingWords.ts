@@ -15,8 +15,8 @@ export const symptomInSentence = (symptom: ScaleSymptom): string => t(`common.sy
 export const scaleInSentence = (step: Scale): string => t(`common.scale.${step}`).toLowerCase();
 
 function nameOf({ code, symptom }: Finding): string {
-  const words = symptom && { Symptom: t(`common.symptoms.${symptom}`), symptom: symptomInSentence(symptom) };
-  return t(`findings.names.${code}`, { ...words });
+  const name = symptom ? t(`common.symptoms.${symptom}`) : '';
+  return t(`findings.names.${code}`, { Symptom: name, symptom: name.toLowerCase() });
 }
 
 /** "Nipple discharge, left side". */

@@ -26,7 +26,7 @@ export const common = {
   sides: { right: 'Right', left: 'Left' },
   yourSide: { right: 'Your right', left: 'Your left' },
   symptoms: { tenderness: 'Tenderness', swelling: 'Swelling', pain: 'Pain' },
-  scale: { 0: 'None', 1: 'Mild', 2: 'Moderate', 3: 'Severe' },
+  scale: ['None', 'Mild', 'Moderate', 'Severe'],
   phases: { menstrual: 'Menstrual', follicular: 'Follicular', ovulatory: 'Ovulatory', luteal: 'Luteal' },
   phaseLetters: { menstrual: 'M', follicular: 'F', ovulatory: 'O', luteal: 'L' },
   dateFormats: {
