@@ -1,0 +1,119 @@
+import cors from '@fastify/cors';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { object, string } from 'yup';
+
+import { isLocalDate } from '../src/rules';
+import { accountRoutes } from './account/routes';
+import { authRoutes } from './auth/routes';
+import { requireAdmin, requireMember } from './auth/guards';
+import { sweepHourly } from './auth/sweep';
+import { avatarRoutes } from './avatar/routes';
+import { contentAdminRoutes, contentRoutes } from './content/routes';
+import { retireSamples, seedContent } from './content/seed';
+import type { Context } from './context';
+import { openDatabase } from './db/open';
+import { answerErrors, answerNotFound } from './http/errors';
+import { BODY_BYTES, limitRates, readJsonBodies } from './http/limits';
+import { validateWithYup, type Api } from './http/validation';
+import { createMailer } from './mail/mailer';
+import { pointsRoutes } from './points/routes';
+import { profileRoutes } from './profile/routes';
+import { rewardAdminRoutes } from './rewards/adminRoutes';
+import { rewardRoutes } from './rewards/routes';
+import type { ServerOptions } from './settings';
+import { createSwitches, switchRoutes } from './switches/routes';
+import { syncRoutes } from './sync/routes';
+import { serveWebApp } from './web/serve';
+
+const MEMBER_FEATURES = [
+  profileRoutes,
+  avatarRoutes,
+  syncRoutes,
+  pointsRoutes,
+  rewardRoutes,
+  contentRoutes,
+  accountRoutes,
+];
+
+function addRoutes(api: Api, context: Context, adminToken: string | undefined): void {
+  api.get(
+    '/health',
+    {
+      schema: { summary: 'Whether the server is ready', answer: object({ status: string().required() }), security: [] },
+    },
+    async () => {
+      await context.db.selectFrom('migrations').select('format').execute();
+      return { status: 'ok' };
+    },
+  );
+  authRoutes(api, context);
+
+  api.register(async (members: Api) => {
+    requireMember(members, context);
+    for (const addFeature of MEMBER_FEATURES) addFeature(members, context);
+  });
+
+  if (!adminToken) return;
+  api.register(
+    async (admin: Api) => {
+      requireAdmin(admin, adminToken);
+      contentAdminRoutes(admin, context);
+      rewardAdminRoutes(admin, context);
+    },
+    { prefix: '/admin' },
+  );
+}
+
+/** A server that is ready to `listen` or `inject`. With no options it lives in memory and prints nothing. */
+export async function buildServer(options: ServerOptions = {}): Promise<FastifyInstance> {
+  const { production = false, log = () => {} } = options;
+  if (production && !options.smtpUrl) throw new Error('SMTP_URL is required when NODE_ENV is production.');
+
+  const switches = options.standIn ? createSwitches() : null;
+  const db = await openDatabase(options, (trx) => seedContent(trx, !production));
+  if (production) await retireSamples(db);
+  const context: Context = {
+    db,
+    mailer: createMailer(options, (mail) => switches?.mailbox.push(mail)),
+    now: () => new Date(Date.now() + (switches?.clockShiftMs ?? 0)),
+    stockZero: () => switches?.stockZero ?? false,
+    rateLimits: options.rateLimits ?? true,
+  };
+
+  const app = Fastify({
+    bodyLimit: BODY_BYTES.usual,
+    requestTimeout: 120_000,
+    trustProxy: options.trustProxy ?? false,
+    frameworkErrors: answerErrors(log),
+    ajv: {
+      customOptions: { coerceTypes: false, allowUnionTypes: true, formats: { 'local-date': isLocalDate } },
+    },
+  });
+  app.addHook('onClose', () => db.destroy());
+  app.setErrorHandler(answerErrors(log));
+  readJsonBodies(app);
+  validateWithYup(app);
+  await options.beforeRoutes?.(app);
+  await sweepHourly(app, context, log);
+
+  // Tokens travel in a header and never in a cookie, so another origin gains nothing by calling.
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await app.register(
+    async (api: Api) => {
+      api.addHook('onRequest', (_request, reply, done) => {
+        reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+        done();
+      });
+      if (switches) switchRoutes(api, switches);
+      if (context.rateLimits) await limitRates(api);
+      api.setNotFoundHandler(answerNotFound);
+      addRoutes(api, context, options.adminToken);
+    },
+    { prefix: '/api' },
+  );
+
+  if (options.webDir) await app.register(serveWebApp, { root: options.webDir });
+  else app.setNotFoundHandler(answerNotFound);
+  await app.ready();
+  return app;
+}

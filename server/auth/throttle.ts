@@ -1,0 +1,42 @@
+/** Limits by e-mail address. They are kept in the database, so they hold across processes and network addresses. */
+import { addMinutes } from 'date-fns/addMinutes';
+import { sql } from 'kysely';
+
+import type { Context } from '../context';
+import type { Database } from '../db/tables';
+import { Refusal } from '../http/errors';
+import { digest } from './secrets';
+
+export const ADDRESS_LIMITS = {
+  signin: { most: 10, minutes: 15 },
+  mailsPerHour: { most: 10, minutes: 60 },
+  mailsPerDay: { most: 20, minutes: 24 * 60 },
+};
+type Action = keyof typeof ADDRESS_LIMITS;
+
+export async function throttle({ db, now, rateLimits }: Context, email: string, action: Action): Promise<void> {
+  if (!rateLimits) return;
+  const { most, minutes } = ADDRESS_LIMITS[action];
+  const over = sql`throttles.ends_at <= ${now().toISOString()}`;
+  const window = await db
+    .insertInto('throttles')
+    .values({ address_hash: digest(email), action, count: 1, ends_at: addMinutes(now(), minutes).toISOString() })
+    .onConflict((conflict) =>
+      conflict.columns(['address_hash', 'action']).doUpdateSet({
+        count: sql`case when ${over} then 1 else throttles.count + 1 end`,
+        ends_at: sql`case when ${over} then excluded.ends_at else throttles.ends_at end`,
+      }),
+    )
+    .returning(['count', 'ends_at'])
+    .executeTakeFirstOrThrow();
+  if (window.count <= most) return;
+
+  const seconds = Math.ceil((Date.parse(window.ends_at) - now().getTime()) / 1000);
+  throw new Refusal('rate_limited', `Too many tries. Wait ${Math.ceil(seconds / 60)} minutes.`, seconds);
+}
+
+/** Forgets one action's count for the address, or all of them. */
+export async function clearThrottle(db: Database, email: string, action?: Action): Promise<void> {
+  const ofAddress = db.deleteFrom('throttles').where('address_hash', '=', digest(email));
+  await (action ? ofAddress.where('action', '=', action) : ofAddress).execute();
+}

@@ -1,0 +1,12 @@
+import type { Database } from './db/tables';
+import type { Mailer } from './mail/mailer';
+
+/** What every feature is handed. */
+export interface Context {
+  db: Database;
+  mailer: Mailer;
+  /** The only clock that a rule may read, so that the stand-in can move it. */
+  now(): Date;
+  stockZero(): boolean;
+  rateLimits: boolean;
+}

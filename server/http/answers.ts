@@ -1,0 +1,60 @@
+/** The answers' shapes, for the API's document. The tests hold real answers against them. */
+import { array, boolean, number, object, string, type AnyObjectSchema, type AnySchema } from 'yup';
+
+import { ERROR_CODES, REDEMPTION_STATUSES, REJECTION_CODES } from '../../src/rules';
+import { choice, instantSchema, profileSchema, RECORD_SCHEMAS, rewardSchema } from '../../src/rules/schemas';
+
+const text = string().defined();
+const flag = boolean().required();
+const count = number().integer().required();
+
+export function listOf(item: AnySchema): AnySchema {
+  return array(item).required();
+}
+
+/** A published item: what the back office sent, and what the server adds. */
+export function itemAnswer(input: AnyObjectSchema): AnyObjectSchema {
+  return input.shape({ id: text, publishedAt: instantSchema, fetchedAt: instantSchema, retired: boolean() });
+}
+
+export const recordLists = object(
+  Object.fromEntries(Object.entries(RECORD_SCHEMAS).map(([kind, schema]) => [kind, array(schema)])),
+);
+
+const redemption = object({
+  id: text,
+  rewardId: text,
+  title: text,
+  cost: count,
+  howToCollect: text,
+  claimCode: text,
+  status: choice(REDEMPTION_STATUSES).required(),
+  createdAt: instantSchema.required(),
+});
+
+export const ANSWERS = {
+  error: object({ error: choice(ERROR_CODES).required(), message: text }),
+  auth: object({ token: text, verified: flag, userId: string() }),
+  profile: profileSchema('9999-12-31').shape({
+    birthYear: number().integer().nullable(),
+    userId: text,
+    email: text,
+    createdAt: instantSchema.required(),
+    complete: flag,
+    username: text,
+    avatarUri: text.nullable(),
+  }),
+  username: object({ username: text }),
+  availability: object({ available: flag, suggestions: listOf(text) }),
+  avatar: object({ avatarUri: text }),
+  push: object({
+    accepted: listOf(text),
+    rejected: listOf(object({ id: text, error: choice(REJECTION_CODES).required(), message: string() })),
+  }),
+  pull: recordLists.shape({ cursor: text, more: flag }),
+  points: object({ balance: count, entries: listOf(RECORD_SCHEMAS.pointEntries) }),
+  reward: rewardSchema.shape({ id: text, redeemedThisMonth: count }),
+  adminReward: rewardSchema.shape({ id: text, retired: flag }),
+  redemption,
+  adminRedemption: redemption.shape({ username: text }),
+};

@@ -1,0 +1,43 @@
+import { lazy, object } from 'yup';
+
+import { profileSchema, usernameSchema } from '../../src/rules/schemas';
+import type { Context } from '../context';
+import { ANSWERS } from '../http/answers';
+import type { Api } from '../http/validation';
+import { latestToday, patchProfile, readProfile } from './profiles';
+import { availability, rename } from './usernames';
+
+const named = object({ username: usernameSchema });
+
+export function profileRoutes(api: Api, context: Context): void {
+  const { db, now } = context;
+  const patch = lazy(() => profileSchema(latestToday(now())));
+
+  api.get('/profile', { schema: { summary: 'Her profile', answer: ANSWERS.profile } }, ({ member }) =>
+    readProfile(db, member.id),
+  );
+
+  api.put(
+    '/profile',
+    { schema: { summary: 'Change the fields that are sent', body: patch, answer: ANSWERS.profile } },
+    async ({ member, body }) => {
+      await patchProfile(context, member.id, body);
+      return readProfile(db, member.id);
+    },
+  );
+
+  api.put(
+    '/username',
+    { schema: { summary: 'Change her username', body: named, answer: ANSWERS.username } },
+    async ({ member, body }) => {
+      await rename(db, member.id, body.username);
+      return body;
+    },
+  );
+
+  api.get(
+    '/username/availability',
+    { schema: { summary: 'Whether she can take a username', querystring: named, answer: ANSWERS.availability } },
+    ({ member, query }) => availability(db, member.id, query.username),
+  );
+}

@@ -1,0 +1,24 @@
+import type { AddressInfo } from 'node:net';
+
+import { buildServer } from './app';
+import { readSettings, type ServerOptions } from './settings';
+
+async function start(overrides: ServerOptions): Promise<void> {
+  const { host, port, ...options } = readSettings(process.env);
+  const app = await buildServer({ ...options, log: console.log, ...overrides });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+  await app.listen({ host, port });
+
+  const address = `http://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
+  console.log(`${overrides.standIn ? 'The stand-in' : 'Breast Health'} is running at ${address}`);
+}
+
+/** Runs a server with the environment's settings until a signal stops it. */
+export function run(overrides: ServerOptions = {}): void {
+  start(overrides).catch((error: NodeJS.ErrnoException) => {
+    const cause =
+      error.code === 'EADDRINUSE' ? 'the port is in use. Set PORT to another.' : error.message || error.code;
+    console.error(`The server could not start: ${cause}`);
+    process.exit(1);
+  });
+}

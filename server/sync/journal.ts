@@ -1,0 +1,152 @@
+/**
+ * A member's records and ledger form one journal, numbered without gaps. The database refuses a second row for a
+ * number or for a record's key, so a write made on stale knowledge fails whole.
+ */
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { sql } from 'kysely';
+
+import { awardKey, type Award, type Instant, type LocalDate, type PointEntry } from '../../src/rules';
+import { MEMBER_COLUMNS, type Member } from '../auth/sessions';
+import type { Context } from '../context';
+import { isPostgres } from '../db/engine';
+import type { Database, Tables } from '../db/tables';
+import { signedOut } from '../http/errors';
+import { advanceStreak } from '../points/streak';
+
+type Row = Tables['journal'];
+type Kind = Row['kind'];
+type Contents = Pick<Row, 'body' | 'amount' | 'revisions'>;
+
+/** Collects one request's changes and writes them together. It knows only the rows that it loaded or added. */
+export class Journal {
+  private readonly known = new Map<string, Contents>();
+  private readonly added = new Map<string, Pick<Row, 'kind' | 'key'> & Contents>();
+  private readonly replacedDays: LocalDate[] = [];
+  private readonly entryIds = new Map<string, string>();
+  private streak: string;
+
+  constructor(
+    private readonly db: Database,
+    private readonly member: Member,
+    private readonly now: Date,
+  ) {
+    this.streak = member.streak;
+  }
+
+  async load(keys: Partial<Record<Kind, string[]>>): Promise<void> {
+    for (const [kind, list] of Object.entries(keys)) {
+      if (list.length === 0) continue;
+      const rows = await this.db
+        .selectFrom('journal')
+        .select(['key', 'body', 'amount', 'revisions'])
+        .where('member_id', '=', this.member.id)
+        .where('kind', '=', kind as Kind)
+        .where('key', 'in', list)
+        .execute();
+      for (const row of rows) this.known.set(`${kind}/${row.key}`, row);
+    }
+  }
+
+  get(kind: Kind, key: string): Contents | undefined {
+    return this.added.get(`${kind}/${key}`) ?? this.known.get(`${kind}/${key}`);
+  }
+
+  /** False, and no change, when the key is already there. */
+  add(kind: Kind, key: string, contents: Partial<Contents> = {}): boolean {
+    if (this.get(kind, key)) return false;
+    this.put(kind, key, contents);
+    return true;
+  }
+
+  /** Day logs alone change. The new row goes to the journal's end, where the next pull finds it. */
+  replaceDay(date: LocalDate, contents: Partial<Contents>): void {
+    if (this.known.delete(`cycleLogs/${date}`)) this.replacedDays.push(date);
+    this.put('cycleLogs', date, contents);
+  }
+
+  /** An entry made for one of these claims takes the claim's id. */
+  adoptIds(claims: readonly PointEntry[]): void {
+    const byId = new Map(claims.map((claim) => [claim.id, awardKey(claim)]));
+    for (const [id, key] of byId) this.entryIds.set(key, id);
+  }
+
+  /** Once for each source and refId. */
+  pay(award: Award, createdAt: Instant = this.now.toISOString()): void {
+    const key = awardKey(award);
+    const entry: PointEntry = { id: this.entryIds.get(key) ?? randomUUID(), ...award, createdAt };
+    this.add('pointEntries', key, { body: JSON.stringify(entry), amount: entry.amount });
+  }
+
+  /** Counts new checks toward the streak, and pays every bonus that is due. */
+  countChecks(dates: readonly LocalDate[]): void {
+    const advanced = advanceStreak({ ...this.member, streak: this.streak }, dates, this.now);
+    if (!advanced) return;
+    this.streak = advanced.streak;
+    for (const bonus of advanced.bonuses) this.pay(bonus);
+  }
+
+  async write(): Promise<void> {
+    const { db, member } = this;
+    if (this.added.size === 0 && this.streak === member.streak) return;
+    await this.emptyReplacedDays();
+
+    const stamp = randomInt(2 ** 31);
+    const rows = [...this.added.values()].map((row, index): Row => ({
+      member_id: member.id,
+      seq: member.seq + index + 1,
+      stamp,
+      ...row,
+    }));
+    const head = { seq: member.seq + rows.length, streak: this.streak };
+    if (rows.length > 0 && isPostgres(db)) {
+      // One statement, so atomic with no transaction. The update runs first, and takes her lock.
+      const { numUpdatedRows } = await db
+        .with('appended', (inner) => inner.insertInto('journal').values(rows))
+        .updateTable('members')
+        .set(head)
+        .where('id', '=', member.id)
+        .executeTakeFirst();
+      if (numUpdatedRows === 0n) throw signedOut();
+      return;
+    }
+    await db.updateTable('members').set(head).where('id', '=', member.id).execute();
+    if (rows.length > 0) await db.insertInto('journal').values(rows).execute();
+  }
+
+  private put(kind: Kind, key: string, contents: Partial<Contents>): void {
+    this.added.set(`${kind}/${key}`, { kind, key, body: null, amount: null, revisions: null, ...contents });
+  }
+
+  /** The row stays, since a cursor may name it, but nothing that she wrote does. */
+  private async emptyReplacedDays(): Promise<void> {
+    if (this.replacedDays.length === 0) return;
+    await this.db
+      .updateTable('journal')
+      .set({ key: sql`'replaced/' || seq`, body: null, revisions: null })
+      .where('member_id', '=', this.member.id)
+      .where('kind', '=', 'cycleLogs')
+      .where('key', 'in', this.replacedDays)
+      .execute();
+  }
+}
+
+/** Runs `work` in a transaction that holds the member's lock, then writes what it added to her journal. */
+export function withJournal<Result>(
+  { db, now }: Context,
+  memberId: string,
+  work: (journal: Journal, trx: Database) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (trx) => {
+    const member = await trx
+      .updateTable('members')
+      .set({ seq: sql`seq` })
+      .where('id', '=', memberId)
+      .returning(MEMBER_COLUMNS)
+      .executeTakeFirstOrThrow(signedOut);
+    const journal = new Journal(trx, member, now());
+    const result = await work(journal, trx);
+    await journal.write();
+    return result;
+  });
+}

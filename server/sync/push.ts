@@ -1,0 +1,97 @@
+import { awardKey, examAward, quizAward, scoreQuiz } from '../../src/rules';
+import type { PointSource, PushAnswer, Quiz, QuizAttempt, RecordLists, RejectionCode } from '../../src/rules';
+import type { Member } from '../auth/sessions';
+import { findQuizzes } from '../content/items';
+import type { Context } from '../context';
+import { isPostgres, isUniqueViolation } from '../db/engine';
+import { applyDayLog } from './dayLogs';
+import { Journal, withJournal } from './journal';
+
+/** Why the ledger does not hold what a phone claimed. */
+const UNPAID: Record<PointSource, RejectionCode> = {
+  exam: 'not_earned',
+  questionnaire: 'not_earned',
+  quiz: 'not_earned',
+  streak: 'streak_superseded',
+  redemption: 'server_only',
+};
+
+/** Every attempt is kept, with the server's score. The first to arrive is paid, even if that is nothing. */
+function applyAttempt(journal: Journal, attempt: QuizAttempt, quiz: Quiz): void {
+  const score = scoreQuiz(quiz, attempt.answers);
+  const isNew = journal.add('quizAttempts', attempt.id, { body: JSON.stringify({ ...attempt, score }) });
+  const award = isNew && journal.add('quizzesTaken', quiz.id) && quizAward(quiz, score);
+  if (award) journal.pay(award, attempt.completedAt);
+}
+
+function applyBatch(journal: Journal, batch: RecordLists, quizzes: Quiz[]): PushAnswer {
+  const answer: PushAnswer = { accepted: [], rejected: [] };
+  const settle = (id: string, error?: RejectionCode): unknown =>
+    error ? answer.rejected.push({ id, error }) : answer.accepted.push(id);
+  journal.adoptIds(batch.pointEntries);
+
+  const newChecks = batch.checks.filter((check) => journal.add('checks', check.id, { body: JSON.stringify(check) }));
+  for (const check of newChecks) journal.pay(examAward(check.id), check.completedAt);
+  journal.countChecks(newChecks.map((check) => check.localDate));
+  for (const check of batch.checks) settle(check.id);
+
+  for (const log of batch.cycleLogs) settle(log.id, applyDayLog(journal, log) ? undefined : 'invalid_record');
+
+  for (const attempt of batch.quizAttempts.toSorted((a, b) => Date.parse(a.completedAt) - Date.parse(b.completedAt))) {
+    const quiz = quizzes.find(({ id }) => id === attempt.quizId);
+    if (quiz) applyAttempt(journal, attempt, quiz);
+    settle(attempt.id, quiz ? undefined : 'unknown_quiz');
+  }
+
+  for (const kind of ['baselineResets', 'clinicianContacts'] as const) {
+    for (const record of batch[kind]) {
+      journal.add(kind, record.id, { body: JSON.stringify(record) });
+      settle(record.id);
+    }
+  }
+
+  for (const claim of batch.pointEntries) {
+    settle(claim.id, journal.get('pointEntries', awardKey(claim)) ? undefined : UNPAID[claim.source]);
+  }
+  return answer;
+}
+
+/**
+ * The usual sync brings only new checks, so on PostgreSQL it is first tried as one statement with no lock and no
+ * look-up. Null when that guess was wrong: a record was there already, or another write came first.
+ */
+async function pushAsNew({ db, now }: Context, member: Member, batch: RecordLists): Promise<PushAnswer | null> {
+  if (!isPostgres(db) || batch.checks.length === 0 || batch.cycleLogs.length > 0) return null;
+  const journal = new Journal(db, member, now());
+  const answer = applyBatch(journal, batch, []);
+  if (answer.rejected.length > 0) return null;
+  try {
+    await journal.write();
+    return answer;
+  } catch (error) {
+    if (isUniqueViolation(error)) return null;
+    throw error;
+  }
+}
+
+/** Stores a batch whole or not at all. */
+export async function push(context: Context, member: Member, batch: RecordLists): Promise<PushAnswer> {
+  const answer = await pushAsNew(context, member, batch);
+  if (answer) return answer;
+
+  const ids = (records: { id: string }[]): string[] => records.map((record) => record.id);
+  const quizIds = batch.quizAttempts.map((attempt) => attempt.quizId);
+  const quizzes = await findQuizzes(context.db, quizIds);
+  return withJournal(context, member.id, async (journal) => {
+    await journal.load({
+      checks: ids(batch.checks),
+      cycleLogs: batch.cycleLogs.map((log) => log.date),
+      quizAttempts: ids(batch.quizAttempts),
+      quizzesTaken: quizIds,
+      baselineResets: ids(batch.baselineResets),
+      clinicianContacts: ids(batch.clinicianContacts),
+      pointEntries: batch.pointEntries.map(awardKey),
+    });
+    return applyBatch(journal, batch, quizzes);
+  });
+}

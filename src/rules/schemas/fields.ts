@@ -1,0 +1,49 @@
+/** The building blocks of every schema. A message is a stable code, since yup's own messages echo the value. */
+import { number, setLocale, string, type NumberSchema, type StringSchema } from 'yup';
+
+import { isLocalDate } from '../dates';
+
+export const VALIDATION_CODES = [
+  'required',
+  'invalid',
+  'too_short',
+  'too_long',
+  'too_small',
+  'too_big',
+  'not_whole',
+  'invalid_email',
+  'invalid_code',
+  'invalid_character',
+  'invalid_date',
+  'invalid_time',
+  'invalid_url',
+  'future_date',
+  'not_adult',
+  'no_such_option',
+] as const;
+export type ValidationCode = (typeof VALIDATION_CODES)[number];
+
+setLocale({
+  mixed: { required: 'required', defined: 'required', notNull: 'required', notType: 'invalid', oneOf: 'invalid' },
+  string: { min: 'too_short', max: 'too_long', matches: 'invalid' },
+  number: { min: 'too_small', max: 'too_big', integer: 'not_whole' },
+  array: { min: 'too_short', max: 'too_long', length: 'invalid' },
+});
+
+export function wholeNumber({ min, max }: { min: number; max: number }): NumberSchema {
+  return number().integer().min(min).max(max);
+}
+
+export function choice<Value extends string>(values: readonly Value[]): StringSchema<Value | undefined> {
+  return string<Value>().oneOf(values);
+}
+
+export const idSchema = string().matches(/^[\w:.-]{1,80}$/);
+
+export const localDateSchema = string()
+  .meta({ format: 'local-date' })
+  .test({ name: 'local-date', message: 'invalid_date', skipAbsent: true, test: isLocalDate });
+
+export const instantSchema = string()
+  .meta({ format: 'date-time' })
+  .matches(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$/, 'invalid_date');

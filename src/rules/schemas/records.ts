@@ -1,0 +1,144 @@
+/** The synced records. A refused record is a lost one, so nothing here depends on a clock or on other records. */
+import { array, boolean, number, object, string, type AnyObjectSchema } from 'yup';
+
+import { LIMITS } from '../limits';
+import {
+  ADVISORY_LEVELS,
+  DAY_SYMPTOMS,
+  FLOWS,
+  PERIOD_STATUSES,
+  PHASES,
+  POINT_SOURCES,
+  REASON_CODES,
+  RECOMMENDATIONS,
+  SCALE_SYMPTOMS,
+  SIDE_STATES,
+  SIDES,
+  type RecordKind,
+} from '../types';
+import { choice, idSchema, instantSchema, localDateSchema, wholeNumber } from './fields';
+
+const id = idSchema.required();
+const side = choice(SIDES);
+const scale = wholeNumber({ min: 0, max: 3 }).required();
+const coordinate = number().min(0).max(1).required();
+const cycleDay = number().integer().min(1).nullable().defined();
+const phase = choice(PHASES).nullable().defined();
+
+const findings = array(
+  object({
+    side: side.required(),
+    tenderness: scale,
+    swelling: scale,
+    pain: scale,
+    textureNote: string().max(LIMITS.textureNote).defined(),
+    discharge: boolean().required(),
+    skinChange: boolean().required(),
+    newLump: boolean().required(),
+    lesionsReported: wholeNumber({ min: 0, max: LIMITS.lesionsPerSide }).required(),
+    hotOrFever: boolean(),
+    state: choice(SIDE_STATES),
+  }).required(),
+)
+  .length(SIDES.length)
+  .required();
+
+const lesion = object({
+  id,
+  side: side.required(),
+  x: coordinate,
+  y: coordinate,
+  sizeMm: wholeNumber(LIMITS.sizeMm).nullable().defined(),
+  continues: idSchema,
+  outcome: choice(['same', 'changed']),
+  firstNoticed: localDateSchema,
+});
+
+const checkSchema = object({
+  id,
+  status: choice(['completed']).required(),
+  startedAt: instantSchema.required(),
+  completedAt: instantSchema.required(),
+  localDate: localDateSchema.required(),
+  cycleDay,
+  phase,
+  isBaseline: boolean().required(),
+  recommendation: choice(RECOMMENDATIONS).required(),
+  findings,
+  lesions: array(lesion.required())
+    .max(LIMITS.lesionsPerSide * SIDES.length)
+    .required(),
+  cycleEstimated: boolean(),
+  cycleProfile: object({
+    cycleLength: wholeNumber(LIMITS.cycleLength).required(),
+    periodLength: wholeNumber(LIMITS.periodLength).required(),
+    lastPeriodStart: localDateSchema.nullable().defined(),
+    periodStatus: choice(PERIOD_STATUSES),
+  }).default(undefined),
+  baseline: object({ id, localDate: localDateSchema.required(), cycleDay, phase, findings })
+    .nullable()
+    .default(undefined),
+  reasons: array(
+    object({
+      code: choice(REASON_CODES).required(),
+      side: side.required(),
+      symptom: choice(SCALE_SYMPTOMS),
+    }).required(),
+  ),
+  advisories: array(
+    object({
+      code: choice(Object.keys(ADVISORY_LEVELS)).required(),
+      side,
+      symptom: choice(SCALE_SYMPTOMS),
+      date: localDateSchema,
+    }).required(),
+  ),
+  goneLesionIds: array(id),
+});
+
+const note = string().max(LIMITS.dayNote);
+
+/** What she enters for a day. */
+export const dayLogSchema = object({
+  flow: choice(FLOWS).required(),
+  symptoms: array(choice(DAY_SYMPTOMS).required()).max(DAY_SYMPTOMS.length).required(),
+  note,
+  spotting: boolean(),
+});
+
+/** The same for a log whose note a merge has already made longer than a new one may be. */
+export const mergedDayLogSchema = dayLogSchema.shape({ note: note.max(LIMITS.mergedDayNote) });
+
+export const RECORD_SCHEMAS: Record<RecordKind, AnyObjectSchema> = {
+  checks: checkSchema,
+  cycleLogs: mergedDayLogSchema.shape({
+    id,
+    date: localDateSchema.required(),
+    note: note.max(LIMITS.mergedDayNote).defined(),
+    deleted: boolean(),
+    revision: idSchema,
+    editedFrom: array(id),
+  }),
+  quizAttempts: object({
+    id,
+    quizId: id,
+    answers: array(number().integer().required()).required(),
+    score: number(),
+    completedAt: instantSchema.required(),
+  }),
+  baselineResets: object({ id, checkId: id, createdAt: instantSchema.required() }),
+  clinicianContacts: object({
+    id,
+    date: localDateSchema.required(),
+    createdAt: instantSchema.required(),
+    flagKeys: array(string().required()).required(),
+  }),
+  pointEntries: object({
+    id,
+    amount: number().integer().required(),
+    source: choice(POINT_SOURCES).required(),
+    refId: id,
+    createdAt: instantSchema.required(),
+    title: string(),
+  }),
+};
