@@ -103,10 +103,12 @@ export function hasRoomForMark(draft: Draft, side: Side): boolean {
 function withMarkFollowed(draft: Draft, earlier: Lesion, outcome: MarkOutcome, newId: string): Draft {
   const carried = carriedMark(draft, earlier);
   if (outcome === 'gone') return carried ? removeMark(draft, carried.id) : draft;
-  if (carried) return editMark(draft, carried.id, { outcome });
+  // Last time's size is not passed off as today's for a lump that has changed.
+  const sizeMm = outcome === 'same' ? earlier.sizeMm : null;
+  if (carried) return carried.outcome === outcome ? draft : editMark(draft, carried.id, { outcome, sizeMm });
   // A mark that a full side cannot hold stays unresolved, and the next check asks about it again.
   if (!hasRoomForMark(draft, earlier.side)) return draft;
-  const lesions = [...draft.lesions, { ...earlier, id: newId, continues: earlier.id, outcome }];
+  const lesions = [...draft.lesions, { ...earlier, id: newId, continues: earlier.id, outcome, sizeMm }];
   return withCountMoved({ ...draft, lesions }, earlier.side, 1);
 }
 

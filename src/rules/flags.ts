@@ -12,6 +12,7 @@ import {
   findingKey,
   findingOf,
   firmerOf,
+  isQuiet,
   needsClinician,
   reasonsFor,
   recommendationFrom,
@@ -55,17 +56,20 @@ function flagsOfChecks(history: CheckHistory): RedFlag[] {
   const flags: RedFlag[] = [];
   let previous: Judged | null = null;
   for (const check of history.checks) {
-    const baseline = check.baseline ?? baselineFor(check, history);
+    // Most checks end here, which keeps launch quick however many there are.
+    if (isQuiet(check)) {
+      previous = check;
+      continue;
+    }
+    const verdict = verdictOf(check, history);
+    const baseline = verdict.baseline ?? baselineFor(check, history);
     const reasons = reasonsFor(check, baseline, previous);
     const advisories = answerAdvisories(check, baseline, previous);
-    const recommendation = firmerOf(check.recommendation, recommendationFrom(reasons));
-    const mayFlag =
-      recommendation !== 'routine' || advisories.length > 0 || check.advisories?.length || !check.baseline;
-    if (mayFlag) {
-      const verdict = verdictOf(check, history);
-      flags.push(...flagsOf(check, [...verdict.reasons, ...reasons], [...verdict.advisories, ...advisories]));
-    }
-    previous = { findings: check.findings, recommendation };
+    flags.push(...flagsOf(check, [...verdict.reasons, ...reasons], [...verdict.advisories, ...advisories]));
+    previous = {
+      findings: check.findings,
+      recommendation: firmerOf(check.recommendation, recommendationFrom(reasons)),
+    };
   }
   return flags;
 }

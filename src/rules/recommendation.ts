@@ -99,6 +99,18 @@ export function answerAdvisories(check: Answered, baseline: Answered | null, pre
   return mostPressingFirst(advisories);
 }
 
+/** True only for answers that call for no more than information, whatever they are compared with. */
+export function isQuiet({ findings }: Answered): boolean {
+  return findings.every(
+    (finding) =>
+      !(finding.newLump || finding.discharge || finding.skinChange || finding.hotOrFever) &&
+      finding.lesionsReported === 0 &&
+      finding.swelling === 0 &&
+      finding.tenderness < MODERATE &&
+      finding.pain < MODERATE,
+  );
+}
+
 /** The same for one finding, wherever it was worked out. */
 export function findingKey({ code, side, symptom }: Reason | Advisory): string {
   return [code, side, symptom].filter(Boolean).join(':');

@@ -16,7 +16,7 @@ export function countsTowardStreak(localDate: LocalDate, accountCreatedAt: Insta
   );
 }
 
-function runsOf(months: readonly LocalMonth[]): LocalMonth[][] {
+function monthRuns(months: readonly LocalMonth[]): LocalMonth[][] {
   const runs: LocalMonth[][] = [];
   for (const month of [...new Set(months)].sort()) {
     const run = runs.at(-1);
@@ -32,7 +32,7 @@ function runsOf(months: readonly LocalMonth[]): LocalMonth[][] {
  */
 export function streakBonusesOwed(months: readonly LocalMonth[], paidRefIds: readonly string[]): Award[] {
   const paid = new Set(paidRefIds);
-  return runsOf(months).flatMap((run) => {
+  return monthRuns(months).flatMap((run) => {
     const refIds = run.map((month) => `streak:${month}`);
     const earned = refIds.filter((_, index) => (index + 1) % STREAK_BONUS_MONTHS === 0);
     const shortfall = earned.length - refIds.filter((refId) => paid.has(refId)).length;
@@ -45,7 +45,7 @@ export function streakBonusesOwed(months: readonly LocalMonth[], paidRefIds: rea
 export function currentStreak(checks: readonly Pick<SelfCheck, 'localDate'>[], today: LocalDate): number {
   const lastDay = addDaysTo(today, ZONE_SLACK_DAYS);
   const months = checks.filter((check) => check.localDate <= lastDay).map((check) => monthOf(check.localDate));
-  const run = runsOf(months).at(-1) ?? [];
+  const run = monthRuns(months).at(-1) ?? [];
   const lastMonth = addMonthsTo(monthOf(today), -1);
   return run.some((month) => month >= lastMonth) ? run.length : 0;
 }
