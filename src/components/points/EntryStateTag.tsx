@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { Tag } from '@/components/ui/Tag';
+import { t } from '@/i18n';
+import type { EntryState } from '@/store/points';
+
+const isRefusal = (state: EntryState): state is Exclude<EntryState, 'synced' | 'pending'> =>
+  state !== 'synced' && state !== 'pending';
+
+export const stateInWords = (state: EntryState): string => t(isRefusal(state) ? 'points.refused' : `common.${state}`);
+
+export const refusalInWords = (state: EntryState): string | null =>
+  isRefusal(state) ? t(`points.refusals.${state}`) : null;
+
+export function EntryStateTag({ state }: { state: EntryState }): ReactElement {
+  const label = stateInWords(state);
+  if (state === 'synced') return <Tag label={label} icon="cloud-done-outline" />;
+  if (state === 'pending') return <Tag label={label} icon="time-outline" tone="warning" />;
+  return <Tag label={label} icon="close-circle-outline" tone="danger" />;
+}

@@ -1,0 +1,78 @@
+import { useMemo } from 'react';
+
+import {
+  ledgerBalance,
+  localDateOf,
+  monthOf,
+  type LocalDate,
+  type PointEntry,
+  type RecordLists,
+  type RejectionCode,
+  type SelfCheck,
+} from '@/rules';
+import { cachedOn } from '@/rules/lookup';
+import { pendingRowOf, type Snapshot } from '@/sync/snapshot';
+
+import { useMember } from './member';
+
+export interface PointBalance {
+  /** What the server has confirmed. */
+  spendable: number;
+  pending: number;
+}
+
+/** A code is the reason why the server refused the claim. */
+export type EntryState = 'synced' | 'pending' | RejectionCode;
+
+function stateOf(pending: Snapshot['pending'], entry: PointEntry): EntryState {
+  const row = pendingRowOf({ pending }, 'pointEntries', entry);
+  return row ? (row.refusal ?? 'pending') : 'synced';
+}
+
+export const useEntryState = (entry: PointEntry): EntryState => useMember(({ pending }) => stateOf(pending, entry));
+
+export const useEntries = (): PointEntry[] => useMember(({ records }) => records.pointEntries);
+
+const tallyOf = cachedOn((entries: PointEntry[]) =>
+  cachedOn((pending: Snapshot['pending']): PointBalance => {
+    const claims = pending.size === 0 ? [] : entries.filter((entry) => stateOf(pending, entry) !== 'synced');
+    return {
+      spendable: ledgerBalance(entries) - ledgerBalance(claims),
+      pending: ledgerBalance(claims.filter((entry) => stateOf(pending, entry) === 'pending')),
+    };
+  }),
+);
+
+const balanceOf = ({ records, pending }: Snapshot): PointBalance => tallyOf(records.pointEntries)(pending);
+
+/** A refused claim counts as neither spendable nor pending. */
+export const usePointBalance = (): PointBalance => useMember(balanceOf);
+
+/** By refId: each check, and for a month's streak bonus the first check of that month. */
+const checksByRef = cachedOn((checks: SelfCheck[]) => {
+  const found = new Map<string, SelfCheck>();
+  for (const check of checks) {
+    const bonus = `streak:${monthOf(check.localDate)}`;
+    found.set(check.id, check);
+    if (!found.has(bonus)) found.set(bonus, check);
+  }
+  return found;
+});
+
+export const checkBehind = (entry: PointEntry, checks: SelfCheck[]): SelfCheck | undefined =>
+  checksByRef(checks).get(entry.refId);
+
+/** A check's points keep the check's own day, wherever and whenever they were synced. */
+export function earnedOn(entry: PointEntry, { checks }: Pick<RecordLists, 'checks'>): LocalDate {
+  return checkBehind(entry, checks)?.localDate ?? localDateOf(new Date(entry.createdAt));
+}
+
+/** The check's own entry, then any streak bonus that it brought. */
+export function useEntriesOfCheck(checkId: string): PointEntry[] {
+  const entries = useEntries();
+  const checks = useMember(({ records }) => records.checks);
+  return useMemo(
+    () => entries.filter((entry) => checkBehind(entry, checks)?.id === checkId).sort((a, b) => b.amount - a.amount),
+    [entries, checks, checkId],
+  );
+}
