@@ -15,10 +15,6 @@ function sameContent(a: CycleLog, b: CycleLog): boolean {
   );
 }
 
-function emptied(): Pick<CycleLog, 'flow' | 'symptoms' | 'note'> {
-  return { flow: 'none', symptoms: [], note: '' };
-}
-
 function joinNotes(first: string, second: string): string {
   if (first.includes(second)) return first;
   return second.includes(first) ? second : `${first}\n${second}`;
@@ -41,7 +37,7 @@ function combine(stored: CycleLog, incoming: CycleLog, revision: string): CycleL
 /** The log to keep for a date when `incoming` arrives. It is `stored` itself when there is nothing to write. */
 export function mergeDayLog(stored: CycleLog | null, incoming: CycleLog, newRevision: string): CycleLog {
   const { editedFrom, ...content } = incoming;
-  const replacement = { ...content, ...(incoming.deleted && emptied()), revision: incoming.revision ?? newRevision };
+  const replacement = { ...content, revision: incoming.revision ?? newRevision };
   if (!stored || (stored.revision !== undefined && editedFrom?.includes(stored.revision))) return replacement;
   if (sameContent(stored, incoming)) return stored;
 
