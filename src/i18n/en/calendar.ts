@@ -38,7 +38,6 @@ export const calendar = {
     note: 'Note',
     noteHint: 'For you and your clinician. The app does not read it.',
     noteCount: '{{used}} of {{limit}} characters',
-    noteTooLong: 'A note holds at most {{limit}} characters. Shorten it to save.',
     saved: 'Day log saved',
     adviceTitle: 'Saved. Please read this',
     future: 'This day has not come yet, so it cannot be logged.',

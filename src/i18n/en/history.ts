@@ -7,6 +7,7 @@ export const history = {
   openReport: 'Report of {{date}}',
   strongest: { right: 'Right, strongest', left: 'Left, strongest' },
   marks: 'Marks',
+  labelled: '{{label}}: {{value}}',
   trends: {
     title: 'Trends',
     symptom: 'Symptom',
@@ -25,6 +26,5 @@ export const history = {
     unplotted_one: 'One check has no cycle day and is only in the table.',
     unplotted_other: '{{count}} checks have no cycle day and are only in the table.',
     whichCheck: 'Which check?',
-    sideValue: '{{side}}: {{value}}',
   },
 } as const;

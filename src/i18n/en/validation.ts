@@ -1,1 +1,28 @@
-export const validation = {} as const;
+import type { ValidationCode } from '@/rules/schemas';
+
+/** A key `<code>_<field>` gives that field a more exact message. */
+export const validation = {
+  required: 'Fill this in.',
+  invalid: 'That cannot be used here.',
+  too_short: 'That is too short.',
+  too_long: 'That is too long.',
+  too_small: 'That number is too small.',
+  too_big: 'That number is too big.',
+  not_whole: 'Use a whole number.',
+  invalid_email: 'Enter an address like name@example.com.',
+  invalid_code: 'The code has 6 digits.',
+  invalid_character: 'Use only letters A to Z, digits and _.',
+  invalid_date: 'That is not a date.',
+  invalid_time: 'That is not a time.',
+  invalid_url: 'That is not a web address.',
+  future_date: 'That date is in the future.',
+  not_adult: 'This app is for adults, 18 or older.',
+  no_such_option: 'That is not one of the choices.',
+
+  required_email: 'Enter your e-mail address.',
+  required_password: 'Enter your password.',
+  required_code: 'Enter the code from the e-mail.',
+  too_short_password: 'Use at least 8 characters.',
+  too_long_password: 'Use at most 128 characters.',
+  too_long_note: 'A note holds at most 300 characters. Shorten it to save.',
+} as const satisfies Record<ValidationCode, string> & Record<string, string>;
