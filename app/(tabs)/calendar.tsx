@@ -1,13 +1,55 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { CalendarKey } from '@/components/calendar/CalendarKey';
+import { MonthGrid } from '@/components/calendar/MonthGrid';
+import { openDayLog } from '@/components/calendar/openDayLog';
+import { cycleInWords } from '@/components/cycle/cycleWords';
+import { AdvisoryList } from '@/components/findings/AdvisoryList';
+import { LearnedCycleOffer } from '@/components/findings/LearnedCycleOffer';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Pager } from '@/components/ui/Pager';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
+import { formatMonth } from '@/i18n/dates';
+import { addMonthsTo, hasPeriods, logAdvisories, monthOf, readCycle } from '@/rules';
+import { useHistory } from '@/store/member';
+import { useToday } from '@/store/today';
 
 export default function CalendarScreen(): ReactElement {
+  const history = useHistory();
+  const today = useToday();
+  const [monthsAhead, setMonthsAhead] = useState(0);
+
+  const month = addMonthsTo(monthOf(today), monthsAhead);
+  const cycle = readCycle(today, history.profile, history.cycleLogs);
+  // Missed periods still hold today, however long ago they began to.
+  const advisories = logAdvisories(history, today).filter(
+    ({ code, date }) => date?.startsWith(month) || (code === 'missed_periods' && monthsAhead === 0),
+  );
+
   return (
     <Screen>
-      <PageTitle title={t('shell.tabs.calendar')} />
+      <PageTitle
+        title={t('calendar.title')}
+        subtitle={cycle ? t('calendar.todayIs', { position: cycleInWords(cycle) }) : t('calendar.subtitle')}
+      />
+      {!cycle && hasPeriods(history.profile) && <Notice text={t('calendar.noStart')} />}
+      <Pager
+        back={{ label: t('calendar.previousMonth'), onPress: () => setMonthsAhead(monthsAhead - 1) }}
+        forward={{ label: t('calendar.nextMonth'), onPress: () => setMonthsAhead(monthsAhead + 1) }}
+      >
+        <AppText variant="subheading" level={2} centered>
+          {formatMonth(month)}
+        </AppText>
+      </Pager>
+      <MonthGrid month={month} />
+      <Button icon="add-circle-outline" label={t('calendar.logToday')} onPress={() => openDayLog(today)} />
+      <AdvisoryList advisories={advisories} />
+      <LearnedCycleOffer />
+      <CalendarKey />
     </Screen>
   );
 }

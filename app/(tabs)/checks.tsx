@@ -1,13 +1,58 @@
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { StartCheckButton } from '@/components/check/StartCheckButton';
+import { CheckCard } from '@/components/history/CheckCard';
+import { Trends } from '@/components/history/Trends';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
 import { PageTitle } from '@/components/ui/PageTitle';
-import { Screen } from '@/components/ui/Screen';
+import { listPadding, Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
+import { useMember } from '@/store/member';
+import { space } from '@/theme';
 
 export default function ChecksScreen(): ReactElement {
+  const checks = useMember((snapshot) => snapshot.history.checks);
+  const title = <PageTitle title={t('history.title')} subtitle={t('history.subtitle')} />;
+
+  if (checks.length === 0) {
+    return (
+      <Screen>
+        {title}
+        <EmptyState icon="hand-left-outline" text={t('history.empty')}>
+          <StartCheckButton />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
   return (
-    <Screen>
-      <PageTitle title={t('shell.tabs.checks')} />
+    <Screen list>
+      <FlashList
+        data={[...checks].reverse()}
+        keyExtractor={(check) => check.id}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <CheckCard check={item} />
+          </View>
+        )}
+        // A new check belongs at the top, in view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={listPadding}
+        ListHeaderComponent={
+          <Column gap="md">
+            {title}
+            <StartCheckButton />
+            <Trends />
+            <Section title={t('history.pastChecks')} icon="time-outline" />
+          </Column>
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ item: { paddingVertical: space.sm } });

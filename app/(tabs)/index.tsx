@@ -1,13 +1,31 @@
 import type { ReactElement } from 'react';
 
-import { PageTitle } from '@/components/ui/PageTitle';
+import { StartCheckButton } from '@/components/check/StartCheckButton';
+import { RedFlagBanner } from '@/components/findings/RedFlagBanner';
+import { DueCard } from '@/components/home/DueCard';
+import { HabitCards } from '@/components/home/HabitCards';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { LatestCheck } from '@/components/home/LatestCheck';
+import { NewQuizCard } from '@/components/quiz/NewQuizCard';
+import { SyncNotice } from '@/components/shell/SyncNotice';
+import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
 
 export default function HomeScreen(): ReactElement {
   return (
     <Screen>
-      <PageTitle title={t('shell.tabs.index')} />
+      <HomeHeader />
+      <RedFlagBanner />
+      <StartCheckButton />
+      <SyncNotice />
+      <DueCard />
+      <HabitCards />
+      <LatestCheck />
+      <NewQuizCard />
+      <AppText variant="caption" color="muted">
+        {t('common.notDiagnosis')}
+      </AppText>
     </Screen>
   );
 }

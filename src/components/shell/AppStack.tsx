@@ -34,6 +34,7 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="profile-setup" />
           <Stack.Screen name="self-check" options={MODAL} />
+          <Stack.Screen name="day/[date]" options={MODAL} />
         </Stack.Protected>
         <Stack.Protected guard={stage === 'signedOut'}>
           <Stack.Screen name="(auth)/sign-in" />

@@ -7,9 +7,9 @@ export const calendar = {
   nextMonth: 'Next month',
   weekdayLetters: { 1: 'M', 2: 'T', 3: 'W', 4: 'T', 5: 'F', 6: 'S', 7: 'S' },
   today: 'Today',
+  todayIs: 'Today: {{position}}',
   logToday: 'Log today',
   estimatedLetter: '{{letter}}?',
-  selfCheckDone: 'Self-check',
   legend: {
     estimated: 'A dashed day with “?” is estimated: no period start is logged for that cycle.',
     flow: 'Bleeding',
@@ -41,7 +41,6 @@ export const calendar = {
     saved: 'Day log saved',
     adviceTitle: 'Saved. Please read this',
     future: 'This day has not come yet, so it cannot be logged.',
-    badDate: 'That is not a date.',
     delete: 'Delete log',
     deleteTitle: 'Delete this day’s log?',
     deleteMessage: 'Its flow, symptoms and note are removed from all your devices.',

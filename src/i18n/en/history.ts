@@ -5,8 +5,16 @@ export const history = {
   empty: 'No checks yet. Your first one becomes your baseline, and later ones are read against it.',
   baseline: 'Baseline',
   openReport: 'Report of {{date}}',
-  strongest: { right: 'Right, strongest', left: 'Left, strongest' },
-  marks: 'Marks',
+  brief: {
+    hotOrFever: 'Heat or fever',
+    marks_one: '1 mark',
+    marks_other: '{{count}} marks',
+    discharge: 'Discharge',
+    skinChange: 'Skin change',
+    symptom: '{{scale}} {{symptom}}',
+    note: 'A note',
+    nothing: 'Nothing noted',
+  },
   labelled: '{{label}}: {{value}}',
   trends: {
     title: 'Trends',

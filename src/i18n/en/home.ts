@@ -1,1 +1,18 @@
-export const home = {} as const;
+export const home = {
+  title: 'Home',
+  openProfile: 'Your profile, {{username}}',
+  due: {
+    label: 'Next check',
+    now: 'Due now',
+    today: 'Due today',
+    since: 'Due since {{date}}',
+    afterPeriod: 'Breasts are often least tender just after a period: for you, about {{from}} to {{to}}.',
+  },
+  streak: 'Streak',
+  months_one: '{{count}} month',
+  months_other: '{{count}} months',
+  points: 'Points',
+  pendingPoints: '+{{count}} pending',
+  latest: 'Latest check',
+  firstCheck: 'Your first check becomes your baseline. Each later one is read against it and your cycle.',
+} as const;

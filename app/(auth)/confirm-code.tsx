@@ -1,0 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
+import { useFormik } from 'formik';
+import type { ReactElement } from 'react';
+import { object } from 'yup';
+
+import { CodeField } from '@/components/auth/AuthFields';
+import { Brand } from '@/components/auth/Brand';
+import { ResendButton } from '@/components/auth/ResendButton';
+import { SubmitButton } from '@/components/auth/SubmitButton';
+import { Button } from '@/components/ui/Button';
+import { textFieldProps } from '@/components/ui/form';
+import { PageTitle } from '@/components/ui/PageTitle';
+import { Screen } from '@/components/ui/Screen';
+import { t } from '@/i18n';
+import { codeSchema } from '@/rules/schemas';
+import { continueConfirmation, signOut, useAccount } from '@/store/account';
+
+const schema = object({ code: codeSchema });
+
+export default function ConfirmCodeScreen(): ReactElement {
+  const session = useAccount((account) => account.session);
+  const call = useMutation({ mutationFn: (code: string) => continueConfirmation(code) });
+  const form = useFormik({
+    initialValues: { code: '' },
+    validationSchema: schema,
+    onSubmit: (values) => void (call.isPending || call.mutate(schema.cast(values).code)),
+  });
+
+  return (
+    <Screen>
+      <Brand />
+      <PageTitle title={t('auth.code.title')} subtitle={t('auth.code.sentTo', { email: session?.email })} />
+      <CodeField {...textFieldProps(form, 'code')} onSubmitEditing={form.submitForm} />
+      <SubmitButton call={call} icon="checkmark" label={t('auth.code.submit')} onPress={form.submitForm} />
+      <ResendButton sentAt={session?.codeSentAt ?? 0} onResend={() => continueConfirmation()} />
+      <Button variant="plain" label={t('auth.code.otherAddress')} onPress={signOut} />
+    </Screen>
+  );
+}

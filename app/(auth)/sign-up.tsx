@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Brand } from '@/components/auth/Brand';
+import { CredentialsForm } from '@/components/auth/CredentialsForm';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { PageTitle } from '@/components/ui/PageTitle';
+import { Screen } from '@/components/ui/Screen';
+import { t } from '@/i18n';
+
+export default function SignUpScreen(): ReactElement {
+  return (
+    <Screen>
+      <Brand />
+      <PageTitle title={t('auth.signup.title')} />
+      <CredentialsForm step="signup" />
+      <Button variant="plain" label={t('auth.signup.other')} onPress={() => router.dismissTo('/sign-in')} />
+      <AppText variant="secondary" color="muted">
+        {t('common.notDiagnosis')}
+      </AppText>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { getISODay } from 'date-fns/getISODay';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { t } from '@/i18n';
+import { noonOf } from '@/i18n/dates';
+import { addDaysTo, monthOf, readCycle, type LocalDate, type LocalMonth } from '@/rules';
+import { useHistory } from '@/store/member';
+import { useToday } from '@/store/today';
+
+import { DayCell } from './DayCell';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+
+/** Whole weeks from Monday, so the first and last reach into the months beside. */
+function weeksOf(month: LocalMonth): LocalDate[][] {
+  const first = `${month}-01`;
+  const weeks: LocalDate[][] = [];
+  for (
+    let monday = addDaysTo(first, 1 - getISODay(noonOf(first)));
+    monthOf(monday) <= month;
+    monday = addDaysTo(monday, 7)
+  ) {
+    weeks.push(WEEKDAYS.map((weekday) => addDaysTo(monday, weekday - 1)));
+  }
+  return weeks;
+}
+
+export function MonthGrid({ month }: { month: LocalMonth }): ReactElement {
+  const { profile, cycleLogs } = useHistory();
+  const today = useToday();
+  const logs = cycleLogs.filter((log) => log.date.startsWith(month));
+
+  return (
+    <View style={styles.grid}>
+      <View style={styles.week} aria-hidden>
+        {WEEKDAYS.map((weekday) => (
+          <AppText key={weekday} variant="caption" color="muted" centered style={styles.slot}>
+            {t(`calendar.weekdayLetters.${weekday}`)}
+          </AppText>
+        ))}
+      </View>
+      {weeksOf(month).map((week) => (
+        <View key={week[0]} style={styles.week}>
+          {week.map((date) => (
+            <View key={date} style={styles.slot}>
+              {monthOf(date) === month && (
+                <DayCell
+                  date={date}
+                  today={today}
+                  cycle={readCycle(date, profile, cycleLogs)}
+                  log={logs.find((log) => log.date === date)}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reaches into the screen's margins, so that seven full-size targets fit a 320 pt phone.
+  grid: { minWidth: 308, width: '100%', alignSelf: 'center' },
+  week: { flexDirection: 'row' },
+  slot: { flex: 1 },
+});

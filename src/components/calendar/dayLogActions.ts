@@ -1,0 +1,52 @@
+import { ask } from '@/components/ui/ask';
+import { t } from '@/i18n';
+import { today } from '@/platform/stamps';
+import { logAdvisories, wouldStartShortCycle, type Advisory, type CycleLog } from '@/rules';
+import { useMember } from '@/store/member';
+import { saveEdit } from '@/store/saving';
+import { deleteDayLog, saveDayLog, type DayLogFields } from '@/sync/dayLogEdits';
+
+const currentAdvisories = (): Advisory[] => logAdvisories(useMember.getState().history, today());
+
+/** Null when she is asked and cancels. */
+async function isSpotting({ date, flow, spotting }: DayLogFields): Promise<boolean | null> {
+  const { profile, cycleLogs } = useMember.getState().history;
+  if (flow === 'none') return false;
+  if (spotting || !wouldStartShortCycle(date, profile, cycleLogs)) return Boolean(spotting);
+
+  const answer = await ask({
+    icon: 'water-outline',
+    title: t('calendar.day.shortCycle.title'),
+    message: t('calendar.day.shortCycle.message'),
+    answers: [
+      { value: 'period', label: t('calendar.day.shortCycle.period'), variant: 'outlined' },
+      { value: 'spotting', label: t('calendar.day.shortCycle.spotting') },
+    ],
+  });
+  return answer && answer === 'spotting';
+}
+
+/** Resolves to the advisories that this log has raised, or to null when she cancels. */
+export async function submitDayLog(fields: DayLogFields, shown: CycleLog | null): Promise<Advisory[] | null> {
+  const spotting = await isSpotting(fields);
+  if (spotting === null) return null;
+
+  const before = currentAdvisories();
+  await saveEdit(saveDayLog({ ...fields, note: fields.note.trim(), spotting }, shown));
+  return currentAdvisories().filter(
+    ({ code, date }) => !before.some((held) => held.code === code && held.date === date),
+  );
+}
+
+/** Resolves to whether it was deleted. */
+export async function confirmDeletion(shown: CycleLog): Promise<boolean> {
+  const confirmed = await ask({
+    icon: 'trash-outline',
+    tone: 'danger',
+    title: t('calendar.day.deleteTitle'),
+    message: t('calendar.day.deleteMessage'),
+    answers: [{ value: 'delete', label: t('calendar.day.delete'), tone: 'danger' }],
+  });
+  if (confirmed) await saveEdit(deleteDayLog(shown));
+  return confirmed !== null;
+}

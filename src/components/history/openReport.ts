@@ -1,0 +1,3 @@
+import { router } from 'expo-router';
+
+export const openReport = (id: string): void => router.push({ pathname: '/report/[id]', params: { id } });
