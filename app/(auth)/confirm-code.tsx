@@ -29,7 +29,7 @@ export default function ConfirmCodeScreen(): ReactElement {
   return (
     <Screen>
       <Brand />
-      <PageTitle title={t('auth.code.title')} subtitle={t('auth.code.sentTo', { email: session?.email })} />
+      <PageTitle title={t('auth.code.title')} subtitle={t('auth.code.sentTo', { email: session?.email ?? '' })} />
       <CodeField {...textFieldProps(form, 'code')} onSubmitEditing={form.submitForm} />
       <SubmitButton call={call} icon="checkmark" label={t('auth.code.submit')} onPress={form.submitForm} />
       <ResendButton sentAt={session?.codeSentAt ?? 0} onResend={() => continueConfirmation()} />

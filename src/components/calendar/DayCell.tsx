@@ -40,7 +40,7 @@ export function DayCell({ date, today, cycle, log }: DayCellProps): ReactElement
     cycle && cycleInWords(cycle),
     ...(log ? logInWords(log) : []),
   ];
-  const letter = cycle && t(`common.phaseLetters.${cycle.phase}`);
+  const letter = cycle ? t(`common.phaseLetters.${cycle.phase}`) : '';
   const paint = {
     backgroundColor: colors[cycle && !cycle.estimated ? tintOf(cycle.phase) : 'card'],
     borderColor: colors[cycle?.phase ?? 'border'],

@@ -11,7 +11,7 @@ import { useToday } from '@/store/today';
 
 import { DayCell } from './DayCell';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 
 /** Whole weeks from Monday, so the first and last reach into the months beside. */
 function weeksOf(month: LocalMonth): LocalDate[][] {
@@ -22,7 +22,7 @@ function weeksOf(month: LocalMonth): LocalDate[][] {
     monthOf(monday) <= month;
     monday = addDaysTo(monday, 7)
   ) {
-    weeks.push(WEEKDAYS.map((weekday) => addDaysTo(monday, weekday - 1)));
+    weeks.push(WEEKDAYS.map((weekday) => addDaysTo(monday, weekday)));
   }
   return weeks;
 }

@@ -10,7 +10,7 @@ import { t } from '@/i18n';
 import { useMember } from '@/store/member';
 
 export function HomeHeader(): ReactElement {
-  const username = useMember((snapshot) => snapshot.documents.member?.username);
+  const username = useMember((snapshot) => snapshot.documents.member?.username ?? '');
   return (
     <Row spread>
       <PageTitle title={t('home.title')} subtitle={username} />

@@ -5,7 +5,7 @@ export const calendar = {
   estimatedPosition: '{{position}} (estimated: {{count}} days since the last known period start)',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
-  weekdayLetters: { 1: 'M', 2: 'T', 3: 'W', 4: 'T', 5: 'F', 6: 'S', 7: 'S' },
+  weekdayLetters: ['M', 'T', 'W', 'T', 'F', 'S', 'S'],
   today: 'Today',
   todayIs: 'Today: {{position}}',
   logToday: 'Log today',
