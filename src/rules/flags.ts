@@ -100,9 +100,11 @@ export function draftFlags(draft: Draft, history: CheckHistory): RedFlag[] {
 
 const closedKeys = cachedOn((contacts: ClinicianContact[]) => new Set(contacts.flatMap((contact) => contact.flagKeys)));
 
+const logFlagKey = ({ code, date }: Advisory): string => `log:${code}:${date}`;
+
 function openEpisodeFlags(episodes: Episode[], closed: Set<string>, today: LocalDate): RedFlag[] {
   return episodes.flatMap((episode): RedFlag[] => {
-    const keyOn = (day: number): string => `log:${episode.code}:${dateOfDay(day)}`;
+    const keyOn = (day: number): string => logFlagKey({ code: episode.code, date: dateOfDay(day) });
     const key = keyOn(episode.heldFrom);
     // Filling in earlier days moves the key, so a contact about any day of the run closes it.
     if (closed.has(key) || episode.days.some((day) => closed.has(keyOn(day)))) return [];
@@ -123,4 +125,17 @@ export function openFlags(history: HealthHistory, draft: Draft | null, today: Lo
   const drafted = draft && !checkById(history.checks, draft.id) ? draftFlags(draft, history) : [];
   const answered = [...drafted, ...checkFlags(history)].filter((flag) => !closed.has(flag.key));
   return [...answered, ...openEpisodeFlags(flaggedEpisodes(history), closed, today)].sort(urgentThenNewest);
+}
+
+/** Her latest contact about a check's answers, or about the day-log advisories that its report covers. */
+export function contactDateOf(check: Source, fromLogs: Advisory[], history: HealthHistory): LocalDate | null {
+  const logKeys = fromLogs.map(logFlagKey);
+  const concerns = (key: string): boolean => key.startsWith(`${check.id}:`) || logKeys.includes(key);
+  const dates = history.clinicianContacts.filter(({ flagKeys }) => flagKeys.some(concerns)).map(({ date }) => date);
+  return dates.sort().at(-1) ?? null;
+}
+
+/** A contact cannot have been about what she found after it. Travelling west can date a flag after today. */
+export function flagsClosedOn(date: LocalDate, flags: RedFlag[], today: LocalDate): RedFlag[] {
+  return flags.filter((flag) => flag.date <= date || date === today);
 }

@@ -27,7 +27,7 @@ export {
 export { completeDraft, stepIsComplete, unansweredQuestions, type RequiredQuestion } from './draftCompletion';
 export { nextDueDate } from './dueDate';
 export { educationTopics } from './education';
-export { draftFlags, openFlags } from './flags';
+export { draftFlags, flagsClosedOn, openFlags } from './flags';
 export { logAdvisories } from './logAdvisories';
 export { describeMark, landmarkPoint, pointAt } from './markPosition';
 export { earlierMarks, markHistory, type MarkSighting } from './marks';

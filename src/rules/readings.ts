@@ -111,6 +111,8 @@ export interface Report {
   advisories: Advisory[];
   /** Open flags that this report does not already state as a reason or an advisory. */
   openFlags: RedFlag[];
+  /** When she contacted a clinician about what this report states. Null while any of that is still open. */
+  contactDate: LocalDate | null;
   /** `routine`, with no urgent or book advisory and no open flag. Only then is the wording calm. */
   calm: boolean;
   baseline: BaselineSnapshot | null;

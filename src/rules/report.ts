@@ -2,7 +2,7 @@ import { checkBefore, checkById } from './baseline';
 import { cycleOfCheck } from './cycle';
 import { cyclicalHints } from './cyclicalHints';
 import { dayNumber } from './dates';
-import { callsForClinician, checkFlags } from './flags';
+import { callsForClinician, checkFlags, contactDateOf } from './flags';
 import { logAdvisoriesWithin } from './logAdvisories';
 import { RECENT_DAYS, summariseLogs } from './logSummary';
 import { goneMarks } from './marks';
@@ -57,6 +57,7 @@ export function readReport(check: SelfCheck, history: HealthHistory, flags: RedF
     reasons,
     advisories,
     openFlags: flags.filter((flag) => !isStated(flag)),
+    contactDate: flags.some(isStated) ? null : contactDateOf(check, fromLogs, history),
     calm: recommendation === 'routine' && flags.length === 0 && !advisories.some(callsForClinician),
     baseline,
     changes: baseline ? changesFrom(baseline, check) : [],

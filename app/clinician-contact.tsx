@@ -1,0 +1,1 @@
+export { ContactForm as default } from '@/components/report/ContactForm';

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { LearnedCycleOffer } from '@/components/findings/LearnedCycleOffer';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { t } from '@/i18n';
+import { hasPeriods, type Report } from '@/rules';
+import { useProfile } from '@/store/member';
+
+import { CycleStrip } from './CycleStrip';
+import { logSummaryLines } from './cycleWords';
+import { CyclicalHints } from './CyclicalHints';
+
+export function CycleSection({ report }: { report: Report }): ReactElement {
+  const { check, cycle, baselineCycle, differentPhases, hints, logSummary } = report;
+  const profile = useProfile();
+  const withoutCycle = hasPeriods(check.cycleProfile ?? profile) ? 'unknown' : 'noPeriods';
+
+  return (
+    <Section title={t('report.cycle.title')}>
+      <Card gap="md" testID="cycle">
+        {cycle ? (
+          <>
+            <CycleStrip label={t('report.cycle.thisCheck')} cycle={cycle} />
+            {baselineCycle && <CycleStrip label={t('report.cycle.baseline')} cycle={baselineCycle} hollow />}
+            {differentPhases && <AppText variant="secondary">{t('report.cycle.differentPhases')}</AppText>}
+            <AppText variant="caption" color="muted">
+              {t('report.cycle.fromDates')}
+            </AppText>
+          </>
+        ) : (
+          <AppText variant="secondary">{t(`report.cycle.${withoutCycle}`)}</AppText>
+        )}
+      </Card>
+      <CyclicalHints hints={hints} />
+      <Card gap="xs" testID="log-summary">
+        <AppText variant="caption" color="muted" level={3}>
+          {t('report.logs.title', { days: logSummary.days })}
+        </AppText>
+        {logSummaryLines(logSummary).map((line) => (
+          <AppText key={line} variant="secondary">
+            {line}
+          </AppText>
+        ))}
+      </Card>
+      <LearnedCycleOffer />
+    </Section>
+  );
+}
