@@ -11,7 +11,7 @@ export { awardKey, examAward, ledgerBalance, POINTS, quizAward, scoreQuiz, secti
 export { completedSections, DEFAULT_PROFILE, hasPeriods, missingProfileFields } from './profile';
 export { countsTowardStreak, currentStreak, monthsToNextBonus, STREAK_BONUS_MONTHS, streakBonusesOwed } from './streak';
 
-export { currentBaseline } from './baseline';
+export { checkById, currentBaseline } from './baseline';
 export { cycleOfCheck, cycleOn, daysAfterNextPeriod, phaseBands, readCycle } from './cycle';
 export {
   answerQuestion,

@@ -24,7 +24,9 @@ export function BaselineReset({ check }: { check: SelfCheck }): ReactElement {
     const confirmed = await ask({
       title: t('report.baseline.question'),
       message: t('report.baseline.effect'),
-      children: warn && <Notice tone="warning" title={t('report.baseline.warningTitle')} text={t('report.baseline.warning')} />,
+      children: warn && (
+        <Notice tone="warning" title={t('report.baseline.warningTitle')} text={t('report.baseline.warning')} />
+      ),
       answers: [
         warn
           ? { value: 'reset', label: t('report.baseline.confirmAnyway'), variant: 'outlined', tone: 'warning' }
@@ -38,7 +40,13 @@ export function BaselineReset({ check }: { check: SelfCheck }): ReactElement {
   return (
     <>
       <ErrorNotice error={reset.error} onRetry={() => reset.mutate()} />
-      <Button variant="outlined" icon="bookmark-outline" label={t('report.baseline.reset')} busy={reset.isPending} onPress={confirmReset} />
+      <Button
+        variant="outlined"
+        icon="bookmark-outline"
+        label={t('report.baseline.reset')}
+        busy={reset.isPending}
+        onPress={confirmReset}
+      />
     </>
   );
 }

@@ -41,7 +41,13 @@ export function ContactForm(): ReactElement {
   const closing = date && !error ? flagsClosedOn(date, flags, today) : flags;
   const staying = flags.filter((flag) => !closing.includes(flag));
   const save = useMutation({
-    mutationFn: (day: LocalDate) => saveEdit(recordContact(day, closing.map((flag) => flag.key))),
+    mutationFn: (day: LocalDate) =>
+      saveEdit(
+        recordContact(
+          day,
+          closing.map((flag) => flag.key),
+        ),
+      ),
     onSuccess: () => {
       showToast(t('report.contact.saved'));
       goBack();
@@ -60,10 +66,21 @@ export function ContactForm(): ReactElement {
     );
   }
   return (
-    <Screen header={header} footer={<Button icon="checkmark" label={t('common.save')} busy={save.isPending || save.isSuccess} onPress={submit} />}>
+    <Screen
+      header={header}
+      footer={
+        <Button icon="checkmark" label={t('common.save')} busy={save.isPending || save.isSuccess} onPress={submit} />
+      }
+    >
       <ErrorNotice error={save.error} onRetry={submit} />
       <AppText>{t('report.contact.intro')}</AppText>
-      <DateField label={t('report.contact.date')} value={date} latest={today} error={submitted ? error : undefined} onChange={setDate} />
+      <DateField
+        label={t('report.contact.date')}
+        value={date}
+        latest={today}
+        error={submitted ? error : undefined}
+        onChange={setDate}
+      />
       <Card testID="closing-flags">
         <AppText bold level={2}>
           {t('report.contact.closes')}

@@ -9,7 +9,7 @@ import { hasPeriods, type Report } from '@/rules';
 import { useProfile } from '@/store/member';
 
 import { CycleStrip } from './CycleStrip';
-import { logSummaryLines } from './cycleWords';
+import { logSummaryLines } from './logWords';
 import { CyclicalHints } from './CyclicalHints';
 
 export function CycleSection({ report }: { report: Report }): ReactElement {
@@ -23,7 +23,7 @@ export function CycleSection({ report }: { report: Report }): ReactElement {
         {cycle ? (
           <>
             <CycleStrip label={t('report.cycle.thisCheck')} cycle={cycle} />
-            {baselineCycle && <CycleStrip label={t('report.cycle.baseline')} cycle={baselineCycle} hollow />}
+            {baselineCycle && <CycleStrip label={t('report.cycle.baseline')} cycle={baselineCycle} />}
             {differentPhases && <AppText variant="secondary">{t('report.cycle.differentPhases')}</AppText>}
             <AppText variant="caption" color="muted">
               {t('report.cycle.fromDates')}

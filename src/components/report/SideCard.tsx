@@ -49,7 +49,8 @@ function Note({ label, text }: { label: string; text?: string }): ReactElement |
 
 export function SideCard({ report, side }: { report: Report; side: Side }): ReactElement {
   const rows = answerRows(report, side);
-  const hasOwnLine = ({ kind, level, change }: AnswerRow): boolean => kind === 'scale' || Boolean(level) || change !== 0;
+  const hasOwnLine = ({ kind, level, change }: AnswerRow): boolean =>
+    kind === 'scale' || Boolean(level) || change !== 0;
   const absent = rows.filter((row) => row.kind === 'sign' && row.level === 0 && !hasOwnLine(row));
   return (
     <Card gap="md" testID={`side-${side}`}>
@@ -67,7 +68,9 @@ export function SideCard({ report, side }: { report: Report; side: Side }): Reac
         )}
       </Column>
       <Note label={t('report.sides.note')} text={findingOf(report.check, side).textureNote} />
-      {report.baseline && <Note label={t('report.sides.baselineNote')} text={findingOf(report.baseline, side).textureNote} />}
+      {report.baseline && (
+        <Note label={t('report.sides.baselineNote')} text={findingOf(report.baseline, side).textureNote} />
+      )}
       <SideMarks report={report} side={side} />
     </Card>
   );

@@ -17,11 +17,16 @@ export function SideMarks({ report, side }: { report: Report; side: Side }): Rea
   const { check, goneLesions } = report;
   return (
     <Column>
-      <BodyMap side={side} state={findingOf(check, side).state ?? 'natural'} marks={check.lesions} earlierMarks={goneLesions} />
-      {stories.map(({ id, number, place, history }) => (
+      <BodyMap
+        side={side}
+        state={findingOf(check, side).state ?? 'natural'}
+        marks={check.lesions}
+        earlierMarks={goneLesions}
+      />
+      {stories.map(({ id, place, history }) => (
         <View accessible key={id}>
           <AppText variant="secondary" bold>
-            {number ? `${number}. ${place}` : place}
+            {place}
           </AppText>
           <AppText variant="secondary">{history}</AppText>
         </View>

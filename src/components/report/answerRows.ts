@@ -35,7 +35,12 @@ function answersOf(finding: SideFinding): Answer[] {
       level: finding[symptom],
     })),
     ...SIGNS.map((sign) => signAnswer(finding, sign)),
-    { kind: 'count', label: t('report.sides.marks'), value: String(finding.lesionsReported), level: finding.lesionsReported },
+    {
+      kind: 'count',
+      label: t('report.sides.marks'),
+      value: String(finding.lesionsReported),
+      level: finding.lesionsReported,
+    },
   ];
 }
 

@@ -9,8 +9,8 @@ const LATEST_SIZES_SHOWN = 3;
 
 export interface MarkStory {
   id: string;
-  /** Its number on the map. A mark that is gone has none. */
-  number?: number;
+  gone: boolean;
+  /** Led by its number on the map, unless it is gone. */
   place: string;
   history: string;
 }
@@ -26,20 +26,22 @@ function sizesInWords(lesion: Lesion, history: HealthHistory): string | null {
 
 export function markStories({ check, goneLesions }: Report, side: Side, history: HealthHistory): MarkStory[] {
   const onSide = (lesion: Lesion): boolean => lesion.side === side;
-  const storyOf = (lesion: Lesion, status: Lesion['outcome'] | 'gone'): MarkStory => {
+  const storyOf = (lesion: Lesion, number: number | null): MarkStory => {
+    const place = markInWords(lesion, findingOf(check, side).state);
     const sentences = [
-      t(`report.marks.${status ?? 'new'}`),
+      t(`report.marks.${number ? (lesion.outcome ?? 'new') : 'gone'}`),
       t('report.marks.firstNoticed', { date: formatDate(lesion.firstNoticed ?? check.localDate, 'short') }),
       sizesInWords(lesion, history),
     ];
     return {
       id: lesion.id,
-      place: markInWords(lesion, findingOf(check, side).state),
-      history: `${sentences.filter(Boolean).join('. ')}.`,
+      gone: !number,
+      place: number ? `${number}. ${place}` : place,
+      history: sentences.filter(Boolean).join('. '),
     };
   };
   return [
-    ...check.lesions.filter(onSide).map((lesion, index) => ({ ...storyOf(lesion, lesion.outcome), number: index + 1 })),
-    ...goneLesions.filter(onSide).map((lesion) => storyOf(lesion, 'gone')),
+    ...check.lesions.filter(onSide).map((lesion, index) => storyOf(lesion, index + 1)),
+    ...goneLesions.filter(onSide).map((lesion) => storyOf(lesion, null)),
   ];
 }

@@ -11,7 +11,8 @@ export interface RecommendationWords {
   nextStep: string;
 }
 
-const isAdvised = ({ advisories }: Report): boolean => advisories.some((advisory) => advisoryLevel(advisory) !== 'info');
+const isAdvised = ({ advisories }: Report): boolean =>
+  advisories.some((advisory) => advisoryLevel(advisory) !== 'info');
 
 function seeClinician({ reasons, advisories }: Report): RecommendationWords {
   const urgent = advisories.some((advisory) => advisoryLevel(advisory) === 'urgent');
@@ -27,7 +28,9 @@ function monitor(report: Report, profile: CycleProfile): RecommendationWords {
   const { cycleProfile = profile, localDate } = report.check;
   const when = hasPeriods(cycleProfile)
     ? t('report.recommendation.monitor.afterPeriod')
-    : t('report.recommendation.monitor.inTwoWeeks', { date: formatDate(addDaysTo(localDate, RECHECK_DAYS), 'dayMonth') });
+    : t('report.recommendation.monitor.inTwoWeeks', {
+        date: formatDate(addDaysTo(localDate, RECHECK_DAYS), 'dayMonth'),
+      });
   const referred = isAdvised(report) || report.openFlags.length > 0;
   return {
     title: t('findings.standing.monitor'),

@@ -35,6 +35,9 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="profile-setup" />
           <Stack.Screen name="self-check" options={MODAL} />
           <Stack.Screen name="day/[date]" options={MODAL} />
+          <Stack.Screen name="report/[id]" />
+          <Stack.Screen name="summary/[id]" />
+          <Stack.Screen name="clinician-contact" options={MODAL} />
         </Stack.Protected>
         <Stack.Protected guard={stage === 'signedOut'}>
           <Stack.Screen name="(auth)/sign-in" />

@@ -21,7 +21,8 @@ export const report = {
     },
     routine: {
       noSign: 'You reported no lump, discharge or skin change.',
-      nearBaseline: 'You reported no lump, discharge or skin change, and nothing two or more steps above your baseline.',
+      nearBaseline:
+        'You reported no lump, discharge or skin change, and nothing two or more steps above your baseline.',
       next: 'Check again next month, and contact a clinician if you notice a change before then. Keep going to any screening you are offered.',
       notCalm: 'Contact a clinician, then keep checking monthly',
       advised: 'What you reported above needs a clinician. Do not wait for next month’s check.',
@@ -66,9 +67,6 @@ export const report = {
     title: 'Your cycle',
     thisCheck: 'This check',
     baseline: 'Baseline',
-    position: 'day {{day}} of {{length}}, {{phase}} phase',
-    estimatedPosition: 'day {{day}} of {{length}}, {{phase}} phase (estimated)',
-    estimate: 'An estimate: the last known period began on {{start}}, {{days}} days earlier.',
     differentPhases:
       'The two checks fell in different phases. Tenderness and swelling can vary across a cycle; a lump, discharge or skin change needs a clinician in any phase.',
     fromDates: 'Phases are worked out from dates and cannot confirm ovulation.',

@@ -1,20 +1,6 @@
-/** Her cycle and day logs in words, for the report and the clinician's summary. */
+/** Her day logs in words, for the report and the clinician's summary. */
 import { t } from '@/i18n';
-import { formatDate } from '@/i18n/dates';
-import type { CycleReading, LogSummary } from '@/rules';
-
-/** "day 22 of 28, luteal phase". */
-export function positionInWords({ cycleDay, cycleLength, phase, estimated }: CycleReading): string {
-  return t(estimated ? 'report.cycle.estimatedPosition' : 'report.cycle.position', {
-    day: cycleDay,
-    length: cycleLength,
-    phase: t(`common.phases.${phase}`).toLowerCase(),
-  });
-}
-
-export function estimateInWords({ start, daysSinceStart }: CycleReading): string {
-  return t('report.cycle.estimate', { start: formatDate(start, 'short'), days: daysSinceStart });
-}
+import type { LogSummary } from '@/rules';
 
 function painInWords({ breastPainDays, lutealPainDays, cyclesWithPain, cycles }: LogSummary): string {
   const days = t('report.logs.pain', { count: breastPainDays });

@@ -1,0 +1,93 @@
+import { t } from '@/i18n';
+import { PAGE_MARGIN } from '@/platform/page';
+import { palettes } from '@/theme';
+
+import type { Cell, Summary, SummarySection, Table } from './content';
+import { mapMarkup } from './mapMarkup';
+import { markup, type Markup } from './markup';
+
+const { text, muted, outline, border, background, card } = palettes.light;
+
+// Ink only, so that a monochrome printer or a fax loses nothing.
+const STYLE = markup`
+  @page { margin: ${PAGE_MARGIN}pt; }
+  * { box-sizing: border-box; margin: 0; padding: 0; }
+  body { color: ${text}; font: 9.5pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
+  header { display: flex; align-items: flex-end; gap: 16pt; }
+  header div { flex: 1; }
+  h1 { font-size: 16pt; }
+  .name { width: 34%; border-bottom: 0.5pt solid ${text}; color: ${muted}; }
+  h2 { margin: 8pt 0 3pt; padding-bottom: 1pt; border-bottom: 0.75pt solid ${text}; font-size: 10pt; break-after: avoid; }
+  .lead { margin-top: 8pt; padding: 0 9pt 6pt; border: 1.5pt solid ${text}; border-radius: 3pt; }
+  .lead h2 { margin: 6pt 0 1pt; border: 0; color: ${muted}; font-size: 8pt; letter-spacing: 0.5pt; text-transform: uppercase; }
+  .lead li { font-size: 10.5pt; }
+  .pair { display: flex; gap: 14pt; break-inside: avoid; }
+  .pair > * { flex: 1; min-width: 0; }
+  ul { padding-left: 11pt; }
+  li { white-space: pre-line; }
+  li, tr { break-inside: avoid; }
+  table { width: 100%; border-collapse: collapse; }
+  th, td { padding: 1pt 8pt 1pt 0; border-bottom: 0.5pt solid ${border}; text-align: left; vertical-align: top; white-space: nowrap; }
+  td:last-child { padding-right: 0; white-space: normal; }
+  tbody th { font-weight: normal; }
+  small, .caption, footer { color: ${muted}; font-size: 8pt; }
+  li small { color: inherit; font-size: 9.5pt; }
+  .caption { margin-top: 2pt; }
+  footer { margin-top: 8pt; padding-top: 3pt; border-top: 0.5pt solid ${outline}; }
+  .maps { display: flex; flex: 0 0 45%; align-items: center; gap: 4pt; padding-top: 8pt; }
+  figure { flex: 1; text-align: center; font-weight: bold; }
+  svg { display: block; width: 100%; border: 0.5pt solid ${border}; font-size: 50px; font-weight: normal; fill: ${muted}; }
+  path { fill: none; stroke: ${outline}; stroke-linecap: round; }
+  path.body { fill: ${background}; }
+  path.outline { stroke: ${text}; }
+  .gone { fill: none; stroke: ${text}; stroke-width: 8; stroke-dasharray: 16 14; }
+  .mark circle { fill: ${text}; stroke: ${card}; stroke-width: 6; }
+  .mark text { fill: ${card}; font-size: 74px; font-weight: bold; text-anchor: middle; }
+`;
+
+function cellMarkup({ text: words, aside, strong }: Cell): Markup {
+  return markup`${strong ? markup`<b>${words}</b>` : words}${aside && markup` <small>(${aside})</small>`}`;
+}
+
+function tableMarkup({ columns, rows }: Table): Markup {
+  const head = columns.map((column) => markup`<th>${column}</th>`);
+  const body = rows.map(
+    ({ name, cells }) => markup`<tr><th>${name}</th>${cells.map((cell) => markup`<td>${cellMarkup(cell)}</td>`)}</tr>`,
+  );
+  return markup`<table><thead><tr><td></td>${head}</tr></thead><tbody>${body}</tbody></table>`;
+}
+
+function sectionMarkup(section: SummarySection | null): Markup | null {
+  if (!section) return null;
+  const { title, table, lines, caption } = section;
+  return markup`<section>
+    <h2>${title}</h2>
+    ${table && tableMarkup(table)}
+    ${lines && markup`<ul>${lines.map((line) => markup`<li>${cellMarkup(line)}</li>`)}</ul>`}
+    ${caption && markup`<p class="caption">${caption}</p>`}
+  </section>`;
+}
+
+/** A page that runs no script and fetches nothing. A usual check fills one sheet of A4 or Letter. */
+export function summaryHtml({ heading, fileName, dates, sections, maps, disclaimer }: Summary): string {
+  const { findings, openFlags, answers, marks, notes, cycle, history, recent, questions } = sections;
+  return markup`<!doctype html>
+<html lang="en">
+<head>
+  <meta charset="utf-8">
+  <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <title>${fileName}</title>
+  <style>${STYLE}</style>
+</head>
+<body>
+  <header><div><h1>${heading}</h1><p>${dates}</p></div><p class="name">${t('summary.name')}</p></header>
+  <div class="lead">${[findings, openFlags].map(sectionMarkup)}</div>
+  <div class="pair">${sectionMarkup(answers)}<div class="maps">${maps.map(mapMarkup)}</div></div>
+  ${[marks, notes].map(sectionMarkup)}
+  <div class="pair">${[cycle, history].map(sectionMarkup)}</div>
+  ${[recent, questions].map(sectionMarkup)}
+  <footer>${disclaimer}</footer>
+</body>
+</html>`.source;
+}
