@@ -1,3 +1,4 @@
+import type { FailureCode } from '@/api/client';
 import type { Draft, EducationItem, MemberProfile, Profile, Quiz, Redemption, Reward } from '@/rules';
 
 import type { Sql } from './sql';
@@ -10,6 +11,11 @@ export interface SavedLists {
   redemptions: Redemption[] | null;
 }
 
+/** A new picture as base64 or, with no `jpeg`, a removal. */
+export interface PictureEdit {
+  jpeg: string | null;
+}
+
 /** What a member has one of. */
 export interface Documents extends SavedLists {
   draft: Draft | null;
@@ -17,10 +23,14 @@ export interface Documents extends SavedLists {
   member: MemberProfile | null;
   /** Changes that the server has not taken yet. */
   profileEdits: Partial<Profile>;
+  /** Those of `profileEdits` that the server has refused, with the value that it refused. */
+  refusedEdits: Partial<Profile>;
   /** The server's picture as base64, with the `avatarUri` that it had. */
   picture: { avatarUri: string; jpeg: string } | null;
-  /** A new picture that the server has not taken yet or, with no `jpeg`, a removal. */
-  pictureEdit: { jpeg: string | null } | null;
+  /** Not taken by the server yet. */
+  pictureEdit: PictureEdit | null;
+  /** Why the latest change of picture did not get through. */
+  pictureFailure: FailureCode | null;
   /** The learned cycle length that she last turned down. */
   declinedCycleLength: number | null;
   cursor: string | null;
@@ -36,8 +46,10 @@ export const NO_DOCUMENTS: Documents = {
   draft: null,
   member: null,
   profileEdits: {},
+  refusedEdits: {},
   picture: null,
   pictureEdit: null,
+  pictureFailure: null,
   declinedCycleLength: null,
   cursor: null,
   restored: false,

@@ -1,5 +1,6 @@
 import type { ApiClient } from '@/api/client';
 
+import { syncPicture } from './avatar';
 import { pullProfile, pushProfile } from './profile';
 import { pullRecords } from './pull';
 import { pushRecords, queuedRows } from './push';
@@ -22,9 +23,12 @@ export async function synchronize(replica: Replica, api: ApiClient): Promise<voi
     await pushRecords(replica, api, rows);
     await pullRecords(replica, api);
   }
+
+  // Last and not waited for, so that a slow or failing picture never holds back her records.
+  void syncPicture(replica, api);
 }
 
-export type UnsentKind = 'draft' | 'profile' | Exclude<keyof Snapshot['records'], 'pointEntries'>;
+export type UnsentKind = 'draft' | 'profile' | 'picture' | Exclude<keyof Snapshot['records'], 'pointEntries'>;
 
 /** What only this phone holds. Points are left out, since the server derives them from the rest. */
 export function unsentWork({ pending, documents }: Snapshot): Partial<Record<UnsentKind, number>> {
@@ -32,5 +36,6 @@ export function unsentWork({ pending, documents }: Snapshot): Partial<Record<Uns
   for (const { kind } of pending.values()) if (kind !== 'pointEntries') counts[kind] = (counts[kind] ?? 0) + 1;
   if (documents.draft) counts.draft = 1;
   if (Object.keys(documents.profileEdits).length > 0) counts.profile = 1;
+  if (documents.pictureEdit) counts.picture = 1;
   return counts;
 }

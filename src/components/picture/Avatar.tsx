@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { t } from '@/i18n';
+import { jpegUri } from '@/platform/jpeg';
 import { usePicture, useUsername } from '@/store/identity';
 import { useColors } from '@/theme';
 
@@ -27,7 +28,7 @@ export function Avatar({ size }: { size: number }): ReactElement {
       ]}
     >
       {jpeg ? (
-        <Image aria-hidden source={{ uri: `data:image/jpeg;base64,${jpeg}` }} style={StyleSheet.absoluteFill} />
+        <Image aria-hidden source={{ uri: jpegUri(jpeg) }} style={StyleSheet.absoluteFill} />
       ) : (
         <AppText
           bold

@@ -32,7 +32,10 @@ export function AppStack(): ReactElement {
       <Stack screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}>
         <Stack.Protected guard={stage === 'member'}>
           <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="profile-setup" />
+          <Stack.Screen name="profile-setup" options={{ gestureEnabled: false }} />
+          <Stack.Screen name="edit-profile/[topic]" options={MODAL} />
+          <Stack.Screen name="edit-username" options={MODAL} />
+          <Stack.Screen name="edit-picture" options={MODAL} />
           <Stack.Screen name="self-check" options={MODAL} />
           <Stack.Screen name="day/[date]" options={MODAL} />
           <Stack.Screen name="report/[id]" />

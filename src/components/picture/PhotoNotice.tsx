@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { t } from '@/i18n';
+import { MOST_MEGAPIXELS, PhotoError } from '@/platform/photo';
+import { openSystemSettings } from '@/platform/settings';
+
+/** Why the photo that she tried to pick cannot be used. */
+export function PhotoNotice({ error }: { error: unknown }): ReactElement | null {
+  if (!error) return null;
+  const fault = error instanceof PhotoError ? error.fault : 'unreadable';
+  const text = t(`profile.picture.faults.${fault}`, { megapixels: MOST_MEGAPIXELS });
+  if (fault !== 'denied') return <Notice tone="danger" icon="alert-circle" text={text} alert />;
+  return (
+    <Notice tone="warning" text={text} alert>
+      <Button
+        variant="outlined"
+        tone="warning"
+        icon="settings-outline"
+        label={t('profile.picture.openSettings')}
+        onPress={openSystemSettings}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,26 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Section';
+import { StatBlock } from '@/components/ui/StatBlock';
+import { Tag } from '@/components/ui/Tag';
+import { t } from '@/i18n';
+
+export function AppInfoSection(): ReactElement {
+  return (
+    <Section title={t('profile.app.title')} icon="information-circle-outline">
+      <Card>
+        <Row wrap spread>
+          <StatBlock label={t('common.appName')} value={t('profile.app.version', { version: Constants.expoConfig?.version })} />
+          <Tag tone="primary" icon="flask-outline" label={t('profile.app.beta')} />
+        </Row>
+        <AppText variant="secondary" color="muted">
+          {t('common.notDiagnosis')}
+        </AppText>
+      </Card>
+    </Section>
+  );
+}

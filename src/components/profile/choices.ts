@@ -1,0 +1,23 @@
+import { yesOrNo, type Choice } from '@/components/ui/ChoiceGroup';
+import { t } from '@/i18n';
+import { PAUSE_REASONS, PERIOD_STATUSES, SIDE_STATES } from '@/rules';
+
+import type { ProfileField } from './topics';
+
+/** The answers to a field that she picks from a list, or null for one that she enters. */
+export function choicesFor(field: ProfileField): Choice<unknown>[] | null {
+  switch (field) {
+    case 'periodStatus':
+      return PERIOD_STATUSES.map((value) => ({ value, label: t(`profile.statuses.${value}`) }));
+    case 'pauseReason':
+      return PAUSE_REASONS.map((value) => ({ value, label: t(`profile.pauseReasons.${value}`) }));
+    case 'rightSideState':
+    case 'leftSideState':
+      return SIDE_STATES.map((value) => ({ value, label: t(`profile.sideStates.${value}`) }));
+    case 'familyHistory':
+    case 'priorBreastCondition':
+      return yesOrNo();
+    default:
+      return null;
+  }
+}

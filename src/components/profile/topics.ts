@@ -1,0 +1,31 @@
+import type { IconName } from '@/components/ui/Icon';
+import { PROFILE_SECTIONS, type PeriodStatus, type Profile } from '@/rules';
+
+/** Each has a card on Profile and a form. All but the reminder are also the steps of setup. */
+export const TOPICS = [...PROFILE_SECTIONS, 'reminder'] as const;
+export type Topic = (typeof TOPICS)[number];
+export type ProfileField = keyof Profile;
+
+export const TOPIC_ICONS: Record<Topic, IconName> = {
+  about: 'person-outline',
+  cycle: 'sync-outline',
+  history: 'medkit-outline',
+  reminder: 'alarm-outline',
+};
+
+const CYCLE_FIELDS: Record<PeriodStatus, ProfileField[]> = {
+  periods: ['lastPeriodStart', 'cycleLength', 'periodLength'],
+  paused: ['pauseReason', 'periodStatusSince'],
+  menopause: ['periodStatusSince'],
+};
+
+/** What a topic asks of her, in order. */
+export function fieldsOf(topic: Topic, periodStatus: PeriodStatus): ProfileField[] {
+  const fields: Record<Topic, ProfileField[]> = {
+    about: ['birthYear'],
+    cycle: ['periodStatus', ...CYCLE_FIELDS[periodStatus]],
+    history: ['familyHistory', 'priorBreastCondition', 'rightSideState', 'leftSideState'],
+    reminder: ['reminderDay', 'reminderTime'],
+  };
+  return fields[topic];
+}

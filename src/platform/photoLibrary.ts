@@ -1,0 +1,54 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext, type ImageRef } from 'expo-image-manipulator';
+import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import { checkSize, PhotoError, PREVIEW_QUALITY, workingSize, type Photo } from './photo';
+
+const ANDROID_13 = 33;
+
+async function mayOpenLibrary(): Promise<boolean> {
+  // Older Android would answer for all of storage, which this app gives up and its picker does not need.
+  if (Platform.OS === 'android' && Platform.Version < ANDROID_13) return true;
+  return (await requestMediaLibraryPermissionsAsync()).granted;
+}
+
+/** Releasing by hand frees a large bitmap at once, and not at the next garbage collection. */
+const render = (context: ImageManipulatorContext): Promise<ImageRef> =>
+  context.renderAsync().finally(() => context.release());
+
+async function toJpeg(image: ImageRef, quality: number): Promise<string> {
+  const { uri, base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality, base64: true });
+  new File(uri).delete();
+  if (!base64) throw new PhotoError('unreadable');
+  return base64;
+}
+
+/** The manipulator turns a photo upright as it loads, so only then are its width and height certain. */
+async function openPhoto(uri: string): Promise<Photo> {
+  const whole = await render(ImageManipulator.manipulate(uri));
+  const size = workingSize(whole);
+  const working = await render(ImageManipulator.manipulate(whole).resize(size)).finally(() => whole.release());
+  return {
+    ...size,
+    preview: await toJpeg(working, PREVIEW_QUALITY),
+    cut: async ({ x, y, side }, pixels, quality) => {
+      const square = ImageManipulator.manipulate(working).crop({ originX: x, originY: y, width: side, height: side });
+      return toJpeg(await render(square.resize({ width: pixels, height: pixels })), quality);
+    },
+  };
+}
+
+/** Resolves to null when she cancels. */
+export async function pickPhoto(): Promise<Photo | null> {
+  if (!(await mayOpenLibrary())) throw new PhotoError('denied');
+  const asset = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
+  if (!asset) return null;
+  try {
+    checkSize(asset);
+    return await openPhoto(asset.uri);
+  } finally {
+    // The picker's copy in the cache still says where the photo was taken.
+    new File(asset.uri).delete();
+  }
+}
