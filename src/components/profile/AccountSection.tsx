@@ -22,7 +22,7 @@ function unsentInWords(): string[] {
 
 async function syncThenSignOut(): Promise<void> {
   // What a failed round leaves behind is put to her below.
-  if (unsentInWords().length > 0) await syncNow().then(sendPicture, () => undefined);
+  await syncNow().then(sendPicture, () => undefined);
   const unsent = unsentInWords();
   const confirmed =
     unsent.length === 0 ||
