@@ -1,0 +1,140 @@
+import type { Page } from '@playwright/test';
+import type { MemberProfile, PointsAnswer } from '../src/rules';
+import type { Api, Member } from '../testing/api';
+import { auditScreen, expect, setOffline, setReachable, shoot, signIn, test } from './support';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const card = (page: Page, topic: string) => page.getByRole('button', { name: `Edit ${topic}.` });
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const choose = (page: Page, question: string, name: string) =>
+  page.getByRole('radiogroup', { name: question }).getByRole('radio', { name }).click();
+
+const expectOnServer = (api: Api, { token }: Member, fields: Partial<MemberProfile>) =>
+  expect.poll(() => api.call('GET', '/profile', token), { timeout: 20_000 }).toMatchObject(fields);
+
+test.beforeEach(({ setClock }) => setClock('2027-03-08T10:00:00Z'));
+
+test('setup saves each section as she goes on, offline too, and pays for each once', async ({ page, api }) => {
+  const member = await api.createMember({ profile: null });
+  await signIn(page, member, '/profile-setup');
+  await expect(page.getByText('Step 1 of 3')).toBeVisible();
+  await auditScreen(page);
+  await shoot(page, 'setup-about');
+  await setOffline(page, true);
+
+  for (const [year, fault] of [['', 'in four digits'], ['84', 'in four digits'], ['2012', '18']]) {
+    await field(page, 'Birth year').fill(year!);
+    await button(page, 'Next').click();
+    await expect(page.getByRole('alert')).toContainText(fault!);
+  }
+  await field(page, 'Birth year').fill(' 1 984 ');
+  await button(page, 'Next').click();
+  await expect(page.getByRole('status')).toContainText('+10');
+
+  await field(page, 'Last period start').fill('2027-03-09');
+  await field(page, 'Cycle length').fill('4 weeks');
+  await button(page, 'Next').click();
+  await expect(page.getByRole('alert')).toContainText([/future|later/, 'from 21 to 45']);
+  await auditScreen(page);
+  await shoot(page, 'setup-cycle');
+  await field(page, 'Last period start').fill('2027-03-01');
+  await field(page, 'Cycle length').fill('30 days');
+  await button(page, 'Next').click();
+
+  await button(page, 'Finish').click();
+  await expect(page.getByRole('alert')).toHaveCount(2);
+  await choose(page, 'Family history', 'Yes');
+  await choose(page, 'Prior breast diagnosis', 'No');
+  await choose(page, 'Left side', 'Flat');
+  await auditScreen(page);
+  await shoot(page, 'setup-history');
+  await button(page, 'Finish').click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+
+  await setOffline(page, false);
+  const answers = { birthYear: 1984, lastPeriodStart: '2027-03-01', cycleLength: 30, familyHistory: true };
+  await expectOnServer(api, member, { ...answers, leftSideState: 'flat', complete: true });
+  expect((await api.call<PointsAnswer>('GET', '/points', member.token)).balance).toBe(30);
+});
+
+test('Finish later keeps the finished section, and setup resumes at the next', async ({ page, api }) => {
+  const member = await api.createMember({ profile: null });
+  await signIn(page, member, '/profile-setup');
+  await field(page, 'Birth year').fill('1970');
+  await button(page, 'Next').click();
+  await expect(page.getByText('Step 2 of 3')).toBeVisible();
+  await button(page, 'Finish later').click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(card(page, 'About you')).toContainText('1970');
+  await expect(card(page, 'Cycle')).toContainText('Not set');
+
+  await page.goto('/profile-setup');
+  await expect(page.getByRole('heading', { name: 'Cycle' })).toBeVisible();
+});
+
+test('edits made offline show as unsent, outlast a restart and are sent later', async ({ page, api, member }) => {
+  await signIn(page, member, '/profile');
+  await expect(card(page, 'Cycle')).toContainText('1 Mar 2027');
+  await expect(page.getByText(/^Version \d/)).toBeVisible();
+  await auditScreen(page);
+  await shoot(page, 'profile');
+  await setReachable(page, false);
+
+  await card(page, 'Reminder').click();
+  await field(page, 'Day of the month').fill('31');
+  await field(page, 'Time').fill('20:30');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('from 1 to 28');
+  await auditScreen(page);
+  await shoot(page, 'edit-reminder');
+  await field(page, 'Day of the month').fill('15th');
+  await button(page, 'Save').click();
+  await expect(card(page, 'Reminder')).toContainText('20:30');
+
+  await page.reload();
+  await expect(card(page, 'Reminder')).toContainText(/15.*20:30.*Not sent yet/);
+  await setReachable(page, true);
+  await expectOnServer(api, member, { reminderDay: 15, reminderTime: '20:30' });
+  await expect(page.getByText('Not sent yet')).toBeHidden();
+});
+
+test('a pause begins today unless she says otherwise, and menopause needs its date', async ({ page, api, member }) => {
+  await signIn(page, member, '/profile');
+  await card(page, 'Cycle').click();
+  await choose(page, 'Periods', 'Paused');
+  await choose(page, 'Reason', 'Breastfeeding');
+  await auditScreen(page);
+  await shoot(page, 'edit-paused');
+  await button(page, 'Save').click();
+  await expectOnServer(api, member, { periodStatus: 'paused', pauseReason: 'breastfeeding', periodStatusSince: '2027-03-08' });
+
+  await card(page, 'Cycle').click();
+  await choose(page, 'Periods', 'Menopause');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await field(page, 'Since').fill('2025-06-01');
+  await button(page, 'Save').click();
+  await expect(card(page, 'Cycle')).toContainText(/Menopause.*1 Jun 2025/);
+  await expectOnServer(api, member, { periodStatus: 'menopause', pauseReason: null, periodStatusSince: '2025-06-01' });
+});
+
+test('an edit that the server refuses is shown as unsent until she corrects it', async ({ page, api, member }) => {
+  await signIn(page, member, '/profile');
+  await card(page, 'Cycle').click();
+  // The phone's clock now runs a week ahead of the server's.
+  await api.setSwitches({ now: '2027-03-01T10:00:00Z' });
+  await field(page, 'Last period start').fill('2027-03-07');
+  await field(page, 'Period length').fill('6');
+  await button(page, 'Save').click();
+  await expect(page.getByText('The server did not accept: Last period start.')).toBeVisible();
+  await expect(card(page, 'Cycle')).toContainText('Not sent yet');
+  await expectOnServer(api, member, { lastPeriodStart: '2027-03-01', periodLength: 6 });
+
+  await card(page, 'Cycle').click();
+  await field(page, 'Last period start').fill('2027-02-27');
+  await button(page, 'Save').click();
+  await expectOnServer(api, member, { lastPeriodStart: '2027-02-27' });
+  await expect(page.getByText(/did not accept|Not sent yet/)).toHaveCount(0);
+});

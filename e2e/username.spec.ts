@@ -1,0 +1,96 @@
+import type { Page } from '@playwright/test';
+import type { MemberProfile } from '../src/rules';
+import { auditScreen, expect, setOffline, shoot, signIn, test } from './support';
+
+const field = (page: Page) => page.getByRole('textbox', { name: 'Username' });
+const save = (page: Page) => page.getByRole('button', { name: 'Save' });
+
+async function typeName(page: Page, name: string) {
+  await page.getByRole('button', { name: 'Edit username' }).click();
+  await field(page).fill(name);
+}
+
+test('acceptance 11: the username "ana_check" is saved and shown on Profile', async ({ page, api, member, newDevice }) => {
+  await signIn(page, member, '/profile');
+  await expect(page.getByTestId('username')).toHaveText(/^member_\d+$/);
+  await typeName(page, ' ana_check ');
+  await expect(field(page)).toHaveAttribute('autocapitalize', 'none');
+  await expect(field(page)).toHaveAttribute('autocorrect', 'off');
+  await expect(page.getByText('9 of 20')).toBeVisible();
+  await expect(page.getByText('Available')).toBeVisible();
+  await auditScreen(page);
+  await save(page).click();
+
+  await expect(page.getByTestId('username')).toHaveText('ana_check');
+  await expect(page.getByRole('img', { name: 'Your initials, AC' })).toBeVisible();
+  expect((await api.call<MemberProfile>('GET', '/profile', member.token)).username).toBe('ana_check');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(page.getByText('ana_check').filter({ visible: true }).first()).toBeVisible();
+
+  const second = await newDevice();
+  await signIn(second, member, '/profile');
+  await expect(second.getByTestId('username')).toHaveText('ana_check');
+});
+
+test('a taken name keeps what she typed and offers free ones', async ({ page, api, member }) => {
+  await api.call('PUT', '/username', (await api.createMember()).token, { username: 'ana_check' });
+  await signIn(page, member, '/profile');
+  await typeName(page, 'Ana_Check');
+  await expect(page.getByRole('alert')).toContainText('Name taken');
+  await save(page).click();
+  await expect(save(page)).toBeEnabled();
+  await expect(field(page)).toHaveValue('Ana_Check');
+
+  const alternatives = page.getByRole('button', { name: /^Use Ana_Check\d+$/ });
+  await expect(alternatives).toHaveCount(3);
+  await auditScreen(page);
+  await shoot(page, 'username-taken');
+  await alternatives.first().click();
+  await expect(page.getByText('Available')).toBeVisible();
+  const chosen = await field(page).inputValue();
+  await field(page).press('Enter');
+  await expect(page.getByTestId('username')).toHaveText(chosen);
+});
+
+test('a name that someone takes after it was checked is refused on saving', async ({ page, api, member }) => {
+  await signIn(page, member, '/profile');
+  await typeName(page, 'quick_one');
+  await expect(page.getByText('Available')).toBeVisible();
+  await api.call('PUT', '/username', (await api.createMember()).token, { username: 'QUICK_ONE' });
+  await save(page).click();
+  await expect(page.getByRole('alert')).toContainText('Name taken');
+  await expect(page.getByText('Available')).toBeHidden();
+  await expect(page.getByRole('button', { name: /^Use quick_one/ })).toHaveCount(3);
+});
+
+test('a refused character is named, and so is a wrong length', async ({ page, member }) => {
+  await signIn(page, member, '/profile');
+  await typeName(page, 'an');
+  await expect(page.getByText('2 of 20')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await save(page).click();
+  await expect(page.getByRole('alert')).toContainText('Use 3 to 20 characters.');
+
+  for (const [name, fault] of [
+    ['ana.check', 'cannot contain “.”'],
+    ['ana check', 'cannot contain a space'],
+    ['rene\u0301e', 'cannot contain “é”'],
+    ['ana🌸', 'cannot contain “🌸”'],
+    ['ana\u200bcheck', 'cannot contain a hidden character'],
+    ['a'.repeat(21), 'Use 3 to 20 characters.'],
+  ]) {
+    await field(page).fill(name!);
+    await expect(page.getByRole('alert')).toContainText(fault!);
+  }
+});
+
+test('offline, renaming says that it needs a connection and keeps her name for later', async ({ page, member }) => {
+  await signIn(page, member, '/profile');
+  await typeName(page, 'later_on');
+  await setOffline(page, true);
+  await expect(page.getByText('Changing your username needs a connection.')).toBeVisible();
+  await expect(save(page)).toBeDisabled();
+  await setOffline(page, false);
+  await save(page).click();
+  await expect(page.getByTestId('username')).toHaveText('later_on');
+});
