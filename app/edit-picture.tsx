@@ -85,7 +85,13 @@ export default function EditPictureScreen(): ReactElement {
       </AppText>
       {crop && chooseButton}
       {!crop && hasPicture && (
-        <Button variant="plain" tone="danger" icon="trash-outline" label={t('profile.picture.remove')} onPress={handleRemove} />
+        <Button
+          variant="plain"
+          tone="danger"
+          icon="trash-outline"
+          label={t('profile.picture.remove')}
+          onPress={handleRemove}
+        />
       )}
     </Screen>
   );

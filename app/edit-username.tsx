@@ -61,7 +61,15 @@ export default function EditUsernameScreen(): ReactElement {
   return (
     <Screen
       header={{ title: t('profile.username.edit'), modal: true }}
-      footer={<Button icon="checkmark" label={t('common.save')} disabled={!online} busy={save.isPending} onPress={formik.submitForm} />}
+      footer={
+        <Button
+          icon="checkmark"
+          label={t('common.save')}
+          disabled={!online}
+          busy={save.isPending}
+          onPress={formik.submitForm}
+        />
+      }
     >
       <TextField
         label={t('profile.username.label')}

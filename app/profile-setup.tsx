@@ -50,7 +50,11 @@ export default function ProfileSetupScreen(): ReactElement {
         )
       }
       heading={<Section title={t(`profile.topics.${section}`)} icon={TOPIC_ICONS[section]} />}
-      action={isLast ? { label: t('profile.setup.finish'), icon: 'checkmark' } : { label: t('common.next'), icon: 'arrow-forward' }}
+      action={
+        isLast
+          ? { label: t('profile.setup.finish'), icon: 'checkmark' }
+          : { label: t('common.next'), icon: 'arrow-forward' }
+      }
       onSaved={(leave) => (isLast ? endSetup(leave) : setStep(step + 1))}
       aside={<Button variant="plain" label={t('profile.setup.later')} onPress={finishLater} />}
     />

@@ -28,7 +28,10 @@ test('signing out first sends what it can, and then leaves nothing of hers', asy
   await expectSignIn(page);
   expect(await storedNames(page)).not.toContain(member.userId);
   await expect.poll(() => api.call('GET', '/profile', member.token).catch(String)).toContain('401');
-  const { token } = await api.call<AuthAnswer>('POST', '/auth/signin', undefined, { email: member.email, password: member.password });
+  const { token } = await api.call<AuthAnswer>('POST', '/auth/signin', undefined, {
+    email: member.email,
+    password: member.password,
+  });
   expect(await storedPicture(api.url, token)).not.toBeNull();
 });
 
@@ -57,7 +60,11 @@ test('signing out names what is unsent, and her next sign-in sends it', async ({
     .toMatchObject({ birthYear: 1979, avatarUri: expect.any(String) });
 });
 
-test('deleting her account needs a connection and a confirmation, and survives a failure', async ({ page, api, member }) => {
+test('deleting her account needs a connection and a confirmation, and survives a failure', async ({
+  page,
+  api,
+  member,
+}) => {
   await signIn(page, member, '/profile');
   await button(page, 'Delete account').click();
   await auditScreen(page);

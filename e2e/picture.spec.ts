@@ -1,6 +1,16 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { allOver, blocks, cameraPhoto, noise, plainPhoto, quartersOf, storedPicture, UPRIGHT, type Colour } from '../testing/photos';
+import {
+  allOver,
+  blocks,
+  cameraPhoto,
+  noise,
+  plainPhoto,
+  quartersOf,
+  storedPicture,
+  UPRIGHT,
+  type Colour,
+} from '../testing/photos';
 import { auditScreen, expect, setOffline, setReachable, shoot, signIn, test } from './support';
 import { chooseFile, watchUploads } from './support/picture';
 
@@ -30,7 +40,12 @@ async function expectStored(url: string, token: string, colours: Colour[] | null
   await expect.poll(stored, { timeout: 20_000 }).toEqual(colours);
 }
 
-test('she picks, replaces and removes her picture, and Home and a second device follow', async ({ page, api, member, newDevice }) => {
+test('she picks, replaces and removes her picture, and Home and a second device follow', async ({
+  page,
+  api,
+  member,
+  newDevice,
+}) => {
   await signIn(page, member, '/profile');
   await expect(initials(page)).toHaveText('M');
   await openEditor(page);

@@ -22,7 +22,11 @@ test('setup saves each section as she goes on, offline too, and pays for each on
   await shoot(page, 'setup-about');
   await setOffline(page, true);
 
-  for (const [year, fault] of [['', 'in four digits'], ['84', 'in four digits'], ['2012', '18']]) {
+  for (const [year, fault] of [
+    ['', 'in four digits'],
+    ['84', 'in four digits'],
+    ['2012', '18'],
+  ]) {
     await field(page, 'Birth year').fill(year!);
     await button(page, 'Next').click();
     await expect(page.getByRole('alert')).toContainText(fault!);
@@ -106,7 +110,11 @@ test('a pause begins today unless she says otherwise, and menopause needs its da
   await auditScreen(page);
   await shoot(page, 'edit-paused');
   await button(page, 'Save').click();
-  await expectOnServer(api, member, { periodStatus: 'paused', pauseReason: 'breastfeeding', periodStatusSince: '2027-03-08' });
+  await expectOnServer(api, member, {
+    periodStatus: 'paused',
+    pauseReason: 'breastfeeding',
+    periodStatusSince: '2027-03-08',
+  });
 
   await card(page, 'Cycle').click();
   await choose(page, 'Periods', 'Menopause');

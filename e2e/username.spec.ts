@@ -10,7 +10,12 @@ async function typeName(page: Page, name: string) {
   await field(page).fill(name);
 }
 
-test('acceptance 11: the username "ana_check" is saved and shown on Profile', async ({ page, api, member, newDevice }) => {
+test('acceptance 11: the username "ana_check" is saved and shown on Profile', async ({
+  page,
+  api,
+  member,
+  newDevice,
+}) => {
   await signIn(page, member, '/profile');
   await expect(page.getByTestId('username')).toHaveText(/^member_\d+$/);
   await typeName(page, ' ana_check ');

@@ -32,14 +32,20 @@ const STORED_ORDERS = ['0123', '1032', '3210', '2301', '0213', '1302', '3120', '
 export function cameraPhoto(orientation = 1, width = 900, height = 1200): Promise<Buffer> {
   const stored = [...STORED_ORDERS[orientation - 1]!].map((index) => UPRIGHT[Number(index)]!);
   const picture = orientation > 4 ? blocks(stored, 2, height, width) : blocks(stored, 2, width, height);
-  return picture.withExif({ IFD0: { Make: 'Test camera' }, IFD3: PLACE }).withMetadata({ orientation }).jpeg().toBuffer();
+  return picture
+    .withExif({ IFD0: { Make: 'Test camera' }, IFD3: PLACE })
+    .withMetadata({ orientation })
+    .jpeg()
+    .toBuffer();
 }
 
 /** Seeded noise, the hardest thing for a JPEG. Coarse `grain` survives shrinking. */
 export function noise(width: number, height: number, grain = 1): Sharp {
   const raw = { width: Math.round(width / grain), height: Math.round(height / grain), channels: 3 as const };
   let seed = 1;
-  const pixels = new Uint8Array(raw.width * raw.height * 3).map(() => ((seed = (seed * 48271) % 2147483647) & 64 ? 255 : 0));
+  const pixels = new Uint8Array(raw.width * raw.height * 3).map(() =>
+    (seed = (seed * 48271) % 2147483647) & 64 ? 255 : 0,
+  );
   return sharp(pixels, { raw }).resize(width, height, { kernel: 'nearest' });
 }
 

@@ -37,7 +37,10 @@ export async function pushProfile(replica: Replica, api: ApiClient, edits: Parti
   } catch (error) {
     if (!(error instanceof ApiError) || error.code !== 'invalid_input') throw error;
     if (fields.length > 1) for (const [field, value] of fields) await pushProfile(replica, api, { [field]: value });
-    else await replica.apply(({ documents }) => ({ documents: { refusedEdits: { ...documents.refusedEdits, ...edits } } }));
+    else
+      await replica.apply(({ documents }) => ({
+        documents: { refusedEdits: { ...documents.refusedEdits, ...edits } },
+      }));
   }
 }
 

@@ -28,7 +28,12 @@ export function CropFrame({ photo, square, onChange }: CropProps): ReactElement 
   const scale = frame / square.side;
   const centre = frame / 2;
   const source = useMemo(() => ({ uri: jpegUri(photo.preview) }), [photo]);
-  const placing = { left: -square.x * scale, top: -square.y * scale, width: photo.width * scale, height: photo.height * scale };
+  const placing = {
+    left: -square.x * scale,
+    top: -square.y * scale,
+    width: photo.width * scale,
+    height: photo.height * scale,
+  };
 
   const drag = Gesture.Pan()
     .runOnJS(true)

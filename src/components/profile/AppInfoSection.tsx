@@ -14,7 +14,10 @@ export function AppInfoSection(): ReactElement {
     <Section title={t('profile.app.title')} icon="information-circle-outline">
       <Card>
         <Row wrap spread>
-          <StatBlock label={t('common.appName')} value={t('profile.app.version', { version: Constants.expoConfig?.version })} />
+          <StatBlock
+            label={t('common.appName')}
+            value={t('profile.app.version', { version: Constants.expoConfig?.version ?? '' })}
+          />
           <Tag tone="primary" icon="flask-outline" label={t('profile.app.beta')} />
         </Row>
         <AppText variant="secondary" color="muted">

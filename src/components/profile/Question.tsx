@@ -20,7 +20,7 @@ interface QuestionProps<Field> {
 
 function NumberQuestion({ formik, field }: QuestionProps<NumberField>): ReactElement {
   const input = textFieldProps(formik, field);
-  const range = field === 'birthYear' ? { min: LIMITS.adultAge } : LIMITS[field];
+  const range = field === 'birthYear' ? { min: LIMITS.adultAge, max: Infinity } : LIMITS[field];
   // Whatever else is wrong with a number, the remedy is to say which ones fit.
   const remedy = formik.errors[field] === 'not_adult' ? input.error : t(`profile.remedies.${field}`, range);
   return (
@@ -62,7 +62,9 @@ export function Question({ formik, field }: QuestionProps<ProfileField>): ReactE
     }
     default: {
       const hint = field === 'pauseReason' || field === 'leftSideState' ? undefined : t(`profile.hints.${field}`);
-      return <ChoiceGroup {...words} hint={hint} choices={choicesFor(field) ?? []} value={values[field]} onChange={answer} />;
+      return (
+        <ChoiceGroup {...words} hint={hint} choices={choicesFor(field) ?? []} value={values[field]} onChange={answer} />
+      );
     }
   }
 }

@@ -34,7 +34,9 @@ function answersOf(values: FormValues, fields: ProfileField[]): [ProfileField, u
 /** Every question on the screen needs an answer. */
 export function errorsOf(topic: Topic, values: FormValues, today: LocalDate): FormikErrors<FormValues> {
   const answers = answersOf(values, fieldsOf(topic, values.periodStatus));
-  const missing = Object.fromEntries(answers.filter(([, value]) => value === null).map(([field]) => [field, 'required']));
+  const missing = Object.fromEntries(
+    answers.filter(([, value]) => value === null).map(([field]) => [field, 'required']),
+  );
   try {
     profileSchema(today).validateSync(Object.fromEntries(answers), { abortEarly: false });
     return missing;
@@ -47,11 +49,21 @@ export function errorsOf(topic: Topic, values: FormValues, today: LocalDate): Fo
 export function changesOf(topic: Topic, values: FormValues, opened: FormValues): Partial<Profile> {
   const fields = fieldsOf(topic, values.periodStatus);
   if (values.periodStatus !== opened.periodStatus) fields.push('pauseReason', 'periodStatusSince');
-  return Object.fromEntries(answersOf(values, fields.filter((field) => values[field] !== opened[field])));
+  return Object.fromEntries(
+    answersOf(
+      values,
+      fields.filter((field) => values[field] !== opened[field]),
+    ),
+  );
 }
 
 /** Menopause gets no default date: today's would hide recent bleeding that needs a clinician. */
-export function withStatus(values: FormValues, periodStatus: PeriodStatus, opened: FormValues, today: LocalDate): FormValues {
+export function withStatus(
+  values: FormValues,
+  periodStatus: PeriodStatus,
+  opened: FormValues,
+  today: LocalDate,
+): FormValues {
   if (periodStatus === values.periodStatus) return values;
   const begun = { pauseReason: null, periodStatusSince: periodStatus === 'menopause' ? null : today };
   const { pauseReason, periodStatusSince } = periodStatus === opened.periodStatus ? opened : begun;

@@ -2,7 +2,9 @@ import { t } from '@/i18n';
 import { LIMITS } from '@/rules';
 import { usernameSchema } from '@/rules/schemas';
 
-const isAllowed = (character: string): boolean => usernameSchema.isValidSync(`a${character}a`);
+const isValid = (name: string): boolean => usernameSchema.isValidSync(name);
+/** Tried between two letters, since the schema trims a name and wants three characters. */
+const isAllowed = (character: string): boolean => isValid(`a${character}a`);
 
 /** A character that cannot be seen, or that only marks another, is named in words. */
 function characterInWords(character: string): string {
@@ -12,7 +14,7 @@ function characterInWords(character: string): string {
 
 /** Why the schema refuses this name, naming the first character that it refuses. */
 export function usernameFault(name: string): string | undefined {
-  if (usernameSchema.isValidSync(name)) return undefined;
+  if (isValid(name)) return undefined;
   const refused = [...new Set(name.trim().normalize())].find((character) => !isAllowed(character));
   if (refused) return t('profile.username.refusedCharacter', { character: characterInWords(refused) });
   return t('profile.username.wrongLength', LIMITS.username);

@@ -38,7 +38,12 @@ export const profile = {
     reminderDay: 'Enter a day from {{min}} to {{max}}, so that every month has it.',
   },
   statuses: { periods: 'I have periods', paused: 'Paused', menopause: 'Menopause' },
-  pauseReasons: { pregnancy: 'Pregnancy', breastfeeding: 'Breastfeeding', contraception: 'Contraception', other: 'Other' },
+  pauseReasons: {
+    pregnancy: 'Pregnancy',
+    breastfeeding: 'Breastfeeding',
+    contraception: 'Contraception',
+    other: 'Other',
+  },
   sideStates: { natural: 'Natural', reconstructed: 'Reconstructed', flat: 'Flat' },
   days_one: '{{count}} day',
   days_other: '{{count}} days',
