@@ -1,3 +1,4 @@
+import { confirmClosedFlags } from '@/components/findings/confirmClosedFlags';
 import { ask } from '@/components/ui/ask';
 import { t } from '@/i18n';
 import { today } from '@/platform/stamps';
@@ -31,8 +32,10 @@ export async function submitDayLog(fields: DayLogFields, shown: CycleLog | null)
   const spotting = await isSpotting(fields);
   if (spotting === null) return null;
 
+  const edit = saveDayLog({ ...fields, note: fields.note.trim(), spotting }, shown);
+  if (!(await confirmClosedFlags(edit))) return null;
   const before = currentAdvisories();
-  await saveEdit(saveDayLog({ ...fields, note: fields.note.trim(), spotting }, shown));
+  await saveEdit(edit);
   return currentAdvisories().filter(
     ({ code, date }) => !before.some((held) => held.code === code && held.date === date),
   );
@@ -47,6 +50,8 @@ export async function confirmDeletion(shown: CycleLog): Promise<boolean> {
     message: t('calendar.day.deleteMessage'),
     answers: [{ value: 'delete', label: t('calendar.day.delete'), tone: 'danger' }],
   });
-  if (confirmed) await saveEdit(deleteDayLog(shown));
-  return confirmed !== null;
+  const edit = deleteDayLog(shown);
+  if (!confirmed || !(await confirmClosedFlags(edit))) return false;
+  await saveEdit(edit);
+  return true;
 }

@@ -6,6 +6,7 @@ import { check } from './check';
 import { common } from './common';
 import { errors } from './errors';
 import { findings } from './findings';
+import { flagEdits } from './flagEdits';
 import { guide } from './guide';
 import { history } from './history';
 import { home } from './home';
@@ -28,6 +29,7 @@ export const en = {
   common,
   errors,
   findings,
+  flagEdits,
   guide,
   history,
   home,
