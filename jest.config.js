@@ -19,6 +19,7 @@ module.exports = {
       testPathIgnorePatterns: ['\\.phone\\.test\\.'],
       modulePathIgnorePatterns: ['<rootDir>/dist/'],
       transform: { '\\.ts$': '<rootDir>/testing/transform.js' },
+      globalSetup: '<rootDir>/testing/phone/globalSetup.ts',
       moduleNameMapper: alias,
     },
     phone('ios'),
