@@ -8,9 +8,17 @@ const profile = { cycleLength: 28, periodLength: 5, lastPeriodStart: '2027-03-01
 
 test.beforeEach(({ setClock }) => setClock('2027-03-20T09:00:00Z'));
 
-test('acceptance 5: days 1 to 5 are menstrual and 13 to 15 ovulatory, with pattern and letter', async ({ page, api }) => {
+test('acceptance 5: days 1 to 5 are menstrual and 13 to 15 ovulatory, with pattern and letter', async ({
+  page,
+  api,
+}) => {
   const member = await api.createMember({ profile });
-  await api.push(member, { cycleLogs: [...logsFrom('2027-03-01', 3, { flow: 'medium', symptoms: ['cramps'] }), aLog('2027-03-18', { note: 'tired' })] });
+  await api.push(member, {
+    cycleLogs: [
+      ...logsFrom('2027-03-01', 3, { flow: 'medium', symptoms: ['cramps'] }),
+      aLog('2027-03-18', { note: 'tired' }),
+    ],
+  });
   await signIn(page, member);
   await page.getByRole('tab', { name: 'Calendar' }).click();
 
@@ -82,7 +90,10 @@ test('she adds, edits and deletes a day, but cannot log a future one', async ({ 
 test('two phones that edit one day apart end with both edits', async ({ page, api, newDevice }) => {
   const member = await api.createMember({ profile });
   const other = await newDevice();
-  for (const [phone, symptom, note] of [[page, 'Cramps', 'morning'], [other, 'Mood', 'evening']] as const) {
+  for (const [phone, symptom, note] of [
+    [page, 'Cramps', 'morning'],
+    [other, 'Mood', 'evening'],
+  ] as const) {
     await signIn(phone, member, '/calendar');
     await expect(day(phone, '2027-03-20')).toBeVisible();
     await setOffline(phone, true);
@@ -100,7 +111,10 @@ test('two phones that edit one day apart end with both edits', async ({ page, ap
   await expect(other.getByRole('textbox', { name: 'Note' })).toHaveValue('morning\nevening');
 });
 
-test('bleeding after menopause gives advice and the banner, and removing it repeats the advice', async ({ page, api }) => {
+test('bleeding after menopause gives advice and the banner, and removing it repeats the advice', async ({
+  page,
+  api,
+}) => {
   const member = await api.createMember({ profile: { periodStatus: 'menopause', periodStatusSince: '2025-01-01' } });
   await signIn(page, member, '/calendar');
   await expect(page.getByText('No phases are shown')).toBeVisible();

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { cycleInWords } from '@/components/cycle/cycleWords';
 import { useStanding, VerdictTag } from '@/components/findings/VerdictTag';
@@ -71,10 +72,14 @@ export function CheckCard({ check, summary }: { check: SelfCheck; summary?: stri
       ) : (
         <Row wrap gap="md">
           {sides.map((side) => (
-            <StatBlock key={side.label} {...side} />
+            <View key={side.label} style={styles.side}>
+              <StatBlock {...side} />
+            </View>
           ))}
         </Row>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ side: { minWidth: '47%', maxWidth: '100%' } });

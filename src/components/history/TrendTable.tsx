@@ -34,21 +34,21 @@ export function TrendTable({ trend, symptom }: { trend: Trend; symptom: ScaleSym
             onPress={() => openReport(check.id)}
             style={[styles.row, { borderColor: colors.border }]}
           >
-            <Row wrap>
-              <View style={styles.when}>
-                <AppText bold>{date}</AppText>
-                {cycleWords && (
-                  <AppText variant="caption" color="muted">
-                    {cycleWords}
-                  </AppText>
-                )}
-              </View>
-              {cells.map((cell) => (
-                <View key={cell.label} style={styles.cell}>
-                  <StatBlock {...cell} />
-                </View>
-              ))}
+            <Row wrap spread>
+              <AppText bold>{date}</AppText>
+              <Row wrap>
+                {cells.map((cell) => (
+                  <View key={cell.label} style={styles.cell}>
+                    <StatBlock {...cell} />
+                  </View>
+                ))}
+              </Row>
             </Row>
+            {cycleWords && (
+              <AppText variant="caption" color="muted">
+                {cycleWords}
+              </AppText>
+            )}
           </Touchable>
         );
       })}
@@ -58,6 +58,5 @@ export function TrendTable({ trend, symptom }: { trend: Trend; symptom: ScaleSym
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm, borderTopWidth: 1 },
-  when: { flexGrow: 1, flexBasis: 140 },
-  cell: { minWidth: 78 },
+  cell: { minWidth: 84 },
 });

@@ -41,7 +41,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...typeScale,
-  base: { flexShrink: 1, maxWidth: '100%' },
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   bold: { fontFamily: fonts.bold },
   centered: { textAlign: 'center' },
 });

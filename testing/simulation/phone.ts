@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import { ApiError, type ApiClient } from '../../src/api/client';
+import type { Sql } from '../../src/db/sql';
+import { openReplica, type Replica, type Stamps } from '../../src/sync/replica';
+import { synchronize } from '../../src/sync/synchronize';
+import { openTestDatabase } from '../sqlite';
+import type { Network } from './network';
+
+class DiskError extends Error {}
+
+/** The app's own replica and sync code on a real SQLite database, which outlives restarts. */
+export class Phone {
+  online = true;
+  /** The next commit fails, as on a full disk or a power cut. */
+  diskFails = false;
+  replica!: Replica;
+  api!: ApiClient;
+  /** Failures that no fault of the schedule explains. */
+  readonly crashes: unknown[] = [];
+
+  private readonly disk = openTestDatabase();
+  private running = new Set<string>();
+
+  constructor(
+    private readonly network: Network,
+    private readonly today: () => string,
+  ) {}
+
+  get busy(): boolean {
+    return this.running.size > 0;
+  }
+
+  /** What was under way in the app is cut off from both disk and network. */
+  async start(): Promise<void> {
+    const running = (this.running = new Set());
+    const alive = () => this.running === running;
+    const sql: Sql = {
+      ...this.disk,
+      execAsync: async (source) => {
+        const fails = source === 'COMMIT' && this.diskFails;
+        if (fails) this.diskFails = false;
+        if (fails || !alive()) throw new DiskError();
+        await this.disk.execAsync(source);
+      },
+    };
+    const stamps: Stamps = { today: this.today, now: () => `${this.today()}T12:00:00.000Z`, newId: randomUUID };
+    this.api = this.network.client(() => this.online && alive());
+    this.replica = await openReplica(sql, stamps);
+  }
+
+  /** Starts a job, unless one of that name is under way. */
+  run(name: string, job: (replica: Replica, api: ApiClient) => Promise<unknown>): void {
+    const { running } = this;
+    if (running.has(name)) return;
+    running.add(name);
+    job(this.replica, this.api)
+      .catch((error) => error instanceof ApiError || error instanceof DiskError || this.crashes.push(error))
+      .finally(() => running.delete(name));
+  }
+
+  sync(): void {
+    this.run('sync', synchronize);
+  }
+
+  close(): Promise<void> {
+    return this.disk.closeAsync();
+  }
+}
