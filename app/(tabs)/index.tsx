@@ -7,6 +7,7 @@ import { HabitCards } from '@/components/home/HabitCards';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { LatestCheck } from '@/components/home/LatestCheck';
 import { NewQuizCard } from '@/components/quiz/NewQuizCard';
+import { RedemptionNotices } from '@/components/rewards/RedemptionNotices';
 import { SyncNotice } from '@/components/shell/SyncNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
@@ -19,6 +20,7 @@ export default function HomeScreen(): ReactElement {
       <RedFlagBanner />
       <StartCheckButton />
       <SyncNotice />
+      <RedemptionNotices />
       <DueCard />
       <HabitCards />
       <LatestCheck />

@@ -1,5 +1,5 @@
 import type { FailureCode } from '@/api/client';
-import type { Draft, EducationItem, MemberProfile, Profile, Quiz, Redemption, Reward } from '@/rules';
+import type { Draft, EducationItem, Instant, MemberProfile, Profile, Quiz, Redemption, Reward } from '@/rules';
 
 import type { Sql } from './sql';
 
@@ -14,6 +14,18 @@ export interface SavedLists {
 /** A new picture as base64 or, with no `jpeg`, a removal. */
 export interface PictureEdit {
   jpeg: string | null;
+}
+
+/** A redemption from its first try until she has seen its receipt. At most one per reward. */
+export interface OpenRedemption {
+  /** The idempotency key that all its tries share. */
+  key: string;
+  rewardId: string;
+  title: string;
+  sentAt: Instant;
+  /** `dismissed` is unpaid, and she knows it. */
+  outcome: 'unknown' | 'unpaid' | 'dismissed' | 'paid';
+  redemptionId?: string;
 }
 
 /** What a member has one of. */
@@ -36,6 +48,11 @@ export interface Documents extends SavedLists {
   cursor: string | null;
   /** This phone has had her whole history at least once. */
   restored: boolean;
+  openRedemptions: OpenRedemption[];
+  /** The award keys of bonuses and refunds that came with a sync, until she has been told. */
+  untoldAwards: string[];
+  /** By quiz id, her answers so far in a first attempt. */
+  quizAnswers: Record<string, number[]>;
 }
 
 export const NO_DOCUMENTS: Documents = {
@@ -53,6 +70,9 @@ export const NO_DOCUMENTS: Documents = {
   declinedCycleLength: null,
   cursor: null,
   restored: false,
+  openRedemptions: [],
+  untoldAwards: [],
+  quizAnswers: {},
 };
 
 export async function readDocuments(sql: Sql): Promise<Documents> {

@@ -1,24 +1,26 @@
 import { useMemo } from 'react';
 
 import {
-  ledgerBalance,
+  awardKey,
   localDateOf,
   monthOf,
   type LocalDate,
   type PointEntry,
-  type RecordLists,
+  type PointSource,
   type RejectionCode,
   type SelfCheck,
 } from '@/rules';
 import { cachedOn } from '@/rules/lookup';
 import { pendingRowOf, type Snapshot } from '@/sync/snapshot';
 
-import { useMember } from './member';
+import { memberLink, useMember } from './member';
 
 export interface PointBalance {
   /** What the server has confirmed. */
   spendable: number;
   pending: number;
+  /** These add up to `spendable`. */
+  bySource: Record<PointSource, number>;
 }
 
 /** A code is the reason why the server refused the claim. */
@@ -35,15 +37,20 @@ export const useEntries = (): PointEntry[] => useMember(({ records }) => records
 
 const tallyOf = cachedOn((entries: PointEntry[]) =>
   cachedOn((pending: Snapshot['pending']): PointBalance => {
-    const claims = pending.size === 0 ? [] : entries.filter((entry) => stateOf(pending, entry) !== 'synced');
-    return {
-      spendable: ledgerBalance(entries) - ledgerBalance(claims),
-      pending: ledgerBalance(claims.filter((entry) => stateOf(pending, entry) === 'pending')),
-    };
+    const bySource = { exam: 0, questionnaire: 0, quiz: 0, streak: 0, redemption: 0 };
+    const balance = { spendable: 0, pending: 0, bySource };
+    for (const entry of entries) {
+      const state = pending.size === 0 ? 'synced' : stateOf(pending, entry);
+      if (state === 'pending') balance.pending += entry.amount;
+      if (state !== 'synced') continue;
+      balance.spendable += entry.amount;
+      bySource[entry.source] += entry.amount;
+    }
+    return balance;
   }),
 );
 
-const balanceOf = ({ records, pending }: Snapshot): PointBalance => tallyOf(records.pointEntries)(pending);
+export const balanceOf = ({ records, pending }: Snapshot): PointBalance => tallyOf(records.pointEntries)(pending);
 
 /** A refused claim counts as neither spendable nor pending. */
 export const usePointBalance = (): PointBalance => useMember(balanceOf);
@@ -63,7 +70,7 @@ export const checkBehind = (entry: PointEntry, checks: SelfCheck[]): SelfCheck |
   checksByRef(checks).get(entry.refId);
 
 /** A check's points keep the check's own day, wherever and whenever they were synced. */
-export function earnedOn(entry: PointEntry, { checks }: Pick<RecordLists, 'checks'>): LocalDate {
+export function earnedOn(entry: PointEntry, checks: SelfCheck[]): LocalDate {
   return checkBehind(entry, checks)?.localDate ?? localDateOf(new Date(entry.createdAt));
 }
 
@@ -75,4 +82,16 @@ export function useEntriesOfCheck(checkId: string): PointEntry[] {
     () => entries.filter((entry) => checkBehind(entry, checks)?.id === checkId).sort((a, b) => b.amount - a.amount),
     [entries, checks, checkId],
   );
+}
+
+export const useHasUntoldAwards = (): boolean => useMember(({ documents }) => documents.untoldAwards.length > 0);
+
+/** Gives each bonus or refund that came with a sync, once. */
+export async function takeUntoldAwards(): Promise<PointEntry[]> {
+  let untold: PointEntry[] = [];
+  await memberLink().replica.apply(({ documents, records }) => {
+    untold = records.pointEntries.filter((entry) => documents.untoldAwards.includes(awardKey(entry)));
+    return { documents: { untoldAwards: [] } };
+  });
+  return untold;
 }

@@ -2,7 +2,7 @@ import type { RecordRow } from '@/db/records';
 import { awardKey, countsTowardStreak, monthOf, streakBonusesOwed, type Award, type SelfCheck } from '@/rules';
 
 import { rowOf } from './recordKinds';
-import type { Stamps } from './replica';
+import type { Edit, Stamps } from './replica';
 import { pendingRowOf, type Change, type Snapshot } from './snapshot';
 
 /** Pending entries for those awards that her ledger does not hold yet. */
@@ -37,3 +37,22 @@ export function settleStreakClaims(
       .map((entry) => ({ kind: 'pointEntries', key: awardKey(entry) })),
   };
 }
+
+const isBonusOrRefund = ({ body }: RecordRow): boolean =>
+  'source' in body && (body.source === 'streak' || (body.source === 'redemption' && body.amount > 0));
+
+/** For an edit made by a sync: notes the awards in it that no screen on any phone has announced. */
+export const notingUntoldAwards =
+  (edit: Edit): Edit =>
+  (snapshot, stamps) => {
+    const change = edit(snapshot, stamps);
+    const { restored, cursor, untoldAwards } = snapshot.documents;
+    // A history that arrives whole is not news.
+    const arrivals = restored && cursor !== null ? (change.write ?? []).filter(isBonusOrRefund) : [];
+    if (arrivals.length === 0) return change;
+
+    const held = new Set(snapshot.records.pointEntries.map(awardKey));
+    const untold = arrivals.map(({ key }) => key).filter((key) => !held.has(key));
+    if (untold.length === 0) return change;
+    return { ...change, documents: { ...change.documents, untoldAwards: [...untoldAwards, ...untold] } };
+  };

@@ -60,6 +60,18 @@ export const attemptQuiz =
     };
   };
 
+/** Each answer is final once saved, so leaving midway gives no second go at it. The last one makes the attempt. */
+export const answerQuiz =
+  (quiz: Quiz, question: number, option: number): Edit =>
+  (snapshot, stamps) => {
+    const { [quiz.id]: earlier = [], ...others } = snapshot.documents.quizAnswers;
+    if (question !== earlier.length) return {};
+    const answers = [...earlier, option];
+    return answers.length < quiz.questions.length
+      ? { documents: { quizAnswers: { ...others, [quiz.id]: answers } } }
+      : { ...attemptQuiz(quiz, answers)(snapshot, stamps), documents: { quizAnswers: others } };
+  };
+
 export const resetBaseline =
   (checkId: string): Edit =>
   (_snapshot, stamps) => ({

@@ -2,7 +2,7 @@ import { ApiError, type ApiClient } from '@/api/client';
 import type { RecordRow } from '@/db/records';
 import { RECORD_KINDS, type PullAnswer } from '@/rules';
 
-import { settleStreakClaims } from './awards';
+import { notingUntoldAwards, settleStreakClaims } from './awards';
 import { keyOf, rowOf } from './recordKinds';
 import type { Edit, Replica } from './replica';
 import { pendingRowOf } from './snapshot';
@@ -33,12 +33,14 @@ export async function pullRecords(replica: Replica, api: ApiClient): Promise<voi
     const { cursor } = replica.snapshot().documents;
     try {
       const page = await api<PullAnswer>(cursor === null ? '/sync' : `/sync?since=${encodeURIComponent(cursor)}`);
-      await replica.apply(takePage(page));
+      await replica.apply(notingUntoldAwards(takePage(page)));
       more = page.more;
     } catch (error) {
       if (cursor === null || !(error instanceof ApiError) || error.code !== 'conflict') throw error;
       await replica.apply(startOver);
     }
   }
-  await replica.apply((snapshot, stamps) => settleStreakClaims(snapshot, stamps, snapshot.history.checks));
+  await replica.apply(
+    notingUntoldAwards((snapshot, stamps) => settleStreakClaims(snapshot, stamps, snapshot.history.checks)),
+  );
 }

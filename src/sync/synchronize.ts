@@ -4,6 +4,7 @@ import { syncPicture } from './avatar';
 import { pullProfile, pushProfile } from './profile';
 import { pullRecords } from './pull';
 import { pushRecords, queuedRows } from './push';
+import { findLostRedemptions } from './redemption';
 import type { Replica } from './replica';
 import type { Snapshot } from './snapshot';
 
@@ -23,6 +24,8 @@ export async function synchronize(replica: Replica, api: ApiClient): Promise<voi
     await pushRecords(replica, api, rows);
     await pullRecords(replica, api);
   }
+  // Last, so that trouble with a reward never holds back a health record.
+  if (await findLostRedemptions(replica, api)) await pullRecords(replica, api);
 
   // Last and not waited for, so that a slow or failing picture never holds back her records.
   void syncPicture(replica, api);
@@ -35,6 +38,9 @@ export function unsentWork({ pending, documents }: Snapshot): Partial<Record<Uns
   const counts: Partial<Record<UnsentKind, number>> = {};
   for (const { kind } of pending.values()) if (kind !== 'pointEntries') counts[kind] = (counts[kind] ?? 0) + 1;
   if (documents.draft) counts.draft = 1;
+  // Erasing a quiz that she has begun would let her start again, knowing its answers.
+  const begun = Object.keys(documents.quizAnswers).length;
+  if (begun > 0) counts.quizAttempts = (counts.quizAttempts ?? 0) + begun;
   if (Object.keys(documents.profileEdits).length > 0) counts.profile = 1;
   if (documents.pictureEdit) counts.picture = 1;
   return counts;

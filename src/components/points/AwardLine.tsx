@@ -11,7 +11,7 @@ import { EntryStateTag, refusalInWords } from './EntryStateTag';
 /** One award beside what earned it, with its state. */
 export function AwardLine({ entry }: { entry: PointEntry }): ReactElement {
   const state = useEntryState(entry);
-  const refusal = refusalInWords(state);
+  const refusal = refusalInWords(entry, state);
   return (
     <Row wrap spread>
       <AppText bold>{awardInWords(entry)}</AppText>

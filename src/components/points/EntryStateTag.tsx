@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Tag } from '@/components/ui/Tag';
 import { t } from '@/i18n';
+import type { PointEntry } from '@/rules';
 import type { EntryState } from '@/store/points';
 
 const isRefusal = (state: EntryState): state is Exclude<EntryState, 'synced' | 'pending'> =>
@@ -9,8 +10,10 @@ const isRefusal = (state: EntryState): state is Exclude<EntryState, 'synced' | '
 
 export const stateInWords = (state: EntryState): string => t(isRefusal(state) ? 'points.refused' : `common.${state}`);
 
-export const refusalInWords = (state: EntryState): string | null =>
-  isRefusal(state) ? t(`points.refusals.${state}`) : null;
+export function refusalInWords({ source }: PointEntry, state: EntryState): string | null {
+  if (!isRefusal(state)) return null;
+  return t(`points.refusals.${source === 'quiz' && state === 'not_earned' ? source : state}`);
+}
 
 export function EntryStateTag({ state }: { state: EntryState }): ReactElement {
   const label = stateInWords(state);

@@ -11,7 +11,9 @@ export function entryInWords(entry: PointEntry): string {
   const { title = '' } = entry;
   switch (entry.source) {
     case 'exam':
-      return t('points.entry.exam', { date: formatDate(earnedOn(entry, useMember.getState().records), 'dayMonth') });
+      return t('points.entry.exam', {
+        date: formatDate(earnedOn(entry, useMember.getState().records.checks), 'dayMonth'),
+      });
     case 'questionnaire':
       return t('points.entry.questionnaire', { section: t(`points.sections.${subjectOf(entry) as ProfileSection}`) });
     case 'quiz':

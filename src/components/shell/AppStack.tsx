@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
+import { AwardNews } from '@/components/points/AwardNews';
 import { dismissQuestion } from '@/components/ui/ask';
 import { hideToast } from '@/components/ui/toast';
 import { useReducedMotion } from '@/components/ui/useReducedMotion';
@@ -38,6 +39,11 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="edit-picture" options={MODAL} />
           <Stack.Screen name="self-check" options={MODAL} />
           <Stack.Screen name="day/[date]" options={MODAL} />
+          <Stack.Screen name="points" />
+          <Stack.Screen name="rewards" />
+          <Stack.Screen name="redemption/[id]" />
+          <Stack.Screen name="quizzes" />
+          <Stack.Screen name="quiz/[id]" />
           <Stack.Screen name="report/[id]" />
           <Stack.Screen name="summary/[id]" />
           <Stack.Screen name="clinician-contact" options={MODAL} />
@@ -50,6 +56,7 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="(auth)/confirm-code" />
         </Stack.Protected>
       </Stack>
+      <AwardNews />
     </ThemeProvider>
   );
 }

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { t } from '@/i18n';
+import { currentStreak, monthsToNextBonus, POINTS, PROFILE_SECTIONS, STREAK_BONUS_MONTHS } from '@/rules';
+import { useHistory } from '@/store/member';
+import { useEntries } from '@/store/points';
+import { useToday } from '@/store/today';
+
+import { Goal } from './Goal';
+import { SOURCE_ICONS } from './sourceIcons';
+
+export function EarnMore(): ReactElement {
+  const { checks } = useHistory();
+  const monthsLeft = monthsToNextBonus(currentStreak(checks, useToday()));
+  const sectionsLeft = PROFILE_SECTIONS.length - useEntries().filter(({ source }) => source === 'questionnaire').length;
+
+  return (
+    <Section title={t('points.earn.title')}>
+      <Card>
+        <ListRow
+          icon={SOURCE_ICONS.exam}
+          title={t('points.earn.exam')}
+          detail={t('points.earn.examDetail', { points: POINTS.exam })}
+          onPress={() => router.push('/self-check')}
+        />
+        {sectionsLeft > 0 && (
+          <ListRow
+            icon={SOURCE_ICONS.questionnaire}
+            title={t('points.earn.questionnaire')}
+            detail={t('points.earn.questionnaireDetail', { count: sectionsLeft, points: POINTS.questionnaire })}
+            onPress={() => router.push('/profile-setup')}
+          />
+        )}
+        <ListRow
+          icon={SOURCE_ICONS.quiz}
+          title={t('points.earn.quiz')}
+          detail={t('points.earn.quizDetail', { points: POINTS.quiz })}
+          onPress={() => router.push('/quizzes')}
+        />
+        <Goal
+          label={t('points.earn.streak', { count: monthsLeft, points: POINTS.streak })}
+          value={STREAK_BONUS_MONTHS - monthsLeft}
+          total={STREAK_BONUS_MONTHS}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ChoiceChips } from '@/components/ui/ChoiceGroup';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
+import { listPadding } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { t } from '@/i18n';
+import { formatMonth } from '@/i18n/dates';
+import { awardKey, POINT_SOURCES, POINTS } from '@/rules';
+import { useHistory } from '@/store/member';
+import { useEntries } from '@/store/points';
+import { space } from '@/theme';
+
+import { ledgerItems, type LedgerItem } from './ledgerItems';
+import { LedgerRow } from './LedgerRow';
+import { SourceTotals } from './SourceTotals';
+
+const FILTERS = ['all', ...POINT_SOURCES] as const;
+
+const keyOf = (item: LedgerItem): string => (typeof item === 'string' ? item : awardKey(item.entry));
+const typeOf = (item: LedgerItem): string => typeof item;
+
+function renderItem({ item }: { item: LedgerItem }): ReactElement {
+  if (typeof item !== 'string') return <LedgerRow {...item} />;
+  return (
+    <AppText bold color="muted" level={3} style={styles.month}>
+      {formatMonth(item)}
+    </AppText>
+  );
+}
+
+/** The whole screen's list. Children scroll with it, above the history. */
+export function Ledger({ children }: { children: ReactNode }): ReactElement {
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const entries = useEntries();
+  const { checks } = useHistory();
+  const items = useMemo(
+    () => ledgerItems(filter === 'all' ? entries : entries.filter(({ source }) => source === filter), checks),
+    [entries, checks, filter],
+  );
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderItem}
+      contentContainerStyle={listPadding}
+      // Otherwise the list follows an old row when the filter changes, and the chips move from under her thumb.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <Column gap="md">
+          {children}
+          <Section title={t('points.ledger.title')}>
+            <SourceTotals />
+            <ChoiceChips
+              label={t('points.ledger.filter')}
+              choices={FILTERS.map((value) => ({ value, label: t(`points.sources.${value}`) }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          </Section>
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="star-outline"
+          text={
+            entries.length === 0 ? t('points.ledger.empty', { points: POINTS.exam }) : t('points.ledger.emptySource')
+          }
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ month: { marginTop: space.md } });

@@ -1,0 +1,77 @@
+import { ApiError } from '@/api/client';
+import { queryClient } from '@/api/connection';
+import type { OpenRedemption } from '@/db/documents';
+import type { Redemption, Reward } from '@/rules';
+import { acknowledgeRedemption, openRedemptionOf, redeem } from '@/sync/redemption';
+
+import { memberLink, useMember } from './member';
+import { balanceOf } from './points';
+import { downloadList } from './savedLists';
+import { requestSync, syncNow } from './syncing';
+
+type Obstacle = 'out_of_stock' | 'monthly_limit' | 'low_balance';
+
+/** Why the server would refuse, in the order that it checks. */
+export function obstacleTo(reward: Reward, spendable: number): Obstacle | null {
+  if (reward.stock === 0) return 'out_of_stock';
+  if (reward.redeemedThisMonth >= (reward.limitPerMonth ?? Infinity)) return 'monthly_limit';
+  return spendable < reward.cost ? 'low_balance' : null;
+}
+
+export const useOpenRedemptions = (): OpenRedemption[] => useMember(({ documents }) => documents.openRedemptions);
+
+/** Stock, limits and statuses all move when a reward is redeemed or refunded. */
+export function refreshRewards(): void {
+  for (const name of ['rewards', 'redemptions']) void queryClient.invalidateQueries({ queryKey: [name] });
+}
+
+/** If this cannot be written, she only sees the outcome again. */
+export function acknowledge(open: OpenRedemption): void {
+  memberLink()
+    .replica.apply(acknowledgeRedemption(open))
+    .catch(() => undefined);
+}
+
+/** What she is asked to agree to, as the server has it now. */
+export interface Offer {
+  reward: Reward;
+  spendable: number;
+  /** She already has one of these waiting to be collected. */
+  isRepeat: boolean;
+}
+
+const isUncollected = (rewardId: string, redemptions: Redemption[] | null): boolean =>
+  (redemptions ?? []).some((redemption) => redemption.rewardId === rewardId && redemption.status === 'requested');
+
+/** Syncs, asks her, then pays. Resolves to the id of the redemption, or to null if she does not confirm. */
+export async function redeemReward(
+  rewardId: string,
+  confirm: (offer: Offer) => Promise<boolean>,
+): Promise<string | null> {
+  const { replica, api } = memberLink();
+  const [rewards] = await Promise.all([downloadList('rewards'), syncNow()]);
+  const snapshot = replica.snapshot();
+  const paidEarlier = openRedemptionOf(snapshot, rewardId)?.redemptionId;
+  if (paidEarlier) return paidEarlier;
+
+  const reward = rewards.find(({ id }) => id === rewardId);
+  if (!reward) throw new ApiError('not_found');
+  const { spendable } = balanceOf(snapshot);
+  const obstacle = obstacleTo(reward, spendable);
+  if (obstacle) throw new ApiError(obstacle);
+  if (!(await confirm({ reward, spendable, isRepeat: isUncollected(rewardId, snapshot.documents.redemptions) })))
+    return null;
+
+  try {
+    return (await redeem(replica, api, reward)).id;
+  } finally {
+    refreshRewards();
+    requestSync();
+  }
+}
+
+/** The screen has given her the server's reason, so no notice need repeat it. */
+export function acknowledgeRefusal(rewardId: string): void {
+  const open = openRedemptionOf(useMember.getState(), rewardId);
+  if (open?.outcome === 'unpaid') acknowledge(open);
+}
