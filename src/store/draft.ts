@@ -15,6 +15,12 @@ interface DraftState {
 
 export const useDraft = create<DraftState>(() => ({ draft: null, saveFailed: false }));
 
+const BLANK = newDraft('', '', '');
+
+/** A part of the draft, or of a blank one before she begins and after she ends. */
+export const useDraftPart = <Part>(select: (draft: Draft) => Part): Part =>
+  useDraft((state) => select(state.draft ?? BLANK));
+
 /** While a draft is being finished or discarded, a late edit must not write it back. */
 let closing = false;
 
@@ -22,6 +28,7 @@ export const loadDraft = (draft: Draft | null): void => useDraft.setState({ draf
 
 /** Writes the newest draft, so answers that come faster than the disk share one write. */
 export async function saveDraft(): Promise<void> {
+  if (closing) return;
   try {
     await memberLink().replica.apply(({ documents }) => {
       const { draft } = useDraft.getState();
@@ -33,11 +40,9 @@ export async function saveDraft(): Promise<void> {
   }
 }
 
-/** Does nothing when there already is a draft. */
+/** Does nothing when there already is a draft. A new one is saved with its first edit. */
 export function startDraft(): void {
-  if (useDraft.getState().draft) return;
-  loadDraft(newDraft(newId(), now(), today()));
-  void saveDraft();
+  if (!useDraft.getState().draft) loadDraft(newDraft(newId(), now(), today()));
 }
 
 export function editDraft(edit: (draft: Draft) => Draft): void {
