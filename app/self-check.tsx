@@ -54,7 +54,11 @@ export default function SelfCheckScreen(): ReactElement {
         footer={footer}
         scrollRef={scroller}
       >
-        {staleSince ? <StaleDraft since={staleSince} onRestart={restart} /> : <StepContent key={step} step={step} onEdit={edit} />}
+        {staleSince ? (
+          <StaleDraft since={staleSince} onRestart={restart} />
+        ) : (
+          <StepContent key={step} step={step} onEdit={edit} />
+        )}
       </Screen>
     </GestureHandlerRootView>
   );

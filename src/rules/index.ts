@@ -31,6 +31,7 @@ export { draftFlags, flagsClosedOn, openFlags } from './flags';
 export { logAdvisories } from './logAdvisories';
 export { describeMark, landmarkPoint, pointAt } from './markPosition';
 export { earlierMarks, markHistory, type MarkSighting } from './marks';
+export { readSize } from './markSize';
 export { learnedCycleLength, periodStarts, wouldStartShortCycle } from './periods';
-export { advisoryLevel, answerAdvisories, findingOf, reasonsFor, recommend } from './recommendation';
+export { advisoryLevel, answerAdvisories, findingKey, findingOf, reasonsFor, recommend } from './recommendation';
 export { baselineResetNeedsWarning, readReport, standingOf } from './report';

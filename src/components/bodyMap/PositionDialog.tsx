@@ -53,7 +53,10 @@ export function PositionDialog({ side, state, number, mark, onChoose, onDismiss 
           />
           <ChoiceGroup
             label={t('bodyMap.picker.distance')}
-            choices={DISTANCES.map((value) => ({ value, label: wordingFor(state, `bodyMap.picker.distances.${value}`) }))}
+            choices={DISTANCES.map((value) => ({
+              value,
+              label: wordingFor(state, `bodyMap.picker.distances.${value}`),
+            }))}
             value={distance}
             onChange={setDistance}
           />
@@ -63,7 +66,12 @@ export function PositionDialog({ side, state, number, mark, onChoose, onDismiss 
         {point ? markInWords({ side, ...point }, state) : t('bodyMap.picker.incomplete')}
       </AppText>
       <Column>
-        <Button icon="location" label={t('bodyMap.picker.confirm')} disabled={!point} onPress={() => point && onChoose(point)} />
+        <Button
+          icon="location"
+          label={t('bodyMap.picker.confirm')}
+          disabled={!point}
+          onPress={() => point && onChoose(point)}
+        />
         <Button variant="plain" label={t('common.cancel')} onPress={onDismiss} />
       </Column>
     </Dialog>

@@ -13,5 +13,7 @@ export function markInWords(lesion: Pick<Lesion, 'side' | 'x' | 'y'>, state: Sid
   const { side, hour, quadrant, distance, landmark } = describeMark(lesion);
   // At the centre of the clock there is no hour to give.
   const bearing = landmark === 'nipple' ? [] : [t('bodyMap.hour', { hour }), t(`bodyMap.quadrants.${quadrant}`)];
-  return [t(`bodyMap.side.${side}`), ...bearing, wordingFor(state, `bodyMap.places.${landmark ?? distance}`)].join(', ');
+  return [t(`bodyMap.side.${side}`), ...bearing, wordingFor(state, `bodyMap.places.${landmark ?? distance}`)].join(
+    ', ',
+  );
 }

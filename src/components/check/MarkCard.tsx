@@ -22,7 +22,9 @@ export function MarkCard({ mark, number, onMove }: MarkProps & { onMove: () => v
 
   // A known lump leaves the map only when she says that it is gone.
   const remove = (): void =>
-    void giveAnswer((draft) => (earlier ? reviewEarlierMark(draft, earlier, 'gone', mark.id) : removeMark(draft, mark.id)));
+    void giveAnswer((draft) =>
+      earlier ? reviewEarlierMark(draft, earlier, 'gone', mark.id) : removeMark(draft, mark.id),
+    );
 
   return (
     <Card gap="md" testID={`mark-card-${number}`}>

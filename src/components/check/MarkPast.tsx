@@ -11,9 +11,9 @@ const RECENT_SIZES = 3;
 /** When a known mark was first noticed, and its first and latest sizes. */
 export function MarkPast({ mark }: { mark: Lesion }): ReactElement {
   const sizes = markHistory(mark, useHistory())
-    .filter(({ sizeMm }) => sizeMm !== null)
+    .flatMap(({ sizeMm, date }) => (sizeMm === null ? [] : { size: sizeMm, date }))
     .filter((_, index, all) => index === 0 || index >= all.length - RECENT_SIZES)
-    .map(({ sizeMm, date }) => t('bodyMap.sizeOn', { size: sizeMm, date: formatDate(date, 'short') }));
+    .map(({ size, date }) => t('bodyMap.sizeOn', { size, date: formatDate(date, 'short') }));
   const lines = [
     mark.firstNoticed && t('bodyMap.firstNoticed', { date: formatDate(mark.firstNoticed) }),
     sizes.length > 0 && t('bodyMap.sizes', { sizes: sizes.join(', ') }),

@@ -63,7 +63,8 @@ export function PeriodQuestion({ cycle }: { cycle: CycleReading }): ReactElement
   function logStart(date: LocalDate): void {
     const replaced = logOn(history, date);
     const day = asFirstDay(date, replaced);
-    const fault = pastDateFault(date, today) ?? (startsNewPeriod(day, history, cycle) ? undefined : t('check.period.notAStart'));
+    const fault =
+      pastDateFault(date, today) ?? (startsNewPeriod(day, history, cycle) ? undefined : t('check.period.notAStart'));
     setError(fault);
     if (!fault) save(saveDayLog(day, replaced), { date, replaced });
   }
@@ -99,7 +100,13 @@ export function PeriodQuestion({ cycle }: { cycle: CycleReading }): ReactElement
           />
           {answer === 'earlier' && (
             <>
-              <DateField label={t('check.period.date')} error={error} latest={today} value={picked} onChange={setPicked} />
+              <DateField
+                label={t('check.period.date')}
+                error={error}
+                latest={today}
+                value={picked}
+                onChange={setPicked}
+              />
               <Button variant="outlined" label={t('check.period.log')} onPress={() => logStart(picked ?? '')} />
             </>
           )}

@@ -20,7 +20,15 @@ interface Editable {
   onEdit: (step: CheckStep) => void;
 }
 
-function Heading({ title, spokenEdit, onEdit }: { title: string; spokenEdit: string; onEdit: () => void }): ReactElement {
+function Heading({
+  title,
+  spokenEdit,
+  onEdit,
+}: {
+  title: string;
+  spokenEdit: string;
+  onEdit: () => void;
+}): ReactElement {
   return (
     <Row wrap spread>
       <AppText variant="subheading" level={2}>
@@ -75,7 +83,9 @@ function SideReview({ side, onEdit }: Editable & { side: Side }): ReactElement {
           </Row>
         );
       })}
-      {answers.textureNote.trim() ? <StatBlock label={t('check.note.name')} value={answers.textureNote.trim()} /> : null}
+      {answers.textureNote.trim() ? (
+        <StatBlock label={t('check.note.name')} value={answers.textureNote.trim()} />
+      ) : null}
       {(markLines.length > 0 || Boolean(answers.lesionsReported)) && heading(t('check.review.map'), `${side}-map`)}
       {markLines.map((line, index) => (
         <AppText key={index} variant="secondary">
@@ -97,7 +107,11 @@ export function ReviewStep({ onEdit }: Editable): ReactElement {
       ))}
       {cycle?.estimated && (
         <Card>
-          <Heading title={t('check.cycle.title')} spokenEdit={t('check.review.editCycle')} onEdit={() => onEdit('intro')} />
+          <Heading
+            title={t('check.cycle.title')}
+            spokenEdit={t('check.review.editCycle')}
+            onEdit={() => onEdit('intro')}
+          />
           <CycleToday cycle={cycle} />
         </Card>
       )}

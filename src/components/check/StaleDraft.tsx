@@ -27,7 +27,12 @@ export function StaleDraft({ since, onRestart }: { since: LocalDate; onRestart: 
         title={t('check.stale.title')}
         text={t('check.stale.message', { date: formatDate(since, 'weekday') })}
       />
-      <Button tone="success" icon="play" label={t('check.stale.continue')} onPress={() => editDraft((draft) => draft)} />
+      <Button
+        tone="success"
+        icon="play"
+        label={t('check.stale.continue')}
+        onPress={() => editDraft((draft) => draft)}
+      />
       <Button variant="outlined" icon="refresh" label={t('check.stale.restart')} onPress={onRestart} />
     </>
   );

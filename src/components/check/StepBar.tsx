@@ -33,7 +33,15 @@ function FinishButton({ ready, finishing, onFinish }: FinishProps & { ready: boo
     const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
-  return <Button icon="checkmark" label={t('check.finish')} disabled={!ready || !settled} busy={finishing} onPress={onFinish} />;
+  return (
+    <Button
+      icon="checkmark"
+      label={t('check.finish')}
+      disabled={!ready || !settled}
+      busy={finishing}
+      onPress={onFinish}
+    />
+  );
 }
 
 export function StepBar({ fromReview, onGo, ...finish }: StepBarProps): ReactElement {

@@ -20,7 +20,10 @@ export async function offerExtraMark(side: Side, point: MapPoint, marks: Lesion[
   const [nearest] = [...marks].sort((a, b) => distanceTo(a) - distanceTo(b));
 
   const raise = { value: 'raise', label: t('check.map.extra.raise', { count: count + 1 }) };
-  const move = nearest && { value: 'move', label: t('check.map.extra.moveHere', { number: marks.indexOf(nearest) + 1 }) };
+  const move = nearest && {
+    value: 'move',
+    label: t('check.map.extra.moveHere', { number: marks.indexOf(nearest) + 1 }),
+  };
   const answer = await ask({
     title: t(full ? 'check.map.extra.fullTitle' : 'check.map.extra.title', { count }),
     message: t(full ? 'check.map.extra.full' : 'check.map.extra.message', { count }),

@@ -47,6 +47,6 @@ export function stepStatus(draft: Draft, earlier: Lesion[]): string | null {
     t(`check.questions.${question}.name`).toLowerCase(),
   );
   return names.length > NAMED_AT_MOST
-    ? t('check.missing.many', { first: names[0], count: names.length - 1 })
+    ? t('check.missing.many', { first: names[0] ?? '', count: names.length - 1 })
     : t('check.missing.some', { names: names.join(', ') });
 }

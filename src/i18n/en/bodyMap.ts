@@ -47,7 +47,12 @@ export const bodyMap = {
     hour: 'Clock position',
     hourHint: '12 is toward your head, 9 toward your right arm and 3 toward your left arm.',
     distance: 'How far out?',
-    distances: { near_nipple: 'Near the nipple', near_nipple_flat: 'Near the centre', midway: 'Midway', near_edge: 'Near the edge' },
+    distances: {
+      near_nipple: 'Near the nipple',
+      near_nipple_flat: 'Near the centre',
+      midway: 'Midway',
+      near_edge: 'Near the edge',
+    },
     incomplete: 'Choose a clock position and how far out it is.',
     confirm: 'Put it here',
   },

@@ -25,8 +25,7 @@ export const check = {
       text: 'For each, follow a short video, answer some questions and mark anything that you find.',
     },
     saved: { title: 'Stop whenever you like', text: 'Each answer is saved as you give it.' },
-    emergency:
-      'Call your local emergency number if you have sudden chest pressure or tightness that does not pass.',
+    emergency: 'Call your local emergency number if you have sudden chest pressure or tightness that does not pass.',
   },
   cycle: {
     title: 'Your cycle',
@@ -123,9 +122,11 @@ export const check = {
     outcomes: { same: 'Still there', changed: 'Changed', gone: 'Gone' },
   },
   count: {
-    newLump: 'You said that there is a new lump, so the count is at least {{count}}. To lower it, change that answer first.',
+    newLump:
+      'You said that there is a new lump, so the count is at least {{count}}. To lower it, change that answer first.',
     carried_one: 'An earlier mark is still there, so the count is at least 1. To lower it, say that the mark is gone.',
-    carried_other: '{{count}} earlier marks are still there, so the count is at least {{count}}. To lower it, say which are gone.',
+    carried_other:
+      '{{count}} earlier marks are still there, so the count is at least {{count}}. To lower it, say which are gone.',
     whichGoes: 'Which mark should go?',
     toRemove_one: 'To lower the count to {{to}}, remove 1 mark.',
     toRemove_other: 'To lower the count to {{to}}, remove {{count}} marks.',
@@ -200,7 +201,8 @@ export const check = {
   },
   stale: {
     title: 'Continue this check?',
-    message: 'You last worked on it on {{date}}. Your body may have changed since, and the report will carry the day that you finish.',
+    message:
+      'You last worked on it on {{date}}. Your body may have changed since, and the report will carry the day that you finish.',
     continue: 'Continue this check',
     restart: 'Start again',
     confirm: 'Discard these answers?',
