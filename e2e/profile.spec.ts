@@ -38,21 +38,21 @@ test('setup saves each section as she goes on, offline too, and pays for each on
   await field(page, 'Last period start').fill('2027-03-09');
   await field(page, 'Cycle length').fill('4 weeks');
   await button(page, 'Next').click();
-  await expect(page.getByRole('alert')).toContainText([/future|later/, 'from 21 to 45']);
+  await expect(page.getByRole('alert')).toContainText(['in the future', 'from 21 to 45']);
   await auditScreen(page);
   await shoot(page, 'setup-cycle');
   await field(page, 'Last period start').fill('2027-03-01');
   await field(page, 'Cycle length').fill('30 days');
   await button(page, 'Next').click();
 
-  await button(page, 'Finish').click();
+  await button(page, 'Save profile').click();
   await expect(page.getByRole('alert')).toHaveCount(2);
   await choose(page, 'Family history', 'Yes');
   await choose(page, 'Prior breast diagnosis', 'No');
   await choose(page, 'Left side', 'Flat');
   await auditScreen(page);
   await shoot(page, 'setup-history');
-  await button(page, 'Finish').click();
+  await button(page, 'Save profile').click();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 
   await setOffline(page, false);
@@ -72,8 +72,11 @@ test('Finish later keeps the finished section, and setup resumes at the next', a
   await expect(card(page, 'About you')).toContainText('1970');
   await expect(card(page, 'Cycle')).toContainText('Not set');
 
+  await page.setViewportSize({ width: 320, height: 480 });
   await page.goto('/profile-setup');
   await expect(page.getByRole('heading', { name: 'Cycle' })).toBeVisible();
+  await button(page, 'Next').click();
+  await expect(page.getByRole('alert')).toBeInViewport();
 });
 
 test('edits made offline show as unsent, outlast a restart and are sent later', async ({ page, api, member }) => {
@@ -94,6 +97,7 @@ test('edits made offline show as unsent, outlast a restart and are sent later', 
   await field(page, 'Day of the month').fill('15th');
   await button(page, 'Save').click();
   await expect(card(page, 'Reminder')).toContainText('20:30');
+  await expect(page).toHaveURL('/profile');
 
   await page.reload();
   await expect(card(page, 'Reminder')).toContainText(/15.*20:30.*Not sent yet/);

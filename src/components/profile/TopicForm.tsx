@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
-import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { announceAwards } from '@/components/points/announceAwards';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { Column } from '@/components/ui/Layout';
 import { useUnsavedGuard } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import type { Profile } from '@/rules';
@@ -13,10 +13,11 @@ import { useProfile } from '@/store/member';
 import { saveEdit } from '@/store/saving';
 import { useToday } from '@/store/today';
 import { editProfile } from '@/sync/edits';
+import { space } from '@/theme';
 
 import { changesOf, errorsOf, valuesOf } from './formValues';
 import { Question } from './Question';
-import { fieldsOf, type Topic } from './topics';
+import { fieldsOf, type ProfileField, type Topic } from './topics';
 
 interface TopicFormProps extends Pick<ComponentProps<typeof Screen>, 'header' | 'top'> {
   topic: Topic;
@@ -46,22 +47,39 @@ export function TopicForm({ topic, action, onSaved, heading, aside, ...frame }: 
     onSubmit: (values) => save.mutate(changesOf(topic, values, opened)),
   });
   const leave = useUnsavedGuard(formik.dirty);
+  const scroller = useRef<ScrollView>(null);
+  const tops = useRef(new Map<ProfileField, number>());
+  const fields = fieldsOf(topic, formik.values.periodStatus);
+
+  // An error out of sight would make the button seem dead.
+  const handleSubmit = async (): Promise<void> => {
+    await formik.submitForm();
+    const errors = errorsOf(topic, formik.values, today);
+    const first = fields.find((field) => errors[field]);
+    if (first) scroller.current?.scrollTo({ y: tops.current.get(first), animated: false });
+  };
 
   const footer = (
     <>
       <ErrorNotice error={save.error} />
-      <Button {...action} busy={save.isPending} onPress={formik.submitForm} />
+      <Button {...action} busy={save.isPending} onPress={handleSubmit} />
       {aside}
     </>
   );
   return (
-    <Screen {...frame} footer={footer}>
+    <Screen {...frame} footer={footer} scrollRef={scroller}>
       {heading}
-      <Column gap="lg">
-        {fieldsOf(topic, formik.values.periodStatus).map((field) => (
-          <Question key={field} formik={formik} field={field} />
-        ))}
-      </Column>
+      {fields.map((field) => (
+        <View
+          key={field}
+          style={styles.question}
+          onLayout={({ nativeEvent }) => tops.current.set(field, nativeEvent.layout.y)}
+        >
+          <Question formik={formik} field={field} />
+        </View>
+      ))}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ question: { marginBottom: space.sm } });

@@ -53,7 +53,12 @@ export const profile = {
   unsent: 'Not sent yet',
   refused:
     'The server did not accept: {{fields}}. The change is kept on this phone only. Check it, and this phone’s date.',
-  setup: { title: 'Set up your profile', step: 'Step {{step}} of {{total}}', finish: 'Finish', later: 'Finish later' },
+  setup: {
+    title: 'Set up your profile',
+    step: 'Step {{step}} of {{total}}',
+    finish: 'Save profile',
+    later: 'Finish later',
+  },
   username: {
     edit: 'Edit username',
     label: 'Username',
@@ -65,7 +70,7 @@ export const profile = {
     aSpace: 'a space',
     aHiddenCharacter: 'a hidden character or an accent',
     wrongLength: 'Use {{min}} to {{max}} characters.',
-    alternatives: 'These are free',
+    alternatives: 'Try one of these',
     use: 'Use {{name}}',
     offline: 'Changing your username needs a connection.',
     saved: 'Username saved',
@@ -107,8 +112,8 @@ export const profile = {
     refused: 'The server could not use your new picture',
     dismiss: 'Dismiss',
   },
-  more: { title: 'More', points: 'Points and rewards', privacy: 'Privacy' },
-  app: { title: 'App info', version: 'Version {{version}}', beta: 'Beta' },
+  points: 'Points and rewards',
+  app: { title: 'App info', version: 'Version {{version}}', beta: 'Beta', privacy: 'Privacy' },
   account: 'Account',
   signOut: {
     action: 'Sign out',

@@ -1,0 +1,96 @@
+/** The native side of a picture: real files in a cache folder, sharp for the manipulator, and React Native's own FormData. */
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import sharp, { type Sharp } from 'sharp';
+import { phone } from './state';
+
+let cache: string;
+let filesMade = 0;
+
+function cacheFile(bytes: Buffer): string {
+  const file = path.join(cache, `${filesMade++}.jpg`);
+  writeFileSync(file, bytes);
+  return file;
+}
+
+export const cachedFiles = (): string[] => readdirSync(cache);
+
+/** The picker answers with a copy of this in the cache. */
+export function offerPhoto(bytes: Buffer, size = { width: 900, height: 1200 }): void {
+  phone.photo = { uri: cacheFile(bytes), ...size };
+}
+
+function manipulate(source: string | { bytes: Buffer }) {
+  let bitmap = (async () =>
+    typeof source === 'string' ? sharp(readFileSync(source)).autoOrient().png().toBuffer() : source.bytes)();
+  function transform(step: (picture: Sharp) => Sharp) {
+    bitmap = bitmap.then((bytes) => step(sharp(bytes)).toBuffer());
+    return context;
+  }
+  const context = {
+    resize: (size: object) => transform((picture) => picture.resize({ ...size, fit: 'fill' })),
+    crop: ({
+      originX: left,
+      originY: top,
+      width,
+      height,
+    }: Record<'originX' | 'originY' | 'width' | 'height', number>) =>
+      transform((picture) => picture.extract({ left, top, width, height })),
+    release() {},
+    async renderAsync() {
+      const bytes = await bitmap;
+      const { width, height } = await sharp(bytes).metadata();
+      async function saveAsync({ compress }: { compress: number }) {
+        const jpeg = await sharp(bytes)
+          .jpeg({ quality: compress * 100 })
+          .toBuffer();
+        return { uri: cacheFile(jpeg), base64: jpeg.toString('base64') };
+      }
+      return { bytes, width, height, saveAsync, release() {} };
+    },
+  };
+  return context;
+}
+
+class File {
+  constructor(private readonly uri: string) {}
+  delete() {
+    rmSync(this.uri);
+  }
+}
+
+class PhoneFileReader {
+  result = '';
+  onload?: () => void;
+  async readAsDataURL(blob: Blob) {
+    this.result = `data:${blob.type};base64,${Buffer.from(await blob.arrayBuffer()).toString('base64')}`;
+    this.onload?.();
+  }
+}
+
+jest.doMock('expo-file-system', () => ({ File }));
+jest.doMock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } }));
+
+const NodeFormData = FormData;
+const PhoneFormData = require('react-native/Libraries/Network/FormData').default;
+Object.assign(globalThis, { FormData: PhoneFormData, FileReader: PhoneFileReader });
+
+/** Call it after a launch. As on a phone, a form's file is read from its `uri`, and needs a type. */
+export function sendFormsAsAPhone(): void {
+  const send = fetch;
+  globalThis.fetch = (address, request) => {
+    if (!(request?.body instanceof PhoneFormData)) return send(address, request);
+    const body = new NodeFormData();
+    for (const { fieldName, uri, name, type } of (request!.body as typeof PhoneFormData).getParts()) {
+      if (!type) throw new TypeError('Binary FormData part needs a content-type header.');
+      body.append(fieldName, new Blob([Buffer.from(uri.split(',')[1], 'base64')], { type }), name);
+    }
+    return send(address, { ...request, body });
+  };
+}
+
+beforeEach(() => {
+  cache = mkdtempSync(path.join(tmpdir(), 'phone-cache-'));
+});
+afterEach(() => rmSync(cache, { recursive: true, force: true }));
