@@ -22,7 +22,7 @@ export async function printPage(html: string): Promise<void> {
   }
 }
 
-/** Null where there is no share sheet. The file stays until `removePdfs`. */
+/** Null where there is no share sheet. `name` goes into a URI unescaped. The file stays until `removePdfs`. */
 export const sharePdf: ((html: string, name: string) => Promise<void>) | null = async (html, name) => {
   removePdfs();
   const file = new File((await printToFileAsync({ html, margins })).uri);

@@ -1,5 +1,6 @@
 import { queryClient, serverClient } from '@/api/connection';
 import { eraseMemberDatabase, openMemberDatabase } from '@/platform/memberDatabase';
+import { removePdfs } from '@/platform/printing';
 import { newId, now, today } from '@/platform/stamps';
 import { openReplica } from '@/sync/replica';
 import { EMPTY_SNAPSHOT, type Snapshot } from '@/sync/snapshot';
@@ -55,4 +56,5 @@ export async function closeMember(): Promise<void> {
 export async function eraseMember(userId: string): Promise<void> {
   await eraseMemberDatabase(userId);
   await forgetOutbox(userId);
+  removePdfs();
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
@@ -10,18 +10,20 @@ export function FindingList({ lines }: { lines: FindingLine[] }): ReactElement {
   return (
     <Column gap="xs" role="list">
       {lines.map(({ text, when }) => (
-        <Row key={text} role="listitem" style={styles.item}>
+        <Row key={text + when} role="listitem" style={styles.item}>
           <AppText variant="secondary" aria-hidden style={styles.bullet}>
             •
           </AppText>
-          <AppText variant="secondary" bold>
-            {text}
-            {when ? <AppText variant="secondary">{` (${when})`}</AppText> : null}
-          </AppText>
+          <View style={styles.words}>
+            <AppText variant="secondary" bold>
+              {text}
+            </AppText>
+            {when ? <AppText variant="caption">{when}</AppText> : null}
+          </View>
         </Row>
       ))}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ item: { alignItems: 'flex-start' }, bullet: { flexShrink: 0 } });
+const styles = StyleSheet.create({ item: { alignItems: 'flex-start' }, bullet: { flexShrink: 0 }, words: { flex: 1 } });

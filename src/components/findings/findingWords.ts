@@ -19,15 +19,9 @@ function nameOf({ code, symptom }: Finding): string {
   return t(`findings.names.${code}`, { Symptom: name, symptom: name.toLowerCase() });
 }
 
-/** "Nipple discharge, left side". */
-export function findingInWords(finding: Finding): string {
-  const name = nameOf(finding);
-  return finding.side ? t(`findings.onSide.${finding.side}`, { name }) : name;
-}
-
 /** The items that share a name, in the order first given. */
-export function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): [string, Item[]][] {
-  const groups = new Map<string, Item[]>();
+export function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): [string, [Item, ...Item[]]][] {
+  const groups = new Map<string, [Item, ...Item[]]>();
   for (const item of items) {
     const key = keyOf(item);
     const group = groups.get(key);
@@ -43,6 +37,11 @@ export function withSides(name: string, things: readonly { side?: Side }[]): str
   return side ? t(`findings.onSide.${otherSide ? 'both' : side}`, { name }) : name;
 }
 
+/** "Nipple discharge, left side", or "both sides" given the same finding on the other. */
+export function findingInWords(finding: Finding, ...alike: Finding[]): string {
+  return withSides(nameOf(finding), [finding, ...alike]);
+}
+
 /** A new lump is always marked too, and naming both would read as two lumps. */
 function withoutMarksOfNewLumps<Item extends { finding: Finding; checkId?: string }>(items: readonly Item[]): Item[] {
   const placeOf = ({ checkId, finding }: Item): string => `${checkId}:${finding.side}`;
@@ -53,9 +52,9 @@ function withoutMarksOfNewLumps<Item extends { finding: Finding; checkId?: strin
 /** The findings of one check or one day, with the two sides of each on one line. */
 export function findingLines(findings: readonly Finding[]): FindingLine[] {
   const distinct = withoutMarksOfNewLumps(findings.map((finding) => ({ finding }))).map(({ finding }) => finding);
-  return groupBy(distinct, nameOf).map(([name, group]) => {
+  return groupBy(distinct, nameOf).map(([, group]) => {
     const date = group.map((finding) => ('date' in finding ? finding.date : undefined)).at(-1);
-    return { text: withSides(name, group), when: date && formatDate(date, 'short') };
+    return { text: findingInWords(...group), when: date && formatDate(date, 'short') };
   });
 }
 
@@ -66,10 +65,16 @@ function whenFlagged(flags: RedFlag[]): string {
   return flags.length > 1 ? t('findings.repeated', { count: flags.length, date }) : date;
 }
 
-/** One line for each finding and side however often it was flagged, so that years of flags stay short. */
+/** One line for each finding however often it was flagged, so that years of flags stay short. */
 export function flagLines(flags: readonly RedFlag[]): FindingLine[] {
-  const keyOf = ({ finding }: RedFlag): string => `${finding.code}:${finding.side}:${finding.symptom}`;
-  return groupBy(withoutMarksOfNewLumps(flags), keyOf).flatMap(([, group]) =>
-    group.slice(0, 1).map(({ finding }) => ({ text: findingInWords(finding), when: whenFlagged(group) })),
-  );
+  const keyOf = ({ finding }: RedFlag): string => `${finding.code}:${finding.symptom}:${finding.side}`;
+  const bySide = groupBy(withoutMarksOfNewLumps(flags), keyOf).map(([, group]) => ({
+    finding: group[0].finding,
+    when: whenFlagged(group),
+  }));
+  // The two sides share a line only if they share a history.
+  return groupBy(bySide, ({ finding, when }) => nameOf(finding) + when).map(([, [first, ...others]]) => ({
+    text: findingInWords(first.finding, ...others.map(({ finding }) => finding)),
+    when: first.when,
+  }));
 }

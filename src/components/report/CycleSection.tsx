@@ -13,7 +13,7 @@ import { logSummaryLines } from './logWords';
 import { CyclicalHints } from './CyclicalHints';
 
 export function CycleSection({ report }: { report: Report }): ReactElement {
-  const { check, cycle, baselineCycle, differentPhases, hints, logSummary } = report;
+  const { check, cycle, baselineCycle, differentPhases, logSummary } = report;
   const profile = useProfile();
   const withoutCycle = hasPeriods(check.cycleProfile ?? profile) ? 'unknown' : 'noPeriods';
 
@@ -24,7 +24,16 @@ export function CycleSection({ report }: { report: Report }): ReactElement {
           <>
             <CycleStrip label={t('report.cycle.thisCheck')} cycle={cycle} />
             {baselineCycle && <CycleStrip label={t('report.cycle.baseline')} cycle={baselineCycle} />}
-            {differentPhases && <AppText variant="secondary">{t('report.cycle.differentPhases')}</AppText>}
+            {differentPhases && (
+              <AppText variant="secondary">
+                {t(
+                  cycle.estimated || baselineCycle?.estimated
+                    ? 'report.cycle.probablyDifferentPhases'
+                    : 'report.cycle.differentPhases',
+                )}{' '}
+                {t('report.cycle.phasesMatter')}
+              </AppText>
+            )}
             <AppText variant="caption" color="muted">
               {t('report.cycle.fromDates')}
             </AppText>
@@ -33,7 +42,7 @@ export function CycleSection({ report }: { report: Report }): ReactElement {
           <AppText variant="secondary">{t(`report.cycle.${withoutCycle}`)}</AppText>
         )}
       </Card>
-      <CyclicalHints hints={hints} />
+      <CyclicalHints report={report} />
       <Card gap="xs" testID="log-summary">
         <AppText variant="caption" color="muted" level={3}>
           {t('report.logs.title', { days: logSummary.days })}

@@ -6,6 +6,8 @@ function painInWords({ breastPainDays, lutealPainDays, cyclesWithPain, cycles }:
   const days = t('report.logs.pain', { count: breastPainDays });
   // With no pain on a day of a known cycle, "0 luteal" would claim more than is known.
   if (cyclesWithPain === 0) return days;
+  if (breastPainDays === 1)
+    return `${days}, ${t(lutealPainDays ? 'report.logs.singleLuteal' : 'report.logs.singleNotLuteal')}`;
   const luteal = t('report.logs.luteal', { luteal: lutealPainDays });
   return [days, luteal, t('report.logs.cycles', { withPain: cyclesWithPain, count: cycles })].join(', ');
 }

@@ -14,13 +14,15 @@ export interface RecommendationWords {
 const isAdvised = ({ advisories }: Report): boolean =>
   advisories.some((advisory) => advisoryLevel(advisory) !== 'info');
 
-function seeClinician({ reasons, advisories }: Report): RecommendationWords {
+function seeClinician(report: Report): RecommendationWords {
+  const { reasons, advisories } = report;
+  const appointment = isAdvised(report) ? 'sameAppointment' : 'book';
   const urgent = advisories.some((advisory) => advisoryLevel(advisory) === 'urgent');
   const lump = reasons.some(({ code }) => code === 'new_lump' || code === 'lesions');
   return {
     title: t('findings.standing.see_clinician'),
-    explanation: lump ? t('report.recommendation.see_clinician.lump') : undefined,
-    nextStep: t(urgent ? 'report.recommendation.see_clinician.today' : 'report.recommendation.see_clinician.book'),
+    explanation: lump ? t('report.recommendation.clinician.lump') : undefined,
+    nextStep: t(`report.recommendation.clinician.${urgent ? 'today' : appointment}`),
   };
 }
 

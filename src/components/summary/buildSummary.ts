@@ -6,7 +6,7 @@ import { answersSection, findingsSection, marksSection, notesSection, openFlagsS
 import type { Summary } from './content';
 import { cycleSection, historySection, questionsSection, recentSection } from './contextSections';
 
-const EARLIER_CHECKS_SHOWN = 5;
+const EARLIER_CHECKS_SHOWN = 4;
 
 /** Holds no points, username or e-mail address. */
 export function buildSummary(report: Report, history: HealthHistory, today: LocalDate): Summary {
@@ -23,9 +23,10 @@ export function buildSummary(report: Report, history: HealthHistory, today: Loca
     dates: later > 0 ? `${dates} ${t('summary.laterChecks', { count: later })}` : dates,
     sections: {
       findings: findingsSection(report, standingOf(check, history, report.openFlags)),
+      marks: marksSection(report, history),
       openFlags: openFlagsSection(report),
       answers: answersSection(report),
-      marks: marksSection(report, history),
+
       notes: notesSection(report, history),
       cycle: cycleSection(report),
       history: historySection(check, profile),

@@ -52,7 +52,7 @@ export function openFlagsSection({ openFlags }: Report): SummarySection | null {
 function answerCell({ kind, value, level, usual, change }: AnswerRow): Cell {
   return {
     text: value,
-    aside: usual && t('summary.answers.usual', { value: usual.toLowerCase() }),
+    aside: usual,
     strong: change > 0 || (level ?? 0) > (kind === 'scale' ? 1 : 0),
   };
 }
@@ -64,6 +64,7 @@ export function answersSection(report: Report): SummarySection {
     title: t('summary.answers.title'),
     table: {
       columns: SIDES.map((side) => t(`common.sides.${side}`)),
+      asideName: baseline ? t('report.cycle.baseline') : undefined,
       rows: answerRows(report, 'right').map((right) => ({
         name: right.label,
         cells: [right, ...left.filter(({ label }) => label === right.label)].map(answerCell),

@@ -12,6 +12,8 @@ export interface Cell {
 export interface Table {
   /** Over the cells, not the rows' names. */
   columns: string[];
+  /** What the cells' asides are, where they have any. */
+  asideName?: string;
   rows: { name: string; cells: Cell[] }[];
 }
 
@@ -29,14 +31,14 @@ export interface SummaryMap {
   gone: Lesion[];
 }
 
-/** In reading order. A section with nothing to say is null. */
 type SectionName =
-  'findings' | 'openFlags' | 'answers' | 'marks' | 'notes' | 'cycle' | 'history' | 'recent' | 'questions';
+  'findings' | 'marks' | 'openFlags' | 'answers' | 'notes' | 'cycle' | 'history' | 'recent' | 'questions';
 
 export interface Summary {
   heading: string;
   fileName: string;
   dates: string;
+  /** In reading order. A section with nothing to say is null. */
   sections: Record<SectionName, SummarySection | null>;
   maps: SummaryMap[];
   disclaimer: string;

@@ -12,7 +12,7 @@ const { text, muted, outline, border, background, card } = palettes.light;
 const STYLE = markup`
   @page { margin: ${PAGE_MARGIN}pt; }
   * { box-sizing: border-box; margin: 0; padding: 0; }
-  body { color: ${text}; font: 9.5pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
+  body { color: ${text}; font: 9.5pt/1.25 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
   header { display: flex; align-items: flex-end; gap: 16pt; }
   header div { flex: 1; }
   h1 { font-size: 16pt; }
@@ -20,7 +20,7 @@ const STYLE = markup`
   h2 { margin: 8pt 0 3pt; padding-bottom: 1pt; border-bottom: 0.75pt solid ${text}; font-size: 10pt; break-after: avoid; }
   .lead { margin-top: 8pt; padding: 0 9pt 6pt; border: 1.5pt solid ${text}; border-radius: 3pt; }
   .lead h2 { margin: 6pt 0 1pt; border: 0; color: ${muted}; font-size: 8pt; letter-spacing: 0.5pt; text-transform: uppercase; }
-  .lead li { font-size: 10.5pt; }
+  .lead li { font-size: 10pt; }
   .pair { display: flex; gap: 14pt; break-inside: avoid; }
   .pair > * { flex: 1; min-width: 0; }
   ul { padding-left: 11pt; }
@@ -30,8 +30,11 @@ const STYLE = markup`
   th, td { padding: 1pt 8pt 1pt 0; border-bottom: 0.5pt solid ${border}; text-align: left; vertical-align: top; white-space: nowrap; }
   td:last-child { padding-right: 0; white-space: normal; }
   tbody th { font-weight: normal; }
-  small, .caption, footer { color: ${muted}; font-size: 8pt; }
-  li small { color: inherit; font-size: 9.5pt; }
+  .aside, .caption, footer { color: ${muted}; font-size: 8pt; }
+  td.aside { vertical-align: middle; white-space: nowrap; }
+  small { display: inline-block; font-size: 9.5pt; }
+  li b { margin-right: 4pt; }
+  .questions ul { display: grid; grid-template-columns: auto auto; column-gap: 24pt; }
   .caption { margin-top: 2pt; }
   footer { margin-top: 8pt; padding-top: 3pt; border-top: 0.5pt solid ${outline}; }
   .maps { display: flex; flex: 0 0 45%; align-items: center; gap: 4pt; padding-top: 8pt; }
@@ -45,15 +48,18 @@ const STYLE = markup`
   .mark text { fill: ${card}; font-size: 74px; font-weight: bold; text-anchor: middle; }
 `;
 
-function cellMarkup({ text: words, aside, strong }: Cell): Markup {
-  return markup`${strong ? markup`<b>${words}</b>` : words}${aside && markup` <small>(${aside})</small>`}`;
-}
+const weighted = ({ text: words, strong }: Cell): Markup => (strong ? markup`<b>${words}</b>` : markup`${words}`);
 
-function tableMarkup({ columns, rows }: Table): Markup {
-  const head = columns.map((column) => markup`<th>${column}</th>`);
-  const body = rows.map(
-    ({ name, cells }) => markup`<tr><th>${name}</th>${cells.map((cell) => markup`<td>${cellMarkup(cell)}</td>`)}</tr>`,
-  );
+const lineMarkup = (line: Cell): Markup =>
+  markup`<li>${weighted(line)}${line.aside && markup` <small>${line.aside}</small>`}</li>`;
+
+function tableMarkup({ columns, asideName, rows }: Table): Markup {
+  const beside = (aside?: string): Markup | null => (asideName ? markup`<td class="aside">${aside}</td>` : null);
+  const head = columns.map((column) => [markup`<th>${column}</th>`, beside(asideName)]);
+  const body = rows.map(({ name, cells }) => {
+    const values = cells.map((cell) => [markup`<td>${weighted(cell)}</td>`, beside(cell.aside)]);
+    return markup`<tr><th>${name}</th>${values}</tr>`;
+  });
   return markup`<table><thead><tr><td></td>${head}</tr></thead><tbody>${body}</tbody></table>`;
 }
 
@@ -63,7 +69,7 @@ function sectionMarkup(section: SummarySection | null): Markup | null {
   return markup`<section>
     <h2>${title}</h2>
     ${table && tableMarkup(table)}
-    ${lines && markup`<ul>${lines.map((line) => markup`<li>${cellMarkup(line)}</li>`)}</ul>`}
+    ${lines && markup`<ul>${lines.map(lineMarkup)}</ul>`}
     ${caption && markup`<p class="caption">${caption}</p>`}
   </section>`;
 }
@@ -82,11 +88,12 @@ export function summaryHtml({ heading, fileName, dates, sections, maps, disclaim
 </head>
 <body>
   <header><div><h1>${heading}</h1><p>${dates}</p></div><p class="name">${t('summary.name')}</p></header>
-  <div class="lead">${[findings, openFlags].map(sectionMarkup)}</div>
+  <div class="lead">${[findings, marks, openFlags].map(sectionMarkup)}</div>
   <div class="pair">${sectionMarkup(answers)}<div class="maps">${maps.map(mapMarkup)}</div></div>
-  ${[marks, notes].map(sectionMarkup)}
+  ${sectionMarkup(notes)}
   <div class="pair">${[cycle, history].map(sectionMarkup)}</div>
-  ${[recent, questions].map(sectionMarkup)}
+  ${sectionMarkup(recent)}
+  <div class="questions">${sectionMarkup(questions)}</div>
   <footer>${disclaimer}</footer>
 </body>
 </html>`.source;

@@ -2,12 +2,15 @@ import type { Cell, Summary, SummarySection } from './content';
 
 export const labelled = (label: string, value: string): string => `${label}: ${value}`;
 
-const cellText = ({ text, aside }: Cell): string => (aside ? `${text} (${aside})` : text);
+function cellText({ text, aside }: Cell, asideName?: string): string {
+  if (!aside) return text;
+  return `${text} (${asideName ? `${asideName} ${aside}`.toLowerCase() : aside})`;
+}
 
 /** A table becomes a line for each row, since columns do not survive being pasted. */
 export function sectionLines({ table, lines = [] }: SummarySection): Cell[] {
   const rows = table?.rows.map(({ name, cells }) => ({
-    text: `${name} – ${cells.map((cell, index) => labelled(table.columns[index] ?? '', cellText(cell))).join('; ')}`,
+    text: `${name} – ${cells.map((cell, index) => labelled(table.columns[index] ?? '', cellText(cell, table.asideName))).join('; ')}`,
   }));
   return [...(rows ?? []), ...lines];
 }

@@ -21,7 +21,7 @@ export const findings = {
   },
   onSide: { right: '{{name}}, right side', left: '{{name}}, left side', both: '{{name}}, both sides' },
   repeated: '{{count}} times since {{date}}',
-  inDraft: 'in your unfinished check',
+  inDraft: 'In your unfinished check',
   more_one: 'and 1 more finding',
   more_other: 'and {{count}} more findings',
   advice: {

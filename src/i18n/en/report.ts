@@ -8,8 +8,9 @@ export const report = {
   recommendation: {
     label: 'Recommendation',
     nextStep: 'Next step',
-    see_clinician: {
+    clinician: {
       book: 'Book an appointment as soon as you can, and take your summary. Do not wait for your next check or mammogram.',
+      sameAppointment: 'Tell them about this too at the same appointment, and take your summary.',
       today: 'Tell them about this too when you contact them today.',
       lump: 'Most lumps are not cancer, but feel alone cannot tell, so have it examined.',
     },
@@ -34,7 +35,7 @@ export const report = {
   sides: {
     title: 'Beside your baseline',
     firstTitle: 'Your answers',
-    against: 'Your baseline is the check of {{date}}.',
+    against: 'Compared with your baseline of {{date}}.',
     first: 'There is nothing to compare with yet. Later checks are read against your baseline.',
     signs: {
       newLump: 'New lump',
@@ -48,7 +49,7 @@ export const report = {
     up: 'up from {{from}}',
     down: 'down from {{from}}',
     was: 'baseline: {{from}}',
-    notReported: 'Not reported: {{signs}}.',
+    notReported: 'You answered no to {{signs}}.',
     note: 'Your note',
     baselineNote: 'Your note at baseline',
   },
@@ -67,9 +68,12 @@ export const report = {
     title: 'Your cycle',
     thisCheck: 'This check',
     baseline: 'Baseline',
-    differentPhases:
-      'The two checks fell in different phases. Tenderness and swelling can vary across a cycle; a lump, discharge or skin change needs a clinician in any phase.',
-    fromDates: 'Phases are worked out from dates and cannot confirm ovulation.',
+    differentPhases: 'The two checks fell in different phases.',
+    probablyDifferentPhases: 'By this estimate, the two checks fell in different phases.',
+    phasesMatter:
+      'Tenderness and swelling can vary across a cycle; a lump, discharge or skin change needs a clinician in any phase.',
+    fromDates:
+      'M is menstrual, F follicular, O ovulatory and L luteal, the time before a period. Phases are worked out from dates and cannot confirm ovulation.',
     noPeriods: 'You were not having periods, so this check has no cycle day. Check on the same date each month.',
     unknown: 'No period start is known before this check, so it has no cycle day. Log your periods in the Calendar.',
   },
@@ -80,12 +84,16 @@ export const report = {
     limit: 'This does not explain a lump, discharge, a skin change or any one-sided change.',
     recheck:
       '{{symptom}} is on both sides and above your baseline. This check fell in the luteal phase, before your period, so check again after your period.',
+    recheckEstimated:
+      '{{symptom}} is on both sides and above your baseline. This check is estimated to have fallen in the luteal phase, so check again after your period.',
   },
   logs: {
     title: 'Day logs, {{days}} days up to this check',
     pain_one: 'Breast pain on 1 day',
     pain_other: 'Breast pain on {{count}} days',
     luteal: '{{luteal}} of them luteal',
+    singleLuteal: 'in the luteal phase',
+    singleNotLuteal: 'outside the luteal phase',
     cycles_one: 'in {{withPain}} of 1 cycle',
     cycles_other: 'in {{withPain}} of {{count}} cycles',
     run: 'Longest run of pain: {{count}} days in a row',

@@ -10,7 +10,7 @@ export const summary = {
   pdfFailed: 'The PDF could not be made. Try again, or copy the text instead.',
   copyFailed: 'The text could not be copied. Try again, or print it instead.',
   heading: 'Breast self-check summary',
-  fileName: 'Self-check summary {{date}}',
+  fileName: 'self-check-summary-{{date}}',
   dates: 'Self-check of {{checked}}. Summary made {{made}}.',
   laterChecks_one: '1 later check is not included.',
   laterChecks_other: '{{count}} later checks are not included.',
@@ -21,16 +21,15 @@ export const summary = {
     advice: 'Advice given by the app',
     contacted: 'Clinician contacted about this on {{date}}.',
   },
-  openFlags: { title: 'Other findings not yet raised with a clinician' },
+  openFlags: { title: 'From other days, not yet raised with a clinician' },
   answers: {
     title: 'My answers',
     against: 'Baseline: my self-check of {{date}}.',
     first: 'No earlier baseline to compare with.',
-    usual: 'baseline {{value}}',
   },
   marks: {
     title: 'Marked lumps or spots',
-    caption: 'As the examiner sees them. Positions and sizes are my own estimates.',
+    caption: 'Clock hours are as the examiner sees them. Positions and sizes are my own estimates.',
   },
   notes: {
     title: 'My notes',
@@ -47,16 +46,17 @@ export const summary = {
     hints: {
       likely: '{{symptom}}: on both sides, no higher than baseline, and only in luteal checks.',
       unconfirmed: '{{symptom}}: on both sides and no higher than baseline; no check in another phase yet.',
-      recheck: '{{symptom}}: on both sides and above baseline, in the luteal phase.',
+      recheck: '{{symptom}}: on both sides and above baseline.',
     },
   },
   history: {
     title: 'My history',
     born: '{{year}} (about {{age}} at this check)',
     notGiven: 'Not given',
-    familyHistory: 'Family history of breast cancer',
-    priorBreastCondition: 'Earlier breast diagnosis',
-    periods: 'Having periods',
+    familyHistory: 'Family breast or ovarian cancer',
+    priorBreastCondition: 'Prior breast diagnosis',
+
+    periods: 'Yes',
     paused: 'Paused',
     menopause: 'Stopped at menopause',
     since: 'since {{date}}',
@@ -79,13 +79,13 @@ export const summary = {
   },
   questions: {
     title: 'Questions I would like to ask',
-    cause: 'What could be causing this, and do I need an examination or tests?',
+    cause: 'What could be causing this, and do I need tests?',
     sooner: 'Which changes should bring me back sooner?',
     cycle: 'Could my cycle or a medicine play a part?',
     bleeding: 'Does my bleeding need looking into?',
-    family: 'Does my family history change the screening I should have?',
+    family: 'Does my family history change my screening?',
     screening: 'Which screening is right for me, and when?',
   },
   disclaimer:
-    'Self-reported, and not an examination. The app that made this summary is in Beta, does not diagnose, and does not replace professional care or screening.',
+    'Self-reported, not an examination. The app is in Beta, does not diagnose, and does not replace professional care or screening.',
 } as const;
