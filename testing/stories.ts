@@ -3,7 +3,9 @@ import { addDaysTo, pointAt, type HealthHistory, type LocalDate } from '../src/r
 import { aHistory, aLog, aProfile, logsFrom, withCheck, type CheckAnswers } from './builders';
 
 export const periodsFrom = (first: LocalDate, count: number, cycleLength = 28) =>
-  Array.from({ length: count }, (_, cycle) => logsFrom(addDaysTo(first, cycle * cycleLength), 4, { flow: 'medium' })).flat();
+  Array.from({ length: count }, (_, cycle) =>
+    logsFrom(addDaysTo(first, cycle * cycleLength), 4, { flow: 'medium' }),
+  ).flat();
 
 export const withChecks = (history: HealthHistory, checks: Record<LocalDate, CheckAnswers>) =>
   Object.entries(checks).reduce((before, [date, answers]) => withCheck(before, date, answers), history);
@@ -22,7 +24,10 @@ function withGrowingMarks(history: HealthHistory): HealthHistory {
 /** Six monthly checks up to 9 August 2027, with a lump on the right since July. */
 export function aLumpSinceJuly(note = 'Firm, pea-sized, moves a little under the fingers.'): HealthHistory {
   const pain = aLog('2027-08-05', { symptoms: ['breast_pain'], note: 'Ache on the right after running.' });
-  const history = aHistory({ profile: aProfile({ familyHistory: true }), cycleLogs: [...periodsFrom('2027-03-01', 6), pain] });
+  const history = aHistory({
+    profile: aProfile({ familyHistory: true }),
+    cycleLogs: [...periodsFrom('2027-03-01', 6), pain],
+  });
   return withGrowingMarks(
     withChecks(history, {
       '2027-03-08': { left: { tenderness: 1 } },
@@ -39,13 +44,19 @@ export function aLumpSinceJuly(note = 'Firm, pea-sized, moves a little under the
 export function everythingAtOnce(): HealthHistory {
   const textureNote = 'Rope-like and uneven along the outer edge. '.repeat(12).slice(0, 500);
   const signs = { discharge: true, skinChange: true, newLump: true, hotOrFever: true };
-  const worst = { both: { tenderness: 3, swelling: 2, pain: 3, lesionsReported: 5, textureNote, ...signs }, left: { swelling: 3 } } as const;
+  const worst = {
+    both: { tenderness: 3, swelling: 2, pain: 3, lesionsReported: 5, textureNote, ...signs },
+    left: { swelling: 3 },
+  } as const;
   const cycleLogs = [
     ...periodsFrom('2027-03-01', 4),
     ...logsFrom('2027-07-20', 20, { symptoms: ['breast_pain'], note: 'w'.repeat(300) }),
     ...logsFrom('2027-06-21', 9, { flow: 'heavy' }),
   ];
-  const history = aHistory({ profile: aProfile({ familyHistory: true, priorBreastCondition: true, leftSideState: 'flat' }), cycleLogs });
+  const history = aHistory({
+    profile: aProfile({ familyHistory: true, priorBreastCondition: true, leftSideState: 'flat' }),
+    cycleLogs,
+  });
   return withGrowingMarks(
     withChecks(history, {
       '2027-03-08': { both: { textureNote } },

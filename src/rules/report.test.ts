@@ -1,4 +1,13 @@
-import { baselineResetNeedsWarning, currentBaseline, educationTopics, nextDueDate, openFlags, readReport } from '.';
+import {
+  baselineResetNeedsWarning,
+  flagsClosedOn,
+  standingOf,
+  currentBaseline,
+  educationTopics,
+  nextDueDate,
+  openFlags,
+  readReport,
+} from '.';
 import { aCheck, aContact, aHistory, aLog, aProfile, logsFrom, noonOf, withCheck } from '../../testing/builders';
 
 const TODAY = '2027-06-30';
@@ -209,4 +218,49 @@ test('education topics run from her findings to her profile', () => {
     'screening_age',
     'everyone',
   ]);
+});
+
+describe('a check’s standing', () => {
+  const standing = (history, index = -1) =>
+    standingOf(history.checks.at(index), history, openFlags(history, null, TODAY));
+
+  test.each([
+    [{}, 'calm'],
+    [{ left: { tenderness: 2 } }, 'monitor'],
+    [{ left: { tenderness: 3 } }, 'book'],
+    [{ left: { tenderness: 3, discharge: true } }, 'see_clinician'],
+    [{ left: { hotOrFever: true, discharge: true } }, 'urgent'],
+  ])('after %j is %s', (answers, expected) => {
+    const history = story({ '03-08': {}, '04-08': answers });
+    expect(standing(history)).toBe(expected);
+    expect(report(history).calm).toBe(expected === 'calm');
+  });
+
+  test('is not calm beside an open flag, or beside pain that her logs show', () => {
+    expect(standing(story({ '03-08': { left: { discharge: true } }, '04-08': {} }))).toBe('flag_open');
+    const cycleLogs = logsFrom('2027-03-20', 14, { symptoms: ['breast_pain'] });
+    expect(standing(story({ '03-08': {}, '04-08': {} }, { cycleLogs }))).toBe('book');
+  });
+});
+
+describe('a clinician contact', () => {
+  const history = story({ '03-08': { left: { discharge: true } }, '04-08': { both: { skinChange: true } } });
+  const flags = openFlags(history, null, TODAY);
+  const after = (closed) => ({ ...history, clinicianContacts: [aContact('2027-04-10', closed)] });
+
+  test('closes only what she had found by its date', () => {
+    expect(flagsClosedOn('2027-03-07', flags, TODAY)).toEqual([]);
+    expect(flagsClosedOn('2027-03-08', flags, TODAY).map((flag) => flag.finding.code)).toEqual(['discharge']);
+    expect(flagsClosedOn('2027-04-08', flags, TODAY)).toEqual(flags);
+  });
+
+  test('made today closes a flag that travel has dated tomorrow', () => {
+    expect(flagsClosedOn('2027-04-07', flags, '2027-04-07')).toEqual(flags);
+  });
+
+  test('shows on a report once all of that report’s flags are closed', () => {
+    expect(report(after(flags.slice(0, 1))).contactDate).toBeNull();
+    expect(report(after(flags.slice(0, 2))).contactDate).toBe('2027-04-10');
+    expect(report(after(flags.slice(0, 2)), 0).contactDate).toBeNull();
+  });
 });

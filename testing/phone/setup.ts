@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { datePicker } from './datePicker';
+import { fileSystem, print, sharing } from './documents';
 import { appState, backHandler } from './lifecycle';
 import { av, imagePicker, keepAwake, speech } from './media';
 import { netInfo } from './network';
@@ -29,10 +30,13 @@ const FAKES = {
     getRandomBytes: (count: number) => Uint8Array.from(randomBytes(count)),
     getRandomBytesAsync: async (count: number) => Uint8Array.from(randomBytes(count)),
   },
+  'expo-file-system': fileSystem,
   'expo-image-picker': imagePicker,
   'expo-keep-awake': keepAwake,
   'expo-notifications': notifications,
+  'expo-print': print,
   'expo-secure-store': secureStore,
+  'expo-sharing': sharing,
   'expo-speech': speech,
   'expo-sqlite': sqlite,
   'react-native/Libraries/AppState/AppState': { default: appState },

@@ -26,6 +26,12 @@ const factorySettings = () => ({
   awakeTags: new Set<string>(),
   spoken: [] as string[],
   clipboard: '',
+  /** Each file's content, by its URI. */
+  files: new Map<string, string>(),
+  shared: [] as { uri: string; mimeType?: string; content: string }[],
+  printed: [] as string[],
+  /** She closes the print sheet, which iOS reports as an error. */
+  cancelsPrinting: false,
 });
 
 /** The pretend phone, which a test reads and sets. It outlasts a relaunch of the app, and is new for each test. */
