@@ -62,8 +62,16 @@ export async function publishItem(db: Database, kind: ContentKind, item: object,
   return row;
 }
 
-function answerKey({ questions }: Quiz): string {
-  return questions.map(({ options, correctIndex }) => `${correctIndex}/${options.length}`).join();
+/** Whether an answer given to the old questions still means the same. An option may be reworded but not moved. */
+function keepsAnswerKey(before: Quiz, after: Quiz): boolean {
+  return (
+    before.questions.length === after.questions.length &&
+    before.questions.every(({ options, correctIndex }, at) => {
+      const changed = after.questions[at];
+      if (changed?.correctIndex !== correctIndex || changed.options.length !== options.length) return false;
+      return changed.options.every((option, index) => option === options[index] || !options.includes(option));
+    })
+  );
 }
 
 /** Changes the given fields. A quiz's words may change but not its answer key, which phones may already hold. */
@@ -71,10 +79,10 @@ export async function changeItem(db: Database, kind: ContentKind, id: string, pa
   const row = await readItem(db, kind, id);
   const stored = JSON.parse(row.body);
   const item = parseInput(CONTENT_SCHEMAS[kind], { ...stored, ...patch });
-  if (kind === 'quizzes' && answerKey(item as Quiz) !== answerKey(stored)) {
+  if (kind === 'quizzes' && !keepsAnswerKey(stored, item as Quiz)) {
     throw new Refusal(
       'conflict',
-      'A published quiz keeps its number of questions and options, and each correctIndex. Retire it and publish another.',
+      'A published quiz keeps the number and order of its questions and options, and each correctIndex. Retire it and publish another.',
     );
   }
   const body = JSON.stringify(item);

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { RECORD_KINDS, type PullAnswer, type RecordLists } from '../../src/rules';
+import { aCheck } from '../../testing/builders';
+import type { RunningServer } from '../../testing/server';
 import { clientOf, type Call, type Target } from './client';
 
 export const PASSWORD = 'correct horse battery';
@@ -33,4 +36,29 @@ export async function makeMember(
   const { body } = await clientOf(target, signup.body.token)('POST /auth/verify', { code: await codeFor(email) });
   if (!body.verified) throw new Error(`The code was refused: ${body.message}`);
   return { email, password: PASSWORD, token: body.token, userId: body.userId, call: clientOf(target, body.token) };
+}
+
+/** Gives her 50 points for each of this many checks. */
+export async function earn({ call }: TestMember, checks: number): Promise<void> {
+  await call('POST /sync', { checks: Array.from({ length: checks }, () => aCheck('2020-01-01')) });
+}
+
+/** Everything that a new phone would pull, and how many pages it took. */
+export async function pullAll({ call }: Pick<TestMember, 'call'>): Promise<RecordLists & { pages: number }> {
+  const pages: PullAnswer[] = [];
+  do pages.push((await call(`GET /sync?since=${pages.at(-1)?.cursor ?? ''}`)).body);
+  while (pages.at(-1)?.more);
+  const lists = RECORD_KINDS.map((kind) => [kind, pages.flatMap<unknown>((page) => page[kind])]);
+  return { ...Object.fromEntries(lists), pages: pages.length };
+}
+
+/** A verified member of a real server, whose codes appear in its output. */
+export function memberOfProcess(server: RunningServer): Promise<TestMember> {
+  return makeMember(server.url, newEmail(), async (email) => {
+    for (;;) {
+      const code = new RegExp(`${email}.* (\\d{6})$`, 'm').exec(server.output())?.[1];
+      if (code) return code;
+      await new Promise((resolve) => setTimeout(resolve, 10));
+    }
+  });
 }

@@ -1,0 +1,125 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import sharp from 'sharp';
+
+import { aCheck, aLog, nextId } from '../../testing/builders';
+import { digest } from '../auth/secrets';
+import { clientOf, uploadAvatar } from '../testing/client';
+import { newEmail, PASSWORD, pullAll } from '../testing/members';
+import { ROUTES } from '../testing/routes';
+import { describeEngines, useServer } from '../testing/suites';
+
+describeEngines((engine) => {
+  const server = useServer(engine, { rateLimits: true });
+
+  /** A member with a row in every table that can hold one of hers. */
+  async function busyMember() {
+    const member = await server.member();
+    const { call, email } = member;
+    const note = `planted-${nextId()}`;
+    const check = aCheck('2027-03-08', { right: { textureNote: note } });
+    const quizAttempts = [{ id: nextId(), quizId: 'starter-cycle', answers: [2], completedAt: check.completedAt }];
+    await call('PUT /profile', { birthYear: 1971 });
+    await call('POST /sync', { checks: [check], cycleLogs: [aLog('2027-03-08', { note })], quizAttempts });
+    await uploadAvatar(
+      call,
+      await sharp(Buffer.alloc(3), { raw: { width: 1, height: 1, channels: 3 } })
+        .png()
+        .toBuffer(),
+    );
+    const redemption = (await call('POST /rewards/sample-bookmark/redeem', undefined, { 'idempotency-key': 'k' })).body;
+    await server.call('POST /auth/recover', { email });
+    return { ...member, note, check, redemption };
+  }
+
+  test('deleting an account leaves no row of hers in any table, and signs out her other phone', async () => {
+    const bystander = await busyMember();
+    const { rewards: _stock, ...before } = await server.database.dump();
+    const member = await busyMember();
+    const signIn = () => server.call('POST /auth/signin', { email: member.email, password: PASSWORD });
+    const otherPhone = clientOf(server.app, (await signIn()).body.token);
+    const busy = await server.database.dump();
+    const hers = Object.keys(before).filter((table) => busy[table].length > before[table].length);
+    expect(
+      Object.keys(busy)
+        .filter((table) => !hers.includes(table))
+        .sort(),
+    ).toEqual(['content', 'migrations', 'rewards']);
+
+    expect((await member.call('DELETE /account', '')).status).toBe(204);
+    if (engine === 'SQLite') {
+      const { dataDir } = server.database.options;
+      const bytes = Buffer.concat(readdirSync(dataDir).map((file) => readFileSync(join(dataDir, file))));
+      const holds = (text) => bytes.includes(text);
+      expect([member.note, member.email, digest(member.email), bystander.note].filter(holds)).toEqual([bystander.note]);
+    }
+    expect(await server.database.dump()).toMatchObject(before);
+    expect((await otherPhone('GET /sync')).status).toBe(401);
+    expect((await signIn()).status).toBe(401);
+    expect((await pullAll(await server.member(member.email))).checks).toEqual([]);
+  });
+
+  test('a sync that races the deletion leaves nothing behind', async () => {
+    const { call, userId } = await server.member();
+    const sync = () => call('POST /sync', { checks: [aCheck('2027-03-08')] });
+    const answers = await Promise.all([sync(), sync(), call('DELETE /account'), sync(), sync(), sync()]);
+    expect(answers.filter(({ status }) => status >= 500)).toEqual([]);
+    expect(JSON.stringify(await server.database.dump())).not.toContain(userId);
+  });
+
+  test('no route shows one member to another or to the back office, even given her ids', async () => {
+    const [member, other] = [await busyMember(), await server.member()];
+    const sameId = aCheck('2027-03-09', { id: member.check.id, userId: member.userId });
+    await other.call('POST /sync', { checks: [sameId], cycleLogs: [aLog('2027-03-08', { flow: 'heavy' })] });
+    expect((await pullAll(other)).checks).toEqual([sameId]);
+    expect(await pullAll(member)).toMatchObject({ checks: [member.check], cycleLogs: [{ flow: 'none' }] });
+
+    const { avatarUri } = (await member.call('GET /profile')).body;
+    expect((await other.call(`GET ${avatarUri.replace('/api', '')}`)).status).toBe(404);
+    for (const { route, access } of ROUTES.filter(({ route: name }) => name.startsWith('GET'))) {
+      const path = `${route.replace('{id}', member.redemption.id)}?userId=${member.userId}&key=k`;
+      const text = (await (access === 'admin' ? server.admin : other.call)(path)).bytes.toString();
+      for (const secret of [member.note, member.email, '"birthYear":1971']) expect(text).not.toContain(secret);
+      expect(text).not.toContain(access === 'admin' ? member.userId : member.redemption.claimCode);
+    }
+  });
+
+  test('every guarded route refuses every token but its own kind', async () => {
+    const member = await server.member();
+    const tokenOf = async (step, email) =>
+      (await server.call(`POST /auth/${step}`, { email, password: PASSWORD })).body.token;
+    const tokens = [
+      'made-up',
+      await tokenOf('signup', newEmail()),
+      await tokenOf('signup', member.email),
+      await tokenOf('recover', member.email),
+    ];
+    const strangers = [server.call, ...tokens.map((token) => clientOf(server.app, token))];
+
+    const guarded = ROUTES.filter(
+      ({ route, access }) => ['member', 'admin'].includes(access) && !route.includes('signout'),
+    );
+    expect(guarded.length).toBeGreaterThan(40);
+    for (const { route, access } of guarded) {
+      for (const call of [...strangers, access === 'admin' ? member.call : server.admin]) {
+        expect([route, (await call(route.replace('{id}', 'sample-bookmark'))).status]).toEqual([route, 401]);
+      }
+    }
+  });
+
+  test('the log holds no secret or health content, and an address only in a printed mail', async () => {
+    const member = await busyMember();
+    await server.database.run('alter table journal rename to moved');
+    const failed = await member.call('POST /sync', {
+      checks: [aCheck('2027-03-08', { right: { textureNote: member.note } })],
+    });
+    await server.database.run('alter table moved rename to journal');
+    expect([failed.status, failed.body.error]).toEqual([500, 'server_error']);
+
+    const lines = server.log.filter((line) => !line.startsWith('Mail to '));
+    expect(lines).toEqual([expect.stringContaining('POST /api/sync failed')]);
+    for (const secret of [member.note, member.token, PASSWORD, 'example.com', '"journal"'])
+      expect(lines[0]).not.toContain(secret);
+  });
+});

@@ -1,0 +1,55 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { buildServer } from '../app';
+import { clientOf } from '../testing/client';
+import { scratchDatabase } from '../testing/databases';
+import { PASSWORD, pullAll } from '../testing/members';
+import { checkWithPoints } from '../testing/records';
+import { describeEngines } from '../testing/suites';
+import { SQLITE_FILE } from './open';
+
+describeEngines((engine) => {
+  let database;
+  beforeEach(async () => {
+    database = await scratchDatabase(engine);
+    const sample = readFileSync(join(__dirname, 'format1.sample.sql'), 'utf8');
+    await database.run(engine === 'SQLite' ? sample : sample.replace(' blob ', ' bytea ').replace(" x'", " '\\x"));
+  });
+  afterEach(() => database.drop());
+
+  test('a stored database of format 1 opens with everything in it, and takes more', async () => {
+    const app = await buildServer(database.options);
+    const signIn = await clientOf(app)('POST /auth/signin', { email: 'sample@example.com', password: PASSWORD });
+    const call = clientOf(app, signIn.body.token);
+    expect((await call('GET /profile')).body).toMatchObject({ username: 'Sample', birthYear: 1988 });
+    expect((await call('GET /avatar')).bytes.toString('hex', 0, 3)).toBe('ffd8ff');
+    expect((await call('GET /redemptions')).body).toMatchObject([{ status: 'requested', cost: 50 }]);
+    expect((await call('GET /quizzes')).body).toMatchObject([{ title: 'Basics' }]);
+    expect(await pullAll({ call })).toMatchObject({
+      checks: [{ recommendation: 'see_clinician' }],
+      cycleLogs: [{ note: 'Edited' }],
+      quizAttempts: [{ score: 1 }],
+    });
+
+    await call('POST /sync', checkWithPoints());
+    expect((await call('GET /points')).body.balance).toBe(65);
+    await app.close();
+  });
+
+  test('a database newer than the program is refused untouched', async () => {
+    await database.run('insert into migrations values (99)');
+    const snapshot = () =>
+      engine === 'SQLite' ? readFileSync(join(database.options.dataDir, SQLITE_FILE)) : database.dump();
+    const before = await snapshot();
+    await expect(buildServer(database.options)).rejects.toThrow('format 99, newer than');
+    expect(await snapshot()).toEqual(before);
+  });
+
+  test('sample rewards are retired when the database goes into production', async () => {
+    const app = await buildServer({ ...database.options, production: true, smtpUrl: 'smtp://mail.test' });
+    await app.close();
+    expect(await database.query('select id from rewards')).toEqual([{ id: 'sample-bookmark' }]);
+    expect(await database.query('select id from rewards where retired_at is null')).toEqual([]);
+  });
+});

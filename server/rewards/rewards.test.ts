@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+
+import { earn, pullAll } from '../testing/members';
+import { describeEngines, useServer } from '../testing/suites';
+
+describeEngines((engine) => {
+  const server = useServer(engine);
+  const publish = async (fields = {}) =>
+    (await server.admin('POST /admin/rewards', { title: 'Tea', cost: 50, stock: 5, ...fields })).body.id;
+  const redeem = ({ call }, id, key: string = randomUUID(), body?) =>
+    call(`POST /rewards/${id}/redeem`, body, { 'idempotency-key': key });
+  const refusal = ({ status, body }) => `${status} ${body.error}`;
+  const balanceOf = async ({ call }) => (await call('GET /points')).body.balance;
+  const seenBy = async ({ call }, id) => (await call('GET /rewards')).body.find((reward) => reward.id === id);
+
+  async function memberWith(points) {
+    const member = await server.member();
+    await earn(member, points / 50);
+    return member;
+  }
+
+  test('redeeming takes the cost and one of the stock, and a repeat replays it', async () => {
+    const [member, other, id] = [
+      await memberWith(100),
+      await memberWith(50),
+      await publish({ howToCollect: 'At the desk' }),
+    ];
+    expect((await member.call('GET /redemptions?key=k1')).body).toEqual([]);
+    const { body } = await redeem(member, id, 'k1');
+    expect(body).toMatchObject({ rewardId: id, cost: 50, status: 'requested', howToCollect: 'At the desk' });
+
+    await server.admin(`PATCH /admin/rewards/${id}`, { cost: 500 });
+    expect((await redeem(member, id, 'k1', { cost: 50 })).body).toEqual(body);
+    expect((await member.call('GET /redemptions?key=k1')).body).toEqual([body]);
+    expect(await balanceOf(member)).toBe(50);
+    expect(await seenBy(member, id)).toMatchObject({
+      stock: 4,
+      cost: 500,
+      howToCollect: 'At the desk',
+      redeemedThisMonth: 1,
+    });
+    expect((await pullAll(member)).pointEntries.at(-1)).toMatchObject({
+      amount: -50,
+      source: 'redemption',
+      refId: body.id,
+      title: 'Tea',
+    });
+
+    const another = await publish();
+    expect(refusal(await redeem(member, another, 'k1'))).toBe('409 conflict');
+    expect((await redeem(other, another, 'k1')).body.rewardId).toBe(another);
+  });
+
+  test('each refusal has its status, and takes nothing', async () => {
+    const member = await memberWith(50);
+    const [dear, gone, plain, retired] = [
+      await publish({ cost: 60 }),
+      await publish({ stock: 0 }),
+      await publish(),
+      await publish(),
+    ];
+    await server.admin(`DELETE /admin/rewards/${retired}`);
+    expect(refusal(await redeem(member, dear, 'k'))).toBe('402 low_balance');
+    expect(refusal(await redeem(member, gone))).toBe('409 out_of_stock');
+    expect(refusal(await redeem(member, plain, undefined, { cost: 40 }))).toBe('409 cost_changed');
+    expect(refusal(await redeem(member, retired))).toBe('404 not_found');
+    expect(refusal(await redeem(member, 'unknown'))).toBe('404 not_found');
+    expect([await balanceOf(member), (await seenBy(member, dear)).stock, await seenBy(member, retired)]).toEqual([
+      50,
+      5,
+      undefined,
+    ]);
+
+    await earn(member, 1);
+    expect((await redeem(member, dear, 'k')).status).toBe(200);
+  });
+
+  test('a monthly limit frees up with a cancellation or a new month', async () => {
+    await server.setNow('2027-03-31T12:00:00Z');
+    const [member, id] = [await memberWith(200), await publish({ limitPerMonth: 1 })];
+    const { body } = await redeem(member, id);
+    expect(refusal(await redeem(member, id))).toBe('403 monthly_limit');
+    await server.admin(`POST /admin/redemptions/${body.id}/cancel`);
+    expect((await redeem(member, id)).status).toBe(200);
+    await server.setNow('2027-04-01T00:00:00Z');
+    expect((await redeem(member, id)).status).toBe(200);
+  });
+
+  test('cancelling refunds and restocks once, and a fulfilled redemption cannot be cancelled', async () => {
+    const [member, id] = [await memberWith(100), await publish()];
+    const [cancelled, fulfilled] = [(await redeem(member, id)).body, (await redeem(member, id)).body];
+    const close = ({ id: redemptionId }, action) => server.admin(`POST /admin/redemptions/${redemptionId}/${action}`);
+    await Promise.all([1, 2, 3].map(() => close(cancelled, 'cancel')));
+    expect((await close(fulfilled, 'fulfil')).body.status).toBe('fulfilled');
+    expect(refusal(await close(fulfilled, 'cancel'))).toBe('409 conflict');
+    expect(refusal(await close(cancelled, 'fulfil'))).toBe('409 conflict');
+
+    const { balance, entries } = (await member.call('GET /points')).body;
+    expect([balance, entries.at(-1).refId, (await seenBy(member, id)).stock]).toEqual([
+      50,
+      `refund:${cancelled.id}`,
+      4,
+    ]);
+    expect((await member.call('GET /redemptions')).body.map(({ status }) => status).sort()).toEqual([
+      'cancelled',
+      'fulfilled',
+    ]);
+    expect((await server.admin(`POST /admin/rewards/${id}/restock`, { add: 6 })).body.stock).toBe(10);
+  });
+
+  test('the back office finds a redemption by its claim code, and learns only her username', async () => {
+    const member = await memberWith(50);
+    const { body } = await redeem(member, await publish());
+    const { username } = (await member.call('GET /profile')).body;
+    const found = await server.admin(
+      `GET /admin/redemptions?status=requested&claimCode=${body.claimCode.toLowerCase()}`,
+    );
+    expect(found.body).toEqual([{ ...body, username }]);
+  });
+
+  test("the stand-in's switch empties every stock while it is on", async () => {
+    const [member, id] = [await memberWith(50), await publish()];
+    await server.call('PUT /stand-in', { stockZero: true });
+    expect([(await seenBy(member, id)).stock, refusal(await redeem(member, id))]).toEqual([0, '409 out_of_stock']);
+    await server.call('PUT /stand-in', { stockZero: false });
+    expect((await redeem(member, id)).status).toBe(200);
+  });
+});

@@ -1,0 +1,131 @@
+import { setImmediate } from 'node:timers/promises';
+
+import fc from 'fast-check';
+
+import { RECORD_KINDS, SIDES } from '../../src/rules';
+import { aCheck, aCompletedCheck, aHistory, aLog, nextId, withCheck, yearsOfHistory } from '../../testing/builders';
+import { pullAll } from '../testing/members';
+import { checkWithPoints } from '../testing/records';
+import { describeEngines, useServer } from '../testing/suites';
+
+describeEngines((engine) => {
+  const server = useServer(engine);
+
+  test('a check is stored and paid once, however often and however closely it is sent', async () => {
+    const member = await server.member();
+    const body = checkWithPoints();
+    const send = () => member.call('POST /sync', body);
+    const answers = [...(await Promise.all(Array.from({ length: 10 }, send))), await send()];
+    const accepted = [body.checks[0].id, body.pointEntries[0].id];
+    for (const answer of answers) expect(answer.body).toEqual({ accepted, rejected: [] });
+
+    await member.call('POST /sync', { checks: [{ ...body.checks[0], recommendation: 'monitor' }] });
+    expect(await pullAll(member)).toMatchObject({
+      checks: body.checks,
+      pointEntries: [{ id: accepted[1], amount: 50 }],
+    });
+  });
+
+  test('different checks that race are all kept, and a phone that pulls meanwhile misses none', async () => {
+    const member = await server.member();
+    const bodies = Array.from({ length: 30 }, () => checkWithPoints());
+    let finished = false;
+    const pushes = Promise.all(bodies.map((body) => member.call('POST /sync', body))).finally(() => (finished = true));
+
+    const seen = [];
+    for (let cursor = '', last = false; !last;) {
+      last = finished;
+      const { body } = await member.call(`GET /sync?since=${cursor}`);
+      seen.push(...body.checks.map((check) => check.id));
+      cursor = body.cursor;
+      await setImmediate();
+    }
+    await pushes;
+    expect(seen.sort()).toEqual(bodies.map((body) => body.checks[0].id));
+  });
+
+  test('a bad record is rejected by its id and blocks nothing', async () => {
+    const member = await server.member();
+    const good = aCheck('2027-03-08');
+    const bad = [
+      aCheck('2027-02-31'),
+      aCheck('2027-03-08', { right: { pain: 4 } }),
+      aCheck('2027-03-08', { right: { textureNote: 'x'.repeat(501) } }),
+      aCheck('2027-03-08', { status: 'draft' }),
+      aCheck('2027-03-08', { findings: [good.findings[0], good.findings[0]] }),
+      aCheck('2027-03-08', { padding: 'x'.repeat(100_000) }),
+    ];
+    const longNote = aLog('2027-03-08', { note: 'x'.repeat(301) });
+    const { body } = await member.call('POST /sync', { checks: [...bad, null, good], cycleLogs: [longNote] });
+    expect(body.accepted).toEqual([good.id]);
+    expect(body.rejected.map(({ id }) => id)).toEqual([...bad.map(({ id }) => id), '', longNote.id]);
+    expect(body.rejected[1]).toMatchObject({ error: 'invalid_record', message: 'findings/0/pain must be <= 3' });
+    expect((await pullAll(member)).checks).toEqual([good]);
+  });
+
+  test('whatever a phone can make comes back as it was sent', async () => {
+    const member = await server.member();
+    const unit = fc.constantFrom('\0', '\ud83d', '\udc00', '😀', '"', '\\', '\n', "'", '%', '[', 'é', 'a');
+    const text = fc.string({ unit, maxLength: 150, size: 'max' });
+    const date = fc.constantFrom('1970-01-01', '2027-03-08', '2099-12-31');
+    const scale = fc.integer({ min: 0, max: 3 });
+    const side = fc.record({
+      textureNote: text,
+      pain: scale,
+      swelling: scale,
+      hotOrFever: fc.boolean(),
+      lesionsReported: fc.nat(5),
+    });
+    const samples = fc.sample(fc.tuple(date, side, side), { seed: 7, numRuns: 60 });
+
+    const history = withCheck(aHistory(), '2027-02-08', { both: { pain: 2, lesionsReported: 1 } });
+    const checks = samples.map(([day, right, left]) => aCompletedCheck(day, { right, left, earlier: 'gone' }, history));
+    checks.push(aCompletedCheck('2027-03-08', { earlier: 'changed' }, history));
+    checks.push(aCheck('2027-03-08', { both: { textureNote: '😀'.repeat(500) }, fromANewerApp: SIDES }));
+    const sent = {
+      checks,
+      cycleLogs: [aLog('2027-03-08', { note: '\0\ud83d'.repeat(2000), spotting: true, revision: nextId() })],
+      baselineResets: [{ id: nextId(), checkId: checks[1].id, createdAt: checks[1].completedAt }],
+      clinicianContacts: [{ id: nextId(), date: '2027-03-09', createdAt: checks[1].completedAt, flagKeys: ['a/b c'] }],
+    };
+    expect((await member.call('POST /sync', sent)).body.rejected).toEqual([]);
+    const { checks: got, cycleLogs, baselineResets, clinicianContacts } = await pullAll(member);
+    expect({ checks: got, cycleLogs, baselineResets, clinicianContacts }).toEqual(sent);
+  });
+
+  test('ten years come back whole in a few pages', async () => {
+    const member = await server.member();
+    const history = yearsOfHistory(10, '2027-03-08');
+    for (const kind of RECORD_KINDS.filter((name) => name in history)) {
+      for (let start = 0; start < history[kind].length; start += 500) {
+        await member.call('POST /sync', { [kind]: history[kind].slice(start, start + 500) });
+      }
+    }
+    const { pages, checks, cycleLogs, clinicianContacts } = await pullAll(member);
+    expect(history).toMatchObject({ checks, cycleLogs, clinicianContacts });
+    expect(pages).toBe(2);
+  });
+
+  test('large records make shorter pages', async () => {
+    const member = await server.member();
+    const checks = Array.from({ length: 30 }, () => aCheck('2027-03-08', { padding: 'é'.repeat(45_000) }));
+    await member.call('POST /sync', { checks });
+    const pulled = await pullAll(member);
+    expect([pulled.pages, pulled.checks.length, pulled.pointEntries.length]).toEqual([3, 30, 30]);
+  });
+
+  test('a cursor from before a restored backup is refused, even once the journal has grown past it', async () => {
+    const member = await server.member();
+    await member.call('POST /sync', checkWithPoints());
+    const { cursor } = (await member.call('GET /sync')).body;
+    expect((await member.call(`GET /sync?since=${cursor}`)).body).toMatchObject({ checks: [], cursor, more: false });
+
+    await server.database.run(`
+      delete from journal where member_id = '${member.userId}';
+      update members set seq = 0 where id = '${member.userId}'`);
+    expect((await member.call(`GET /sync?since=${cursor}`)).status).toBe(409);
+    await member.call('POST /sync', { checks: [aCheck('2027-03-08'), aCheck('2027-03-09')] });
+    expect((await member.call(`GET /sync?since=${cursor}`)).body.error).toBe('conflict');
+    expect((await member.call('GET /sync?since=yesterday')).status).toBe(400);
+  });
+});
