@@ -8,6 +8,7 @@ export const ADMIN_TOKEN = 'an-admin-token-for-tests-and-nothing-else';
 
 export interface RunningServer {
   url: string;
+  pid: number | undefined;
   /** All that it has printed so far. */
   output(): string;
   stop(signal?: NodeJS.Signals): Promise<void>;
@@ -33,6 +34,7 @@ export async function startServer(entry: 'main' | 'standIn', settings: Record<st
 
   return {
     url,
+    pid: child.pid,
     output: () => output,
     async stop(signal = 'SIGKILL') {
       child.kill(signal);
