@@ -6,7 +6,7 @@ const phone = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/testing'],
   testMatch: ['**/*.phone.test.ts?(x)'],
   moduleNameMapper: alias,
-  globalSetup: '<rootDir>/testing/phone/globalSetup.ts',
+  globalSetup: '<rootDir>/testing/globalSetup.ts',
   setupFilesAfterEnv: ['<rootDir>/testing/phone/setup.ts'],
 });
 
@@ -19,7 +19,7 @@ module.exports = {
       testPathIgnorePatterns: ['\\.phone\\.test\\.'],
       modulePathIgnorePatterns: ['<rootDir>/dist/'],
       transform: { '\\.ts$': '<rootDir>/testing/transform.js' },
-      globalSetup: '<rootDir>/testing/phone/globalSetup.ts',
+      globalSetup: '<rootDir>/testing/globalSetup.ts',
       moduleNameMapper: alias,
     },
     phone('ios'),

@@ -3,7 +3,8 @@ import { Api, type Member } from '../api';
 import { startStandIn, type RunningServer } from '../server';
 import { storedMeta, storedSession } from '../session';
 import { phoneFetch } from './network';
-import { listen, phone, system } from './state';
+import { phone, system } from './state';
+import { clearTimers } from './timers';
 
 interface Launch {
   /** Signs her in first. */
@@ -27,36 +28,24 @@ export async function standIn(): Promise<Api> {
   return new Api((await (server ??= startStandIn())).url, realFetch);
 }
 
-/** Ends the app's timers with it, as the end of its process would. */
-function ownTimers(): void {
-  const timers: NodeJS.Timeout[] = [];
-  for (const name of ['setTimeout', 'setInterval'] as const) {
-    const start = globalThis[name];
-    const tracked = (...args: Parameters<typeof start>) => timers[timers.push(start(...args)) - 1];
-    Object.assign(globalThis, { [name]: Object.assign(tracked, start) });
-    listen('close', () => Object.assign(globalThis, { [name]: start }));
-  }
-  listen('close', () => timers.forEach(clearTimeout));
-}
-
 function closeApp(): void {
   cleanup();
   system.emit('close');
   system.removeAllListeners();
+  clearTimers();
   globalThis.fetch = realFetch;
 }
 
 /** Starts the real routes against the stand-in. A second call is a restart: only what the phone stored is left. */
 export async function launchApp({ member, path = '/', firstRun = false }: Launch = {}) {
-  closeApp();
   process.env.EXPO_PUBLIC_API_URL = (await standIn()).url;
+  closeApp();
   const store = (into: Map<string, string>, entries: object) =>
     Object.entries(entries).forEach(([key, value]) => into.set(key, value));
   if (!firstRun && phone.storage.size === 0) store(phone.storage, storedMeta());
   if (member) store(phone.keychain, storedSession(member));
 
   jest.resetModules();
-  ownTimers();
   globalThis.fetch = phoneFetch(realFetch);
   // The app updates as its database and server answer, which no `act` can wrap.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './timers';
 import { configure } from '@testing-library/react-native';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { datePicker } from './datePicker';

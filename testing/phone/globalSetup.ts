@@ -1,1 +1,0 @@
-export { buildServer as default } from '../../scripts/lib/serverBuild';
