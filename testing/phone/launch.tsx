@@ -1,4 +1,4 @@
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanupAsync, render } from '@testing-library/react-native';
 import { Api, type Member } from '../api';
 import { startStandIn, type RunningServer } from '../server';
 import { storedMeta, storedSession } from '../session';
@@ -28,8 +28,8 @@ export async function standIn(): Promise<Api> {
   return new Api((await (server ??= startStandIn())).url, realFetch);
 }
 
-function closeApp(): void {
-  cleanup();
+async function closeApp(): Promise<void> {
+  await cleanupAsync();
   system.emit('close');
   system.removeAllListeners();
   clearTimers();
@@ -39,7 +39,7 @@ function closeApp(): void {
 /** Starts the real routes against the stand-in. A second call is a restart: only what the phone stored is left. */
 export async function launchApp({ member, path = '/', firstRun = false }: Launch = {}) {
   process.env.EXPO_PUBLIC_API_URL = (await standIn()).url;
-  closeApp();
+  await closeApp();
   const store = (into: Map<string, string>, entries: object) =>
     Object.entries(entries).forEach(([key, value]) => into.set(key, value));
   if (!firstRun && phone.storage.size === 0) store(phone.storage, storedMeta());
@@ -59,7 +59,7 @@ export async function launchApp({ member, path = '/', firstRun = false }: Launch
 }
 
 afterEach(async () => {
-  closeApp();
+  await closeApp();
   await (await server)?.stop();
   server = undefined;
 });
