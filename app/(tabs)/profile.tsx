@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { UploadNotice } from '@/components/picture/UploadNotice';
@@ -6,6 +7,8 @@ import { AppInfoSection } from '@/components/profile/AppInfoSection';
 import { IdentityCard } from '@/components/profile/IdentityCard';
 import { TopicCard } from '@/components/profile/TopicCard';
 import { TOPICS } from '@/components/profile/topics';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
@@ -16,6 +19,9 @@ export default function ProfileScreen(): ReactElement {
       <PageTitle title={t('shell.tabs.profile')} />
       <IdentityCard />
       <UploadNotice />
+      <Card>
+        <ListRow icon="star-outline" title={t('profile.points')} onPress={() => router.push('/points')} />
+      </Card>
       {TOPICS.map((topic) => (
         <TopicCard key={topic} topic={topic} />
       ))}
