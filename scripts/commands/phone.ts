@@ -20,7 +20,6 @@ export async function main(args: string[]): Promise<void> {
   await runTool('expo', ['start', ...args], {
     EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? `http://${phoneHost}:${port}`,
     PORT: undefined,
-    // Offline, Expo would offer its bundle on loopback alone.
     REACT_NATIVE_PACKAGER_HOSTNAME: phoneHost,
   }).finally(() => process.kill(process.pid, 'SIGTERM'));
 }
