@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Layout';
@@ -16,8 +17,9 @@ import { usePlayback } from './usePlayback';
 import { VideoSurface } from './VideoSurface';
 import { stepHeading, type Step } from './wording';
 
-/** Leaves room on the screen for the controls and the caption. */
-const SHARE_OF_HEIGHT = 0.38;
+/** The height that the check's bars, the controls and a caption need beside the picture. */
+const HEIGHT_AROUND = 480;
+const SMALLEST_PICTURE = 220;
 const AFTER_FIRST_PAINT_MS = 120;
 
 type Source = ReturnType<typeof mediaSource>;
@@ -35,7 +37,8 @@ interface GuidePlayerProps {
 
 export function GuidePlayer({ side, steps, source, poster, onFailure, onUnderWay }: GuidePlayerProps): ReactElement {
   const colors = useColors();
-  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const maxWidth = Math.max(SMALLEST_PICTURE, useWindowDimensions().height - top - bottom - HEIGHT_AROUND);
   const voiceOn = useGuideChoices((choices) => choices.voiceOn);
   const { playback, send, moving, voiceFailed } = usePlayback(steps, voiceOn);
   // The first source stays: a copy that arrives later must not restart the video.
@@ -63,10 +66,7 @@ export function GuidePlayer({ side, steps, source, poster, onFailure, onUnderWay
         accessible
         role="img"
         aria-label={t('guide.videoLabel', { side: t(`guide.sides.${side}`) })}
-        style={[
-          styles.stage,
-          { maxWidth: height * SHARE_OF_HEIGHT, backgroundColor: colors.field, borderColor: colors.border },
-        ]}
+        style={[styles.stage, { maxWidth, backgroundColor: colors.field, borderColor: colors.border }]}
       >
         {poster && <Image source={poster} style={styles.poster} />}
         {shownSource && (

@@ -24,7 +24,8 @@ export function GuideVideo({ side, state, onFailure }: GuideVideoProps): ReactEl
 
   if (published && !bundledOnly) {
     const { id, title, url, chapters } = published;
-    const steps = chapters.length > 0 ? chapters : [{ startSeconds: 0, title, caption: '' }];
+    const inOrder = [...chapters].sort((a, b) => a.startSeconds - b.startSeconds);
+    const steps = inOrder.length > 0 ? inOrder : [{ startSeconds: 0, title, caption: '' }];
     return <GuidePlayer key={id} side={side} steps={steps} source={{ uri: url }} onFailure={keepBundled} />;
   }
   return (

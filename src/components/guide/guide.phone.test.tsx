@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
 import { AccessibilityInfo } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import type { Profile, Side } from '@/rules';
 import { loadGuideChoices, useGuideChoices } from '@/store/guideChoices';
@@ -30,7 +31,9 @@ async function open(side: Side = 'right', profile: Partial<Profile> = {}) {
   useMember.setState({ history: { ...history, profile: { ...history.profile, ...profile } } });
   render(
     <QueryClientProvider client={new QueryClient({ defaultOptions: { queries: { enabled: false } } })}>
-      <GuideStep side={side} />
+      <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
+        <GuideStep side={side} />
+      </SafeAreaInsetsContext>
     </QueryClientProvider>,
   );
   await wait(200);
@@ -121,7 +124,7 @@ test('Pause and leaving stop the voice; Play and Repeat read the step again', as
 test('a position from before a jump does not undo it, and the end offers Play again', async () => {
   await open();
   reach(8.1);
-  fireEvent.press(screen.getByLabelText('Previous step'));
+  fireEvent.press(screen.getByLabelText('Previous chapter'));
   reach(9);
   await wait();
   expect(screen.getByText('1 of 10 · Look, arms down')).toBeOnTheScreen();

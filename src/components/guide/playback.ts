@@ -39,7 +39,9 @@ function reached(playback: Playback, seconds: number, voiceOn: boolean): Playbac
       ? { ...playback, atStepEnd: true }
       : playback;
   }
-  return seconds >= nextStart ? { ...playback, step: playback.step + 1, sentence: 'due', atStepEnd: false } : playback;
+  if (seconds < nextStart) return playback;
+  const step = playback.starts.filter((start) => start <= seconds).length - 1;
+  return { ...playback, step, sentence: 'due', atStepEnd: false };
 }
 
 export function advancePlayback(playback: Playback, event: PlaybackEvent): Playback {
