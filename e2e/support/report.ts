@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { HealthHistory } from '../../src/rules';
 import type { Api, Member } from '../../testing/api';
+import { button } from './check';
 import { signIn } from './device';
 
 /** A new member whose account holds this history. */
@@ -17,7 +18,7 @@ export async function openLatest(page: Page, api: Api, history: HealthHistory, s
   return member;
 }
 
-export const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
+export const press = (page: Page, name: string | RegExp) => button(page, name).click();
 
 /** Screens that she has left stay in the page, hidden. */
 export const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
