@@ -5,6 +5,9 @@ import { useEffect, type ReactElement } from 'react';
 
 import { queryClient, watchConnection } from '@/api/connection';
 import { prepareGuide } from '@/components/guide/prepareGuide';
+import { AfterPaint } from '@/components/notices/AfterPaint';
+import { BetaNotice } from '@/components/notices/BetaNotice';
+import { Services } from '@/components/notices/Services';
 import { AppStack } from '@/components/shell/AppStack';
 import { Standalone } from '@/components/shell/Standalone';
 import { StartFailure } from '@/components/shell/StartFailure';
@@ -12,6 +15,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
 import { t } from '@/i18n';
+import { reportCrash } from '@/platform/crashReports';
 import { useFontsSettled } from '@/platform/fonts';
 import { startApp, useAccount } from '@/store/account';
 import { watchToday } from '@/store/today';
@@ -39,12 +43,17 @@ export default function RootLayout(): ReactElement {
   return (
     <QueryClientProvider client={queryClient}>
       <AppStack />
+      <BetaNotice />
+      <AfterPaint>
+        <Services />
+      </AfterPaint>
       <StatusBar style="auto" />
     </QueryClientProvider>
   );
 }
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  useEffect(() => reportCrash(error), [error]);
   return (
     <Standalone>
       <EmptyState icon="alert-circle-outline" title={t('shell.crashed.title')} text={t('shell.crashed.message')}>

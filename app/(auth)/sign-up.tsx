@@ -19,6 +19,12 @@ export default function SignUpScreen(): ReactElement {
       <AppText variant="secondary" color="muted">
         {t('common.notDiagnosis')}
       </AppText>
+      <Button
+        variant="plain"
+        icon="lock-closed-outline"
+        label={t('privacy.title')}
+        onPress={() => router.push('/privacy')}
+      />
     </Screen>
   );
 }

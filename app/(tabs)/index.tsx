@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { StartCheckButton } from '@/components/check/StartCheckButton';
+import { SuggestedArticle } from '@/components/education/SuggestedArticle';
 import { RedFlagBanner } from '@/components/findings/RedFlagBanner';
 import { DueCard } from '@/components/home/DueCard';
 import { HabitCards } from '@/components/home/HabitCards';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { LatestCheck } from '@/components/home/LatestCheck';
+import { AfterPaint } from '@/components/notices/AfterPaint';
+import { ReminderCard } from '@/components/notices/ReminderCard';
 import { NewQuizCard } from '@/components/quiz/NewQuizCard';
 import { RedemptionNotices } from '@/components/rewards/RedemptionNotices';
 import { SyncNotice } from '@/components/shell/SyncNotice';
@@ -25,6 +28,10 @@ export default function HomeScreen(): ReactElement {
       <HabitCards />
       <LatestCheck />
       <NewQuizCard />
+      <AfterPaint>
+        <ReminderCard />
+        <SuggestedArticle />
+      </AfterPaint>
       <AppText variant="caption" color="muted">
         {t('common.notDiagnosis')}
       </AppText>

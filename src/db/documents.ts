@@ -45,6 +45,8 @@ export interface Documents extends SavedLists {
   pictureFailure: FailureCode | null;
   /** The learned cycle length that she last turned down. */
   declinedCycleLength: number | null;
+  /** The quizzes that are no longer news on this phone. Null until the first download. */
+  knownQuizIds: string[] | null;
   cursor: string | null;
   /** This phone has had her whole history at least once. */
   restored: boolean;
@@ -68,6 +70,7 @@ export const NO_DOCUMENTS: Documents = {
   pictureEdit: null,
   pictureFailure: null,
   declinedCycleLength: null,
+  knownQuizIds: null,
   cursor: null,
   restored: false,
   openRedemptions: [],

@@ -3,6 +3,7 @@ import { openFlags } from './flags';
 import { logAdvisoriesWithin } from './logAdvisories';
 import { daysWithin, painDays } from './loggedDays';
 import { RECENT_DAYS } from './logSummary';
+import { ageReachedIn } from './profile';
 import { reasonsFor } from './recommendation';
 import type { Advisory, HealthHistory, LocalDate, Profile, Reason } from './types';
 import type { EducationTopic } from './wire';
@@ -31,7 +32,7 @@ function profileTopics(profile: Profile, today: LocalDate): (EducationTopic | fa
     [rightSideState, leftSideState].some((state) => state === 'reconstructed' || state === 'flat') && 'surgery',
     profile.priorBreastCondition && 'prior_condition',
     profile.familyHistory && 'family_history',
-    birthYear !== null && Number(today.slice(0, 4)) - birthYear >= SCREENING_AGE && 'screening_age',
+    birthYear !== null && ageReachedIn(today, birthYear) >= SCREENING_AGE && 'screening_age',
     periodStatus !== 'paused' && periodStatus,
   ];
 }

@@ -1,4 +1,4 @@
-import { PROFILE_SECTIONS, type CycleProfile, type Profile, type ProfileSection } from './types';
+import { PROFILE_SECTIONS, type CycleProfile, type LocalDate, type Profile, type ProfileSection } from './types';
 
 export const DEFAULT_PROFILE: Profile = {
   birthYear: null,
@@ -25,6 +25,9 @@ const REQUIRED_FIELDS: Record<ProfileSection, (keyof Profile)[]> = {
 export function hasPeriods(profile: Pick<CycleProfile, 'periodStatus'>): boolean {
   return (profile.periodStatus ?? 'periods') === 'periods';
 }
+
+/** The age that she reaches in the year of `date`: her birthday is not known. */
+export const ageReachedIn = (date: LocalDate, birthYear: number): number => Number(date.slice(0, 4)) - birthYear;
 
 function missingIn(section: ProfileSection, profile: Profile): (keyof Profile)[] {
   if (section === 'cycle' && !hasPeriods(profile)) return [];

@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,16 +7,14 @@ import { Section } from '@/components/ui/Section';
 import { StatBlock } from '@/components/ui/StatBlock';
 import { Tag } from '@/components/ui/Tag';
 import { t } from '@/i18n';
+import { appVersion } from '@/platform/appVersion';
 
 export function AppInfoSection(): ReactElement {
   return (
     <Section title={t('profile.app.title')} icon="information-circle-outline">
       <Card>
         <Row wrap spread>
-          <StatBlock
-            label={t('common.appName')}
-            value={t('profile.app.version', { version: Constants.expoConfig?.version ?? '' })}
-          />
+          <StatBlock label={t('common.appName')} value={t('profile.app.version', { version: appVersion() })} />
           <Tag tone="primary" icon="flask-outline" label={t('profile.app.beta')} />
         </Row>
         <AppText variant="secondary" color="muted">

@@ -47,10 +47,12 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="report/[id]" />
           <Stack.Screen name="summary/[id]" />
           <Stack.Screen name="clinician-contact" options={MODAL} />
+          <Stack.Screen name="education" />
         </Stack.Protected>
         <Stack.Protected guard={stage === 'signedOut'}>
           <Stack.Screen name="(auth)/sign-in" />
           <Stack.Screen name="(auth)/sign-up" />
+          <Stack.Screen name="(auth)/recover" />
         </Stack.Protected>
         <Stack.Protected guard={stage === 'unverified'}>
           <Stack.Screen name="(auth)/confirm-code" />

@@ -4,6 +4,7 @@ import { bodyMap } from './bodyMap';
 import { calendar } from './calendar';
 import { check } from './check';
 import { common } from './common';
+import { education } from './education';
 import { errors } from './errors';
 import { findings } from './findings';
 import { flagEdits } from './flagEdits';
@@ -15,6 +16,7 @@ import { points } from './points';
 import { privacy } from './privacy';
 import { profile } from './profile';
 import { quiz } from './quiz';
+import { recovery } from './recovery';
 import { report } from './report';
 import { shell } from './shell';
 import { summary } from './summary';
@@ -27,6 +29,7 @@ export const en = {
   calendar,
   check,
   common,
+  education,
   errors,
   findings,
   flagEdits,
@@ -38,6 +41,7 @@ export const en = {
   privacy,
   profile,
   quiz,
+  recovery,
   report,
   shell,
   summary,

@@ -1,1 +1,42 @@
-export const notices = {} as const;
+export const notices = {
+  beta: {
+    title: 'Breast Health is in Beta',
+    unfinished: 'Version {{version}} is still being tested, and may have faults.',
+    advice:
+      'Contact a healthcare professional about a new lump, pain that stays in one spot, nipple discharge, a skin change or anything else that worries you.',
+  },
+  /** Anyone near the phone can read these, so they name no body part, period or finding. */
+  sent: {
+    channel: 'Reminders and quizzes',
+    reminder: { title: 'Your monthly reminder', body: 'Take a few minutes for yourself today.' },
+    quiz: { title: 'A new quiz is ready', body: 'Open it when you have a moment.' },
+  },
+  reminders: {
+    offer: {
+      title: 'Get a monthly reminder',
+      text: 'On day {{day}} of each month at {{time}}, and when there is a new quiz. The words are discreet.',
+      action: 'Turn on reminders',
+    },
+    browserOffer: {
+      title: 'Hear about new quizzes',
+      text: 'This browser can tell you of a new quiz while the app is open.',
+      action: 'Allow notifications',
+    },
+    off: 'Reminders off',
+    denied: 'Notifications are not allowed, so you will get no monthly reminder and no word of a new quiz.',
+    openSettings: 'Open settings',
+    settingsByHand: 'The settings cannot be opened from here. Open them yourself, and allow this app’s notifications.',
+    failed: 'This phone did not accept the reminder.',
+    notInBrowser: 'A browser cannot schedule the monthly reminder. That needs the phone app.',
+  },
+  erase: {
+    held: 'This phone still holds the records of an account that is signed out.',
+    action: 'Erase records on this phone',
+    title: 'Erase the records on this phone?',
+    message:
+      'This erases them for every account that has used this phone. An unfinished check, and anything not yet sent to the server, is lost for good. What the server holds comes back at the next sign-in.',
+    confirm: 'Erase',
+    done: 'The records on this phone have been erased.',
+    failed: 'The records could not be erased. If the app is open somewhere else, close it there, then try again.',
+  },
+} as const;

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Section } from '@/components/ui/Section';
+import { t } from '@/i18n';
+import { FACTORS, OPENING, SCREENING_ADVICE, type Assessment, type Factor } from '@/rules/assessment';
+
+import { AgeFigures } from './AgeFigures';
+import { ExplanationCard } from './ExplanationCard';
+
+interface ExplanationsProps {
+  assessment: Assessment;
+  /** She has an open red flag, so whatever could read as a reason to wait is left out. */
+  flagged: boolean;
+}
+
+const wordsFor = (factor: Factor): { title: string; because?: string; text: string } =>
+  t(`assessment.factors.${factor}`, { returnObjects: true });
+
+export function Explanations({ assessment, flagged }: ExplanationsProps): ReactElement {
+  const { personal, general, age, chances, needsOwnPlan } = assessment;
+  return (
+    <>
+      <ExplanationCard
+        {...OPENING}
+        level={2}
+        title={t('assessment.opening.title')}
+        text={t(flagged ? 'assessment.opening.flagged' : 'assessment.opening.text')}
+      />
+      <Section title={t('assessment.personal')} icon="person-outline" />
+      <ExplanationCard {...FACTORS.age} {...wordsFor('age')} because={t('assessment.yourAge', { age })}>
+        {!flagged && <AgeFigures chances={chances} />}
+      </ExplanationCard>
+      {personal.map((factor) => (
+        <ExplanationCard key={factor} {...FACTORS[factor]} {...wordsFor(factor)} />
+      ))}
+      <Section title={t('assessment.screening.title')} icon="calendar-outline">
+        <AppText>{t('assessment.screening.intro')}</AppText>
+        {needsOwnPlan && <AppText bold>{t('assessment.screening.ownPlan')}</AppText>}
+      </Section>
+      {SCREENING_ADVICE.map((source) => (
+        <ExplanationCard
+          key={source}
+          sources={[source]}
+          {...t(`assessment.screening.${source}`, { returnObjects: true })}
+        />
+      ))}
+      <Section title={t('assessment.general')} icon="people-outline" />
+      {general.map((factor) => (
+        <ExplanationCard key={factor} {...FACTORS[factor]} {...wordsFor(factor)} because={undefined} />
+      ))}
+    </>
+  );
+}

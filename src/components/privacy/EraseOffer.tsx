@@ -1,0 +1,49 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { ask } from '@/components/ui/ask';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { showToast } from '@/components/ui/toast';
+import { t } from '@/i18n';
+import { eraseLeftovers } from '@/store/leftovers';
+import { accountsOnPhone } from '@/store/outbox';
+
+/** Shown while a signed-out phone holds someone's records. It needs no connection. */
+export function EraseOffer(): ReactElement | null {
+  const accounts = useQuery({ queryKey: ['accountsOnPhone'], queryFn: accountsOnPhone, networkMode: 'always' });
+  const erasing = useMutation({
+    mutationFn: eraseLeftovers,
+    onSuccess: () => showToast(t('notices.erase.done')),
+    onSettled: () => accounts.refetch(),
+  });
+
+  async function confirm(): Promise<void> {
+    const answer = await ask({
+      icon: 'trash-outline',
+      tone: 'danger',
+      title: t('notices.erase.title'),
+      message: t('notices.erase.message'),
+      answers: [{ value: 'erase', label: t('notices.erase.confirm'), tone: 'danger' }],
+    });
+    if (answer) erasing.mutate();
+  }
+
+  if (!accounts.data?.length) return null;
+  return (
+    <Card>
+      <AppText variant="secondary">{t('notices.erase.held')}</AppText>
+      {erasing.isError && <Notice tone="danger" text={t('notices.erase.failed')} alert />}
+      <Button
+        variant="outlined"
+        tone="danger"
+        icon="trash-outline"
+        label={t('notices.erase.action')}
+        busy={erasing.isPending}
+        onPress={confirm}
+      />
+    </Card>
+  );
+}

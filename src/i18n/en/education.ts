@@ -1,0 +1,31 @@
+import type { EducationTopic } from '@/rules';
+
+export const education = {
+  title: 'Articles',
+  suggested: 'Suggested for you',
+  related: 'On this subject',
+  others: 'More articles',
+  offer: '{{reason}}. Read this and other articles.',
+  readAt: 'Read more at {{site}}',
+  chosenHere: 'Suggestions are chosen on this phone, from your profile and entries.',
+  none: 'No article has been published yet. Look again later.',
+  notDownloaded: 'The articles download when you are next online, and can then be read offline.',
+  reasons: {
+    everyone: 'For everyone',
+    periods: 'Because you have periods',
+    pregnancy: 'Because you are pregnant',
+    breastfeeding: 'Because you are breastfeeding',
+    contraception: 'Because contraception has paused your periods',
+    menopause: 'Because you are past menopause',
+    surgery: 'Because you have had breast surgery',
+    family_history: 'Because of your family history',
+    prior_condition: 'Because of your earlier diagnosis',
+    screening_age: 'Because of your age',
+    breast_pain: 'Because you recorded pain, tenderness or heat',
+    lump: 'Because you recorded a lump or marked a spot',
+    discharge: 'Because you recorded discharge',
+    skin_change: 'Because you recorded a skin change',
+    heavy_flow: 'Because you logged a heavy or long period',
+    missed_periods: 'Because you have logged no period for some time',
+  } satisfies Record<EducationTopic, string>,
+} as const;

@@ -1,0 +1,26 @@
+/** `unasked` means that the system would still show its question. */
+export type NotificationPermission = 'granted' | 'unasked' | 'denied';
+
+export interface NotificationWords {
+  title: string;
+  body: string;
+}
+
+export interface MonthlyTime {
+  day: number;
+  hour: number;
+  minute: number;
+}
+
+/** What a phone and a browser each provide. */
+export interface Notifier {
+  permission: () => Promise<NotificationPermission>;
+  askPermission: () => Promise<void>;
+  /** Replaces the earlier reminder. Null where nothing can be scheduled. */
+  remindMonthly: ((time: MonthlyTime, words: NotificationWords) => Promise<void>) | null;
+  announceQuiz: (quizId: string, words: NotificationWords) => Promise<void>;
+  /** Also reports the tap that launched the app, once. Returns the way to stop. */
+  onQuizTap: (listener: (quizId: string) => void) => () => void;
+  /** Removes the reminder, what has been shown, and any tap not yet acted on. */
+  clear: () => Promise<void>;
+}
