@@ -13,7 +13,12 @@ import { accountsOnPhone } from '@/store/outbox';
 
 /** Shown while a signed-out phone holds someone's records. It needs no connection. */
 export function EraseOffer(): ReactElement | null {
-  const accounts = useQuery({ queryKey: ['accountsOnPhone'], queryFn: accountsOnPhone, networkMode: 'always' });
+  const accounts = useQuery({
+    queryKey: ['accountsOnPhone'],
+    queryFn: accountsOnPhone,
+    networkMode: 'always',
+    gcTime: 0,
+  });
   const erasing = useMutation({
     mutationFn: eraseLeftovers,
     onSuccess: () => showToast(t('notices.erase.done')),
