@@ -13,7 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { useUnsavedGuard } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
-import { showToast } from '@/components/ui/toast';
+import { hideToast, showToast } from '@/components/ui/toast';
 import { t } from '@/i18n';
 import { pickPhoto } from '@/platform/photoLibrary';
 import { usePicture } from '@/store/identity';
@@ -31,6 +31,8 @@ export default function EditPictureScreen(): ReactElement {
   const pick = useMutation({
     gcTime: 0,
     mutationFn: pickPhoto,
+    // An earlier "Picture saved" would read as if it were about this photo.
+    onMutate: hideToast,
     onSuccess: (photo) => photo && setCrop({ photo, square: centredSquare(photo) }),
   });
   const save = useMutation({

@@ -22,14 +22,18 @@ function measure(file: File): Promise<Size> {
   }).finally(() => URL.revokeObjectURL(image.src));
 }
 
-function paint(size: Size, draw: (context: CanvasRenderingContext2D) => void): HTMLCanvasElement {
+function paint(
+  size: Size,
+  smoothing: ImageSmoothingQuality,
+  draw: (context: CanvasRenderingContext2D) => void,
+): HTMLCanvasElement {
   const canvas = Object.assign(document.createElement('canvas'), size);
   const context = canvas.getContext('2d');
   if (!context) throw new PhotoError('unreadable');
   // A JPEG has no transparency, and would show it as black.
   context.fillStyle = palettes.light.card;
   context.fillRect(0, 0, size.width, size.height);
-  context.imageSmoothingQuality = 'high';
+  context.imageSmoothingQuality = smoothing;
   draw(context);
   return canvas;
 }
@@ -45,13 +49,15 @@ export async function pickPhoto(): Promise<Photo | null> {
 
   const whole = await createImageBitmap(file);
   const size = workingSize(whole);
-  const working = paint(size, (context) => context.drawImage(whole, 0, 0, size.width, size.height));
+  // The quick filter is enough for halving, and takes half the time.
+  const smoothing = size.width * 2 >= whole.width ? 'low' : 'high';
+  const working = paint(size, smoothing, (context) => context.drawImage(whole, 0, 0, size.width, size.height));
   whole.close();
   return {
     ...size,
     preview: toJpeg(working, PREVIEW_QUALITY),
     cut: async ({ x, y, side }, pixels, quality) => {
-      const square = paint({ width: pixels, height: pixels }, (context) =>
+      const square = paint({ width: pixels, height: pixels }, 'high', (context) =>
         context.drawImage(working, x, y, side, side, 0, 0, pixels, pixels),
       );
       return toJpeg(square, quality);

@@ -23,7 +23,7 @@ export const profile = {
     periodStatusSince: 'When the pause began. A rough date will do.',
     menopauseSince:
       'When your periods had ended for good. A rough date will do. If you log bleeding from this day on, the app tells you to see a clinician.',
-    lastPeriodStart: 'The first day of bleeding. If you are unsure, give your best guess.',
+    lastPeriodStart: 'The first day of bleeding. A best guess will do. Periods that you log later take over from it.',
     cycleLength: 'Days from the start of one period to the start of the next, {{min}} to {{max}}.',
     periodLength: 'Days of bleeding, {{min}} to {{max}}.',
     familyHistory: 'Has a close blood relative, on either side of your family, had breast or ovarian cancer?',
