@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
-import type { MemberProfile, PointsAnswer } from '../src/rules';
-import type { Api, Member } from '../testing/api';
-import { auditScreen, expect, setOffline, setReachable, shoot, signIn, test } from './support';
+import type { AuthAnswer, MemberProfile, PointsAnswer } from '../src/rules';
+import type { Api } from '../testing/api';
+import { auditScreen, expect, openApp, setOffline, setReachable, shoot, signIn, test } from './support';
+import { enterCredentials } from './support/credentials';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const card = (page: Page, topic: string) => page.getByRole('button', { name: `Edit ${topic}.` });
@@ -9,14 +10,18 @@ const field = (page: Page, name: string) => page.getByRole('textbox', { name, ex
 const choose = (page: Page, question: string, name: string) =>
   page.getByRole('radiogroup', { name: question }).getByRole('radio', { name }).click();
 
-const expectOnServer = (api: Api, { token }: Member, fields: Partial<MemberProfile>) =>
+const expectOnServer = (api: Api, { token }: { token: string }, fields: Partial<MemberProfile>) =>
   expect.poll(() => api.call('GET', '/profile', token), { timeout: 20_000 }).toMatchObject(fields);
 
 test.beforeEach(({ setClock }) => setClock('2027-03-08T10:00:00Z'));
 
 test('setup saves each section as she goes on, offline too, and pays for each once', async ({ page, api }) => {
-  const member = await api.createMember({ profile: null });
-  await signIn(page, member, '/profile-setup');
+  const { email, password } = await api.signUp();
+  await openApp(page);
+  await enterCredentials(page, { email, password });
+  await expect(field(page, 'Code')).toBeVisible();
+  await field(page, 'Code').fill(await api.mailedCode(email));
+  await button(page, 'Confirm').click();
   await expect(page.getByText('Step 1 of 3')).toBeVisible();
   await auditScreen(page);
   await shoot(page, 'setup-about');
@@ -56,6 +61,7 @@ test('setup saves each section as she goes on, offline too, and pays for each on
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 
   await setOffline(page, false);
+  const member = await api.call<AuthAnswer>('POST', '/auth/signin', undefined, { email, password });
   const answers = { birthYear: 1984, lastPeriodStart: '2027-03-01', cycleLength: 30, familyHistory: true };
   await expectOnServer(api, member, { ...answers, leftSideState: 'flat', complete: true });
   expect((await api.call<PointsAnswer>('GET', '/points', member.token)).balance).toBe(30);
@@ -149,4 +155,13 @@ test('an edit that the server refuses is shown as unsent until she corrects it',
   await button(page, 'Save').click();
   await expectOnServer(api, member, { lastPeriodStart: '2027-02-27' });
   await expect(page.getByText(/did not accept|Not sent yet/)).toHaveCount(0);
+});
+
+test('Profile leads to her points and to the privacy page', async ({ page, member }) => {
+  await signIn(page, member, '/profile');
+  await button(page, 'Points and rewards').click();
+  await expect(page).toHaveURL('/points');
+  await button(page, 'Back').click();
+  await button(page, 'Privacy').click();
+  await expect(page).toHaveURL('/privacy');
 });

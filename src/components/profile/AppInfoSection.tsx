@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { StatBlock } from '@/components/ui/StatBlock';
 import { Tag } from '@/components/ui/Tag';
@@ -20,6 +22,7 @@ export function AppInfoSection(): ReactElement {
         <AppText variant="secondary" color="muted">
           {t('common.notDiagnosis')}
         </AppText>
+        <ListRow icon="lock-closed-outline" title={t('profile.app.privacy')} onPress={() => router.push('/privacy')} />
       </Card>
     </Section>
   );
