@@ -4,7 +4,12 @@ import { aLumpSinceJuly, everythingAtOnce } from '../testing/stories';
 import { auditScreen, expect, shoot, test } from './support';
 import { openLatest, press, shown } from './support/report';
 
-test.beforeEach(({ setClock }) => setClock('2027-08-10T09:00:00Z'));
+test.beforeEach(async ({ page, setClock }) => {
+  await setClock('2027-08-10T09:00:00Z');
+  await page.addInitScript(() => {
+    if (window !== top) addEventListener('beforeprint', () => console.log('beforeprint'));
+  });
+});
 
 /** Presses Print, and returns the frame that asked the browser to print. */
 async function print(page: Page) {
@@ -13,12 +18,6 @@ async function print(page: Page) {
   await printing;
   return page.frames()[1]!;
 }
-
-test.beforeEach(({ page }) =>
-  page.addInitScript(() => {
-    if (window !== top) addEventListener('beforeprint', () => console.log('beforeprint'));
-  }),
-);
 
 async function sheetsOfPaper(page: Page, html: string, name: string) {
   const paper = await page.context().newPage();

@@ -22,10 +22,20 @@ export async function printPage(html: string): Promise<void> {
   }
 }
 
-/** Null where there is no share sheet. `name` goes into a URI unescaped. The file stays until `removePdfs`. */
-export const sharePdf: ((html: string, name: string) => Promise<void>) | null = async (html, name) => {
-  removePdfs();
-  const file = new File((await printToFileAsync({ html, margins })).uri);
-  file.rename(`${name}.pdf`);
-  await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });
+interface PdfSharing {
+  /** Resolves to the file's URI, in which `name` is not escaped. The file stays until `removePdfs`. */
+  make: (html: string, name: string) => Promise<string>;
+  /** On iOS this never settles if she picks an app and then cancels in it, so nothing may wait for it. */
+  share: (uri: string) => Promise<void>;
+}
+
+/** Null where there is no share sheet. */
+export const pdfSharing: PdfSharing | null = {
+  async make(html, name) {
+    removePdfs();
+    const file = new File((await printToFileAsync({ html, margins })).uri);
+    file.rename(`${name}.pdf`);
+    return file.uri;
+  },
+  share: (uri) => shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
 };

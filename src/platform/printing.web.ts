@@ -18,4 +18,4 @@ export async function printPage(html: string): Promise<void> {
 }
 
 /** A browser saves a PDF from its print dialog. */
-export const sharePdf = null;
+export const pdfSharing = null;

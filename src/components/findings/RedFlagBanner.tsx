@@ -21,13 +21,13 @@ export function RedFlagBanner(): ReactElement | null {
   const lines = flagLines(flags);
   const hidden = lines.length - LINES_SHOWN;
   const checkId = flags.find((flag) => flag.checkId && !flag.inDraft)?.checkId;
-  const title = t(foremost.level === 'urgent' ? 'findings.advice.urgent.title' : 'findings.banner.title');
+  const words = foremost.level === 'urgent' ? 'findings.advice.urgent' : 'findings.banner';
 
   return (
-    <Notice tone="danger" title={title} testID="red-flag-banner">
+    <Notice tone="danger" title={t(`${words}.title`)} testID="red-flag-banner">
       <FindingList lines={lines.slice(0, LINES_SHOWN)} />
       {hidden > 0 && <AppText variant="secondary">{t('findings.more', { count: hidden })}</AppText>}
-      <AppText variant="secondary">{t(`findings.advice.${foremost.level}.text`)}</AppText>
+      <AppText variant="secondary">{t(`${words}.text`)}</AppText>
       <ContactButton />
       {checkId ? (
         <Button

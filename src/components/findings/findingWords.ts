@@ -52,6 +52,8 @@ function withoutMarksOfNewLumps<Item extends { finding: Finding; checkId?: strin
 /** The findings of one check or one day, with the two sides of each on one line. */
 export function findingLines(findings: readonly Finding[]): FindingLine[] {
   const distinct = withoutMarksOfNewLumps(findings.map((finding) => ({ finding }))).map(({ finding }) => finding);
+  // A rise above the baseline is the least of any list that it is in.
+  distinct.sort((a, b) => Number(a.code === 'above_baseline') - Number(b.code === 'above_baseline'));
   return groupBy(distinct, nameOf).map(([, group]) => {
     const date = group.map((finding) => ('date' in finding ? finding.date : undefined)).at(-1);
     return { text: findingInWords(...group), when: date && formatDate(date, 'short') };

@@ -1,11 +1,29 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 
-import type { Summary } from './content';
-import { filledSections, sectionLines } from './summaryText';
+import type { Summary, Table } from './content';
+import { filledSections, rowsInWords } from './summaryText';
+
+function TableRows({ table }: { table: Table }): ReactElement {
+  return (
+    <Column>
+      {rowsInWords(table).map(({ name, cells }, index) => (
+        <Row key={index} accessible wrap gap="xs" style={styles.row}>
+          <AppText variant="secondary" color="muted" style={styles.name}>
+            {name}
+          </AppText>
+          <AppText variant="secondary" style={styles.cells}>
+            {cells.join('\n')}
+          </AppText>
+        </Row>
+      ))}
+    </Column>
+  );
+}
 
 /** Every word that she would hand over. */
 export function SummaryPreview({ summary }: { summary: Summary }): ReactElement {
@@ -22,7 +40,8 @@ export function SummaryPreview({ summary }: { summary: Summary }): ReactElement 
           <AppText bold color="primary" level={3}>
             {section.title}
           </AppText>
-          {sectionLines(section).map(({ text, aside, strong }, index) => (
+          {section.table && <TableRows table={section.table} />}
+          {section.lines?.map(({ text, aside, strong }, index) => (
             <AppText key={index} variant="secondary" bold={strong}>
               {text}
               {aside ? <AppText variant="secondary">{` (${aside})`}</AppText> : null}
@@ -41,3 +60,9 @@ export function SummaryPreview({ summary }: { summary: Summary }): ReactElement 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  name: { minWidth: 96 },
+  cells: { flexGrow: 1, flexBasis: 210 },
+});

@@ -1,5 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/toast';
 import { t } from '@/i18n';
 import { copyText } from '@/platform/clipboard';
-import { printPage, removePdfs, sharePdf } from '@/platform/printing';
+import { pdfSharing, printPage, removePdfs } from '@/platform/printing';
 import type { Report } from '@/rules';
 import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
@@ -24,42 +23,38 @@ export function SummaryView({ report }: { report: Report }): ReactElement {
   const history = useHistory();
   const today = useToday();
   const summary = useMemo(() => buildSummary(report, history, today), [report, history, today]);
-
-  const send = useMutation({
-    mutationFn: (deliver: NonNullable<typeof sharePdf>) => deliver(summaryHtml(summary), summary.fileName),
-  });
-  const copy = useMutation({
-    mutationFn: () => copyText(summaryText(summary)),
-    onSuccess: () => showToast(t('summary.copied')),
-  });
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<'pdfFailed' | 'copyFailed' | null>(null);
   // Not sooner: Android's share sheet can return while the other app is still reading the file.
   useEffect(() => removePdfs, []);
 
-  const share = sharePdf;
-  const print = { icon: 'print-outline', onPress: () => send.mutate(printPage) } as const;
+  const attempt = (failed: NonNullable<typeof failure>, action: () => Promise<void>) => (): void => {
+    setFailure(null);
+    setBusy(true);
+    action()
+      .catch(() => setFailure(failed))
+      .finally(() => setBusy(false));
+  };
+  const print = attempt('pdfFailed', () => printPage(summaryHtml(summary)));
+  const share = attempt('pdfFailed', async () => {
+    const uri = await pdfSharing?.make(summaryHtml(summary), summary.fileName);
+    setBusy(false);
+    if (uri) await pdfSharing?.share(uri);
+  });
+  const copy = attempt('copyFailed', async () => {
+    await copyText(summaryText(summary));
+    showToast(t('summary.copied'));
+  });
+
   return (
     <Screen
       header={{ title: t('summary.title') }}
+      top={failure && <Notice tone="danger" icon="alert-circle" text={t(`summary.${failure}`)} alert />}
       footer={
-        share ? (
-          <Button
-            icon="share-outline"
-            label={t('summary.share')}
-            busy={send.isPending}
-            onPress={() => send.mutate(share)}
-          />
+        pdfSharing ? (
+          <Button icon="share-outline" label={t('summary.share')} busy={busy} onPress={share} />
         ) : (
-          <Button {...print} label={t('summary.printOrSave')} />
-        )
-      }
-      top={
-        (send.isError || copy.isError) && (
-          <Notice
-            tone="danger"
-            icon="alert-circle"
-            text={t(send.isError ? 'summary.pdfFailed' : 'summary.copyFailed')}
-            alert
-          />
+          <Button icon="print-outline" label={t('summary.printOrSave')} onPress={print} />
         )
       }
     >
@@ -67,13 +62,19 @@ export function SummaryView({ report }: { report: Report }): ReactElement {
         {t('summary.intro')}
       </AppText>
       <Row wrap>
-        {share && (
+        {pdfSharing && (
           <View style={styles.action}>
-            <Button {...print} variant="outlined" label={t('summary.print')} disabled={send.isPending} />
+            <Button
+              variant="outlined"
+              icon="print-outline"
+              label={t('summary.print')}
+              disabled={busy}
+              onPress={print}
+            />
           </View>
         )}
         <View style={styles.action}>
-          <Button variant="outlined" icon="copy-outline" label={t('summary.copy')} onPress={() => copy.mutate()} />
+          <Button variant="outlined" icon="copy-outline" label={t('summary.copy')} onPress={copy} />
         </View>
       </Row>
       <SummaryPreview summary={summary} />

@@ -27,7 +27,6 @@ const BLEEDING: AdvisoryCode[] = [
   'long_period',
   'missed_periods',
 ];
-const NOTHING = '–';
 
 const linesOf = (texts: (string | null | false)[]): Cell[] => texts.flatMap((text) => (text ? [{ text }] : []));
 
@@ -93,9 +92,9 @@ function earlierCheckCells(check: SelfCheck, history: HealthHistory): Cell[] {
   );
   const signs = findingLines([...heat, ...reasonsFor(check, null, null)]).map((line) => line.text);
   return [
-    { text: day ? t(cycle.estimated ? 'summary.recent.estimatedDay' : 'summary.recent.day', day) : NOTHING },
+    { text: day ? t(cycle.estimated ? 'summary.recent.estimatedDay' : 'summary.recent.day', day) : '' },
     ...SIDES.map((side) => ({ text: SCALE_SYMPTOMS.map((symptom) => findingOf(check, side)[symptom]).join(' / ') })),
-    { text: signs.join('; ') || NOTHING, strong: signs.length > 0 },
+    { text: signs.join('; '), strong: signs.length > 0 },
   ];
 }
 

@@ -1,4 +1,4 @@
-import type { Cell, Summary, SummarySection } from './content';
+import type { Cell, Summary, SummarySection, Table } from './content';
 
 export const labelled = (label: string, value: string): string => `${label}: ${value}`;
 
@@ -7,12 +7,19 @@ function cellText({ text, aside }: Cell, asideName?: string): string {
   return `${text} (${asideName ? `${asideName} ${aside}`.toLowerCase() : aside})`;
 }
 
-/** A table becomes a line for each row, since columns do not survive being pasted. */
-export function sectionLines({ table, lines = [] }: SummarySection): Cell[] {
-  const rows = table?.rows.map(({ name, cells }) => ({
-    text: `${name} – ${cells.map((cell, index) => labelled(table.columns[index] ?? '', cellText(cell, table.asideName))).join('; ')}`,
+/** Each cell with its column's name, since columns survive neither pasting nor a narrow screen. */
+export function rowsInWords({ columns, asideName, rows }: Table): { name: string; cells: string[] }[] {
+  return rows.map(({ name, cells }) => ({
+    name,
+    cells: cells.flatMap((cell, index) =>
+      cell.text ? [labelled(columns[index] ?? '', cellText(cell, asideName))] : [],
+    ),
   }));
-  return [...(rows ?? []), ...lines];
+}
+
+function sectionLines({ table, lines = [] }: SummarySection): string[] {
+  const rows = table ? rowsInWords(table).map(({ name, cells }) => `${name} – ${cells.join('; ')}`) : [];
+  return [...rows, ...lines.map((line) => cellText(line))];
 }
 
 export const filledSections = ({ sections }: Summary): SummarySection[] =>
@@ -22,7 +29,7 @@ export function summaryText(summary: Summary): string {
   const sections = filledSections(summary).map((section) => [
     section.title.toUpperCase(),
     // Indented, a note's own lines cannot pass for the summary's.
-    ...sectionLines(section).map((line) => `- ${cellText(line).replaceAll('\n', '\n  ')}`),
+    ...sectionLines(section).map((line) => `- ${line.replaceAll('\n', '\n  ')}`),
     ...(section.caption ? [section.caption] : []),
   ]);
   return [[summary.heading, summary.dates], ...sections, [summary.disclaimer]]

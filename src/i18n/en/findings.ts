@@ -50,7 +50,12 @@ export const findings = {
       'Periods usually last up to 7 days. See a clinician if yours ran longer, or if your pattern has changed.',
     missed_periods: 'If you have had a period, log it. If you have missed three in a row, book an appointment.',
   },
-  banner: { title: 'Contact a clinician', openReport: 'Open the report', contacted: 'I have contacted a clinician' },
+  banner: {
+    title: 'Contact a clinician',
+    text: 'Book an appointment as soon as you can. Do not wait for your next check or mammogram.',
+    openReport: 'Open the report',
+    contacted: 'I have contacted a clinician',
+  },
   standing: {
     urgent: 'Contact a clinician today',
     see_clinician: 'Contact a clinician',

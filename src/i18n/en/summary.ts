@@ -21,7 +21,7 @@ export const summary = {
     advice: 'Advice given by the app',
     contacted: 'Clinician contacted about this on {{date}}.',
   },
-  openFlags: { title: 'From other days, not yet raised with a clinician' },
+  openFlags: { title: 'Also reported, and not yet raised with a clinician' },
   answers: {
     title: 'My answers',
     against: 'Baseline: my self-check of {{date}}.',
