@@ -41,7 +41,7 @@ export const report = {
       newLump: 'New lump',
       discharge: 'Discharge',
       skinChange: 'Skin change',
-      hotOrFever: 'Heat, redness or fever',
+      hotOrFever: 'Heat or fever',
     },
     marks: 'Marks',
     notAsked: 'Not asked',
