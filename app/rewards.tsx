@@ -1,45 +1,49 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { BalanceCard } from '@/components/points/BalanceCard';
+import { Catalogue } from '@/components/rewards/Catalogue';
 import { MyRewards } from '@/components/rewards/MyRewards';
 import { RedemptionNotices } from '@/components/rewards/RedemptionNotices';
-import { RewardCard } from '@/components/rewards/RewardCard';
 import { useRedeem } from '@/components/rewards/useRedeem';
-import { DownloadStatus } from '@/components/ui/DownloadStatus';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ChoiceChips } from '@/components/ui/ChoiceGroup';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
-import { useSavedList } from '@/store/savedLists';
+import { useOpenRedemptions } from '@/store/redeeming';
 import { requestSync } from '@/store/syncing';
 
+const VIEWS = ['onOffer', 'mine'] as const;
+
 export default function RewardsScreen(): ReactElement {
-  const { items, download } = useSavedList('rewards');
+  const [view, setView] = useState<(typeof VIEWS)[number]>('onOffer');
   const scroll = useRef<ScrollView>(null);
-  const redeem = useRedeem(() => scroll.current?.scrollTo({ y: 0, animated: false }));
+  const redeem = useRedeem();
+  const isUnanswered = useOpenRedemptions().some(({ outcome }) => outcome === 'unknown' || outcome === 'unpaid');
+  const hasTrouble = redeem.isError || (isUnanswered && !redeem.isPending);
+
   // A balance that is a minute old could disable a reward that she can afford.
-  useEffect(requestSync, []);
+  useEffect(() => requestSync(), []);
+  useEffect(() => {
+    if (hasTrouble) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [hasTrouble]);
 
   return (
     <Screen header={{ title: t('points.rewards.title') }} scrollRef={scroll}>
       <ErrorNotice error={redeem.error} onRetry={() => redeem.variables && redeem.mutate(redeem.variables)} />
       {!redeem.isPending && <RedemptionNotices onRetry={redeem.mutate} />}
       <BalanceCard />
-      {items?.map((reward) => (
-        <RewardCard
-          key={reward.id}
-          reward={reward}
-          underWay={redeem.isPending ? redeem.variables : undefined}
-          onRedeem={redeem.mutate}
-        />
-      ))}
-      {!items?.length && (
-        <DownloadStatus download={download} offlineText={t('points.rewards.needsConnection')}>
-          <EmptyState icon="gift-outline" text={t('points.rewards.none')} />
-        </DownloadStatus>
+      <ChoiceChips
+        label={t('points.rewards.title')}
+        choices={VIEWS.map((value) => ({ value, label: t(`points.rewards.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+      {view === 'mine' ? (
+        <MyRewards />
+      ) : (
+        <Catalogue underWay={redeem.isPending ? redeem.variables : undefined} onRedeem={redeem.mutate} />
       )}
-      <MyRewards />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { ApiError } from '@/api/client';
 import { queryClient } from '@/api/connection';
 import type { OpenRedemption } from '@/db/documents';
-import type { Redemption, Reward } from '@/rules';
+import type { Reward } from '@/rules';
 import { acknowledgeRedemption, openRedemptionOf, redeem } from '@/sync/redemption';
 
 import { memberLink, useMember } from './member';
@@ -40,16 +40,13 @@ export interface Offer {
   isRepeat: boolean;
 }
 
-const isUncollected = (rewardId: string, redemptions: Redemption[] | null): boolean =>
-  (redemptions ?? []).some((redemption) => redemption.rewardId === rewardId && redemption.status === 'requested');
-
-/** Syncs, asks her, then pays. Resolves to the id of the redemption, or to null if she does not confirm. */
+/** Syncs, asks her, then pays. Resolves to the id of the redemption, or to null if she declines or no answer comes. */
 export async function redeemReward(
   rewardId: string,
   confirm: (offer: Offer) => Promise<boolean>,
 ): Promise<string | null> {
   const { replica, api } = memberLink();
-  const [rewards] = await Promise.all([downloadList('rewards'), syncNow()]);
+  const [rewards, redemptions] = await Promise.all([downloadList('rewards'), downloadList('redemptions'), syncNow()]);
   const snapshot = replica.snapshot();
   const paidEarlier = openRedemptionOf(snapshot, rewardId)?.redemptionId;
   if (paidEarlier) return paidEarlier;
@@ -59,11 +56,16 @@ export async function redeemReward(
   const { spendable } = balanceOf(snapshot);
   const obstacle = obstacleTo(reward, spendable);
   if (obstacle) throw new ApiError(obstacle);
-  if (!(await confirm({ reward, spendable, isRepeat: isUncollected(rewardId, snapshot.documents.redemptions) })))
-    return null;
+  const isRepeat = redemptions.some((other) => other.rewardId === rewardId && other.status === 'requested');
+  if (!(await confirm({ reward, spendable, isRepeat }))) return null;
 
   try {
     return (await redeem(replica, api, reward)).id;
+  } catch (error) {
+    const open = openRedemptionOf(replica.snapshot(), rewardId);
+    // With no answer this is not yet a failure: the open redemption says what is known.
+    if (error instanceof ApiError && open?.outcome !== 'unpaid') return open?.redemptionId ?? null;
+    throw error;
   } finally {
     refreshRewards();
     requestSync();

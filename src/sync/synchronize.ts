@@ -31,16 +31,19 @@ export async function synchronize(replica: Replica, api: ApiClient): Promise<voi
   void syncPicture(replica, api);
 }
 
-export type UnsentKind = 'draft' | 'profile' | 'picture' | Exclude<keyof Snapshot['records'], 'pointEntries'>;
+export type UnsentKind =
+  'draft' | 'begunQuizzes' | 'profile' | 'picture' | Exclude<keyof Snapshot['records'], 'pointEntries'>;
 
 /** What only this phone holds. Points are left out, since the server derives them from the rest. */
-export function unsentWork({ pending, documents }: Snapshot): Partial<Record<UnsentKind, number>> {
+export function unsentWork({ pending, documents, records }: Snapshot): Partial<Record<UnsentKind, number>> {
   const counts: Partial<Record<UnsentKind, number>> = {};
   for (const { kind } of pending.values()) if (kind !== 'pointEntries') counts[kind] = (counts[kind] ?? 0) + 1;
   if (documents.draft) counts.draft = 1;
   // Erasing a quiz that she has begun would let her start again, knowing its answers.
-  const begun = Object.keys(documents.quizAnswers).length;
-  if (begun > 0) counts.quizAttempts = (counts.quizAttempts ?? 0) + begun;
+  const begun = (documents.quizzes ?? []).filter(
+    ({ id }) => id in documents.quizAnswers && !records.quizAttempts.some(({ quizId }) => quizId === id),
+  );
+  if (begun.length > 0) counts.begunQuizzes = begun.length;
   if (Object.keys(documents.profileEdits).length > 0) counts.profile = 1;
   if (documents.pictureEdit) counts.picture = 1;
   return counts;

@@ -20,7 +20,7 @@ export function EarnMore(): ReactElement {
 
   return (
     <Section title={t('points.earn.title')}>
-      <Card>
+      <Card gap="md">
         <ListRow
           icon={SOURCE_ICONS.exam}
           title={t('points.earn.exam')}

@@ -27,7 +27,7 @@ const typeOf = (item: LedgerItem): string => typeof item;
 function renderItem({ item }: { item: LedgerItem }): ReactElement {
   if (typeof item !== 'string') return <LedgerRow {...item} />;
   return (
-    <AppText bold color="muted" level={3} style={styles.month}>
+    <AppText testID="ledger-month" bold color="muted" level={3} style={styles.month}>
       {formatMonth(item)}
     </AppText>
   );

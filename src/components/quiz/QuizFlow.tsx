@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { announceAwards } from '@/components/points/announceAwards';
 import { Button } from '@/components/ui/Button';
 import { t } from '@/i18n';
-import { POINTS, type Quiz } from '@/rules';
+import { POINTS, type PointEntry, type Quiz } from '@/rules';
 import { useQuizStanding } from '@/store/quizzes';
 import { saveEdit } from '@/store/saving';
 import { answerQuiz } from '@/sync/edits';
@@ -18,6 +19,19 @@ export function QuizFlow({ quiz }: { quiz: Quiz }): ReactElement {
   // The last answer makes the attempt, and its feedback must stay until she moves on.
   const [stage, setStage] = useState<'first' | 'result' | 'practice'>(attempt ? 'result' : 'first');
   const rule = t('quiz.rule', { points: POINTS.quiz });
+  // The message would cover the last explanation, so it waits until she moves on or leaves.
+  const untold = useRef<PointEntry[]>([]);
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('beforeRemove', () => announceAwards(untold.current)), [navigation]);
+
+  const saveAnswer = async (question: number, option: number): Promise<void> => {
+    untold.current = await saveEdit(answerQuiz(quiz, question, option));
+  };
+  const showResult = (): void => {
+    announceAwards(untold.current);
+    untold.current = [];
+    setStage('result');
+  };
 
   if (stage === 'practice') return <QuizPractice quiz={quiz} />;
   if (stage === 'result' && attempt) {
@@ -32,11 +46,8 @@ export function QuizFlow({ quiz }: { quiz: Quiz }): ReactElement {
       quiz={quiz}
       startAt={answers.length}
       terms={`${rule} ${t('quiz.finalAnswers')}`}
-      onAnswer={(question, option) => saveEdit(answerQuiz(quiz, question, option))}
-      onFinish={() => {
-        setStage('result');
-        announceAwards(entry ? [entry] : []);
-      }}
+      onAnswer={saveAnswer}
+      onFinish={showResult}
     />
   );
 }

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { DownloadStatus } from '@/components/ui/DownloadStatus';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Layout';
-import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { localDateOf, type Redemption } from '@/rules';
@@ -28,15 +29,12 @@ function RedemptionCard({ id, title, status, createdAt }: Redemption): ReactElem
   );
 }
 
-export function MyRewards(): ReactElement | null {
-  const { items } = useSavedList('redemptions');
-  if (!items) return null;
+export function MyRewards(): ReactNode {
+  const { items, download } = useSavedList('redemptions');
+  if (items?.length) return items.map((redemption) => <RedemptionCard key={redemption.id} {...redemption} />);
   return (
-    <Section title={t('points.rewards.mine')}>
-      {items.length === 0 && <AppText color="muted">{t('points.rewards.noneOfMine')}</AppText>}
-      {items.map((redemption) => (
-        <RedemptionCard key={redemption.id} {...redemption} />
-      ))}
-    </Section>
+    <DownloadStatus download={download} offlineText={t('points.rewards.needsConnection')}>
+      <EmptyState icon="receipt-outline" text={t('points.rewards.noneOfMine')} />
+    </DownloadStatus>
   );
 }

@@ -19,7 +19,7 @@ async function confirmOffer({ reward, spendable, isRepeat }: Offer): Promise<boo
 }
 
 /** Takes a reward's id. If she leaves the screen meanwhile, nothing follows her; a notice keeps the outcome. */
-export function useRedeem(onFailure: () => void): UseMutationResult<string | null, Error, string> {
+export function useRedeem(): UseMutationResult<string | null, Error, string> {
   const navigation = useNavigation();
   return useMutation({
     mutationFn: (rewardId) => redeemReward(rewardId, async (offer) => navigation.isFocused() && confirmOffer(offer)),
@@ -27,9 +27,7 @@ export function useRedeem(onFailure: () => void): UseMutationResult<string | nul
       if (redemptionId && navigation.isFocused()) router.push(`/redemption/${redemptionId}`);
     },
     onError(error, rewardId) {
-      if (!navigation.isFocused()) return;
-      if (isRefusal(error)) acknowledgeRefusal(rewardId);
-      onFailure();
+      if (isRefusal(error) && navigation.isFocused()) acknowledgeRefusal(rewardId);
     },
   });
 }

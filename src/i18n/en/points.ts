@@ -79,7 +79,7 @@ export const points = {
       repeat: 'You already have one waiting to be collected. This gets you another.',
       action: 'Spend {{cost}}',
     },
-    mine: 'My rewards',
+    views: { onOffer: 'On offer', mine: 'My rewards' },
     noneOfMine: 'Rewards that you redeem appear here with their claim codes.',
     statuses: { requested: 'Requested', fulfilled: 'Fulfilled', cancelled: 'Cancelled' },
   },

@@ -129,6 +129,8 @@ export const profile = {
       checks_other: '{{count}} self-checks',
       cycleLogs_one: '{{count}} day log',
       cycleLogs_other: '{{count}} day logs',
+      begunQuizzes_one: '{{count}} unfinished quiz',
+      begunQuizzes_other: '{{count}} unfinished quizzes',
       quizAttempts_one: '{{count}} quiz result',
       quizAttempts_other: '{{count}} quiz results',
       baselineResets_one: '{{count}} baseline reset',
