@@ -1,7 +1,8 @@
-import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
 
-import type { AuthAnswer } from '../../src/rules';
+import type { AuthAnswer, Instant } from '../../src/rules';
 import type { Context } from '../context';
+import { statement } from '../db/prepared';
 import type { Database, Tables } from '../db/tables';
 import { signedOut } from '../http/errors';
 import { digest, newToken } from './secrets';
@@ -13,29 +14,36 @@ const SESSION_DAYS = 400;
 export const MEMBER_COLUMNS = ['id', 'created_at', 'seq', 'streak'] as const;
 export type Member = Pick<Tables['members'], (typeof MEMBER_COLUMNS)[number]>;
 
+function expiry(now: Date): Instant {
+  return new Date(now.getTime() + SESSION_DAYS * millisecondsInDay).toISOString();
+}
+
 export async function startSession(db: Database, memberId: string, now: Date): Promise<AuthAnswer> {
   const token = newToken();
   await db
     .insertInto('sessions')
-    .values({ token_hash: digest(token), member_id: memberId, expires_at: addDays(now, SESSION_DAYS).toISOString() })
+    .values({ token_hash: digest(token), member_id: memberId, expires_at: expiry(now) })
     .execute();
   return { token, verified: true, userId: memberId };
 }
 
+const findSession = statement<Member & Pick<Tables['sessions'], 'expires_at'>>(
+  `select ${MEMBER_COLUMNS.join()}, expires_at from sessions join members on id = member_id where token_hash = ?`,
+);
+
 export async function memberOfToken({ db, now }: Context, token: string): Promise<Member> {
   const tokenHash = digest(token);
-  const session = await db
-    .selectFrom('sessions')
-    .innerJoin('members', 'members.id', 'sessions.member_id')
-    .select([...MEMBER_COLUMNS, 'expires_at'])
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
-  if (!session || session.expires_at <= now().toISOString()) throw signedOut();
+  const [session] = (await findSession(db, [tokenHash])).rows;
+  const daysLeft = session ? (Date.parse(session.expires_at) - now().getTime()) / millisecondsInDay : 0;
+  if (!session || daysLeft <= 0) throw signedOut();
 
   // At most one write a day.
-  if (session.expires_at < addDays(now(), SESSION_DAYS - 1).toISOString()) {
-    const expiresAt = addDays(now(), SESSION_DAYS).toISOString();
-    await db.updateTable('sessions').set({ expires_at: expiresAt }).where('token_hash', '=', tokenHash).execute();
+  if (daysLeft < SESSION_DAYS - 1) {
+    await db
+      .updateTable('sessions')
+      .set({ expires_at: expiry(now()) })
+      .where('token_hash', '=', tokenHash)
+      .execute();
   }
   return session;
 }

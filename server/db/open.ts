@@ -16,10 +16,11 @@ import { Pool } from 'pg';
 
 import type { ServerOptions } from '../settings';
 import { migrate } from './migrations';
+import { PreparingClient } from './prepared';
 import type { Database, Tables } from './tables';
 
 export const SQLITE_FILE = 'breast-health.sqlite';
-export const POOL_SIZE = 16;
+const POOL_SIZE = 16;
 
 /** A deferred transaction that reads first cannot wait for another process's write lock. */
 class ImmediateDriver extends SqliteDriver {
@@ -43,7 +44,7 @@ function sqliteDialect(dataDir: string | undefined): Dialect {
 }
 
 function postgresDialect(connectionString: string, log: ServerOptions['log']): Dialect {
-  const pool = new Pool({ connectionString, max: POOL_SIZE, connectionTimeoutMillis: 10_000 });
+  const pool = new Pool({ connectionString, Client: PreparingClient, max: POOL_SIZE, connectionTimeoutMillis: 10_000 });
   // Unheard, a dropped connection would end the process. The pool replaces it.
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', () => log?.('A database connection was lost.'));

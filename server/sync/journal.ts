@@ -2,26 +2,25 @@
  * A member's records and ledger form one journal, numbered without gaps. The database refuses a second row for a
  * number or for a record's key, so a write made on stale knowledge fails whole.
  */
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
 import { awardKey, type Award, type Instant, type LocalDate, type PointEntry } from '../../src/rules';
 import { MEMBER_COLUMNS, type Member } from '../auth/sessions';
 import type { Context } from '../context';
-import { isPostgres } from '../db/engine';
-import type { Database, Tables } from '../db/tables';
+import type { Database } from '../db/tables';
 import { signedOut } from '../http/errors';
 import { advanceStreak } from '../points/streak';
+import { append, type NewRow } from './append';
 
-type Row = Tables['journal'];
-type Kind = Row['kind'];
-type Contents = Pick<Row, 'body' | 'amount' | 'revisions'>;
+type Kind = NewRow['kind'];
+type Contents = Pick<NewRow, 'body' | 'amount' | 'revisions'>;
 
 /** Collects one request's changes and writes them together. It knows only the rows that it loaded or added. */
 export class Journal {
   private readonly known = new Map<string, Contents>();
-  private readonly added = new Map<string, Pick<Row, 'kind' | 'key'> & Contents>();
+  private readonly added = new Map<string, NewRow>();
   private readonly replacedDays: LocalDate[] = [];
   private readonly entryIds = new Map<string, string>();
   private streak: string;
@@ -87,31 +86,9 @@ export class Journal {
   }
 
   async write(): Promise<void> {
-    const { db, member } = this;
-    if (this.added.size === 0 && this.streak === member.streak) return;
+    if (this.added.size === 0 && this.streak === this.member.streak) return;
     await this.emptyReplacedDays();
-
-    const stamp = randomInt(2 ** 31);
-    const rows = [...this.added.values()].map((row, index): Row => ({
-      member_id: member.id,
-      seq: member.seq + index + 1,
-      stamp,
-      ...row,
-    }));
-    const head = { seq: member.seq + rows.length, streak: this.streak };
-    if (rows.length > 0 && isPostgres(db)) {
-      // One statement, so atomic with no transaction. The update runs first, and takes her lock.
-      const { numUpdatedRows } = await db
-        .with('appended', (inner) => inner.insertInto('journal').values(rows))
-        .updateTable('members')
-        .set(head)
-        .where('id', '=', member.id)
-        .executeTakeFirst();
-      if (numUpdatedRows === 0n) throw signedOut();
-      return;
-    }
-    await db.updateTable('members').set(head).where('id', '=', member.id).execute();
-    if (rows.length > 0) await db.insertInto('journal').values(rows).execute();
+    await append(this.db, this.member, [...this.added.values()], this.streak);
   }
 
   private put(kind: Kind, key: string, contents: Partial<Contents>): void {

@@ -1,0 +1,24 @@
+/** The few statements of the usual sync are written out, and PostgreSQL plans each once per connection. */
+import { CompiledQuery, type QueryResult } from 'kysely';
+import { Client } from 'pg';
+
+import { isPostgres } from './engine';
+import type { Database } from './tables';
+
+const names = new Map<string, string>();
+
+/** Kysely sends only a statement's text, so the name that makes PostgreSQL keep its plan is added here. */
+export class PreparingClient extends Client {
+  override query = ((text: string, values: unknown[]) =>
+    super.query({ name: names.get(text), text, values })) as Client['query'];
+}
+
+type Statement<Row> = (db: Database, parameters: unknown[]) => Promise<QueryResult<Row>>;
+
+/** `text` has a `?` for each parameter. */
+export function statement<Row>(text: string, { keepPlan = true } = {}): Statement<Row> {
+  let count = 0;
+  const numbered = text.replaceAll('?', () => `$${++count}`);
+  if (keepPlan && !names.has(numbered)) names.set(numbered, `statement${names.size}`);
+  return (db, parameters) => db.executeQuery(CompiledQuery.raw(isPostgres(db) ? numbered : text, parameters));
+}
