@@ -3,10 +3,18 @@ import type { AddressInfo } from 'node:net';
 import { buildServer } from './app';
 import { readSettings, type ServerOptions } from './settings';
 
+const GRACE_MS = 5000;
+
 async function start(overrides: ServerOptions): Promise<void> {
   const { host, port, ...options } = readSettings(process.env);
   const app = await buildServer({ ...options, log: console.log, ...overrides });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      void app.close();
+      // A browser's spare connection would otherwise hold the process for over a minute.
+      setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+    });
+  }
   await app.listen({ host, port });
 
   const address = `http://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;

@@ -7,7 +7,7 @@ import type { Database } from '../db/tables';
 import { Refusal } from '../http/errors';
 import { digest } from './secrets';
 
-export const ADDRESS_LIMITS = {
+const ADDRESS_LIMITS = {
   signin: { most: 10, minutes: 15 },
   mailsPerHour: { most: 10, minutes: 60 },
   mailsPerDay: { most: 20, minutes: 24 * 60 },

@@ -18,7 +18,8 @@ export type Call = (route: string, body?: unknown, headers?: Record<string, stri
 export function clientOf(target: Target, token?: string): Call {
   return async (route, body, extraHeaders) => {
     const [method, path] = route.split(' ') as ['GET', string];
-    const payload = typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body);
+    const payload =
+      typeof body === 'string' || Buffer.isBuffer(body) ? (body as string | Buffer<ArrayBuffer>) : JSON.stringify(body);
     const headers = {
       ...(token && { authorization: `Bearer ${token}` }),
       ...(body !== undefined && { 'content-type': 'application/json' }),

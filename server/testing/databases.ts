@@ -54,7 +54,7 @@ async function scratchPostgres(superuserUrl: string): Promise<ScratchDatabase> {
 
 function scratchSqlite(): ScratchDatabase {
   const dataDir = mkdtempSync(join(tmpdir(), 'breast-health-'));
-  async function use<Result>(work: (file: Sqlite.Database) => Result): Promise<Result> {
+  async function withFile<Result>(work: (file: Sqlite.Database) => Result): Promise<Result> {
     const file = new Sqlite(join(dataDir, SQLITE_FILE));
     try {
       return work(file);
@@ -62,12 +62,13 @@ function scratchSqlite(): ScratchDatabase {
       file.close();
     }
   }
-  const query: ScratchDatabase['query'] = (sql) => use((file) => file.prepare<[], Record<string, unknown>>(sql).all());
+  const query: ScratchDatabase['query'] = (sql) =>
+    withFile((file) => file.prepare<[], Record<string, unknown>>(sql).all());
   return {
     options: { dataDir },
     env: { DATA_DIR: dataDir },
     query,
-    run: (script) => use((file) => void file.exec(script)),
+    run: (script) => withFile((file) => void file.exec(script)),
     dump: () => dump(query, `select name from sqlite_schema where type = 'table'`),
     drop: async () => rmSync(dataDir, { recursive: true, force: true }),
   };

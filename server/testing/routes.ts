@@ -1,6 +1,6 @@
 import document from '../../docs/openapi.json';
 
-export interface DocumentedRoute {
+interface DocumentedRoute {
   /** Such as 'POST /rewards/{id}/redeem'. */
   route: string;
   access: 'open' | 'flow' | 'member' | 'admin';

@@ -13,7 +13,7 @@ export function describeEngines(suite: (engine: Engine) => void): void {
   else test.todo('on PostgreSQL, which is absent: TEST_DATABASE_URL is not set');
 }
 
-export interface TestServer {
+interface TestServer {
   app: FastifyInstance;
   database: ScratchDatabase;
   /** Calls with no token. */
