@@ -135,7 +135,8 @@ test('a bonus that two phones earned between them is announced once, and not ove
 
 test.describe('travelling', () => {
   // A zone set for the whole context could not be changed in mid-test.
-  test.use({ timezoneId: ({ browserName: _ }, use) => use(undefined) });
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  test.use({ timezoneId: ({}, use) => use(undefined) });
 
   test('a check at 23:30 on 31 January in Los Angeles, synced on 2 February from London, counts for January', async ({
     page,

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md - space.xs,
   },
   words: { flex: 1 },
-  // Wide enough that with large text the amount drops to a line of its own.
+  // Keeps most of the row, so that an amount too wide for the rest drops to a line of its own.
   source: { flexGrow: 1, flexBasis: '75%' },
   unpaid: { textDecorationLine: 'line-through' },
 });
