@@ -49,6 +49,11 @@ export function answerQuestion(draft: Draft, side: Side, patch: Partial<SideAnsw
   const answers = { ...draft.answers[side], ...patch };
   const marks = marksOn(draft, side);
   const carried = marks.filter((mark) => mark.continues).length;
+  // The count that a new lump alone had raised is asked again when she takes the lump back.
+  const onlyForLump = marks.length === carried && answers.lesionsReported === carried + 1;
+  if (draft.answers[side].newLump && !answers.newLump && onlyForLump && !('lesionsReported' in patch)) {
+    answers.lesionsReported = null;
+  }
   const least = Math.max(marks.length, answers.newLump ? carried + 1 : 0);
   if (answers.lesionsReported !== null || least > 0) {
     answers.lesionsReported = Math.min(Math.max(answers.lesionsReported ?? 0, least), LIMITS.lesionsPerSide);

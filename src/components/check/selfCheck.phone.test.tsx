@@ -1,0 +1,158 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { pointAt } from '@/rules';
+
+import { launchApp, phone, pickDate, pressBack, standIn } from '../../../testing/phone';
+
+const MAP_WIDTH = 350;
+
+const atStep = (name: string) => screen.findByRole('heading', { name });
+
+async function press(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+async function answer(question: string, label: string) {
+  await act(async () => fireEvent.press(within(screen.getByTestId(`question-${question}`)).getByLabelText(label)));
+}
+
+async function openQuestions() {
+  const api = await standIn();
+  const member = await api.createMember();
+  const app = await launchApp({ member });
+  await press('Start self-check');
+  await press('Begin');
+  await atStep('Right side: video');
+  await press('Next');
+  await atStep('Right side: questions');
+  return { ...app, savedChecks: async () => (await api.pull(member)).checks };
+}
+
+async function answerNothingFound() {
+  for (const scale of ['tenderness', 'swelling', 'pain']) await answer(scale, 'None');
+  for (const sign of ['discharge', 'skinChange', 'newLump', 'hotOrFever']) await answer(sign, 'No');
+  await answer('lesionsReported', '0');
+}
+
+/** From the right side's map, with nothing found on the left. */
+async function goOnToReview() {
+  for (const step of ['Left side: video', 'Left side: questions', 'Left side: body map', 'Review your answers']) {
+    await press('Next');
+    await atStep(step);
+    if (step.endsWith('questions')) await answerNothingFound();
+  }
+}
+
+async function gesture(testId: string, events: object[]) {
+  // Each launch has a gesture registry of its own.
+  const { fireGestureHandler, getByGestureTestId } = require('react-native-gesture-handler/jest-utils');
+  await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+}
+
+test('a whole check with a lump that she taps, drags, sizes and dates', async () => {
+  const { native, savedChecks } = await openQuestions();
+  await answerNothingFound();
+  await answer('newLump', 'Yes');
+  expect(within(screen.getByTestId('question-newLump')).getByText('Book an appointment')).toBeOnTheScreen();
+
+  await press('Next');
+  fireEvent(await screen.findByTestId('body-map'), 'layout', { nativeEvent: { layout: { width: MAP_WIDTH } } });
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+  await act(async () => {});
+  const [from, to] = [pointAt('right', 9, 'midway'), pointAt('right', 3, 'midway')];
+  await gesture('body-map', [{ x: from.x * MAP_WIDTH, y: from.y * MAP_WIDTH }]);
+  expect(await screen.findByText(/9 o’clock/)).toBeOnTheScreen();
+  await gesture('mark-1', [{ translationX: (to.x - from.x) * MAP_WIDTH, translationY: 0 }]);
+  expect(await screen.findByText(/3 o’clock/)).toBeOnTheScreen();
+
+  const counter = '1 of 1 marked · 0 remaining';
+  if (Platform.OS === 'android') expect(screen.getByText(counter)).toHaveProp('aria-live', 'polite');
+  else
+    expect(native.AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(counter, { queue: true });
+
+  fireEvent.changeText(screen.getByLabelText(/Size of mark 1/), '1,5 cm');
+  await press(/Mark 1 first noticed/);
+  await act(async () => pickDate(new Date(2024, 4, 2, 12)));
+  await goOnToReview();
+  const focusMoves = jest.mocked(native.AccessibilityInfo.sendAccessibilityEvent).mock.calls;
+  expect(focusMoves.filter(([, event]) => event === 'focus')).toHaveLength(8);
+
+  await press('Finish');
+  await waitFor(async () =>
+    expect(await savedChecks()).toMatchObject([
+      {
+        recommendation: 'see_clinician',
+        lesions: [{ x: expect.closeTo(to.x), y: expect.closeTo(to.y), sizeMm: 15, firstNoticed: '2024-05-02' }],
+      },
+    ]),
+  );
+});
+
+test('an answer that a full disk refuses is shown as unsaved, and Retry saves it', async () => {
+  await openQuestions();
+  await answer('tenderness', 'Mild');
+  phone.diskFull = true;
+  await answer('pain', 'Moderate');
+  expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
+  await press('Close');
+  expect(await screen.findByText(/latest answers could not be saved/)).toBeOnTheScreen();
+  await press('Stay');
+
+  phone.diskFull = false;
+  await press('Retry');
+  await waitFor(() => expect(screen.queryByText(/^Not saved/)).toBeNull());
+  await launchApp();
+  await press('Resume check, Right side: questions');
+  await atStep('Right side: questions');
+  expect(screen.getAllByRole('radio', { checked: true }).map((chip) => chip.props.accessibilityLabel)).toEqual([
+    'Mild',
+    'Moderate',
+  ]);
+});
+
+test('a full disk at Finish keeps the draft, and a double tap on Retry makes one check', async () => {
+  const { savedChecks } = await openQuestions();
+  await answerNothingFound();
+  await press('Next');
+  await atStep('Right side: body map');
+  await goOnToReview();
+
+  await screen.findByRole('button', { name: 'Finish', disabled: false });
+  phone.diskFull = true;
+  await press('Finish');
+  expect(await screen.findByText(/^Not finished/)).toBeOnTheScreen();
+  expect(screen.getByTestId('review-left')).toBeOnTheScreen();
+  expect(await savedChecks()).toEqual([]);
+
+  phone.diskFull = false;
+  const retry = screen.getByRole('button', { name: 'Retry' });
+  await act(async () => [retry, retry].forEach((button) => fireEvent.press(button)));
+  await waitFor(async () =>
+    expect(await savedChecks()).toMatchObject([{ recommendation: 'routine', isBaseline: true }]),
+  );
+  await launchApp();
+  expect(await screen.findByRole('button', { name: 'Start self-check' })).toBeOnTheScreen();
+});
+
+test('the back button offers to stay, keep or discard', async () => {
+  await openQuestions();
+  await answer('discharge', 'Yes');
+  pressBack();
+  await press('Stay');
+  await waitFor(() => expect(screen.queryByText('Leave this check?')).toBeNull());
+  pressBack();
+  await press('Keep for later');
+  await waitFor(() => expect(screen.queryByTestId('question-pain')).toBeNull());
+
+  await press('Resume check, Right side: questions');
+  await atStep('Right side: questions');
+  phone.diskFull = true;
+  pressBack();
+  expect(await screen.findByText('Discarding the check does not change this advice.')).toBeOnTheScreen();
+  await press('Discard check');
+  expect(await screen.findByText(/^Not discarded/)).toBeOnTheScreen();
+  phone.diskFull = false;
+  await press('Retry');
+  expect(await screen.findByRole('button', { name: 'Start self-check' })).toBeOnTheScreen();
+});
