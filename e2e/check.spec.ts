@@ -234,7 +234,7 @@ test('a whole check by keyboard alone', async ({ page, member, api }) => {
 test('the introduction, video and questions are accessible', async ({ page, member }) => {
   await signIn(page, member, '/self-check');
   await expectStep(page, 'intro');
-  await expect(page.getByText('This app does not diagnose')).toBeVisible();
+  await expect(page.getByRole('main').getByText('This app does not diagnose')).toBeVisible();
   await shoot(page, 'check-intro');
   await auditScreen(page);
   await startCheck(page);

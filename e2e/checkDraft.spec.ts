@@ -35,17 +35,19 @@ test('a restart at every step resumes there, with every answer', async ({ page, 
 
   await signIn(page, member);
   await startCheck(page);
-  await button(page, 'Previous step').click();
+  await button(page, 'Back').click();
   await restartAt('intro');
   await button(page, 'Begin').click();
   for (const side of SIDES) {
     await restartAt(`${side}-video`);
     await nextStep(page, `${side}-questions`);
     await answerQuestions(page, { pain: 1, textureNote: `Firm on the ${side}`, lesionsReported: 1 });
+    await nextStep(page, `${side}-map`);
+    await restartAt(`${side}-map`);
+    await button(page, 'Back').click();
     await restartAt(`${side}-questions`);
     await expect(page.getByRole('radio', { checked: true })).toHaveCount(8);
     await nextStep(page, `${side}-map`);
-    await restartAt(`${side}-map`);
     await placeMarks(page, side, [{ ...pointAt(side, 1, 'midway'), size: '7' }]);
     await button(page, 'Next').click();
   }
@@ -114,7 +116,7 @@ test('after 48 hours she is offered to continue or to start again', async ({ pag
   await shoot(page, 'check-stale');
   await auditScreen(page);
   await button(page, 'Continue this check').click();
-  await button(page, 'Previous step').click();
+  await button(page, 'Back').click();
   await expect(choice(question(page, 'discharge'), 'Yes')).toBeChecked();
   await untilSaved(page, 'right-questions');
 

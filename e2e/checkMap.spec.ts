@@ -77,7 +77,9 @@ test('an extra mark needs a higher count, and a lower count asks which mark goes
   await auditScreen(page);
   await button(page, 'Cancel').click();
   await expect(card(page, 2)).toHaveCount(0);
-  await tapMap(page, pointAt('right', 4, 'midway'));
+  // Her finger is where the dialog's buttons come up, and must not press one.
+  const figure = (await page.getByTestId('body-map').boundingBox())!;
+  await page.touchscreen.tap(figure.x + figure.width * 0.7, figure.y + figure.width * 0.85);
   await button(page, 'Raise the count to 2').click();
   await expect(checkStatus(page)).toHaveText('2 of 2 marked · 0 remaining');
 
@@ -93,7 +95,7 @@ test('an extra mark needs a higher count, and a lower count asks which mark goes
   await choice(question(page, 'lesionsReported'), '1').click();
   await button(dialog, /^Remove mark 1/).click();
   await expect(checkStatus(page)).toHaveText('1 of 1 marked · 0 remaining');
-  await expect(card(page, 1)).toContainText('4 o’clock');
+  await expect(card(page, 1)).toContainText('5 o’clock');
 });
 
 test('a size or date that cannot be read says why and holds Next', async ({ page, member }) => {

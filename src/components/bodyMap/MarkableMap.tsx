@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Lesion } from '@/rules';
@@ -21,6 +21,11 @@ interface MarkableMapProps extends BodyMapProps {
   onMove: (id: string, point: MapPoint) => void;
 }
 
+/** A browser follows a touch with a click, which would press whatever button the tap had just brought up. */
+function dropLateClick(event: GestureResponderEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
+
 /** The body map under her finger. It needs a GestureHandlerRootView around its scroll view. */
 export function MarkableMap({ onTap, onSelect, onMove, marks, selectedId, ...map }: MarkableMapProps): ReactElement {
   const [width, setWidth] = useState(0);
@@ -34,9 +39,10 @@ export function MarkableMap({ onTap, onSelect, onMove, marks, selectedId, ...map
     .onStart(({ x, y }) => width > 0 && onTap({ x: x / width, y: y / width }));
 
   const handles = marks.map((mark, index) => {
-    const reached = (by: { translationX: number; translationY: number }): MapPoint => ({
-      x: mark.x + by.translationX / width,
-      y: mark.y + by.translationY / width,
+    // The handle stays put during a drag, and the finger is measured from its corner.
+    const reached = (finger: MapPoint): MapPoint => ({
+      x: mark.x + (finger.x - TOUCH_TARGET / 2) / width,
+      y: mark.y + (finger.y - TOUCH_TARGET / 2) / width,
     });
     const drag = Gesture.Pan()
       .withTestId(`mark-${index + 1}`)
@@ -63,7 +69,7 @@ export function MarkableMap({ onTap, onSelect, onMove, marks, selectedId, ...map
   return (
     <View testID="body-map" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <GestureDetector gesture={tap} touchAction="manipulation">
-        <View collapsable={false}>
+        <View collapsable={false} onTouchEnd={dropLateClick}>
           <BodyMap
             {...map}
             marks={marks.map((mark) => (mark.id === dragged?.id ? dragged : mark))}

@@ -75,7 +75,7 @@ export function StepBar({ fromReview, onGo, ...finish }: StepBarProps): ReactEle
         </AppText>
       ) : null}
       <Row>
-        {previous && <IconButton icon="arrow-back" label={t('check.previousStep')} onPress={() => onGo(previous)} />}
+        {previous && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => onGo(previous)} />}
         <View style={styles.main}>
           {step === 'review' ? (
             <FinishButton ready={ready} {...finish} />

@@ -31,6 +31,6 @@ export function StepProgress({ step }: { step: CheckStep }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, outlineWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, outlineStyle: 'solid', outlineWidth: 0 },
   bar: { flex: 1 },
 });

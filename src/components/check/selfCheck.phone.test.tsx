@@ -44,9 +44,11 @@ async function goOnToReview() {
   }
 }
 
-async function gesture(testId: string, events: object[]) {
+async function gesture(testId: string, finger: { x: number; y: number }) {
   // Each launch has a gesture registry of its own.
   const { fireGestureHandler, getByGestureTestId } = require('react-native-gesture-handler/jest-utils');
+  const { BEGAN, ACTIVE, END } = require('react-native-gesture-handler').State;
+  const events = [BEGAN, ACTIVE, END].map((state) => ({ ...finger, state }));
   await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
@@ -61,9 +63,9 @@ test('a whole check with a lump that she taps, drags, sizes and dates', async ()
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
   await act(async () => {});
   const [from, to] = [pointAt('right', 9, 'midway'), pointAt('right', 3, 'midway')];
-  await gesture('body-map', [{ x: from.x * MAP_WIDTH, y: from.y * MAP_WIDTH }]);
+  await gesture('body-map', { x: from.x * MAP_WIDTH, y: from.y * MAP_WIDTH });
   expect(await screen.findByText(/9 o’clock/)).toBeOnTheScreen();
-  await gesture('mark-1', [{ translationX: (to.x - from.x) * MAP_WIDTH, translationY: 0 }]);
+  await gesture('mark-1', { x: 22 + (to.x - from.x) * MAP_WIDTH, y: 22 });
   expect(await screen.findByText(/3 o’clock/)).toBeOnTheScreen();
 
   const counter = '1 of 1 marked · 0 remaining';
@@ -102,12 +104,14 @@ test('an answer that a full disk refuses is shown as unsaved, and Retry saves it
   phone.diskFull = false;
   await press('Retry');
   await waitFor(() => expect(screen.queryByText(/^Not saved/)).toBeNull());
+  await answer('discharge', 'No');
   await launchApp();
   await press('Resume check, Right side: questions');
   await atStep('Right side: questions');
   expect(screen.getAllByRole('radio', { checked: true }).map((chip) => chip.props.accessibilityLabel)).toEqual([
     'Mild',
     'Moderate',
+    'No',
   ]);
 });
 

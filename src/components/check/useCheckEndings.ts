@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { router, useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 
+import { undoBrowserBack } from '@/platform/browserHistory';
 import { discardDraft, finishDraft, saveDraft, useDraft } from '@/store/draft';
 
 import { askAboutLeaving, askAboutRestarting } from './leaving';
@@ -45,6 +46,7 @@ export function useCheckEndings(): CheckEndings {
     if (!useDraft.getState().draft) return leave();
     if (underWay.current) return;
     const choice = await askAboutLeaving();
+    if (!choice) undoBrowserBack('/self-check');
     if (choice === 'keep') leave();
     if (choice === 'discard') end('discard', discardDraft, leave);
   });

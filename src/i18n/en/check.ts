@@ -4,7 +4,6 @@ export const check = {
   begin: 'Begin',
   finish: 'Finish',
   backToReview: 'Back to review',
-  previousStep: 'Previous step',
   progress: 'Step {{number}} of {{total}}',
   steps: {
     intro: 'Before you start',
@@ -57,7 +56,7 @@ export const check = {
     swelling: {
       name: 'Swelling',
       label: 'How swollen is it?',
-      hint: 'Part or all of the breast is fuller than is usual for you.',
+      hint: 'Part or all of it is fuller than usual.',
       hint_reconstructed: 'Part or all of the breast is fuller than usual, around an implant too.',
       hint_flat: 'Part of the chest wall is fuller than is usual for you.',
     },
@@ -158,7 +157,7 @@ export const check = {
     },
     size: {
       label: 'Size of mark {{number}} (optional)',
-      hint: 'Your best guess across, such as 12 mm or 1.5 cm.',
+      hint: 'How wide, such as 12 mm or 1.5 cm.',
       unreadable: 'Write one number and its unit, such as 12 mm or 1.5 cm.',
       needsUnit: 'Is that mm or cm? Add the unit, such as 1.5 cm.',
       outOfRange: 'A size can be from {{min}} to {{max}} mm.',
