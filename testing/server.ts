@@ -14,11 +14,10 @@ export interface RunningServer {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-/** Starts the built server in a process of its own, on a free port, with none of this shell's settings. */
-export async function startServer(entry: 'main' | 'standIn', settings: Record<string, string>): Promise<RunningServer> {
-  const web = existsSync(WEB_DIR) ? { WEB_DIR } : {};
-  const env: Record<string, string | undefined> = { PORT: '0', RATE_LIMITS: 'off', ADMIN_TOKEN, ...web, ...settings };
-  const child = spawn(process.execPath, [path.join(SERVER_DIR, `${entry}.js`)], { env: env as NodeJS.ProcessEnv });
+/** Starts a server's script in a process of its own, on a free port, with none of this shell's settings. */
+export async function startScript(file: string, settings: Record<string, string>): Promise<RunningServer> {
+  const env: Record<string, string | undefined> = { PORT: '0', ...settings };
+  const child = spawn(process.execPath, [file], { env: env as NodeJS.ProcessEnv });
   const closed = once(child, 'close');
 
   let output = '';
@@ -41,6 +40,12 @@ export async function startServer(entry: 'main' | 'standIn', settings: Record<st
       await closed;
     },
   };
+}
+
+/** The built server, with the app if that is built too, an admin token and no rate limits. */
+export function startServer(entry: 'main' | 'standIn', settings: Record<string, string>): Promise<RunningServer> {
+  const defaults = { RATE_LIMITS: 'off', ADMIN_TOKEN, ...(existsSync(WEB_DIR) && { WEB_DIR }) };
+  return startScript(path.join(SERVER_DIR, `${entry}.js`), { ...defaults, ...settings });
 }
 
 export const startStandIn = (): Promise<RunningServer> => startServer('standIn', {});
