@@ -5,6 +5,7 @@ import { enterCredentials } from './support/credentials';
 
 // The real server on a SQLite file, as `npm start` runs it.
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   server: async ({}, use, testInfo) => {
     const server = await startServer('main', { DATA_DIR: testInfo.outputPath('data') });
     await use(server);
