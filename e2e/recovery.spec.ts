@@ -1,0 +1,121 @@
+import type { Page } from '@playwright/test';
+import { auditScreen, expect, openApp, setOffline, shoot, signIn, test } from './support';
+
+const NEW_PASSWORD = 'a longer evening walk';
+
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+
+async function askForCode(page: Page, email: string): Promise<void> {
+  await field(page, 'E-mail').fill(email);
+  await press(page, 'Send code');
+  await expect(field(page, 'Code')).toBeVisible();
+}
+
+async function reset(page: Page, code: string, password = NEW_PASSWORD): Promise<void> {
+  await field(page, 'Code').fill(code);
+  await field(page, 'New password').fill(password);
+  await press(page, 'Change password');
+}
+
+async function signInWith(page: Page, email: string, password: string): Promise<void> {
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill(password);
+  await press(page, 'Sign in');
+}
+
+test('she sets a new password with a mailed code, and only the new one signs her in', async ({ page, api, member }) => {
+  const signUpCode = await api.mailedCode(member.email);
+  await openApp(page);
+  await press(page, 'Forgot password');
+  await expect(page.getByRole('heading', { name: 'Reset your password' })).toBeVisible();
+  await auditScreen(page);
+  await askForCode(page, ` ${member.email.toUpperCase()} `);
+  await expect.poll(() => api.mailedCode(member.email)).not.toBe(signUpCode);
+  const code = await api.mailedCode(member.email);
+
+  await reset(page, code, 'short');
+  await expect(field(page, 'New password')).toHaveAttribute('aria-invalid', 'true');
+  await reset(page, signUpCode);
+  await expect(page.getByText('That code is not right')).toBeVisible();
+  await auditScreen(page);
+  await shoot(page, 'recovery');
+  await reset(page, `${code.slice(0, 3)} ${code.slice(3)}`);
+
+  await expect(page.getByText('Your password has been changed')).toBeVisible();
+  await signInWith(page, member.email, member.password);
+  await expect(page.getByText('do not match')).toBeVisible();
+  await signInWith(page, member.email, NEW_PASSWORD);
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('an unknown address is answered like a known one', async ({ page, member }) => {
+  async function answerFor(email: string): Promise<string> {
+    await askForCode(page, email);
+    await reset(page, '000000');
+    await expect(page.getByText('That code is not right')).toBeVisible();
+    const shown = await page.getByRole('main').innerText();
+    await press(page, 'Use another address');
+    return shown.replace(email, '').replace(/Resend in \d+/, '');
+  }
+  await openApp(page, '/recover');
+
+  expect(await answerFor('nobody@example.com')).toBe(await answerFor(member.email));
+});
+
+test('after a minute a new code can be sent, and it works', async ({ page, api, member, setClock }) => {
+  await openApp(page, '/recover');
+  await askForCode(page, member.email);
+  await expect(page.getByRole('button', { name: /^Resend in/ })).toBeDisabled();
+  const firstCode = await api.mailedCode(member.email);
+
+  await setClock(new Date(Date.now() + 61_000));
+  await press(page, 'Resend');
+  await expect.poll(() => api.mailedCode(member.email)).not.toBe(firstCode);
+  await reset(page, await api.mailedCode(member.email));
+
+  await expect(page.getByText('Your password has been changed')).toBeVisible();
+});
+
+test('a phone that was signed out by a deletion elsewhere erases her records, offline too', async ({
+  page,
+  api,
+  member,
+}) => {
+  /** SQLite's files in a browser each begin with the name of the database that they hold. */
+  const traces = () =>
+    page.evaluate(async (userId) => {
+      const found = Object.keys(localStorage).filter((key) => key.includes(userId));
+      const search = async (folder: FileSystemDirectoryHandle): Promise<void> => {
+        for await (const entry of folder.values()) {
+          if (entry.kind === 'directory') await search(entry);
+          else if ((await (await entry.getFile()).text()).includes(userId)) found.push('database');
+        }
+      };
+      await search(await navigator.storage.getDirectory());
+      return found;
+    }, member.userId);
+  const offer = page.getByRole('button', { name: 'Erase records on this phone' });
+
+  await signIn(page, member);
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await api.call('DELETE', '/account', member.token);
+  await page.reload();
+  await expect(offer).toBeVisible();
+  await auditScreen(page);
+  await shoot(page, 'sign-in-erase');
+
+  await offer.click();
+  await expect(page.getByRole('dialog')).toContainText('not yet sent to the server, is lost');
+  await auditScreen(page);
+  await shoot(page, 'erase-question');
+  await press(page, 'Cancel');
+  expect(await traces()).toContain('database');
+
+  await setOffline(page, true);
+  await offer.click();
+  await press(page, 'Erase');
+  await expect(page.getByText('have been erased')).toBeVisible();
+  await expect(offer).toHaveCount(0);
+  expect(await traces()).toEqual([]);
+});
