@@ -1,6 +1,7 @@
 const { createHash } = require('node:crypto');
 const { readFileSync } = require('node:fs');
 const path = require('node:path');
+const { withSentryResolver } = require('@sentry/react-native/metro');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -20,4 +21,5 @@ const babelInputs = [
 ];
 config.cacheVersion = createHash('sha256').update(JSON.stringify(babelInputs)).digest('hex');
 
-module.exports = config;
+// Sentry's session replay is never used, so it is left out of the bundle.
+module.exports = withSentryResolver(config, false);

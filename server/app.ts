@@ -112,7 +112,7 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
     { prefix: '/api' },
   );
 
-  if (options.webDir) await app.register(serveWebApp, { root: options.webDir });
+  if (options.webDir) await app.register(serveWebApp, { root: options.webDir, sentryDsn: options.sentryDsn });
   else app.setNotFoundHandler(answerNotFound);
   await app.ready();
   return app;

@@ -15,6 +15,8 @@ export interface ServerOptions {
   production?: boolean;
   /** An exported web app to serve beside the API. */
   webDir?: string;
+  /** Where that app sends its crash reports. */
+  sentryDsn?: string;
   /** Adds the stand-in's switches and mailbox. */
   standIn?: boolean;
   /** Receives each line of the log. Silent by default. */
@@ -51,5 +53,6 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     trustProxy: read('TRUST_PROXY'),
     production: read('NODE_ENV') === 'production',
     webDir: read('WEB_DIR'),
+    sentryDsn: readUrl('EXPO_PUBLIC_SENTRY_DSN', 'https://', 'http://'),
   };
 }

@@ -54,3 +54,12 @@ test('a video can be read in ranges', async () => {
   const { statusCode, body } = await get('/right.mp4', { range: 'bytes=2-4', 'accept-encoding': 'br' });
   expect([statusCode, body]).toEqual([206, '234']);
 });
+
+test('the page may reach the host of its crash reports, and only when it has one', async () => {
+  const reporting = await buildServer({ webDir, sentryDsn: 'https://key@sentry.example.com/1' });
+  const { headers } = await reporting.inject({ url: '/' });
+  await reporting.close();
+
+  expect(headers['content-security-policy']).toContain("connect-src 'self' data: blob: https://sentry.example.com;");
+  expect((await get('/')).headers['content-security-policy']).toContain("connect-src 'self' data: blob:;");
+});

@@ -33,12 +33,16 @@ const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]*$/;
 const API_OR_FILE = /^\/api([/?]|$)|^[^?]*\.\w+(\?|$)/;
 
 /** Serves an exported web app. A path with no file extension is one of its pages. */
-export async function serveWebApp(app: FastifyInstance, { root }: { root: string }): Promise<void> {
+export async function serveWebApp(
+  app: FastifyInstance,
+  { root, sentryDsn }: { root: string; sentryDsn?: string },
+): Promise<void> {
   if (!existsSync(join(root, 'index.html'))) throw new Error(`WEB_DIR has no index.html: ${root}`);
 
+  const connectSrc = [...CONTENT_POLICY.connectSrc, ...(sentryDsn ? [new URL(sentryDsn).origin] : [])];
   // What needs or forces HTTPS is left to the proxy, so that plain HTTP works on a home network.
   await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    contentSecurityPolicy: { useDefaults: false, directives: { ...CONTENT_POLICY, connectSrc } },
     strictTransportSecurity: false,
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,

@@ -18,6 +18,8 @@ export function startCrashReports(): void {
       enableNative: false,
       enableNativeNagger: false,
       sendClientReports: false,
+      // With a stack, a plain message would pass for an error.
+      attachStacktrace: false,
       // The defaults add breadcrumbs, addresses, sessions and details of the device.
       defaultIntegrations: false,
       integrations: [
