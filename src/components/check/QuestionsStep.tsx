@@ -9,6 +9,7 @@ import { editDraft, useDraftPart } from '@/store/draft';
 import { useHistory } from '@/store/member';
 
 import { SIGNS } from './answerWords';
+import { BelowTheFold } from './BelowTheFold';
 import { CountQuestion } from './CountQuestion';
 import { DraftAdvice } from './DraftAdvice';
 import { EarlierMarks } from './EarlierMarks';
@@ -53,13 +54,15 @@ export function QuestionsStep({ side }: { side: Side }): ReactElement {
       {SCALE_SYMPTOMS.map((symptom) => (
         <QuestionCard key={symptom} side={side} question={symptom} options={SCALES} />
       ))}
-      <DraftAdvice beside={{ side, place: 'scales' }} />
-      <TextureNote side={side} />
-      {SIGNS.map((sign) => (
-        <QuestionCard key={sign} side={side} question={sign} options={NO_OR_YES} />
-      ))}
-      <EarlierMarks side={side} />
-      <CountQuestion side={side} />
+      <BelowTheFold>
+        <DraftAdvice beside={{ side, place: 'scales' }} />
+        <TextureNote side={side} />
+        {SIGNS.map((sign) => (
+          <QuestionCard key={sign} side={side} question={sign} options={NO_OR_YES} />
+        ))}
+        <EarlierMarks side={side} />
+        <CountQuestion side={side} />
+      </BelowTheFold>
     </>
   );
 }

@@ -14,7 +14,8 @@ async function press(name: string | RegExp) {
 }
 
 async function answer(question: string, label: string) {
-  await act(async () => fireEvent.press(within(screen.getByTestId(`question-${question}`)).getByLabelText(label)));
+  const card = await screen.findByTestId(`question-${question}`);
+  await act(async () => fireEvent.press(within(card).getByLabelText(label)));
 }
 
 async function openQuestions() {
@@ -107,7 +108,7 @@ test('an answer that a full disk refuses is shown as unsaved, and Retry saves it
   await answer('discharge', 'No');
   await launchApp();
   await press('Resume check, Right side: questions');
-  await atStep('Right side: questions');
+  await screen.findByTestId('question-discharge');
   expect(screen.getAllByRole('radio', { checked: true }).map((chip) => chip.props.accessibilityLabel)).toEqual([
     'Mild',
     'Moderate',
