@@ -1,15 +1,18 @@
 import type { FormikProps } from 'formik';
 
 import { t } from '@/i18n';
-import type { ValidationCode } from '@/rules/schemas';
+import { validation } from '@/i18n/en/validation';
 
 import type { TextFieldProps } from './TextField';
+
+type MessageKey = keyof typeof validation;
 
 /** The field's error in words, once she has left the field or tried to submit. */
 export function fieldError<Values>(form: FormikProps<Values>, name: keyof Values & string): string | undefined {
   const { touched, error } = form.getFieldMeta(name);
   if (!error || !(touched || form.submitCount > 0)) return undefined;
-  return t(`validation.${error as ValidationCode}`, { context: name as string, defaultValue: t('validation.invalid') });
+  const key = [`${error}_${name}`, error].find((candidate): candidate is MessageKey => candidate in validation);
+  return t(`validation.${key ?? 'invalid'}`);
 }
 
 export function textFieldProps<Values>(
