@@ -133,6 +133,14 @@ test('bleeding after menopause gives advice and the banner, and removing it repe
   await press(page, 'Cancel');
   await press(page, 'Close');
   await press(page, 'Discard changes');
-  await page.getByRole('tab', { name: 'Home' }).click();
+
+  await page.goto('/edit-profile/cycle');
+  await page.getByRole('radio').first().click();
+  await page.getByLabel(/last period/i).fill('2027-03-20');
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText(/after menopause/i);
+  await press(page, 'Cancel');
+
+  await page.goto('/');
   await expect(page.getByTestId('red-flag-banner')).toBeVisible();
 });

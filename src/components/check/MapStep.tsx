@@ -9,6 +9,7 @@ import { t } from '@/i18n';
 import { remainingMarks, type Side } from '@/rules';
 import { useDraftPart } from '@/store/draft';
 
+import { BelowTheFold } from './BelowTheFold';
 import { CountQuestion } from './CountQuestion';
 import { MarkCard } from './MarkCard';
 import { addMark, moveMark, offerExtraMark } from './marking';
@@ -79,7 +80,9 @@ export function MapStep({ side }: { side: Side }): ReactElement {
       {marks.map((mark, index) => (
         <MarkCard key={mark.id} mark={mark} number={index + 1} onMove={() => setWordedIndex(index)} />
       ))}
-      <CountQuestion side={side} />
+      <BelowTheFold>
+        <CountQuestion side={side} />
+      </BelowTheFold>
       {wordedIndex !== null && (
         <PositionDialog
           side={side}

@@ -8,10 +8,11 @@ import { Row } from '@/components/ui/Layout';
 import { StatBlock } from '@/components/ui/StatBlock';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import { SCALE_SYMPTOMS, SIDES, type CheckStep, type Lesion, type Side, type SideState } from '@/rules';
+import { SCALE_SYMPTOMS, type CheckStep, type Lesion, type Side, type SideState } from '@/rules';
 import { useDraftPart } from '@/store/draft';
 
 import { answerInWords, SIGNS } from './answerWords';
+import { BelowTheFold } from './BelowTheFold';
 import { CycleToday, useCycleToday } from './CycleToday';
 import { DraftAdvice } from './DraftAdvice';
 import { useEarlierMarks, useMarks, useSideState } from './sideMarks';
@@ -102,9 +103,10 @@ export function ReviewStep({ onEdit }: Editable): ReactElement {
     <>
       <DraftAdvice />
       <AppText color="muted">{t('check.review.lead')}</AppText>
-      {SIDES.map((side) => (
-        <SideReview key={side} side={side} onEdit={onEdit} />
-      ))}
+      <SideReview side="right" onEdit={onEdit} />
+      <BelowTheFold>
+        <SideReview side="left" onEdit={onEdit} />
+      </BelowTheFold>
       {cycle?.estimated && (
         <Card>
           <Heading

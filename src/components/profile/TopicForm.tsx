@@ -3,6 +3,7 @@ import { useFormik } from 'formik';
 import { useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
+import { confirmClosedFlags } from '@/components/findings/confirmClosedFlags';
 import { announceAwards } from '@/components/points/announceAwards';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -35,8 +36,12 @@ export function TopicForm({ topic, action, onSaved, heading, aside, ...frame }: 
   const profile = useProfile();
   const [opened] = useState(() => valuesOf(profile));
   const save = useMutation({
-    mutationFn: (changes: Partial<Profile>) => saveEdit(editProfile(changes)),
+    mutationFn: async (changes: Partial<Profile>) => {
+      const edit = editProfile(changes);
+      return (await confirmClosedFlags(edit)) ? saveEdit(edit) : null;
+    },
     onSuccess: (entries) => {
+      if (!entries) return;
       onSaved(leave);
       announceAwards(entries);
     },
