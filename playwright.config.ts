@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './scripts/lib/browser';
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.max(2, availableParallelism() - 1),
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

@@ -144,3 +144,15 @@ test('bleeding after menopause gives advice and the banner, and removing it repe
   await page.goto('/');
   await expect(page.getByTestId('red-flag-banner')).toBeVisible();
 });
+
+test('with no profile, bleeding is not taken for a period until she has been asked', async ({ page, api }) => {
+  await signIn(page, await api.createMember({ profile: null }), '/day/2027-03-20');
+  await page.getByRole('radio', { name: 'Light' }).click();
+  await press(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'Have you been through menopause?' })).toBeVisible();
+  await auditScreen(page);
+  await press(page, 'Yes, they had stopped');
+  await expect(page.getByRole('dialog')).toContainText('Bleeding after menopause');
+  await press(page, 'Done');
+  await expect(page.getByTestId('red-flag-banner')).toBeVisible();
+});

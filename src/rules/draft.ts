@@ -122,3 +122,10 @@ export function reviewEarlierMark(draft: Draft, mark: Lesion, outcome: MarkOutco
   const followed = withMarkFollowed(draft, mark, outcome, newId);
   return { ...followed, markOutcomes: { ...followed.markOutcomes, [mark.id]: outcome } };
 }
+
+/** Brings a draft to a later day. An undated mark keeps the day on which she placed it. */
+export function carryDraftTo(draft: Draft, today: LocalDate): Draft {
+  if (today <= draft.localDate) return today === draft.localDate ? draft : { ...draft, localDate: today };
+  const lesions = draft.lesions.map((mark) => ({ ...mark, firstNoticed: mark.firstNoticed ?? draft.localDate }));
+  return { ...draft, localDate: today, lesions };
+}

@@ -15,6 +15,7 @@ export { checkById, currentBaseline } from './baseline';
 export { cycleOfCheck, cycleOn, daysAfterNextPeriod, phaseBands, readCycle } from './cycle';
 export {
   answerQuestion,
+  carryDraftTo,
   editMark,
   isStaleDraft,
   marksOn,
@@ -35,3 +36,4 @@ export { readSize } from './markSize';
 export { learnedCycleLength, periodStarts, wouldStartShortCycle } from './periods';
 export { advisoryLevel, answerAdvisories, findingKey, findingOf, reasonsFor, recommend } from './recommendation';
 export { baselineResetNeedsWarning, readReport, standingOf } from './report';
+export { mayBeAfterMenopause, menopauseBefore } from './menopause';

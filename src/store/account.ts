@@ -6,6 +6,7 @@ import { missingProfileFields, type AuthAnswer } from '@/rules';
 import { unsentWork } from '@/sync/synchronize';
 
 import { loadAppMeta } from './appMeta';
+import { saveDraft, useDraft } from './draft';
 import { currentLink, memberLink, useMember } from './member';
 import { closeMember, eraseMember, openMember } from './memberLifecycle';
 import { readSession, removeSession, writeSession, type Session } from './session';
@@ -26,19 +27,24 @@ const STARTING: AccountState = { stage: 'starting', session: null, startError: n
 
 export const useAccount = create<AccountState>(() => STARTING);
 
-/** Ends the session on this phone. Her database stays unless `erase` is set. */
-async function leave(notice: SignInNotice | null, erase = false): Promise<void> {
-  const userId = useAccount.getState().session?.userId;
+let lastLeaving: Promise<void> = Promise.resolve();
+
+/** Ends the session on this phone. Her database stays unless `eraseId` names it. */
+function leave(notice: SignInNotice | null, eraseId?: string): Promise<void> {
   // Her screens go first, so that none is seen without its data.
   useAccount.setState(STARTING);
-  try {
-    await removeSession();
-    await closeMember();
-    if (erase && userId) await eraseMember(userId);
-    useAccount.setState({ stage: 'signedOut', notice });
-  } catch (startError) {
-    useAccount.setState({ stage: 'failed', startError });
-  }
+  // Deleting her account also gives other calls a 401, so two of these can meet.
+  lastLeaving = lastLeaving.then(async () => {
+    try {
+      await removeSession();
+      await closeMember();
+      if (eraseId) await eraseMember(eraseId);
+      useAccount.setState({ stage: 'signedOut', notice });
+    } catch (startError) {
+      useAccount.setState({ stage: 'failed', startError });
+    }
+  });
+  return lastLeaving;
 }
 
 async function enter(session: Session, justVerified = false): Promise<void> {
@@ -97,15 +103,16 @@ export async function continueConfirmation(code?: string): Promise<void> {
 export async function signOut(): Promise<void> {
   const { session } = useAccount.getState();
   const replica = currentLink()?.replica;
-  // An empty edit waits for the saves that are under way.
-  await replica?.apply(() => ({}));
-  const unsent = replica && Object.keys(unsentWork(replica.snapshot())).length > 0;
+  // This also waits for the saves that are under way.
+  if (replica) await saveDraft();
+  const unsent = replica && (useDraft.getState().saveFailed || Object.keys(unsentWork(replica.snapshot())).length > 0);
   // Offline the token cannot be revoked, but it is gone from the only place that held it.
   if (session) callAuth('signout', undefined, session.token).catch(() => undefined);
-  await leave(unsent ? 'kept' : null, unsent === false);
+  await leave(unsent ? 'kept' : null, unsent === false ? session?.userId : undefined);
 }
 
 export async function deleteAccount(): Promise<void> {
-  await memberLink().api('/account', { method: 'DELETE' });
-  await leave('deleted', true);
+  const { api, userId } = memberLink();
+  await api('/account', { method: 'DELETE' });
+  await leave('deleted', userId);
 }

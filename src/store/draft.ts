@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { newId, now, today } from '@/platform/stamps';
-import { newDraft, type Draft } from '@/rules';
+import { carryDraftTo, newDraft, type Draft } from '@/rules';
 import { finishCheck } from '@/sync/edits';
 
 import { memberLink } from './member';
@@ -48,7 +48,7 @@ export function startDraft(): void {
 export function editDraft(edit: (draft: Draft) => Draft): void {
   const { draft } = useDraft.getState();
   if (!draft || closing) return;
-  useDraft.setState({ draft: { ...edit(draft), updatedAt: now(), localDate: today() } });
+  useDraft.setState({ draft: { ...edit(carryDraftTo(draft, today())), updatedAt: now() } });
   void saveDraft();
 }
 
@@ -63,7 +63,8 @@ async function closeDraft(close: () => Promise<unknown>): Promise<void> {
 }
 
 /** The check takes the draft's id. If this rejects, the draft is as it was. */
-export const finishDraft = (draft: Draft): Promise<void> => closeDraft(() => saveEdit(finishCheck(draft)));
+export const finishDraft = (draft: Draft): Promise<void> =>
+  closeDraft(() => saveEdit(finishCheck(carryDraftTo(draft, today()))));
 
 export const discardDraft = (): Promise<void> =>
   closeDraft(() => memberLink().replica.apply(() => ({ documents: { draft: null } })));

@@ -5,7 +5,7 @@ import { newId, now, today } from '@/platform/stamps';
 import { openReplica } from '@/sync/replica';
 import { EMPTY_SNAPSHOT, type Snapshot } from '@/sync/snapshot';
 
-import { loadDraft } from './draft';
+import { loadDraft, saveDraft, useDraft } from './draft';
 import { currentLink, setMemberLink, useMember } from './member';
 import { forgetOutbox, noteOutbox, noteStreak } from './outbox';
 import { keepInSync, requestSync, syncNow, useSyncStatus } from './syncing';
@@ -45,10 +45,12 @@ export async function closeMember(): Promise<void> {
   const link = currentLink();
   if (!link) return;
   stopSyncing?.();
+  if (useDraft.getState().saveFailed) await saveDraft();
   setMemberLink(null);
   await link.replica.close();
   loadDraft(null);
   queryClient.clear();
+  removePdfs();
   await noteStreak(EMPTY_SNAPSHOT, today()).catch(() => undefined);
 }
 

@@ -1,6 +1,6 @@
 import { ApiError, type ApiClient } from '@/api/client';
 import type { RecordRow } from '@/db/records';
-import { RECORD_KINDS, type PullAnswer } from '@/rules';
+import { DEFAULT_PROFILE, RECORD_KINDS, type PullAnswer } from '@/rules';
 
 import { notingUntoldAwards, settleStreakClaims } from './awards';
 import { keyOf, rowOf } from './recordKinds';
@@ -20,12 +20,15 @@ const takePage =
   };
 
 /** A server restored from a backup has forgotten records that this phone holds, so all go up again. */
-const startOver: Edit = ({ records }) => ({
+const startOver: Edit = ({ records, history }) => ({
   write: RECORD_KINDS.filter((kind) => kind !== 'pointEntries').flatMap((kind) =>
     records[kind].map((record) => rowOf(kind, record, 'pending')),
   ),
   remove: records.pointEntries.map((entry) => ({ kind: 'pointEntries', key: keyOf('pointEntries', entry) })),
-  documents: { cursor: null },
+  documents: {
+    cursor: null,
+    profileEdits: Object.fromEntries(Object.entries(history.profile).filter(([field]) => field in DEFAULT_PROFILE)),
+  },
 });
 
 export async function pullRecords(replica: Replica, api: ApiClient): Promise<void> {

@@ -9,7 +9,7 @@ import { aCheck, aDraft } from '../../testing/builders';
 import { openTestDatabase } from '../../testing/sqlite';
 import { createClient } from '../api/client';
 import { ledgerBalance, localDateOf } from '../rules';
-import { finishCheck } from './edits';
+import { editProfile, finishCheck } from './edits';
 import { rowOf } from './recordKinds';
 import { openReplica } from './replica';
 import { synchronize, unsentWork } from './synchronize';
@@ -41,6 +41,7 @@ test('a server restored from an older backup gets back what it lost, and pays it
 
   await checkAndSync(address);
   cpSync(live, backup, { recursive: true });
+  await replica.apply(editProfile({ reminderDay: 17 }));
   await checkAndSync(address);
   const restored = await serve(backup);
   await checkAndSync(restored.address);
@@ -49,6 +50,7 @@ test('a server restored from an older backup gets back what it lost, and pays it
   expect([held.checks.length, ledgerBalance(held.pointEntries)]).toEqual([3, 150]);
   expect(new Set(replica.snapshot().records.pointEntries)).toEqual(new Set(held.pointEntries));
   expect(replica.snapshot().pending.size).toBe(0);
+  expect(replica.snapshot().documents).toMatchObject({ member: { reminderDay: 17 }, profileEdits: {} });
 });
 
 test('a record that the server refuses stays on the phone as unsent, and holds back no other', async () => {

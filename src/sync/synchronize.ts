@@ -11,8 +11,8 @@ import type { Snapshot } from './snapshot';
 /** One round with the server. It may stop at any point and be run again; only one may run at a time. */
 export async function synchronize(replica: Replica, api: ApiClient): Promise<void> {
   // Pulling first shows a server that has lost records before new ones can hide the gap.
-  await pullProfile(replica, api);
   await pullRecords(replica, api);
+  await pullProfile(replica, api);
   await replica.apply(({ documents }) => (documents.restored ? {} : { documents: { restored: true } }));
 
   // Read together, so that no claim goes up without the record or the profile section that earned it.

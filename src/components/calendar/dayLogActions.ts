@@ -2,10 +2,18 @@ import { confirmClosedFlags } from '@/components/findings/confirmClosedFlags';
 import { ask } from '@/components/ui/ask';
 import { t } from '@/i18n';
 import { today } from '@/platform/stamps';
-import { logAdvisories, wouldStartShortCycle, type Advisory, type CycleLog } from '@/rules';
+import {
+  logAdvisories,
+  mayBeAfterMenopause,
+  menopauseBefore,
+  wouldStartShortCycle,
+  type Advisory,
+  type CycleLog,
+} from '@/rules';
 import { useMember } from '@/store/member';
 import { saveEdit } from '@/store/saving';
 import { deleteDayLog, saveDayLog, type DayLogFields } from '@/sync/dayLogEdits';
+import { editProfile } from '@/sync/edits';
 
 const currentAdvisories = (): Advisory[] => logAdvisories(useMember.getState().history, today());
 
@@ -27,8 +35,25 @@ async function isSpotting({ date, flow, spotting }: DayLogFields): Promise<boole
   return answer && answer === 'spotting';
 }
 
+/** False when she is asked and cancels. */
+async function settlePeriodStatus({ date, flow }: DayLogFields): Promise<boolean> {
+  if (flow === 'none' || !mayBeAfterMenopause(date, useMember.getState().history)) return true;
+  const answer = await ask({
+    icon: 'water-outline',
+    title: t('calendar.day.stopped.title'),
+    message: t('calendar.day.stopped.message'),
+    answers: [
+      { value: 'stopped', label: t('calendar.day.stopped.yes'), variant: 'outlined' },
+      { value: 'periods', label: t('calendar.day.stopped.no') },
+    ],
+  });
+  if (answer === 'stopped') await saveEdit(editProfile(menopauseBefore(date)));
+  return answer !== null;
+}
+
 /** Resolves to the advisories that this log has raised, or to null when she cancels. */
 export async function submitDayLog(fields: DayLogFields, shown: CycleLog | null): Promise<Advisory[] | null> {
+  if (!(await settlePeriodStatus(fields))) return null;
   const spotting = await isSpotting(fields);
   if (spotting === null) return null;
 

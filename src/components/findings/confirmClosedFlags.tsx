@@ -1,7 +1,7 @@
 import { ask } from '@/components/ui/ask';
 import { t } from '@/i18n';
 import { newId, now, today } from '@/platform/stamps';
-import { openFlags } from '@/rules';
+import { openFlags, type RedFlag } from '@/rules';
 import { useMember } from '@/store/member';
 import type { Edit } from '@/sync/replica';
 import { applyChange } from '@/sync/snapshot';
@@ -12,8 +12,11 @@ import { FlagAdvice } from './FlagAdvice';
 export async function confirmClosedFlags(edit: Edit): Promise<boolean> {
   const before = useMember.getState();
   const after = applyChange(before, edit(before, { now, today, newId }));
-  const remaining = openFlags(after.history, null, today()).map(({ finding }) => finding.code);
-  const closed = openFlags(before.history, null, today()).filter(({ finding }) => !remaining.includes(finding.code));
+  const [open, remaining] = [openFlags(before.history, null, today()), openFlags(after.history, null, today())];
+  // Counted by kind, since filling in an earlier day moves a flag's key without closing it.
+  const countIn = (flags: RedFlag[], { finding }: RedFlag): number =>
+    flags.filter((flag) => flag.finding.code === finding.code).length;
+  const closed = open.filter((flag) => countIn(remaining, flag) < countIn(open, flag));
   if (closed.length === 0) return true;
 
   const answer = await ask({

@@ -45,6 +45,13 @@ export const calendar = {
     deleteTitle: 'Delete this day’s log?',
     deleteMessage: 'Its flow, symptoms and note are removed from all your devices.',
     deleted: 'Day log deleted',
+    stopped: {
+      title: 'Have you been through menopause?',
+      message:
+        'That is, had your periods stopped for good, more than a year before this? Your answer changes the advice.',
+      yes: 'Yes, they had stopped',
+      no: 'No',
+    },
     shortCycle: {
       title: 'Is this a period?',
       message: 'It would make a cycle of under 21 days. Your answer decides where your cycle starts.',
