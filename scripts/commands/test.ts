@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { DIST } from '../lib/paths';
 import { testDatabaseUrl } from '../lib/postgres';
@@ -18,7 +19,7 @@ const STAGES = {
   async jest(): Promise<void> {
     const url = await testDatabaseUrl();
     if (!url) console.log('PostgreSQL is not installed, so the API is tested on SQLite alone.');
-    await runTool('jest', ['--maxWorkers=2'], { TEST_DATABASE_URL: url });
+    await runTool('jest', [`--maxWorkers=${Math.max(2, availableParallelism() - 1)}`], { TEST_DATABASE_URL: url });
   },
 
   web: buildWeb,
