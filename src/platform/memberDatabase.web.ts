@@ -29,4 +29,6 @@ export async function openMemberDatabase(userId: string): Promise<SQLiteDatabase
 export async function eraseMemberDatabase(userId: string): Promise<void> {
   await claimStorage();
   await deleteDatabaseAsync(fileOf(userId));
+  // A page that closed in the middle of a write leaves its journal, which can hold her records.
+  await deleteDatabaseAsync(`${fileOf(userId)}-journal`);
 }
