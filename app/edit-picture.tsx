@@ -8,8 +8,8 @@ import { CropButtons } from '@/components/picture/CropButtons';
 import { CropFrame, type CropProps } from '@/components/picture/CropFrame';
 import { PhotoNotice } from '@/components/picture/PhotoNotice';
 import { AppText } from '@/components/ui/AppText';
-import { ask } from '@/components/ui/ask';
 import { Button } from '@/components/ui/Button';
+import { confirmErasing } from '@/components/ui/confirmErasing';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { useUnsavedGuard } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
@@ -47,12 +47,7 @@ export default function EditPictureScreen(): ReactElement {
 
   const adjust: CropProps['onChange'] = (change) => setCrop((now) => now && { ...now, square: change(now.square) });
   const handleRemove = async (): Promise<void> => {
-    const confirmed = await ask({
-      title: t('profile.picture.removeTitle'),
-      message: t('profile.picture.removeMessage'),
-      answers: [{ value: 'remove', label: t('profile.picture.removeConfirm'), tone: 'danger' }],
-    });
-    if (confirmed) save.mutate(null);
+    if (await confirmErasing(t('profile.picture.removal', { returnObjects: true }))) save.mutate(null);
   };
 
   const chooseButton = (

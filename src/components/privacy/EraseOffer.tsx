@@ -2,9 +2,9 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import { ask } from '@/components/ui/ask';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { confirmErasing } from '@/components/ui/confirmErasing';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/toast';
 import { t } from '@/i18n';
@@ -25,16 +25,9 @@ export function EraseOffer(): ReactElement | null {
     onSettled: () => accounts.refetch(),
   });
 
-  async function confirm(): Promise<void> {
-    const answer = await ask({
-      icon: 'trash-outline',
-      tone: 'danger',
-      title: t('notices.erase.title'),
-      message: t('notices.erase.message'),
-      answers: [{ value: 'erase', label: t('notices.erase.confirm'), tone: 'danger' }],
-    });
-    if (answer) erasing.mutate();
-  }
+  const handleErase = async (): Promise<void> => {
+    if (await confirmErasing(t('notices.erase', { returnObjects: true }))) erasing.mutate();
+  };
 
   if (!accounts.data?.length) return null;
   return (
@@ -47,7 +40,7 @@ export function EraseOffer(): ReactElement | null {
         icon="trash-outline"
         label={t('notices.erase.action')}
         busy={erasing.isPending}
-        onPress={confirm}
+        onPress={handleErase}
       />
     </Card>
   );

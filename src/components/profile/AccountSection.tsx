@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ask } from '@/components/ui/ask';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { confirmErasing } from '@/components/ui/confirmErasing';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
@@ -48,15 +49,7 @@ export function AccountSection(): ReactElement {
   const deleting = useMutation({ mutationFn: deleteAccount });
 
   const handleDelete = async (): Promise<void> => {
-    const confirmed = await ask({
-      icon: 'trash-outline',
-      tone: 'danger',
-      title: t('profile.deletion.title'),
-      message: t('profile.deletion.message'),
-      answers: [{ value: 'delete', label: t('profile.deletion.confirm'), tone: 'danger' }],
-      cancelLabel: t('profile.deletion.keep'),
-    });
-    if (confirmed) deleting.mutate();
+    if (await confirmErasing(t('profile.deletion', { returnObjects: true }))) deleting.mutate();
   };
 
   return (

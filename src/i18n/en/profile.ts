@@ -96,9 +96,11 @@ export const profile = {
     },
     saved: 'Picture saved',
     remove: 'Remove picture',
-    removeTitle: 'Remove your picture?',
-    removeMessage: 'It is deleted from this phone and from the server. Your initials show instead.',
-    removeConfirm: 'Remove',
+    removal: {
+      title: 'Remove your picture?',
+      message: 'It is deleted from this phone and from the server. Your initials show instead.',
+      confirm: 'Remove',
+    },
     removed: 'Picture removed',
     faults: {
       denied: 'The app is not allowed to open your photos. To choose one, allow it in Settings.',
