@@ -76,6 +76,10 @@ function signInMember({ db, now }: Context, id: string, passwordHash: string): P
   });
 }
 
+/**
+ * A member's own password comes first, so no sign-up can stand in her way. Any other is tried against the address's
+ * sign-ups, at the same cost and with the same answer whether or not it has an account.
+ */
 async function tryPassword(context: Context, email: string, password: string): Promise<AuthAnswer | null> {
   const { db } = context;
   const member = await db
@@ -83,16 +87,13 @@ async function tryPassword(context: Context, email: string, password: string): P
     .select(['id', 'password_hash'])
     .where('email', '=', email)
     .executeTakeFirst();
-  if (member) {
-    if (!(await passwordMatches(member.password_hash, password))) return null;
+  if (!member) await hashPassword(password);
+  else if (await passwordMatches(member.password_hash, password)) {
     await clearThrottle(db, email, 'signin');
     return signInMember(context, member.id, member.password_hash);
   }
 
-  const signups = await recentSignups(db, email);
-  // An unknown address takes as long as a known one.
-  if (signups.length === 0) await hashPassword(password);
-  for (const signup of signups) {
+  for (const signup of await recentSignups(db, email)) {
     if (signup.password_hash && (await passwordMatches(signup.password_hash, password))) {
       return resumeChallenge(context, signup);
     }

@@ -112,7 +112,8 @@ describeEngines((engine) => {
     expect((await mails(member.email)).at(-1)).toMatchObject({ subject: 'You already have an account', code: null });
     expect((await call('POST /auth/verify', { code: '123456' })).body.error).toBe('wrong_code');
     expect((await call('POST /auth/resend')).body.error).toBe('resend_too_soon');
-    expect((await signIn(member.email, 'another password')).status).toBe(401);
+    expect((await signIn(member.email, 'another password')).body.verified).toBe(false);
+    expect((await signIn(member.email)).body.userId).toBe(member.userId);
     expect((await member.call('GET /profile')).status).toBe(200);
   });
 

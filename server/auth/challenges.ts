@@ -36,7 +36,7 @@ async function sendCode(
   await throttle(context, challenge.email, 'mailsPerHour');
   await throttle(context, challenge.email, 'mailsPerDay');
   const mail = await mailFor(context.db, challenge);
-  await context.mailer.send(mail);
+  await (mail && challenge.purpose === 'signup' ? context.mailer.send(mail) : context.mailer.sendUnseen(mail));
   const hash = mail?.code ? codeHash(challenge.id, mail.code) : null;
   return { code_hash: hash, tries: 0, sent_at: context.now().toISOString() };
 }

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { SMTPServer } from 'smtp-server';
 
@@ -10,6 +11,7 @@ import { makeMember, newEmail, PASSWORD } from '../testing/members';
 const received = [];
 const log = [];
 let refusing = false;
+let onRecipient = (done) => done();
 let smtp, app;
 
 beforeAll(async () => {
@@ -21,6 +23,7 @@ beforeAll(async () => {
       password === 'p@ss' && !refusing
         ? done(null, { user: username })
         : done(new Error('No mail for ana@example.com')),
+    onRcptTo: (_address, _session, done) => onRecipient(done),
     async onData(stream, { envelope }, done) {
       received.push({
         from: envelope.mailFrom.address,
@@ -50,6 +53,14 @@ test('a code goes out by SMTP, is not printed, and works; production has no samp
   expect(received).toMatchObject([{ from: 'codes@example.com', to: [email] }]);
   expect(log).toEqual([]);
   expect((await call('GET /rewards')).body).toEqual([]);
+});
+
+test("a recovery is answered before its mail is sent, so neither delay nor refusal marks a member's address", async () => {
+  const held = new Promise((resolve) => (onRecipient = resolve));
+  expect((await clientOf(app)('POST /auth/recover', { email: received[0].to[0] })).status).toBe(200);
+  (await held)(new Error('The mailbox of ana@example.com is full'));
+  while (log.length === 0) await delay(5);
+  expect(log.splice(0)).toEqual([expect.stringMatching(/^A mail was not sent: [^@]*$/)]);
 });
 
 test('a failing mail server is reported alike for known and unknown addresses, and logged without them', async () => {

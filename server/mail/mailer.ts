@@ -11,8 +11,12 @@ export interface Mail {
 }
 
 export interface Mailer {
-  /** Null sends nothing, but calls on the mail server all the same, so that failures tell nothing about an address. */
-  send(mail: Mail | null): Promise<void>;
+  send(mail: Mail): Promise<void>;
+  /**
+   * Waits only to learn that the mail server is there, and then sends the mail if there is one. Neither the time taken
+   * nor a failure tells the caller whether there was.
+   */
+  sendUnseen(mail: Mail | null): Promise<void>;
 }
 
 /** Well inside the 15 seconds that the app waits. */
@@ -20,13 +24,12 @@ const TIMEOUT_MS = 8000;
 
 export function createMailer({ smtpUrl, mailFrom, log }: ServerOptions, onPrinted: (mail: Mail) => void): Mailer {
   if (!smtpUrl) {
-    return {
-      async send(mail) {
-        if (!mail) return;
-        log?.(`Mail to ${mail.to}: ${mail.subject}${mail.code ? `: ${mail.code}` : ''}`);
-        onPrinted(mail);
-      },
+    const print = async (mail: Mail | null): Promise<void> => {
+      if (!mail) return;
+      log?.(`Mail to ${mail.to}: ${mail.subject}${mail.code ? `: ${mail.code}` : ''}`);
+      onPrinted(mail);
     };
+    return { send: print, sendUnseen: print };
   }
 
   const transport = createTransport({
@@ -35,22 +38,20 @@ export function createMailer({ smtpUrl, mailFrom, log }: ServerOptions, onPrinte
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
   });
-  const from = mailFrom ?? 'no-reply@localhost';
+  const deliver = async ({ to, subject, text }: Mail): Promise<void> => {
+    await transport.sendMail({ from: mailFrom ?? 'no-reply@localhost', to: { name: '', address: to }, subject, text });
+  };
+  const logFault = (error: unknown): void => log?.(`A mail was not sent: ${describeFault(error)}`);
+  const refuse = (error: unknown): never => {
+    logFault(error);
+    throw new Refusal('mail_failed', 'The mail could not be sent. Try again in a moment.');
+  };
+
   return {
-    async send(mail) {
-      try {
-        if (!mail) await transport.verify();
-        else
-          await transport.sendMail({
-            from,
-            to: { name: '', address: mail.to },
-            subject: mail.subject,
-            text: mail.text,
-          });
-      } catch (error) {
-        log?.(`A mail was not sent: ${describeFault(error)}`);
-        throw new Refusal('mail_failed', 'The mail could not be sent. Try again in a moment.');
-      }
+    send: (mail) => deliver(mail).catch(refuse),
+    async sendUnseen(mail) {
+      await transport.verify().catch(refuse);
+      if (mail) deliver(mail).catch(logFault);
     },
   };
 }

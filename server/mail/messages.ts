@@ -17,7 +17,7 @@ export function codeMail(to: string, purpose: keyof typeof SUBJECTS, code: strin
 export function alreadyMemberMail(to: string): Mail {
   const text = [
     'Someone, probably you, tried to sign up with this address, which already has an account. Nothing has changed.',
-    'Sign in with your password, or choose "Forgot password" in the app.',
+    'No code will come, and a new password was not set. Sign in with the password that you had before, or choose "Forgot password" in the app.',
   ].join('\n\n');
   return { to, subject: 'You already have an account', text, code: null };
 }
