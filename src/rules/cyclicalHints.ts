@@ -1,10 +1,12 @@
 /** The "likely cyclical" label. Wherever its conditions are in doubt, there is no label. */
-import { cycleOfCheck } from './cycle';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { cycleOfCheck, phaseBands } from './cycle';
 import { addDaysTo } from './dates';
 import { countWhile } from './lookup';
-import type { CyclicalHint } from './readings';
+import type { CycleReading, CyclicalHint } from './readings';
 import { findingOf, type Answered } from './recommendation';
-import type { CyclePosition, HealthHistory, LocalDate, SelfCheck } from './types';
+import type { HealthHistory, LocalDate, SelfCheck } from './types';
 
 const CYCLICAL_SYMPTOMS = ['tenderness', 'swelling'] as const;
 const YEAR_DAYS = 365;
@@ -18,6 +20,14 @@ function checksAround(check: SelfCheck, { checks }: HealthHistory, today: LocalD
     countWhile(checks, (other) => other.localDate < first),
     countWhile(checks, (other) => other.localDate <= last && other.localDate <= yearOn),
   );
+}
+
+/** A check carries the phase in which she finished it, but a draft's answers may date from an earlier one. */
+function begunInAnotherPhase({ startedAt, completedAt }: SelfCheck, cycle: CycleReading): boolean {
+  const daysOpen = Math.floor((Date.parse(completedAt) - Date.parse(startedAt)) / millisecondsInDay);
+  if (daysOpen <= 0) return false;
+  const band = phaseBands(cycle.cycleLength, cycle.periodLength).find(({ phase }) => phase === cycle.phase);
+  return !band || cycle.cycleDay - daysOpen < band.firstDay;
 }
 
 export function cyclicalHints(
@@ -34,16 +44,18 @@ export function cyclicalHints(
     if (check.findings.some((finding) => finding[symptom] > findingOf(baseline, finding.side)[symptom])) {
       return [{ symptom, kind: 'recheck' }];
     }
-    if (cycle.estimated) return [];
+    if (cycle.estimated || begunInAnotherPhase(check, cycle)) return [];
 
-    // A check whose phase is only an estimate can withdraw the label, but cannot confirm it.
+    // A check whose phase is in doubt can withdraw the label, but cannot confirm it.
     let confirmed = false;
     for (const other of checksAround(check, history, today)) {
       const shows = other.findings.some((finding) => finding[symptom] > 0);
-      const otherCycle: CyclePosition | null = shows || !confirmed ? cycleOfCheck(other, history) : null;
-      if (!otherCycle || otherCycle.phase === 'luteal') continue;
+      const otherCycle: CycleReading | null = shows || !confirmed ? cycleOfCheck(other, history) : null;
+      if (!otherCycle) continue;
+      const spansPhases = begunInAnotherPhase(other, otherCycle);
+      if (otherCycle.phase === 'luteal' && !spansPhases) continue;
       if (shows) return [];
-      confirmed = !otherCycle.estimated;
+      confirmed = !otherCycle.estimated && !spansPhases;
     }
     return [{ symptom, kind: confirmed ? 'likely' : 'unconfirmed' }];
   });

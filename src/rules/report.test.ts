@@ -140,6 +140,18 @@ describe('the cyclical label', () => {
     expect([after({}), after(tender)]).toEqual([[{ symptom: 'tenderness', kind: 'likely' }], []]);
   });
 
+  test.each([
+    ['is given to a check begun and finished in one luteal phase', 2, '04-13', ['likely']],
+    ['is kept from a check begun in another phase', 2, '04-12', []],
+    ['is kept from a check begun in the cycle before', 2, '03-23', []],
+    ['is not confirmed by a check begun in the luteal phase', 1, '03-27', ['unconfirmed']],
+    ['is withdrawn by a luteal check that was begun earlier and shows it', 0, '03-08', []],
+  ])('%s', (_, index, begun, kinds) => {
+    const history = story({ '03-22': tender, '04-05': {}, '04-20': tender });
+    const checks = history.checks.with(index, { ...history.checks[index], startedAt: noonOf(`2027-${begun}`) });
+    expect(report({ ...history, checks }).hints.map(({ kind }) => kind)).toEqual(kinds);
+  });
+
   test('looks back 12 months and no further', () => {
     const old = (date) => aCheck(date, { ...tender, cycleDay: 8, phase: 'follicular' });
     const hints = (date) => report(story({ '04-20': tender }, { checks: [old(date)] })).hints;
