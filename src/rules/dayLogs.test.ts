@@ -58,6 +58,12 @@ test('a deletion erases only what it saw', () => {
   expect(merge(stored, edit(removal, 'r2'))).toStrictEqual({ ...stored, ...removal, revision: 'r3' });
 });
 
+test('a settled deletion, sent again to a restored server, ends its own log and no later one', () => {
+  const settled = { ...stored, ...removal, revision: 'r4' };
+  expect(merge(stored, settled)).toStrictEqual(settled);
+  expect(merge({ ...stored, id: 'afresh' }, settled)).toMatchObject({ id: 'afresh', note: 'Morning' });
+});
+
 test('a client without revisions edits by id, and merges under another id', () => {
   const plain = aLog(stored.date, { note: 'Evening' });
   expect(merge(stored, { ...plain, id: stored.id })).toStrictEqual({ ...plain, id: stored.id, revision: 'new' });

@@ -43,7 +43,8 @@ export function mergeDayLog(stored: CycleLog | null, incoming: CycleLog, newRevi
 
   const sameLog = stored.id === incoming.id;
   if (stored.deleted) return sameLog ? stored : replacement;
-  // A client that tracks no revisions can only mean its latest word.
-  if (sameLog && incoming.revision === undefined && editedFrom === undefined) return replacement;
+  // Naming nothing seen, it is the latest word of a client that tracks no revisions, or a deletion that was
+  // settled before the server went back to a backup.
+  if (sameLog && editedFrom === undefined && (incoming.revision === undefined || incoming.deleted)) return replacement;
   return incoming.deleted ? stored : combine(stored, incoming, newRevision);
 }
