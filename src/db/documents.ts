@@ -50,6 +50,8 @@ export interface Documents extends SavedLists {
   cursor: string | null;
   /** This phone has had her whole history at least once. */
   restored: boolean;
+  /** When she last asked to delete her account, while that may have gone through unconfirmed. */
+  deletionAskedAt: Instant | null;
   openRedemptions: OpenRedemption[];
   /** The award keys of bonuses and refunds that came with a sync, until she has been told. */
   untoldAwards: string[];
@@ -73,6 +75,7 @@ export const NO_DOCUMENTS: Documents = {
   knownQuizIds: null,
   cursor: null,
   restored: false,
+  deletionAskedAt: null,
   openRedemptions: [],
   untoldAwards: [],
   quizAnswers: {},

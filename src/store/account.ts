@@ -3,16 +3,18 @@ import { create } from 'zustand';
 import { callAuth, type Credentials } from '@/api/auth';
 import { ApiError } from '@/api/client';
 import { missingProfileFields, type AuthAnswer } from '@/rules';
+import { requestDeletion } from '@/sync/deletion';
 import { unsentWork } from '@/sync/synchronize';
 
 import { loadAppMeta } from './appMeta';
 import { saveDraft, useDraft } from './draft';
-import { currentLink, memberLink, useMember } from './member';
+import { currentLink, memberLink, useMember, type MemberLink } from './member';
 import { closeMember, eraseMember, openMember } from './memberLifecycle';
 import { readSession, removeSession, writeSession, type Session } from './session';
+import { requestSync } from './syncing';
 
 /** Why she is looking at Sign in. */
-export type SignInNotice = 'expired' | 'kept' | 'deleted' | 'passwordChanged';
+type SignInNotice = 'expired' | 'kept' | 'deleted' | 'deletionUnconfirmed' | 'passwordChanged';
 
 interface AccountState {
   stage: 'starting' | 'failed' | 'signedOut' | 'unverified' | 'member';
@@ -29,8 +31,8 @@ export const useAccount = create<AccountState>(() => STARTING);
 
 let lastLeaving: Promise<void> = Promise.resolve();
 
-/** Ends the session on this phone. Her database stays unless `eraseId` names it. */
-function leave(notice: SignInNotice | null, eraseId?: string): Promise<void> {
+/** Ends the session on this phone. `conclude` runs once her database is closed, and says what to tell her. */
+function leave(conclude: () => Promise<SignInNotice | null>): Promise<void> {
   // Her screens go first, so that none is seen without its data.
   useAccount.setState(STARTING);
   // Deleting her account also gives other calls a 401, so two of these can meet.
@@ -38,8 +40,7 @@ function leave(notice: SignInNotice | null, eraseId?: string): Promise<void> {
     try {
       await removeSession();
       await closeMember();
-      if (eraseId) await eraseMember(eraseId);
-      useAccount.setState({ stage: 'signedOut', notice });
+      useAccount.setState({ stage: 'signedOut', notice: await conclude() });
     } catch (startError) {
       useAccount.setState({ stage: 'failed', startError });
     }
@@ -47,12 +48,30 @@ function leave(notice: SignInNotice | null, eraseId?: string): Promise<void> {
   return lastLeaving;
 }
 
+/** Erases her data from this phone only when the server is known to have had all of it. */
+async function eraseIfAllSent({ userId, replica }: MemberLink): Promise<boolean> {
+  const allSent = Object.keys(unsentWork(replica.snapshot())).length === 0;
+  if (allSent) await eraseMember(userId);
+  return allSent;
+}
+
+function handleUnauthorized(session: Session): void {
+  // Leaving revokes her token, and the 401 that follows is no news.
+  if (useAccount.getState().session !== session) return;
+  const link = memberLink();
+  void leave(async () => {
+    if (!link.replica.snapshot().documents.deletionAskedAt) return 'expired';
+    await eraseIfAllSent(link);
+    return 'deletionUnconfirmed';
+  });
+}
+
 async function enter(session: Session, justVerified = false): Promise<void> {
   if (!session.verified || !session.userId) return useAccount.setState({ stage: 'unverified', session, notice: null });
 
   useAccount.setState({ ...STARTING, session });
   try {
-    await openMember(session.userId, session.token, () => void leave('expired'));
+    await openMember(session.userId, session.token, () => handleUnauthorized(session));
     const offerSetup = justVerified && missingProfileFields(useMember.getState().history.profile).length > 0;
     useAccount.setState({ stage: 'member', offerSetup });
   } catch (startError) {
@@ -95,24 +114,29 @@ export async function continueConfirmation(code?: string): Promise<void> {
     await adopt(email, await (code ? callAuth('verify', { code }, token) : callAuth('resend', undefined, token)), true);
   } catch (error) {
     if (!(error instanceof ApiError) || error.code !== 'unauthorized') throw error;
-    await leave('expired');
+    await leave(async () => 'expired');
   }
 }
 
-/** Erases her data from this phone only when the server is known to hold all of it. */
+/** Rejects, and leaves her signed in, while answers that only memory holds cannot be saved. */
 export async function signOut(): Promise<void> {
   const { session } = useAccount.getState();
-  const replica = currentLink()?.replica;
-  // This also waits for the saves that are under way.
-  if (replica) await saveDraft();
-  const unsent = replica && (useDraft.getState().saveFailed || Object.keys(unsentWork(replica.snapshot())).length > 0);
+  const link = currentLink();
+  if (link) await saveDraft();
+  if (link && useDraft.getState().saveFailed) throw new Error('The draft could not be saved');
   // Offline the token cannot be revoked, but it is gone from the only place that held it.
   if (session) callAuth('signout', undefined, session.token).catch(() => undefined);
-  await leave(unsent ? 'kept' : null, unsent === false ? session?.userId : undefined);
+  await leave(async () => (link && !(await eraseIfAllSent(link)) ? 'kept' : null));
 }
 
 export async function deleteAccount(): Promise<void> {
-  const { api, userId } = memberLink();
-  await api('/account', { method: 'DELETE' });
-  await leave('deleted', userId);
+  const { replica, api, userId } = memberLink();
+  try {
+    await requestDeletion(replica, api);
+  } catch (error) {
+    // If only the reply was lost, this meets a 401.
+    requestSync();
+    throw error;
+  }
+  await leave(() => eraseMember(userId).then(() => 'deleted'));
 }

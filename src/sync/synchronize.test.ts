@@ -8,7 +8,9 @@ import { makeMember } from '../../server/testing/members';
 import { aCheck, aDraft } from '../../testing/builders';
 import { openTestDatabase } from '../../testing/sqlite';
 import { createClient } from '../api/client';
-import { ledgerBalance, localDateOf } from '../rules';
+import { ledgerBalance, localDateOf, type PullAnswer } from '../rules';
+import { deleteDayLog, saveDayLog } from './dayLogEdits';
+import { requestDeletion } from './deletion';
 import { editProfile, finishCheck } from './edits';
 import { rowOf } from './recordKinds';
 import { openReplica } from './replica';
@@ -27,7 +29,7 @@ async function serve(dataDir?: string) {
   return { server, address: await server.listen({ host: '127.0.0.1', port: 0 }) };
 }
 
-test('a server restored from an older backup gets back what it lost, and pays it once', async () => {
+test('a server restored from an older backup gets back what it lost, deletions too, and pays it once', async () => {
   const folder = mkdtempSync(path.join(tmpdir(), 'restore-'));
   cleanups.push(() => rmSync(folder, { recursive: true }));
   const [live, backup] = [path.join(folder, 'live'), path.join(folder, 'backup')];
@@ -39,15 +41,19 @@ test('a server restored from an older backup gets back what it lost, and pays it
     await synchronize(replica, createClient({ address: at, token }));
   };
 
+  await replica.apply(saveDayLog({ date: today, flow: 'heavy', symptoms: [], note: 'Logged by mistake' }, null));
   await checkAndSync(address);
   cpSync(live, backup, { recursive: true });
+  await replica.apply(deleteDayLog(replica.snapshot().history.cycleLogs[0]));
   await replica.apply(editProfile({ reminderDay: 17 }));
   await checkAndSync(address);
   const restored = await serve(backup);
   await checkAndSync(restored.address);
 
-  const held = await createClient({ address: restored.address, token })<{ checks: []; pointEntries: [] }>('/sync');
+  const held = await createClient({ address: restored.address, token })<PullAnswer>('/sync');
   expect([held.checks.length, ledgerBalance(held.pointEntries)]).toEqual([3, 150]);
+  expect(held.cycleLogs).toMatchObject([{ deleted: true, note: '' }]);
+  expect(replica.snapshot().history.cycleLogs).toEqual([]);
   expect(new Set(replica.snapshot().records.pointEntries)).toEqual(new Set(held.pointEntries));
   expect(replica.snapshot().pending.size).toBe(0);
   expect(replica.snapshot().documents).toMatchObject({ member: { reminderDay: 17 }, profileEdits: {} });
@@ -66,4 +72,19 @@ test('a record that the server refuses stays on the phone as unsent, and holds b
     { kind: 'checks', key: bad.id, refusal: 'invalid_record' },
   ]);
   expect(unsentWork(replica.snapshot())).toEqual({ checks: 1 });
+});
+
+test('a deletion that got no answer is remembered until her account still answers an hour later', async () => {
+  const { server, address } = await serve();
+  const api = createClient({ address, token: (await makeMember(server)).token });
+  let now = `${today}T09:00:00.000Z`;
+  const replica = await openReplica(openTestDatabase(), { ...stamps, now: () => now });
+  await expect(requestDeletion(replica, () => Promise.reject(new Error('lost')))).rejects.toThrow('lost');
+
+  const askedAsOf = async (time: string) => {
+    now = `${today}T${time}:00.000Z`;
+    await synchronize(replica, api);
+    return replica.snapshot().documents.deletionAskedAt;
+  };
+  expect([await askedAsOf('09:01'), await askedAsOf('10:01')]).toEqual([`${today}T09:00:00.000Z`, null]);
 });

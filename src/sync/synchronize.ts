@@ -1,6 +1,7 @@
 import type { ApiClient } from '@/api/client';
 
 import { syncPicture } from './avatar';
+import { forgetFailedDeletion } from './deletion';
 import { pullProfile, pushProfile } from './profile';
 import { pullRecords } from './pull';
 import { pushRecords, queuedRows } from './push';
@@ -14,6 +15,7 @@ export async function synchronize(replica: Replica, api: ApiClient): Promise<voi
   await pullRecords(replica, api);
   await pullProfile(replica, api);
   await replica.apply(({ documents }) => (documents.restored ? {} : { documents: { restored: true } }));
+  await replica.apply(forgetFailedDeletion);
 
   // Read together, so that no claim goes up without the record or the profile section that earned it.
   const snapshot = replica.snapshot();
@@ -24,7 +26,7 @@ export async function synchronize(replica: Replica, api: ApiClient): Promise<voi
     await pushRecords(replica, api, rows);
     await pullRecords(replica, api);
   }
-  // Last, so that trouble with a reward never holds back a health record.
+  // After the push, so that trouble with a reward never holds back a health record.
   if (await findLostRedemptions(replica, api)) await pullRecords(replica, api);
 
   // Last and not waited for, so that a slow or failing picture never holds back her records.

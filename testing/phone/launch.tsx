@@ -36,8 +36,7 @@ async function closeApp(): Promise<void> {
   globalThis.fetch = realFetch;
 }
 
-/** Starts the real routes against the stand-in. A second call is a restart: only what the phone stored is left. */
-export async function launchApp({ member, path = '/', firstRun = false }: Launch = {}) {
+async function restart({ member, firstRun }: Launch): Promise<void> {
   process.env.EXPO_PUBLIC_API_URL = (await standIn()).url;
   await closeApp();
   const store = (into: Map<string, string>, entries: object) =>
@@ -47,6 +46,24 @@ export async function launchApp({ member, path = '/', firstRun = false }: Launch
 
   jest.resetModules();
   globalThis.fetch = phoneFetch(realFetch);
+}
+
+/** As `launchApp` with no screen, which is several times quicker. Resolves once the start-up gate has settled. */
+export async function launchStores(member?: Member) {
+  await restart({ member });
+  const stores = {
+    ...(require('@/store/account') as typeof import('@/store/account')),
+    ...(require('@/store/draft') as typeof import('@/store/draft')),
+    ...(require('@/store/member') as typeof import('@/store/member')),
+    ...(require('@/store/syncing') as typeof import('@/store/syncing')),
+  };
+  await stores.startApp();
+  return stores;
+}
+
+/** Starts the real routes against the stand-in. A second call is a restart: only what the phone stored is left. */
+export async function launchApp({ path = '/', ...launch }: Launch = {}) {
+  await restart(launch);
   // The app updates as its database and server answer, which no `act` can wrap.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 

@@ -38,3 +38,12 @@ export function phoneFetch(realFetch: typeof fetch): typeof fetch {
         .finally(closing.remove);
     });
 }
+
+/** Until the next launch, the app's calls to a route such as `DELETE /account` go to `handle`, which may `send` them. */
+export function interceptCalls(route: string, handle: (send: () => Promise<Response>) => Promise<Response>): void {
+  const send = fetch;
+  globalThis.fetch = (address, request) => {
+    const called = `${request?.method} ${new URL(String(address)).pathname.replace('/api', '')}`;
+    return called === route ? handle(() => send(address, request)) : send(address, request);
+  };
+}

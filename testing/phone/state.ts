@@ -12,6 +12,8 @@ const factorySettings = () => ({
   online: true,
   storage: new Map<string, string>(),
   keychain: new Map<string, string>(),
+  /** By file name, the key that each database was made with. */
+  databases: new Map<string, string>(),
   /** Every write to a database or to AsyncStorage fails while this is set. */
   diskFull: false,
   answer: 'granted' as Exclude<Permission, 'ask'>,

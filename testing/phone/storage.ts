@@ -5,15 +5,24 @@ import { openTestDatabase, type TestDatabase } from '../sqlite';
 import { phone, system } from './state';
 
 let folder: string | undefined;
-const databaseFile = (name: string) => path.join((folder ??= mkdtempSync(path.join(tmpdir(), 'phone-'))), name);
+export const databaseFile = (name: string) => path.join((folder ??= mkdtempSync(path.join(tmpdir(), 'phone-'))), name);
 
 export function eraseDatabases(): void {
   if (folder) rmSync(folder, { recursive: true, force: true });
   folder = undefined;
 }
 
+/** As under SQLCipher, only a connection's first statement can give the key, and a file opens with no other. */
+function unlock(name: string, statement: string): void {
+  const key = /^PRAGMA key = "x'(\w+)'"$/.exec(statement)?.[1] ?? '';
+  if ((phone.databases.get(name) ?? key) !== key) throw new Error('file is not a database');
+  phone.databases.set(name, key);
+}
+
 /** Once the app is closed its calls never return, as if its process had ended. */
-function untilClosed(database: TestDatabase): TestDatabase {
+function connect(file: string): TestDatabase {
+  const database = openTestDatabase(databaseFile(file));
+  let firstStatement: string | undefined;
   let closed = false;
   system.once('close', () => {
     closed = true;
@@ -23,6 +32,7 @@ function untilClosed(database: TestDatabase): TestDatabase {
     name,
     async (...args: unknown[]) => {
       if (closed) return new Promise(() => {});
+      unlock(file, (firstStatement ??= String(args[0])));
       if (phone.diskFull && /\b(insert|update|delete)\b/i.test(String(args[0]))) {
         throw new Error('database or disk is full');
       }
@@ -33,9 +43,10 @@ function untilClosed(database: TestDatabase): TestDatabase {
 }
 
 export const sqlite = {
-  openDatabaseAsync: async (name: string) => untilClosed(openTestDatabase(databaseFile(name))),
+  openDatabaseAsync: async (name: string) => connect(name),
   async deleteDatabaseAsync(name: string) {
     rmSync(databaseFile(name));
+    phone.databases.delete(name);
     for (const suffix of ['-wal', '-shm']) rmSync(databaseFile(name + suffix), { force: true });
   },
 };

@@ -12,6 +12,8 @@ export const auth = {
     expired: 'Your session has ended. Sign in again; nothing on this phone is lost.',
     kept: 'What had not been sent is kept on this phone, and goes up when you sign in again.',
     deleted: 'Your account and its records have been deleted.',
+    deletionUnconfirmed:
+      'The server did not confirm that your account was deleted, but it has signed you out. If you can no longer sign in, the account is gone.',
     passwordChanged: 'Your password has been changed. Sign in with the new one.',
   },
   code: {
