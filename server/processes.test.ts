@@ -3,6 +3,7 @@ import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
+import { addDaysTo } from '../src/rules';
 import { aLog, nextId } from '../testing/builders';
 import { ADMIN_TOKEN, startServer } from '../testing/server';
 import { SQLITE_FILE } from './db/open';
@@ -14,6 +15,9 @@ import { describeEngines } from './testing/suites';
 
 const tally = (answers) =>
   answers.reduce((counts, { status }) => ({ ...counts, [status]: (counts[status] ?? 0) + 1 }), {});
+
+const idsOf = ({ checks, cycleLogs, pointEntries }) =>
+  [...checks, ...cycleLogs, ...pointEntries].map(({ id }) => id).sort();
 
 describeEngines((engine) => {
   let database;
@@ -96,6 +100,7 @@ describeEngines((engine) => {
     const { token } = await memberOfProcess(server);
     const acknowledged = [];
     let unanswered = [];
+    let days = 0;
 
     for (let kill = 0; kill < 20; kill++) {
       const call = clientOf(server.url, token);
@@ -104,11 +109,11 @@ describeEngines((engine) => {
       // Like a phone, each writer first repeats what got no answer. Half add a day log, which takes a transaction.
       const writers = [0, 1, 2, 3].map(async (writer) => {
         for (let body = unanswered[writer]; ; body = undefined) {
-          body ??= { ...checkWithPoints(), cycleLogs: writer % 2 ? [aLog('2027-03-08')] : [] };
+          body ??= { ...checkWithPoints(), cycleLogs: writer % 2 ? [aLog(addDaysTo('2000-01-01', days++))] : [] };
           const answer = await call('POST /sync', body).catch(() => null);
           if (!answer) return body;
-          expect(answer.body.accepted).toContain(body.checks[0].id);
-          wrote(acknowledged.push(body.checks[0].id));
+          expect(answer.body.accepted.toSorted()).toEqual(idsOf(body));
+          wrote(acknowledged.push(body));
         }
       });
       await writing;
@@ -118,10 +123,11 @@ describeEngines((engine) => {
       server = await startServer('main', database.env);
     }
 
-    const { checks, pointEntries } = await pullAll({ call: clientOf(server.url, token) }).finally(() => server.stop());
-    const kept = checks.map(({ id }) => id).sort();
-    expect(kept.filter((id) => !unanswered.some((body) => body.checks[0].id === id))).toEqual(acknowledged.sort());
-    expect(pointEntries.map(({ refId }) => refId).sort()).toEqual(kept);
+    const kept = await pullAll({ call: clientOf(server.url, token) }).finally(() => server.stop());
+    // A batch that got no answer is there whole or not at all.
+    const landed = unanswered.filter((body) => kept.checks.some(({ id }) => id === body.checks[0].id));
+    expect(idsOf(kept)).toEqual([...acknowledged, ...landed].flatMap(idsOf).sort());
+    expect(kept.pointEntries.map(({ refId }) => refId).sort()).toEqual(kept.checks.map(({ id }) => id).sort());
   });
 });
 

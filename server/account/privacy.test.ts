@@ -30,7 +30,7 @@ describeEngines((engine) => {
     );
     const redemption = (await call('POST /rewards/sample-bookmark/redeem', undefined, { 'idempotency-key': 'k' })).body;
     await server.call('POST /auth/recover', { email });
-    return { ...member, note, check, redemption };
+    return { ...member, note, check, redemption, quizAttempts };
   }
 
   test('deleting an account leaves no row of hers in any table, and signs out her other phone', async () => {
@@ -68,39 +68,79 @@ describeEngines((engine) => {
     expect(JSON.stringify(await server.database.dump())).not.toContain(userId);
   });
 
+  const READS = ROUTES.filter(({ route }) => route.startsWith('GET'));
+
+  /** Every answer that a caller can read, asking with her ids wherever a route takes one. */
+  async function readAll(call, access, { userId, redemption }) {
+    const paths = READS.filter((read) => read.access === access).map(
+      ({ route }) => `${route.replace('{id}', redemption.id)}?userId=${userId}&memberId=${userId}&key=k`,
+    );
+    const answers = await Promise.all(paths.map((path) => call(path)));
+    return answers.map(({ bytes }) => bytes.toString().replace(/"fetchedAt":".*?"/g, '')).join();
+  }
+
   test('no route shows one member to another or to the back office, even given her ids', async () => {
     const [member, other] = [await busyMember(), await server.member()];
-    const sameId = aCheck('2027-03-09', { id: member.check.id, userId: member.userId });
-    await other.call('POST /sync', { checks: [sameId], cycleLogs: [aLog('2027-03-08', { flow: 'heavy' })] });
-    expect((await pullAll(other)).checks).toEqual([sameId]);
-    expect(await pullAll(member)).toMatchObject({ checks: [member.check], cycleLogs: [{ flow: 'none' }] });
-
+    const { note, email, userId, check, quizAttempts, redemption } = member;
     const { avatarUri } = (await member.call('GET /profile')).body;
+    const secrets = [note, email, userId, check.id, quizAttempts[0].id, avatarUri, '"birthYear":1971'];
+    const shown = async (call, access) => {
+      const text = await readAll(call, access, member);
+      return [...secrets, redemption.claimCode].filter((secret) => text.includes(secret));
+    };
+    expect(await shown(member.call, 'member')).toEqual([...secrets, redemption.claimCode]);
+    expect(await shown(other.call, 'member')).toEqual([]);
+    expect(await shown(server.call, 'open')).toEqual([]);
+    expect(await shown(server.admin, 'admin')).toEqual([redemption.claimCode]);
+
     expect((await other.call(`GET ${avatarUri.replace('/api', '')}`)).status).toBe(404);
-    for (const { route, access } of ROUTES.filter(({ route: name }) => name.startsWith('GET'))) {
-      const path = `${route.replace('{id}', member.redemption.id)}?userId=${member.userId}&key=k`;
-      const text = (await (access === 'admin' ? server.admin : other.call)(path)).bytes.toString();
-      for (const secret of [member.note, member.email, '"birthYear":1971']) expect(text).not.toContain(secret);
-      expect(text).not.toContain(access === 'admin' ? member.userId : member.redemption.claimCode);
+    expect((await other.call(`GET /sync?since=${(await member.call('GET /sync')).body.cursor}`)).status).toBe(409);
+  });
+
+  test("another member's writes with her ids neither reveal nor change what is hers", async () => {
+    const [member, other] = [await busyMember(), await server.member()];
+    const before = await readAll(member.call, 'member', member);
+    const [hers, { userId }] = [await pullAll(member), member];
+
+    const replay = await other.call('POST /rewards/sample-bookmark/redeem', undefined, { 'idempotency-key': 'k' });
+    expect(replay.body.error).toBe('low_balance');
+    expect((await other.call('POST /sync', { pointEntries: hers.pointEntries })).body.accepted).toEqual([]);
+
+    const sameId = aCheck('2027-03-09', { id: member.check.id, userId });
+    const [{ id, revision }] = hers.cycleLogs;
+    const sameLog = aLog('2027-03-08', { id, editedFrom: [revision], flow: 'heavy' });
+    await other.call('POST /sync', { checks: [sameId], cycleLogs: [sameLog] });
+    const { checks, cycleLogs } = await pullAll(other);
+    expect([checks, cycleLogs]).toEqual([[sameId], [expect.objectContaining({ flow: 'heavy', note: '' })]]);
+    expect(hers).toMatchObject({ checks: [member.check], cycleLogs: [{ flow: 'none' }] });
+
+    expect((await other.call('PUT /profile', { userId, birthYear: 1990 })).body.userId).toBe(other.userId);
+    expect((await other.call('PUT /username', { userId, username: 'someone_else' })).status).toBe(200);
+    for (const path of ['avatar', 'account']) {
+      expect((await other.call(`DELETE /${path}?userId=${userId}`, { userId })).status).toBe(204);
     }
+    expect(await readAll(member.call, 'member', member)).toBe(before);
   });
 
   test('every guarded route refuses every token but its own kind', async () => {
     const member = await server.member();
     const tokenOf = async (step, email) =>
-      (await server.call(`POST /auth/${step}`, { email, password: PASSWORD })).body.token;
-    const tokens = [
-      'made-up',
-      await tokenOf('signup', newEmail()),
-      await tokenOf('signup', member.email),
-      await tokenOf('recover', member.email),
-    ];
+      (await server.call(`POST /auth/${step}`, { email, password: 'not her password' })).body.token;
+    const tokens = ['made-up', await tokenOf('recover', member.email)];
+    for (const email of [newEmail(), member.email]) {
+      tokens.push(await tokenOf('signup', email), await tokenOf('signin', email));
+    }
+    expect(new Set(tokens.filter(Boolean)).size).toBe(6);
     const strangers = [server.call, ...tokens.map((token) => clientOf(server.app, token))];
 
     const guarded = ROUTES.filter(
       ({ route, access }) => ['member', 'admin'].includes(access) && !route.includes('signout'),
     );
     expect(guarded.length).toBeGreaterThan(40);
+    const others = ROUTES.filter((route) => !guarded.includes(route));
+    expect(others.map(({ route }) => route).filter((route) => !route.startsWith('POST /auth/'))).toEqual([
+      'GET /health',
+    ]);
     for (const { route, access } of guarded) {
       for (const call of [...strangers, access === 'admin' ? member.call : server.admin]) {
         expect([route, (await call(route.replace('{id}', 'sample-bookmark'))).status]).toEqual([route, 401]);

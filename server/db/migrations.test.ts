@@ -37,10 +37,27 @@ describeEngines((engine) => {
     await app.close();
   });
 
+  test('it ends with the tables and indexes of a new database, so no released migration has changed', async () => {
+    const describeTables =
+      engine === 'SQLite'
+        ? 'select name, sql from sqlite_schema order by name'
+        : `select concat_ws(' ', table_name, column_name, data_type, is_nullable) as sql
+             from information_schema.columns where table_schema = 'public'
+           union select indexdef from pg_indexes where schemaname = 'public' order by 1`;
+    async function tablesOf({ options, query }) {
+      await (await buildServer(options)).close();
+      return (await query(describeTables)).map(({ sql }) => sql?.replace(/\s/g, ''));
+    }
+    const fresh = await scratchDatabase(engine);
+    const expected = await tablesOf(fresh).finally(() => fresh.drop());
+    expect(expected.join()).toContain('journal');
+    expect(await tablesOf(database)).toEqual(expected);
+  });
+
   test('a database newer than the program is refused untouched', async () => {
     await database.run('insert into migrations values (99)');
     const snapshot = () =>
-      engine === 'SQLite' ? readFileSync(join(database.options.dataDir, SQLITE_FILE)) : database.dump();
+      engine === 'SQLite' ? readFileSync(join(database.options.dataDir, SQLITE_FILE), 'hex') : database.dump();
     const before = await snapshot();
     await expect(buildServer(database.options)).rejects.toThrow('format 99, newer than');
     expect(await snapshot()).toEqual(before);

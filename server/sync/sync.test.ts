@@ -63,6 +63,24 @@ describeEngines((engine) => {
     expect((await pullAll(member)).checks).toEqual([good]);
   });
 
+  test('a batch whose last write fails is not acknowledged, changes nothing, and can be sent again', async () => {
+    const member = await server.member();
+    const log = aLog('2027-03-08', { note: 'first' });
+    await member.call('POST /sync', { cycleLogs: [log] });
+    const before = await pullAll(member);
+    const bodies = [checkWithPoints(), { ...checkWithPoints(), cycleLogs: [{ ...log, note: 'second' }] }];
+
+    await server.database.run('alter table journal rename column stamp to moved');
+    const failed = await Promise.all(bodies.map((body) => member.call('POST /sync', body)));
+    await server.database.run('alter table journal rename column moved to stamp');
+    expect(failed.map(({ body }) => body.error)).toEqual(['server_error', 'server_error']);
+    expect(await pullAll(member)).toEqual(before);
+
+    for (const body of bodies) await member.call('POST /sync', body);
+    const checks = bodies.flatMap((body) => body.checks);
+    expect(await pullAll(member)).toMatchObject({ checks, cycleLogs: [{ note: 'second' }], pointEntries: [{}, {}] });
+  });
+
   test('whatever a phone can make comes back as it was sent', async () => {
     const member = await server.member();
     const unit = fc.constantFrom('\0', '\ud83d', '\udc00', '😀', '"', '\\', '\n', "'", '%', '[', 'é', 'a');

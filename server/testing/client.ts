@@ -39,8 +39,13 @@ export function clientOf(target: Target, token?: string): Call {
   };
 }
 
-export function uploadAvatar(call: Call, file: Buffer, field = 'file'): Promise<Answer> {
+export const FORM_HEADERS = { 'content-type': 'multipart/form-data; boundary=edge' };
+
+export function aForm(file: Buffer, field = 'file'): Buffer {
   const head = `--edge\r\ncontent-disposition: form-data; name="${field}"; filename="me.jpg"\r\ncontent-type: image/jpeg\r\n\r\n`;
-  const form = Buffer.concat([Buffer.from(head), file, Buffer.from('\r\n--edge--\r\n')]);
-  return call('POST /avatar', form, { 'content-type': 'multipart/form-data; boundary=edge' });
+  return Buffer.concat([Buffer.from(head), file, Buffer.from('\r\n--edge--\r\n')]);
+}
+
+export function uploadAvatar(call: Call, file: Buffer, field?: string): Promise<Answer> {
+  return call('POST /avatar', aForm(file, field), FORM_HEADERS);
 }
