@@ -35,6 +35,10 @@ test('edits that did not see each other merge', () => {
 test('a note that holds the other is not repeated', () => {
   expect(merge(stored, edit({ note: 'Morning and evening' })).note).toBe('Morning and evening');
   expect(merge(stored, edit({ note: '' })).note).toBe('Morning');
+  const long = 'x'.repeat(400);
+  for (const note of [`${long}\nEvening`, `Morning\n${long}`]) {
+    expect(merge({ ...stored, note }, edit({ note: long })).note).toBe(note);
+  }
 });
 
 test('real flow beats spotting, and spotting beats no flow', () => {

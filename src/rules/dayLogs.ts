@@ -1,3 +1,4 @@
+import { LIMITS } from './limits';
 import { DAY_SYMPTOMS, FLOWS, type CycleLog } from './types';
 
 /** Flow that counts toward a period. */
@@ -15,9 +16,14 @@ function sameContent(a: CycleLog, b: CycleLog): boolean {
   );
 }
 
+/** A search can take the product of the two lengths, so a part that is itself a merge is looked for only at the ends. */
+function holds(note: string, part: string): boolean {
+  return part.length <= LIMITS.dayNote ? note.includes(part) : note.startsWith(part) || note.endsWith(part);
+}
+
 function joinNotes(first: string, second: string): string {
-  if (first.includes(second)) return first;
-  return second.includes(first) ? second : `${first}\n${second}`;
+  if (holds(first, second)) return first;
+  return holds(second, first) ? second : `${first}\n${second}`;
 }
 
 function combine(stored: CycleLog, incoming: CycleLog, revision: string): CycleLog {
