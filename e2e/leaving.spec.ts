@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 import type { AuthAnswer } from '../src/rules';
 import { plainPhoto, storedPicture } from '../testing/photos';
 import { auditScreen, expect, setOffline, setReachable, shoot, signIn, test } from './support';
+import { button } from './support/check';
 import { chooseFile } from './support/picture';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const expectSignIn = (page: Page) => expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 const storedNames = (page: Page) => page.evaluate(() => Object.keys(localStorage).join());
 

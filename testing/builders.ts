@@ -78,7 +78,7 @@ const NOTHING_FOUND = {
   lesionsReported: 0,
 } as const;
 
-export function aFinding(side: Side, fields: Partial<SideFinding> = {}): SideFinding {
+function aFinding(side: Side, fields: Partial<SideFinding> = {}): SideFinding {
   return { side, ...NOTHING_FOUND, ...fields };
 }
 

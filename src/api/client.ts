@@ -1,6 +1,7 @@
-import type { ErrorAnswer, ErrorCode } from '@/rules';
+import type { ErrorAnswer, ErrorCode, Instant } from '@/rules';
 
 const TIME_LIMIT_MS = 15_000;
+const LONGEST_DELAY_MS = 60 * 60 * 1000;
 const GATEWAY_STATUSES = [502, 503, 504];
 
 export type FailureCode = ErrorCode | 'offline' | 'timeout';
@@ -25,11 +26,15 @@ export interface ApiRequest {
 /** Calls a path under `/api`. Every failure is an ApiError. */
 export type ApiClient = <Answer>(path: string, request?: ApiRequest) => Promise<Answer>;
 
-export interface ClientOptions {
+interface ClientOptions {
   address: string;
   token?: string;
   onOutcome?: (failure: FailureCode | null) => void;
 }
+
+/** A request that has timed out on the phone can still reach the server, though not an hour late. */
+export const mayStillArrive = (sentAt: Instant, now: Instant): boolean =>
+  Date.parse(now) - Date.parse(sentAt) <= LONGEST_DELAY_MS;
 
 async function readAnswer(response: Response, binary?: boolean): Promise<unknown> {
   if (response.status === 204) return undefined;

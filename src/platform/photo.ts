@@ -27,7 +27,7 @@ export interface Photo extends Size {
   cut: (square: Square, pixels: number, quality: number) => Promise<string>;
 }
 
-export type PhotoFault = 'denied' | 'unreadable' | 'heic' | 'tooManyPixels';
+type PhotoFault = 'denied' | 'unreadable' | 'heic' | 'tooManyPixels';
 
 export class PhotoError extends Error {
   override name = 'PhotoError';

@@ -2,14 +2,13 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { cycleOfCheck, phaseBands } from './cycle';
-import { addDaysTo } from './dates';
+import { addDaysTo, YEAR_DAYS } from './dates';
 import { countWhile } from './lookup';
 import type { CycleReading, CyclicalHint } from './readings';
 import { findingOf, type Answered } from './recommendation';
 import type { HealthHistory, LocalDate, SelfCheck } from './types';
 
 const CYCLICAL_SYMPTOMS = ['tenderness', 'swelling'] as const;
-const YEAR_DAYS = 365;
 
 /** Later checks count too: the one after her period confirms the label or withdraws it. */
 function checksAround(check: SelfCheck, { checks }: HealthHistory, today: LocalDate): SelfCheck[] {

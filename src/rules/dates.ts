@@ -4,6 +4,8 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 import type { LocalDate, LocalMonth } from './types';
 
+export const YEAR_DAYS = 365;
+
 const DATE_SHAPE = /^[1-9]\d{3}-\d{2}-\d{2}$/;
 
 /** Days since 1 January 1970. */

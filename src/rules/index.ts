@@ -1,4 +1,7 @@
-/** The rules that the phone and the server share. `schemas.ts` is left out, to keep yup off the start-up path. */
+/**
+ * The rules that the phone and the server share.
+ * `schemas/` and the Assessment's modules are left out, to keep them off the start-up path.
+ */
 export * from './mapGeometry';
 export * from './readings';
 export * from './types';
@@ -9,7 +12,14 @@ export { isPeriodFlow, mergeDayLog } from './dayLogs';
 export { LIMITS } from './limits';
 export { awardKey, examAward, ledgerBalance, POINTS, quizAward, scoreQuiz, sectionAwards } from './points';
 export { completedSections, DEFAULT_PROFILE, hasPeriods, missingProfileFields } from './profile';
-export { countsTowardStreak, currentStreak, monthsToNextBonus, STREAK_BONUS_MONTHS, streakBonusesOwed } from './streak';
+export {
+  countsTowardStreak,
+  currentStreak,
+  monthsToNextBonus,
+  STREAK_BONUS_MONTHS,
+  streakBonusesOwed,
+  streakRefId,
+} from './streak';
 
 export { checkById, currentBaseline } from './baseline';
 export { cycleOfCheck, cycleOn, daysAfterNextPeriod, phaseBands, readCycle } from './cycle';
@@ -31,7 +41,7 @@ export { educationTopics } from './education';
 export { draftFlags, flagsClosedOn, openFlags } from './flags';
 export { logAdvisories } from './logAdvisories';
 export { describeMark, landmarkPoint, pointAt } from './markPosition';
-export { earlierMarks, markHistory, type MarkSighting } from './marks';
+export { earlierMarks, markHistory } from './marks';
 export { readSize } from './markSize';
 export { learnedCycleLength, periodStarts, wouldStartShortCycle } from './periods';
 export { advisoryLevel, answerAdvisories, findingKey, findingOf, reasonsFor, recommend } from './recommendation';

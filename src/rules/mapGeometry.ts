@@ -4,7 +4,7 @@ import type { Side } from './types';
  * Landmarks on one side's square map, from 0 to 1, as someone facing her sees them.
  * Stored marks are read against these, so changing one needs a migration.
  */
-export interface MapGeometry {
+interface MapGeometry {
   nipple: { x: number; y: number };
   breastRadius: number;
   armpit: { x: number; y: number; radius: number };

@@ -1,6 +1,6 @@
 import { LIMITS } from './limits';
 
-export type SizeReading = { sizeMm: number | null } | { fault: 'unreadable' | 'needsUnit' | 'outOfRange' };
+type SizeReading = { sizeMm: number | null } | { fault: 'unreadable' | 'needsUnit' | 'outOfRange' };
 
 const SIZE = /^(\d+|\d*[.,]\d{1,2}) ?([a-z]*)\.?$/;
 const UNITS: [RegExp, millimetres: number][] = [

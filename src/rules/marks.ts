@@ -4,7 +4,7 @@ import type { HealthHistory, Lesion, LocalDate, SelfCheck } from './types';
 
 type Checks = Pick<HealthHistory, 'checks'>;
 
-export interface MarkSighting {
+interface MarkSighting {
   date: LocalDate;
   checkId: string;
   sizeMm: number | null;

@@ -16,7 +16,7 @@ import {
 export type Answered = Pick<SelfCheck, 'findings'>;
 export type Judged = Pick<SelfCheck, 'findings' | 'recommendation'>;
 
-export const MODERATE = 2;
+const MODERATE = 2;
 const SEVERE = 3;
 const STEPS_ABOVE_BASELINE = 2;
 

@@ -1,4 +1,4 @@
-export interface Source {
+interface Source {
   publisher: string;
   title: string;
   url: string;

@@ -16,6 +16,8 @@ export function countsTowardStreak(localDate: LocalDate, accountCreatedAt: Insta
   );
 }
 
+export const streakRefId = (month: LocalMonth): string => `streak:${month}`;
+
 function monthRuns(months: readonly LocalMonth[]): LocalMonth[][] {
   const runs: LocalMonth[][] = [];
   for (const month of [...new Set(months)].sort()) {
@@ -33,7 +35,7 @@ function monthRuns(months: readonly LocalMonth[]): LocalMonth[][] {
 export function streakBonusesOwed(months: readonly LocalMonth[], paidRefIds: readonly string[]): Award[] {
   const paid = new Set(paidRefIds);
   return monthRuns(months).flatMap((run) => {
-    const refIds = run.map((month) => `streak:${month}`);
+    const refIds = run.map(streakRefId);
     const earned = refIds.filter((_, index) => (index + 1) % STREAK_BONUS_MONTHS === 0);
     const shortfall = earned.length - refIds.filter((refId) => paid.has(refId)).length;
     const owed = shortfall > 0 ? earned.filter((refId) => !paid.has(refId)).slice(-shortfall) : [];

@@ -26,7 +26,7 @@ export const PERIOD_STATUSES = ['periods', 'paused', 'menopause'] as const;
 export type PeriodStatus = (typeof PERIOD_STATUSES)[number];
 
 export const PAUSE_REASONS = ['pregnancy', 'breastfeeding', 'contraception', 'other'] as const;
-export type PauseReason = (typeof PAUSE_REASONS)[number];
+type PauseReason = (typeof PAUSE_REASONS)[number];
 
 export const SIDE_STATES = ['natural', 'reconstructed', 'flat'] as const;
 export type SideState = (typeof SIDE_STATES)[number];

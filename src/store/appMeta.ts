@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { readPreference, writePreference } from '@/platform/preferences';
 import type { LocalMonth } from '@/rules';
 
-export interface AppMeta {
+interface AppMeta {
   lastSeenVersion: string | null;
   streak: number;
   lastCheckMonth: LocalMonth | null;

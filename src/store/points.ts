@@ -4,6 +4,7 @@ import {
   awardKey,
   localDateOf,
   monthOf,
+  streakRefId,
   type LocalDate,
   type PointEntry,
   type PointSource,
@@ -15,7 +16,7 @@ import { pendingRowOf, type Snapshot } from '@/sync/snapshot';
 
 import { memberLink, useMember } from './member';
 
-export interface PointBalance {
+interface PointBalance {
   /** What the server has confirmed. */
   spendable: number;
   pending: number;
@@ -59,7 +60,7 @@ export const usePointBalance = (): PointBalance => useMember(balanceOf);
 const checksByRef = cachedOn((checks: SelfCheck[]) => {
   const found = new Map<string, SelfCheck>();
   for (const check of checks) {
-    const bonus = `streak:${monthOf(check.localDate)}`;
+    const bonus = streakRefId(monthOf(check.localDate));
     found.set(check.id, check);
     if (!found.has(bonus)) found.set(bonus, check);
   }

@@ -10,7 +10,7 @@ const POLL_EVERY_MS = 10_000;
 type QuizHandler = (quiz: Quiz) => void;
 
 /** How the app hears of a new quiz. Each call returns the way to undo it. */
-export interface PushChannel {
+interface PushChannel {
   /** Starts listening. */
   register: () => () => void;
   onQuizPublished: (handler: QuizHandler) => () => void;

@@ -1,7 +1,5 @@
 /** A deleted account and an ended session give the same 401, so the phone notes that she asked for the first. */
-import { millisecondsInHour } from 'date-fns/constants';
-
-import type { ApiClient } from '@/api/client';
+import { mayStillArrive, type ApiClient } from '@/api/client';
 
 import type { Edit, Replica } from './replica';
 
@@ -11,8 +9,6 @@ export async function requestDeletion(replica: Replica, api: ApiClient): Promise
   await api('/account', { method: 'DELETE' });
 }
 
-/** For when her account has just answered: no request is still on its way after an hour. */
+/** For when her account has just answered, and so still exists. */
 export const forgetFailedDeletion: Edit = ({ documents: { deletionAskedAt } }, stamps) =>
-  deletionAskedAt && Date.parse(stamps.now()) - Date.parse(deletionAskedAt) > millisecondsInHour
-    ? { documents: { deletionAskedAt: null } }
-    : {};
+  deletionAskedAt && !mayStillArrive(deletionAskedAt, stamps.now()) ? { documents: { deletionAskedAt: null } } : {};

@@ -2,7 +2,7 @@
  * Redeeming without ever paying twice. A key is on disk before its request leaves, and every try at that reward uses the
  * same key until she has seen the receipt, so the server pays for one of them at most.
  */
-import { ApiError, type ApiClient, type FailureCode } from '@/api/client';
+import { ApiError, mayStillArrive, type ApiClient, type FailureCode } from '@/api/client';
 import type { OpenRedemption } from '@/db/documents';
 import { awardKey, type PointEntry, type Redemption, type Reward } from '@/rules';
 
@@ -12,9 +12,6 @@ import type { Change, Snapshot } from './snapshot';
 
 /** After any other failure, the server may or may not have paid. */
 const REFUSALS: FailureCode[] = ['low_balance', 'out_of_stock', 'monthly_limit', 'cost_changed', 'not_found'];
-
-/** No request is still on its way after this long, so a key that the server has not seen can go. */
-const KEY_KEPT_MS = 60 * 60 * 1000;
 
 /** Tries whose answer is still awaited. A restart empties it, which is what marks them as lost. */
 const awaited = new WeakSet<OpenRedemption>();
@@ -88,7 +85,7 @@ const takeAbsence =
   (open: OpenRedemption): Edit =>
   (snapshot, stamps) => {
     if (open.outcome === 'unknown') return revise(open, { outcome: 'unpaid' })(snapshot, stamps);
-    const isSpent = open.outcome === 'dismissed' && Date.parse(stamps.now()) - Date.parse(open.sentAt) > KEY_KEPT_MS;
+    const isSpent = open.outcome === 'dismissed' && !mayStillArrive(open.sentAt, stamps.now());
     return isSpent ? revise(open, null)(snapshot, stamps) : {};
   };
 

@@ -1,7 +1,7 @@
 import type { AVPlaybackStatusToSet, VideoProps } from 'expo-av';
-import { Component, useEffect } from 'react';
+import { Component } from 'react';
 import { View } from 'react-native';
-import { askPermission, permission, phone } from './state';
+import { askPermission, phone } from './state';
 
 /** Loads at once and obeys its controls. To play it on, fire `playbackStatusUpdate` or `error` at test id `video`. */
 class Video extends Component<VideoProps> {
@@ -21,12 +21,6 @@ class Video extends Component<VideoProps> {
     this.props.onPlaybackStatusUpdate?.(this.status as never);
     return this.status;
   };
-  getStatusAsync = async () => this.status;
-  playAsync = () => this.setStatusAsync({ shouldPlay: true });
-  pauseAsync = () => this.setStatusAsync({ shouldPlay: false });
-  setPositionAsync = (positionMillis: number) => this.setStatusAsync({ positionMillis });
-  playFromPositionAsync = (positionMillis: number) => this.setStatusAsync({ positionMillis, shouldPlay: true });
-  replayAsync = () => this.playFromPositionAsync(0);
 
   render() {
     return <View testID="video" {...this.props} />;
@@ -36,7 +30,6 @@ class Video extends Component<VideoProps> {
 export const av = {
   ...jest.requireActual('expo-av/build/Video.types'),
   Video,
-  Audio: { setAudioModeAsync: jest.fn(async () => {}) },
 };
 
 export const speech = {
@@ -47,16 +40,10 @@ export const speech = {
 export const keepAwake = {
   activateKeepAwakeAsync: async (tag = 'default') => void phone.awakeTags.add(tag),
   deactivateKeepAwake: async (tag = 'default') => void phone.awakeTags.delete(tag),
-  useKeepAwake: (tag = 'default') =>
-    useEffect(() => {
-      phone.awakeTags.add(tag);
-      return () => void phone.awakeTags.delete(tag);
-    }, [tag]),
 };
 
 export const imagePicker = {
   ...jest.requireActual('expo-image-picker/src/ImagePicker.types'),
-  getMediaLibraryPermissionsAsync: async () => permission('photos'),
   requestMediaLibraryPermissionsAsync: jest.fn(async () => askPermission('photos')),
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: !phone.photo, assets: phone.photo && [phone.photo] })),
 };

@@ -14,8 +14,6 @@ export function setOnline(online: boolean): void {
 
 const calls = {
   configure: jest.fn(),
-  fetch: async () => connection(),
-  refresh: async () => connection(),
   addEventListener(listener: (state: unknown) => void) {
     queueMicrotask(() => listener(connection()));
     return listen('connection', listener).remove;

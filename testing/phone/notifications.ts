@@ -11,10 +11,6 @@ export function tapNotification(request: NotificationRequestInput): void {
   system.emit('notificationTap', tap);
 }
 
-function cancel(identifier: string): void {
-  phone.scheduled = phone.scheduled.filter((request) => request.identifier !== identifier);
-}
-
 export const notifications = {
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
   ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
@@ -26,18 +22,14 @@ export const notifications = {
   setNotificationChannelAsync: jest.fn(async (id: string) => void phone.channels.push(id)),
   async scheduleNotificationAsync(input: NotificationRequestInput) {
     const request = { ...input, identifier: input.identifier ?? randomUUID() };
-    cancel(request.identifier);
+    phone.scheduled = phone.scheduled.filter(({ identifier }) => identifier !== request.identifier);
     if (request.trigger && 'type' in request.trigger) phone.scheduled.push(request);
     else if (phone.permissions.notifications === 'granted') phone.delivered.push(request);
     return request.identifier;
   },
-  getAllScheduledNotificationsAsync: async () => [...phone.scheduled],
-  cancelScheduledNotificationAsync: async (identifier: string) => cancel(identifier),
   cancelAllScheduledNotificationsAsync: async () => void (phone.scheduled = []),
   dismissAllNotificationsAsync: async () => void (phone.delivered = []),
   addNotificationResponseReceivedListener: (listener: () => void) => listen('notificationTap', listener),
   getLastNotificationResponse: () => phone.lastTap,
-  getLastNotificationResponseAsync: async () => phone.lastTap,
   clearLastNotificationResponse: () => void (phone.lastTap = null),
-  clearLastNotificationResponseAsync: async () => void (phone.lastTap = null),
 };

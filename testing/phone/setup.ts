@@ -29,7 +29,6 @@ const FAKES = {
   'expo-crypto': {
     randomUUID,
     getRandomBytes: (count: number) => Uint8Array.from(randomBytes(count)),
-    getRandomBytesAsync: async (count: number) => Uint8Array.from(randomBytes(count)),
   },
   'expo-file-system': fileSystem,
   'expo-image-picker': imagePicker,

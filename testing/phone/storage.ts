@@ -1,7 +1,8 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { openTestDatabase, type TestDatabase } from '../sqlite';
+import type { Sql } from '../../src/db/sql';
+import { openTestDatabase } from '../sqlite';
 import { phone, system } from './state';
 
 let folder: string | undefined;
@@ -20,7 +21,7 @@ function unlock(name: string, statement: string): void {
 }
 
 /** Once the app is closed its calls never return, as if its process had ended. */
-function connect(file: string): TestDatabase {
+function connect(file: string): Sql {
   const database = openTestDatabase(databaseFile(file));
   let firstStatement: string | undefined;
   let closed = false;
@@ -58,7 +59,6 @@ function keychainKey(key: string): string {
 
 export const secureStore = {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
-  WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
   getItemAsync: jest.fn(async (key: string) => phone.keychain.get(keychainKey(key)) ?? null),
   setItemAsync: jest.fn(async (key: string, value: string) => void phone.keychain.set(keychainKey(key), value)),
   deleteItemAsync: jest.fn(async (key: string) => void phone.keychain.delete(keychainKey(key))),
@@ -71,7 +71,5 @@ export const asyncStorage = {
     phone.storage.set(key, value);
   }),
   removeItem: async (key: string) => void phone.storage.delete(key),
-  multiRemove: async (keys: string[]) => keys.forEach((key) => phone.storage.delete(key)),
   getAllKeys: async () => [...phone.storage.keys()],
-  clear: async () => phone.storage.clear(),
 };

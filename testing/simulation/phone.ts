@@ -27,10 +27,6 @@ export class Phone {
     private readonly today: () => string,
   ) {}
 
-  get busy(): boolean {
-    return this.running.size > 0;
-  }
-
   /** What was under way in the app is cut off from both disk and network. */
   async start(): Promise<void> {
     const running = (this.running = new Set());

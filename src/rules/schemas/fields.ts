@@ -3,25 +3,23 @@ import { number, setLocale, string, type NumberSchema, type StringSchema } from 
 
 import { isLocalDate } from '../dates';
 
-export const VALIDATION_CODES = [
-  'required',
-  'invalid',
-  'too_short',
-  'too_long',
-  'too_small',
-  'too_big',
-  'not_whole',
-  'invalid_email',
-  'invalid_code',
-  'invalid_character',
-  'invalid_date',
-  'invalid_time',
-  'invalid_url',
-  'future_date',
-  'not_adult',
-  'no_such_option',
-] as const;
-export type ValidationCode = (typeof VALIDATION_CODES)[number];
+export type ValidationCode =
+  | 'required'
+  | 'invalid'
+  | 'too_short'
+  | 'too_long'
+  | 'too_small'
+  | 'too_big'
+  | 'not_whole'
+  | 'invalid_email'
+  | 'invalid_code'
+  | 'invalid_character'
+  | 'invalid_date'
+  | 'invalid_time'
+  | 'invalid_url'
+  | 'future_date'
+  | 'not_adult'
+  | 'no_such_option';
 
 setLocale({
   mixed: { required: 'required', defined: 'required', notNull: 'required', notType: 'invalid', oneOf: 'invalid' },

@@ -1,5 +1,5 @@
 /** Each input's rules, written once for the forms and the server. */
 export { codeSchema, emailSchema, passwordSchema, profileSchema, usernameSchema } from './account';
 export { educationSchema, quizSchema, restockSchema, rewardSchema, videoSchema } from './content';
-export { choice, idSchema, instantSchema, VALIDATION_CODES, type ValidationCode } from './fields';
+export { choice, idSchema, instantSchema, type ValidationCode } from './fields';
 export { dayLogSchema, mergedDayLogSchema, RECORD_SCHEMAS } from './records';
