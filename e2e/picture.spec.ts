@@ -4,6 +4,7 @@ import {
   allOver,
   blocks,
   cameraPhoto,
+  clearPicture,
   noise,
   plainPhoto,
   quartersOf,
@@ -12,9 +13,9 @@ import {
   type Colour,
 } from '../testing/photos';
 import { auditScreen, expect, setOffline, setReachable, shoot, signIn, test } from './support';
+import { button } from './support/check';
 import { chooseFile, watchUploads } from './support/picture';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const preview = (page: Page) => page.getByRole('img', { name: 'Your photo as it will look in its circle' });
 const initials = (page: Page) => page.getByRole('img', { name: /^Your initials/ });
 const openEditor = (page: Page) => button(page, /^(Add|Edit) picture/).click();
@@ -40,12 +41,7 @@ async function expectStored(url: string, token: string, colours: Colour[] | null
   await expect.poll(stored, { timeout: 20_000 }).toEqual(colours);
 }
 
-test('she picks, replaces and removes her picture, and Home and a second device follow', async ({
-  page,
-  api,
-  member,
-  newDevice,
-}) => {
+test('Home and a second device follow her picture as it changes', async ({ page, api, member, newDevice }) => {
   await signIn(page, member, '/profile');
   await expect(initials(page)).toHaveText('M');
   await openEditor(page);
@@ -77,6 +73,7 @@ test('she picks, replaces and removes her picture, and Home and a second device 
   await shoot(page, 'picture');
   await button(page, 'Remove picture').click();
   await auditScreen(page);
+  await shoot(page, 'picture-remove');
   await button(page, 'Remove').click();
   await expect(initials(page)).toBeVisible();
   await expectStored(api.url, member.token, null);
@@ -128,6 +125,7 @@ test('cancelling, or a file that cannot be used, leaves her picture as it was', 
     await expect(page.getByRole('alert'), name).toContainText(cause);
   }
   await auditScreen(page);
+  await shoot(page, 'picture-unusable');
 
   await chooseFile(page, await plainPhoto('red'));
   await expect(preview(page)).toBeVisible();
@@ -200,13 +198,12 @@ test('all eight EXIF orientations leave the device upright, with no place or cam
 test('huge, long, tiny, transparent and noisy photos all become a small square', async ({ page, member }) => {
   const uploads = await watchUploads(page);
   await signIn(page, member, '/profile');
-  const clear = { width: 600, height: 600, channels: 4, background: { r: 0, g: 0, b: 0, alpha: 0 } } as const;
   const photos = [
     ['48-megapixels.jpg', cameraPhoto(6, 6000, 8000), 512, UPRIGHT],
     ['panorama.jpg', blocks(['red', 'green', 'blue'], 3, 14_000, 2000).jpeg().toBuffer(), 512, allOver('green')],
     ['tiny.png', blocks(UPRIGHT, 2, 32, 32).png().toBuffer(), 32, UPRIGHT],
     ['one-pixel.png', blocks(['blue'], 1, 1, 1).png().toBuffer(), 1, allOver('blue')],
-    ['transparent.png', sharp({ create: clear }).png().toBuffer(), 512, allOver('white')],
+    ['transparent.png', clearPicture(), 512, allOver('white')],
     ['noise.png', noise(512, 512).png().toBuffer(), 512, null],
   ] as const;
   for (const [index, [name, photo, side, colours]] of photos.entries()) {

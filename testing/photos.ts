@@ -25,6 +25,8 @@ export function blocks(colours: Colour[], across: number, width: number, height:
 
 export const plainPhoto = (colour: Colour): Promise<Buffer> => blocks([colour], 1, 800, 600).jpeg().toBuffer();
 
+export const clearPicture = (): Promise<Buffer> => blocks(['black'], 1, 600, 600).ensureAlpha(0).png().toBuffer();
+
 /** For each EXIF orientation, the order in which a camera stores the blocks of `UPRIGHT`. */
 const STORED_ORDERS = ['0123', '1032', '3210', '2301', '0213', '1302', '3120', '2031'];
 

@@ -1,5 +1,10 @@
 /** What the phone's photo library and its browser twin have in common. */
 
+import { palettes } from '@/theme';
+
+/** What shows through a transparent picture, in either appearance. The server fills it in with the same. */
+export const PICTURE_GROUND = palettes.light.card;
+
 /** Room for a 64-megapixel photo and a phone's widest panorama. */
 export const MOST_MEGAPIXELS = 70;
 
@@ -21,9 +26,9 @@ export interface Square {
 
 /** An upright, reduced copy of the photo that she picked. It lives in memory only, and holds nothing but pixels. */
 export interface Photo extends Size {
-  /** All of it, as a base64 JPEG. */
+  /** All of it, encoded as base64. */
   preview: string;
-  /** A square of it as a base64 JPEG, `pixels` wide. */
+  /** A square of it encoded likewise, `pixels` wide. */
   cut: (square: Square, pixels: number, quality: number) => Promise<string>;
 }
 
@@ -35,6 +40,10 @@ export class PhotoError extends Error {
   constructor(readonly fault: PhotoFault) {
     super(fault);
   }
+}
+
+export function refuseAsUnreadable(): never {
+  throw new PhotoError('unreadable');
 }
 
 /** Refuses before decoding, which is what would exhaust the memory. */

@@ -1,9 +1,9 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext, type ImageRef } from 'expo-image-manipulator';
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import { checkSize, PhotoError, PREVIEW_QUALITY, workingSize, type Photo } from './photo';
+import { checkSize, PhotoError, PREVIEW_QUALITY, refuseAsUnreadable, workingSize, type Photo } from './photo';
 
 const ANDROID_13 = 33;
 
@@ -17,24 +17,27 @@ async function mayOpenLibrary(): Promise<boolean> {
 const render = (context: ImageManipulatorContext): Promise<ImageRef> =>
   context.renderAsync().finally(() => context.release());
 
-async function toJpeg(image: ImageRef, quality: number): Promise<string> {
-  const { uri, base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality, base64: true });
+/** Android's JPEG encoder turns transparency black, where iOS's turns it white. WebP keeps it. */
+const formatFor = ({ mimeType }: ImagePickerAsset): SaveFormat =>
+  Platform.OS === 'android' && mimeType !== 'image/jpeg' ? SaveFormat.WEBP : SaveFormat.JPEG;
+
+async function encode(image: ImageRef, format: SaveFormat, quality: number): Promise<string> {
+  const { uri, base64 } = await image.saveAsync({ format, compress: quality, base64: true });
   new File(uri).delete();
-  if (!base64) throw new PhotoError('unreadable');
-  return base64;
+  return base64 ?? refuseAsUnreadable();
 }
 
 /** The manipulator turns a photo upright as it loads, so only then are its width and height certain. */
-async function openPhoto(uri: string): Promise<Photo> {
-  const whole = await render(ImageManipulator.manipulate(uri));
+async function openPhoto(uri: string, format: SaveFormat): Promise<Photo> {
+  const whole = await render(ImageManipulator.manipulate(uri)).catch(refuseAsUnreadable);
   const size = workingSize(whole);
   const working = await render(ImageManipulator.manipulate(whole).resize(size)).finally(() => whole.release());
   return {
     ...size,
-    preview: await toJpeg(working, PREVIEW_QUALITY),
+    preview: await encode(working, format, PREVIEW_QUALITY),
     cut: async ({ x, y, side }, pixels, quality) => {
       const square = ImageManipulator.manipulate(working).crop({ originX: x, originY: y, width: side, height: side });
-      return toJpeg(await render(square.resize({ width: pixels, height: pixels })), quality);
+      return encode(await render(square.resize({ width: pixels, height: pixels })), format, quality);
     },
   };
 }
@@ -46,7 +49,7 @@ export async function pickPhoto(): Promise<Photo | null> {
   if (!asset) return null;
   try {
     checkSize(asset);
-    return await openPhoto(asset.uri);
+    return await openPhoto(asset.uri, formatFor(asset));
   } finally {
     // The picker's copy in the cache still says where the photo was taken.
     new File(asset.uri).delete();

@@ -1,7 +1,14 @@
 /** Expo's picker never answers for a file that is not a picture, and its manipulator resizes in slow JavaScript. */
-import { palettes } from '@/theme';
-
-import { checkSize, PhotoError, PREVIEW_QUALITY, workingSize, type Photo, type Size } from './photo';
+import {
+  checkSize,
+  PhotoError,
+  PICTURE_GROUND,
+  PREVIEW_QUALITY,
+  refuseAsUnreadable,
+  workingSize,
+  type Photo,
+  type Size,
+} from './photo';
 
 function chooseFile(): Promise<File | undefined> {
   const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*', hidden: true });
@@ -31,7 +38,7 @@ function paint(
   const context = canvas.getContext('2d');
   if (!context) throw new PhotoError('unreadable');
   // A JPEG has no transparency, and would show it as black.
-  context.fillStyle = palettes.light.card;
+  context.fillStyle = PICTURE_GROUND;
   context.fillRect(0, 0, size.width, size.height);
   context.imageSmoothingQuality = smoothing;
   draw(context);
@@ -47,7 +54,7 @@ export async function pickPhoto(): Promise<Photo | null> {
   if (!file) return null;
   checkSize(await measure(file));
 
-  const whole = await createImageBitmap(file);
+  const whole = await createImageBitmap(file).catch(refuseAsUnreadable);
   const size = workingSize(whole);
   // The quick filter is enough for halving, and takes half the time.
   const smoothing = size.width * 2 >= whole.width ? 'low' : 'high';

@@ -2,6 +2,7 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { Platform } from 'react-native';
 import sharp, { type Sharp } from 'sharp';
 import { phone } from './state';
 
@@ -17,8 +18,8 @@ function cacheFile(bytes: Buffer): string {
 export const cachedFiles = (): string[] => readdirSync(cache);
 
 /** The picker answers with a copy of this in the cache. */
-export function offerPhoto(bytes: Buffer, size = { width: 900, height: 1200 }): void {
-  phone.photo = { uri: cacheFile(bytes), ...size };
+export function offerPhoto(bytes: Buffer, facts: typeof phone.photo = {}): void {
+  phone.photo = { uri: cacheFile(bytes), width: 900, height: 1200, mimeType: 'image/jpeg', ...facts };
 }
 
 function manipulate(source: string | { bytes: Buffer }) {
@@ -41,11 +42,11 @@ function manipulate(source: string | { bytes: Buffer }) {
     async renderAsync() {
       const bytes = await bitmap;
       const { width, height } = await sharp(bytes).metadata();
-      async function saveAsync({ compress }: { compress: number }) {
-        const jpeg = await sharp(bytes)
-          .jpeg({ quality: compress * 100 })
-          .toBuffer();
-        return { uri: cacheFile(jpeg), base64: jpeg.toString('base64') };
+      async function saveAsync({ format, compress }: { format: 'jpeg' | 'webp'; compress: number }) {
+        const background = Platform.OS === 'android' ? 'black' : 'white';
+        const picture = format === 'jpeg' ? sharp(bytes).flatten({ background }) : sharp(bytes);
+        const file = await picture.toFormat(format, { quality: compress * 100 }).toBuffer();
+        return { uri: cacheFile(file), base64: file.toString('base64') };
       }
       return { bytes, width, height, saveAsync, release() {} };
     },
@@ -70,7 +71,10 @@ class PhoneFileReader {
 }
 
 jest.doMock('expo-file-system', () => ({ File }));
-jest.doMock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } }));
+jest.doMock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
+}));
 
 const NodeFormData = FormData;
 const PhoneFormData = require('react-native/Libraries/Network/FormData').default;

@@ -1,34 +1,34 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { t } from '@/i18n';
-import { jpegUri } from '@/platform/jpeg';
 import { usePicture, useUsername } from '@/store/identity';
 import { useColors } from '@/theme';
 
 import { initialsOf } from './initials';
+import { PictureFill } from './PictureFill';
 
 const INITIALS_SHARE = 0.38;
 
 /** Her picture in a circle, or her initials when she has none. */
 export function Avatar({ size }: { size: number }): ReactElement {
   const colors = useColors();
-  const jpeg = usePicture();
+  const picture = usePicture();
   const initials = initialsOf(useUsername());
   return (
     <View
       accessible
       role="img"
-      aria-label={jpeg ? t('profile.picture.yours') : t('profile.picture.initials', { initials })}
+      aria-label={picture ? t('profile.picture.yours') : t('profile.picture.initials', { initials })}
       testID="avatar"
       style={[
         styles.circle,
         { width: size, height: size, borderRadius: size / 2, backgroundColor: colors.primaryTint },
       ]}
     >
-      {jpeg ? (
-        <Image aria-hidden source={{ uri: jpegUri(jpeg) }} style={StyleSheet.absoluteFill} />
+      {picture ? (
+        <PictureFill picture={picture} />
       ) : (
         <AppText
           bold

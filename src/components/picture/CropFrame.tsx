@@ -1,14 +1,14 @@
-import { useMemo, type ReactElement } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Svg, { Circle } from 'react-native-svg';
 
 import { t } from '@/i18n';
-import { jpegUri } from '@/platform/jpeg';
 import type { Photo, Square } from '@/platform/photo';
 import { radius, space, useColors } from '@/theme';
 
 import { moveSquare, zoomSquare } from './crop';
+import { PictureFill } from './PictureFill';
 
 const WIDEST_FRAME = 320;
 /** Leaves the buttons in sight on a short phone. */
@@ -27,7 +27,6 @@ export function CropFrame({ photo, square, onChange }: CropProps): ReactElement 
   const frame = Math.round(Math.min(WIDEST_FRAME, width - 2 * space.xl, height * SHARE_OF_HEIGHT));
   const scale = frame / square.side;
   const centre = frame / 2;
-  const source = useMemo(() => ({ uri: jpegUri(photo.preview) }), [photo]);
   const placing = {
     left: -square.x * scale,
     top: -square.y * scale,
@@ -54,7 +53,7 @@ export function CropFrame({ photo, square, onChange }: CropProps): ReactElement 
           style={[styles.frame, { width: frame, height: frame }]}
         >
           <View style={[styles.photo, placing]}>
-            <Image aria-hidden source={source} fadeDuration={0} style={StyleSheet.absoluteFill} />
+            <PictureFill picture={photo.preview} />
           </View>
           <Svg width={frame} height={frame} style={StyleSheet.absoluteFill}>
             <Circle cx={centre} cy={centre} r={frame} fill="none" stroke={colors.scrim} strokeWidth={frame} />

@@ -9,7 +9,7 @@ import { openSystemSettings } from '@/platform/settings';
 /** Why the photo that she tried to pick cannot be used. */
 export function PhotoNotice({ error }: { error: unknown }): ReactElement | null {
   if (!error) return null;
-  const fault = error instanceof PhotoError ? error.fault : 'unreadable';
+  const fault = error instanceof PhotoError ? error.fault : 'failed';
   const text = t(`profile.picture.faults.${fault}`, { megapixels: MOST_MEGAPIXELS });
   if (fault !== 'denied') return <Notice tone="danger" icon="alert-circle" text={text} alert />;
   return (

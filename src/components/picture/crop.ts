@@ -33,10 +33,10 @@ export function zoomSquare(size: Size, square: Square, factor: number): Square {
 export async function cutPicture(photo: Photo, { x, y, side }: Square): Promise<string> {
   const whole = { x: Math.floor(x), y: Math.floor(y), side: Math.floor(side) };
   const pixels = Math.min(whole.side, LIMITS.avatarPixels);
-  let jpeg = '';
+  let picture = '';
   for (const quality of QUALITIES) {
-    jpeg = await photo.cut(whole, pixels, quality);
-    if (jpeg.length * BYTES_PER_BASE64_CHARACTER <= MOST_BYTES) break;
+    picture = await photo.cut(whole, pixels, quality);
+    if (picture.length * BYTES_PER_BASE64_CHARACTER <= MOST_BYTES) break;
   }
-  return jpeg;
+  return picture;
 }

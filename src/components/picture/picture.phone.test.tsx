@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchApp, phone, standIn } from '../../../testing/phone';
 import { cachedFiles, offerPhoto, sendFormsAsAPhone } from '../../../testing/phone/pictures';
-import { cameraPhoto, quartersOf, storedPicture, UPRIGHT } from '../../../testing/photos';
+import { allOver, cameraPhoto, clearPicture, quartersOf, storedPicture, UPRIGHT } from '../../../testing/photos';
 
 const press = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 
@@ -54,8 +54,8 @@ test('a picked photo is uploaded upright, leaves no file behind, and reaches a n
   expect(await screen.findByLabelText('Your picture')).toBeOnTheScreen();
 });
 
-test('a damaged or oversized photo is refused with its cause, and its copy is deleted', async () => {
-  await openEditor();
+test('an unusable photo is refused with its cause, and a transparent one ends on white', async () => {
+  const { api, member } = await openEditor();
   offerPhoto(Buffer.from('not a picture'));
   await press('Choose a photo');
   expect(await screen.findByText(/not a picture, or it is damaged/)).toBeOnTheScreen();
@@ -64,4 +64,10 @@ test('a damaged or oversized photo is refused with its cause, and its copy is de
   await press('Choose a photo');
   expect(await screen.findByText(/more than 70 megapixels/)).toBeOnTheScreen();
   expect(cachedFiles()).toEqual([]);
+
+  offerPhoto(await clearPicture(), { mimeType: 'image/png' });
+  await press('Choose a photo');
+  await press('Save');
+  await waitFor(async () => expect(await storedPicture(api.url, member.token)).not.toBeNull());
+  expect(await quartersOf((await storedPicture(api.url, member.token))!)).toEqual(allOver('white'));
 });
