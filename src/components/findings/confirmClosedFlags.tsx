@@ -1,22 +1,18 @@
 import { ask } from '@/components/ui/ask';
 import { t } from '@/i18n';
 import { newId, now, today } from '@/platform/stamps';
-import { openFlags, type RedFlag } from '@/rules';
 import { useMember } from '@/store/member';
 import type { Edit } from '@/sync/replica';
 import { applyChange } from '@/sync/snapshot';
 
 import { FlagAdvice } from './FlagAdvice';
+import { flagsLost } from './flagsLost';
 
 /** Where an edit to a day or to her profile would take a red flag away, repeats its advice and asks first. */
 export async function confirmClosedFlags(edit: Edit): Promise<boolean> {
   const before = useMember.getState();
   const after = applyChange(before, edit(before, { now, today, newId }));
-  const [open, remaining] = [openFlags(before.history, null, today()), openFlags(after.history, null, today())];
-  // Counted by kind, since filling in an earlier day moves a flag's key without closing it.
-  const countIn = (flags: RedFlag[], { finding }: RedFlag): number =>
-    flags.filter((flag) => flag.finding.code === finding.code).length;
-  const closed = open.filter((flag) => countIn(remaining, flag) < countIn(open, flag));
+  const closed = flagsLost(before.history, after.history, today());
   if (closed.length === 0) return true;
 
   const answer = await ask({

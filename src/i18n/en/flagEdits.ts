@@ -1,5 +1,5 @@
 export const flagEdits = {
   title: 'This removes a warning',
-  message: 'Go on only if the earlier entry was a mistake. If it was true, this advice still holds.',
+  message: 'Go on only if the earlier entry was a mistake. Otherwise this advice still holds.',
   confirm: 'It was a mistake',
 } as const;
