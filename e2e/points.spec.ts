@@ -21,6 +21,7 @@ test('acceptance 6: a check finished offline is +50 pending, then exactly one sy
   const member = await api.createMember({ profile: null });
   await signIn(page, member, '/points');
   await expect(page.getByText('No points yet')).toBeVisible();
+  await auditScreen(page);
   await shoot(page, 'points-empty');
   await setOffline(page, true);
 
@@ -77,17 +78,14 @@ test('every source earns offline, names itself, and opens what earned it', async
 
   await setOffline(page, false);
   await expectBalance(page, 195);
-  for (const [source, total] of Object.entries({ exam: '+150', questionnaire: '+10', quiz: '+5', streak: '+30' })) {
-    await expect(stat(page, `total-${source}`)).toContainText(total);
-  }
   await auditScreen(page);
   await shoot(page, 'points');
 
   for (const [filter, count, address] of [
-    ['Streaks', 1, `/report/${checkId}`],
-    ['Quizzes', 1, '/quiz/'],
-    ['Questionnaire', 1, '/profile-setup'],
-    ['Self-checks', 3, '/report/'],
+    ['Streaks +30', 1, `/report/${checkId}`],
+    ['Quizzes +5', 1, '/quiz/'],
+    ['Questionnaire +10', 1, '/edit-profile/about'],
+    ['Self-checks +150', 3, '/report/'],
   ] as const) {
     await choice(page, filter).click();
     await expect(entries(page)).toHaveCount(count);

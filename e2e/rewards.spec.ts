@@ -10,6 +10,7 @@ const REDEEM_CALL = '**/api/rewards/*/redeem';
 const BOOKMARK = 'Sample: bookmark';
 
 const redeemButton = (page: Page, title = BOOKMARK) => page.getByRole('button', { name: `Redeem ${title}` });
+const rewardCard = (page: Page, title = BOOKMARK) => page.getByTestId('reward').filter({ hasText: title });
 const debits = async (api: Api, member: Member) => (await serverLedger(api, member)).filter(([, amount]) => amount < 0);
 const redemptions = (api: Api) => api.admin<Redemption[]>('GET', '/redemptions');
 
@@ -57,7 +58,7 @@ test('acceptance 7: Redeem is disabled at 40, and at 60 leaves 10 and a redempti
   await button(page, 'See rewards').click();
   await expectBalance(page, 40);
   await expect(redeemButton(page)).toBeDisabled();
-  await expect(redeemButton(page)).toContainText('10 more points needed');
+  await expect(rewardCard(page)).toContainText('10 more points needed');
 
   await button(page, 'Back').click();
   await takeQuiz(/^Four questions/, true, true, true, true);
@@ -99,14 +100,14 @@ test('a disabled Redeem says why: points, stock, the monthly limit or no connect
     'Sample: pocket notebook': '40 more points needed',
   };
   for (const [title, reason] of Object.entries(reasons)) {
-    await expect(redeemButton(page, title)).toContainText(reason);
-    await expect(redeemButton(page, title)).toBeDisabled();
+    await expect(rewardCard(page, title)).toContainText(reason);
+    await expect(button(page, `Redeem ${title}, ${reason}`)).toBeDisabled();
   }
   await expect(redeemButton(page)).toBeEnabled();
   await auditScreen(page);
   await shoot(page, 'rewards');
   await setOffline(page, true);
-  await expect(redeemButton(page)).toContainText('Redeeming needs a connection');
+  await expect(rewardCard(page)).toContainText('Redeeming needs a connection');
   await expect(redeemButton(page)).toBeDisabled();
 });
 
@@ -141,6 +142,7 @@ test('after a lost reply she learns that it went through, and Redeem leads to th
   await setReachable(page, false);
   await request.abort();
   await expect(page.getByRole('alert')).toContainText([`Not confirmed yet: ${BOOKMARK}`]);
+  await auditScreen(page);
   await shoot(page, 'redeem-unknown');
 
   await setReachable(page, true);
@@ -216,5 +218,5 @@ test('the back office fulfils one and cancels another, and she is told of the re
   await shoot(page, 'receipt-cancelled');
   await button(page, 'Done').click();
   await choice(page, 'On offer').click();
-  await expect(page.getByTestId('reward').first()).toContainText('In stock99');
+  await expect(rewardCard(page)).toContainText('99 in stock');
 });

@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
@@ -9,6 +12,7 @@ import { currentStreak, monthsToNextBonus, POINTS, PROFILE_SECTIONS, STREAK_BONU
 import { useHistory } from '@/store/member';
 import { useEntries } from '@/store/points';
 import { useToday } from '@/store/today';
+import { space } from '@/theme';
 
 import { Goal } from './Goal';
 import { SOURCE_ICONS } from './sourceIcons';
@@ -41,12 +45,19 @@ export function EarnMore(): ReactElement {
           detail={t('points.earn.quizDetail', { points: POINTS.quiz })}
           onPress={() => router.push('/quizzes')}
         />
-        <Goal
-          label={t('points.earn.streak', { count: monthsLeft, points: POINTS.streak })}
-          value={STREAK_BONUS_MONTHS - monthsLeft}
-          total={STREAK_BONUS_MONTHS}
-        />
+        <Row>
+          <Icon name={SOURCE_ICONS.streak} color="primary" />
+          <View style={styles.goal}>
+            <Goal
+              label={t('points.earn.streak', { count: monthsLeft, points: POINTS.streak })}
+              value={STREAK_BONUS_MONTHS - monthsLeft}
+              total={STREAK_BONUS_MONTHS}
+            />
+          </View>
+        </Row>
       </Card>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ goal: { flex: 1, marginLeft: space.xs } });

@@ -3,23 +3,20 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { ChoiceChips } from '@/components/ui/ChoiceGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { listPadding } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
 import { formatMonth } from '@/i18n/dates';
-import { awardKey, POINT_SOURCES, POINTS } from '@/rules';
+import { awardKey, POINT_SOURCES, POINTS, type PointSource } from '@/rules';
 import { useHistory } from '@/store/member';
 import { useEntries } from '@/store/points';
 import { space } from '@/theme';
 
 import { ledgerItems, type LedgerItem } from './ledgerItems';
 import { LedgerRow } from './LedgerRow';
-import { SourceTotals } from './SourceTotals';
-
-const FILTERS = ['all', ...POINT_SOURCES] as const;
+import { SourceFilter } from './SourceFilter';
 
 const keyOf = (item: LedgerItem): string => (typeof item === 'string' ? item : awardKey(item.entry));
 const typeOf = (item: LedgerItem): string => typeof item;
@@ -35,11 +32,14 @@ function renderItem({ item }: { item: LedgerItem }): ReactElement {
 
 /** The whole screen's list. Children scroll with it, above the history. */
 export function Ledger({ children }: { children: ReactNode }): ReactElement {
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const [chosen, setChosen] = useState<PointSource | null>(null);
   const entries = useEntries();
   const { checks } = useHistory();
+  const sources = POINT_SOURCES.filter((source) => entries.some((entry) => entry.source === source));
+  // A sync can withdraw a source's only pending entry.
+  const filter = sources.find((source) => source === chosen) ?? null;
   const items = useMemo(
-    () => ledgerItems(filter === 'all' ? entries : entries.filter(({ source }) => source === filter), checks),
+    () => ledgerItems(filter ? entries.filter(({ source }) => source === filter) : entries, checks),
     [entries, checks, filter],
   );
 
@@ -56,24 +56,11 @@ export function Ledger({ children }: { children: ReactNode }): ReactElement {
         <Column gap="md">
           {children}
           <Section title={t('points.ledger.title')}>
-            <SourceTotals />
-            <ChoiceChips
-              label={t('points.ledger.filter')}
-              choices={FILTERS.map((value) => ({ value, label: t(`points.sources.${value}`) }))}
-              value={filter}
-              onChange={setFilter}
-            />
+            {sources.length > 1 && <SourceFilter sources={sources} value={filter} onChange={setChosen} />}
           </Section>
         </Column>
       }
-      ListEmptyComponent={
-        <EmptyState
-          icon="star-outline"
-          text={
-            entries.length === 0 ? t('points.ledger.empty', { points: POINTS.exam }) : t('points.ledger.emptySource')
-          }
-        />
-      }
+      ListEmptyComponent={<EmptyState icon="star-outline" text={t('points.ledger.empty', { points: POINTS.exam })} />}
     />
   );
 }

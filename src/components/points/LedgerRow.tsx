@@ -18,7 +18,7 @@ import type { DatedEntry } from './ledgerItems';
 import { SOURCE_ICONS } from './sourceIcons';
 
 function originOf(entry: PointEntry): Href {
-  if (entry.source === 'questionnaire') return '/profile-setup';
+  if (entry.source === 'questionnaire') return `/edit-profile/${subjectOf(entry)}`;
   if (entry.source === 'quiz') return `/quiz/${entry.refId}`;
   if (entry.source === 'redemption') return `/redemption/${subjectOf(entry)}`;
   return `/report/${checkBehind(entry, useMember.getState().records.checks)?.id ?? entry.refId}`;
@@ -48,8 +48,9 @@ export function LedgerRow({ entry, date }: DatedEntry): ReactElement {
         <Row wrap spread gap="xs">
           <AppText variant="secondary" color="muted">
             {formatDate(date, 'short')}
+            {state === 'synced' && ` · ${stateInWords(state)}`}
           </AppText>
-          <EntryStateTag state={state} />
+          {state !== 'synced' && <EntryStateTag state={state} />}
         </Row>
         {refusal && <AppText variant="secondary">{refusal}</AppText>}
       </Column>

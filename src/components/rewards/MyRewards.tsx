@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { DownloadStatus } from '@/components/ui/DownloadStatus';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
@@ -17,8 +18,11 @@ function RedemptionCard({ id, title, status, createdAt }: Redemption): ReactElem
   const date = formatDate(localDateOf(new Date(createdAt)));
   const label = [title, date, t(`points.rewards.statuses.${status}`)].join(', ');
   return (
-    <Card testID="my-reward" gap="xs" action={{ label, onPress: () => router.push(`/redemption/${id}`) }}>
-      <AppText bold>{title}</AppText>
+    <Card testID="my-reward" action={{ label, onPress: () => router.push(`/redemption/${id}`) }}>
+      <Row spread>
+        <AppText bold>{title}</AppText>
+        <Icon name="chevron-forward" size={20} color="muted" />
+      </Row>
       <Row wrap spread>
         <AppText variant="secondary" color="muted">
           {date}

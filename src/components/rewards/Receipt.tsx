@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,6 +11,7 @@ import { StatBlock } from '@/components/ui/StatBlock';
 import { showToast } from '@/components/ui/toast';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
+import { copyText } from '@/platform/clipboard';
 import { localDateOf, type Redemption } from '@/rules';
 
 import { StatusTag } from './StatusTag';
@@ -18,10 +19,10 @@ import { StatusTag } from './StatusTag';
 export function Receipt({ redemption }: { redemption: Redemption }): ReactElement {
   const { title, status, claimCode, howToCollect, createdAt } = redemption;
   const cost = t('points.amount', { count: redemption.cost });
-
-  const copyCode = async (): Promise<void> => {
-    if (await setStringAsync(claimCode)) showToast(t('points.receipt.copied'));
-  };
+  const copy = useMutation({
+    mutationFn: () => copyText(claimCode),
+    onSuccess: () => showToast(t('points.receipt.copied')),
+  });
 
   return (
     <>
@@ -33,7 +34,7 @@ export function Receipt({ redemption }: { redemption: Redemption }): ReactElemen
           <StatusTag status={status} />
         </Column>
         <Row wrap gap="lg">
-          <StatBlock label={t('points.rewards.cost')} value={cost} />
+          <StatBlock label={t('points.receipt.cost')} value={cost} />
           <StatBlock label={t('points.receipt.date')} value={formatDate(localDateOf(new Date(createdAt)))} />
         </Row>
         <StatBlock
@@ -43,8 +44,9 @@ export function Receipt({ redemption }: { redemption: Redemption }): ReactElemen
           value={claimCode}
         />
         {status === 'requested' && (
-          <Button variant="outlined" icon="copy-outline" label={t('points.receipt.copy')} onPress={copyCode} />
+          <Button variant="outlined" icon="copy-outline" label={t('points.receipt.copy')} onPress={copy.mutate} />
         )}
+        {copy.isError && <Notice tone="danger" icon="alert-circle" text={t('points.receipt.copyFailed')} alert />}
       </Card>
       {status === 'requested' ? (
         <Section title={t('points.receipt.collect')} icon="gift-outline">

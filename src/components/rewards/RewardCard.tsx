@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useOnline } from '@/api/connection';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
-import { StatBlock } from '@/components/ui/StatBlock';
+import { Row } from '@/components/ui/Layout';
+import { Tag } from '@/components/ui/Tag';
 import { t } from '@/i18n';
 import type { Reward } from '@/rules';
 import { usePointBalance } from '@/store/points';
@@ -19,43 +20,57 @@ interface RewardCardProps {
 }
 
 export function RewardCard({ reward, underWay, onRedeem }: RewardCardProps): ReactElement {
-  const { id, title, description, cost, stock, limitPerMonth, redeemedThisMonth } = reward;
+  const { id, title, description, cost, stock, limitPerMonth } = reward;
   const { spendable } = usePointBalance();
   const obstacle = useOnline() ? obstacleTo(reward, spendable) : 'offline';
   const reason = obstacle ? t(`points.rewards.obstacles.${obstacle}`, { count: cost - spendable }) : undefined;
+  const terms = [
+    stock > 0 && t('points.rewards.stock', { stock }),
+    limitPerMonth !== null && t('points.rewards.limit', { limit: limitPerMonth }),
+  ].filter(Boolean);
 
   return (
-    <Card gap="md" testID="reward">
-      <Column gap="xs">
-        <AppText variant="subheading" level={2}>
+    <Card testID="reward">
+      <Row wrap spread style={styles.head}>
+        <AppText variant="subheading" level={2} style={styles.title}>
           {title}
         </AppText>
-        {description ? (
-          <AppText variant="secondary" color="muted">
-            {description}
-          </AppText>
-        ) : null}
-      </Column>
-      <Row wrap gap="lg">
-        <StatBlock label={t('points.rewards.cost')} value={t('points.amount', { count: cost })} />
-        <StatBlock label={t('points.rewards.stock')} value={String(stock)} />
-        {limitPerMonth !== null && (
-          <StatBlock
-            label={t('points.rewards.limit')}
-            value={t('points.rewards.limitUsed', { used: redeemedThisMonth, limit: limitPerMonth })}
-          />
-        )}
+        <Tag tone="primary" icon="star" label={t('points.amount', { count: cost })} />
       </Row>
-      <Button
-        variant="outlined"
-        icon={obstacle ? undefined : 'gift-outline'}
-        label={t('points.rewards.redeem')}
-        detail={reason}
-        spokenLabel={[t('points.rewards.redeemNamed', { title }), reason].filter(Boolean).join(', ')}
-        busy={underWay === id}
-        disabled={obstacle !== null || (underWay ?? id) !== id}
-        onPress={() => onRedeem(id)}
-      />
+      {description ? (
+        <AppText variant="secondary" color="muted">
+          {description}
+        </AppText>
+      ) : null}
+      <Row wrap spread>
+        <View style={styles.terms}>
+          {reason && (
+            <AppText variant="secondary" bold>
+              {reason}
+            </AppText>
+          )}
+          {terms.length > 0 && (
+            <AppText variant="caption" color="muted">
+              {terms.join(' · ')}
+            </AppText>
+          )}
+        </View>
+        <Button
+          variant="outlined"
+          label={t('points.rewards.redeem')}
+          spokenLabel={[t('points.rewards.redeemNamed', { title }), reason].filter(Boolean).join(', ')}
+          busy={underWay === id}
+          disabled={obstacle !== null || (underWay ?? id) !== id}
+          onPress={() => onRedeem(id)}
+        />
+      </Row>
     </Card>
   );
 }
+
+// The words keep most of a row, so that with large text the cost and the button drop to lines of their own.
+const styles = StyleSheet.create({
+  head: { alignItems: 'flex-start' },
+  title: { flexGrow: 1, flexBasis: '60%' },
+  terms: { flexGrow: 1, flexBasis: '55%' },
+});
