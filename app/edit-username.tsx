@@ -46,17 +46,16 @@ export default function EditUsernameScreen(): ReactElement {
   const availability = useAvailability(name, isNew);
   const leave = useUnsavedGuard(name !== initialValues.username);
 
-  const handleChange = (username: string): void => {
-    if (save.isError) save.reset();
-    void formik.setValues({ username });
-  };
+  const handleChange = (username: string): void => void formik.setValues({ username });
 
-  const taken = isTaken(save.error) || (isNew && availability.data?.available === false);
+  // She may have typed on while the answer was on its way.
+  const saveError = save.variables === name ? save.error : null;
+  const taken = isTaken(saveError) || (isNew && availability.data?.available === false);
   const suggestions = (taken && availability.data?.suggestions) || [];
   const asking = isNew && online && !taken && !availability.isError;
   // A name that is only short so far is no mistake until she tries to save it.
   const stillTyping = isUnfinished(name) && formik.submitCount === 0;
-  const error = taken ? t('errors.name_taken') : fault;
+  const error = taken ? t('errors.name_taken') : stillTyping ? undefined : fault;
 
   return (
     <Screen
@@ -74,7 +73,7 @@ export default function EditUsernameScreen(): ReactElement {
       <TextField
         label={t('profile.username.label')}
         hint={t('profile.username.rule', LIMITS.username)}
-        error={stillTyping ? undefined : error}
+        error={error}
         value={formik.values.username}
         onChangeText={handleChange}
         onSubmitEditing={() => void (online && formik.submitForm())}
@@ -86,7 +85,9 @@ export default function EditUsernameScreen(): ReactElement {
         spellCheck={false}
         returnKeyType="done"
       >
-        <UsernameStatus name={name} status={asking ? (availability.data ? 'available' : 'checking') : null} />
+        {!error && (
+          <UsernameStatus name={name} status={asking ? (availability.data ? 'available' : 'checking') : null} />
+        )}
       </TextField>
       {suggestions.length > 0 && (
         <FieldFrame label={t('profile.username.alternatives')}>
@@ -104,7 +105,7 @@ export default function EditUsernameScreen(): ReactElement {
         </FieldFrame>
       )}
       {!online && <Notice tone="warning" icon="cloud-offline-outline" text={t('profile.username.offline')} />}
-      {online && !taken && <ErrorNotice error={save.error} onRetry={formik.submitForm} />}
+      {online && !taken && <ErrorNotice error={saveError} onRetry={formik.submitForm} />}
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { AuthAnswer, MemberProfile, PointsAnswer } from '../src/rules';
 import type { Api } from '../testing/api';
+import { aLog } from '../testing/builders';
 import { auditScreen, expect, openApp, setOffline, setReachable, shoot, signIn, test } from './support';
+import { button } from './support/check';
 import { enterCredentials } from './support/credentials';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const card = (page: Page, topic: string) => page.getByRole('button', { name: `Edit ${topic}.` });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const choose = (page: Page, question: string, name: string) =>
@@ -113,6 +114,7 @@ test('edits made offline show as unsent, outlast a restart and are sent later', 
 });
 
 test('a pause begins today unless she says otherwise, and menopause needs its date', async ({ page, api, member }) => {
+  await api.push(member, { cycleLogs: [aLog('2027-03-02', { flow: 'light' })] });
   await signIn(page, member, '/profile');
   await card(page, 'Cycle').click();
   await choose(page, 'Periods', 'Paused');
@@ -130,12 +132,28 @@ test('a pause begins today unless she says otherwise, and menopause needs its da
   await choose(page, 'Periods', 'Menopause');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toBeVisible();
+  await auditScreen(page);
+  await shoot(page, 'edit-menopause');
   await button(page, 'Close').click();
+  await auditScreen(page);
+  await shoot(page, 'unsaved');
   await button(page, 'Keep editing').click();
   await field(page, 'Since').fill('2025-06-01');
   await button(page, 'Save').click();
   await expect(card(page, 'Cycle')).toContainText(/Menopause.*1 Jun 2025/);
   await expectOnServer(api, member, { periodStatus: 'menopause', pauseReason: null, periodStatusSince: '2025-06-01' });
+
+  // Her logged bleeding is now a red flag, which going back to periods would take away.
+  await card(page, 'Cycle').click();
+  await choose(page, 'Periods', 'I have periods');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText(/Book an appointment.*Bleeding after menopause/);
+  await auditScreen(page);
+  await shoot(page, 'closes-flag');
+  await button(page, 'Cancel').click();
+  await button(page, 'Save').click();
+  await button(page, 'It was a mistake').click();
+  await expectOnServer(api, member, { periodStatus: 'periods' });
 });
 
 test('an edit that the server refuses is shown as unsent until she corrects it', async ({ page, api, member }) => {
@@ -149,6 +167,8 @@ test('an edit that the server refuses is shown as unsent until she corrects it',
   await expect(page.getByText('The server did not accept: Last period start.')).toBeVisible();
   await expect(card(page, 'Cycle')).toContainText('Not sent yet');
   await expectOnServer(api, member, { lastPeriodStart: '2027-03-01', periodLength: 6 });
+  await auditScreen(page);
+  await shoot(page, 'profile-refused');
 
   await card(page, 'Cycle').click();
   await field(page, 'Last period start').fill('2027-02-27');

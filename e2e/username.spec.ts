@@ -1,12 +1,13 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import type { MemberProfile } from '../src/rules';
 import { auditScreen, expect, setOffline, shoot, signIn, test } from './support';
+import { button } from './support/check';
 
 const field = (page: Page) => page.getByRole('textbox', { name: 'Username' });
-const save = (page: Page) => page.getByRole('button', { name: 'Save' });
+const save = (page: Page) => button(page, 'Save');
 
 async function typeName(page: Page, name: string) {
-  await page.getByRole('button', { name: 'Edit username' }).click();
+  await button(page, 'Edit username').click();
   await field(page).fill(name);
 }
 
@@ -24,6 +25,7 @@ test('acceptance 11: the username "ana_check" is saved and shown on Profile', as
   await expect(page.getByText('9 of 20')).toBeVisible();
   await expect(page.getByText('Available')).toBeVisible();
   await auditScreen(page);
+  await shoot(page, 'username');
   await save(page).click();
 
   await expect(page.getByTestId('username')).toHaveText('ana_check');
@@ -68,6 +70,27 @@ test('a name that someone takes after it was checked is refused on saving', asyn
   await expect(page.getByRole('button', { name: /^Use quick_one/ })).toHaveCount(3);
 });
 
+test('a slow answer is not taken for the name typed since, and closes no other screen', async ({ page, member }) => {
+  async function saveAndHold() {
+    const held = new Promise<Route>((resolve) => void page.route('**/api/username', resolve, { times: 1 }));
+    await save(page).click();
+    return held;
+  }
+  await signIn(page, member, '/profile');
+  await typeName(page, 'first_try');
+  const refused = await saveAndHold();
+  await field(page).fill('second_try');
+  await refused.fulfill({ status: 409, json: { error: 'name_taken' } });
+  await expect(save(page)).toBeEnabled();
+  await expect(page.getByText('Available')).toBeVisible();
+
+  const accepted = await saveAndHold();
+  for (const name of ['Close', 'Discard changes', 'Privacy']) await button(page, name).click();
+  await accepted.continue();
+  await expect(page.getByText('Username saved')).toBeVisible();
+  await expect(page).toHaveURL('/privacy');
+});
+
 test('a refused character is named, and so is a wrong length', async ({ page, member }) => {
   await signIn(page, member, '/profile');
   await typeName(page, 'an');
@@ -95,6 +118,8 @@ test('offline, renaming says that it needs a connection and keeps her name for l
   await setOffline(page, true);
   await expect(page.getByText('Changing your username needs a connection.')).toBeVisible();
   await expect(save(page)).toBeDisabled();
+  await auditScreen(page);
+  await shoot(page, 'username-offline');
   await setOffline(page, false);
   await save(page).click();
   await expect(page.getByTestId('username')).toHaveText('later_on');

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirmErasing } from '@/components/ui/confirmErasing';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
 import { deleteAccount, signOut } from '@/store/account';
@@ -32,11 +33,15 @@ async function syncThenSignOut(): Promise<void> {
       tone: 'warning',
       title: t('profile.signOut.title'),
       message: t('profile.signOut.message'),
-      children: unsent.map((line) => (
-        <AppText key={line} bold centered>
-          {line}
-        </AppText>
-      )),
+      children: (
+        <Column>
+          {unsent.map((line) => (
+            <AppText key={line} bold centered>
+              {line}
+            </AppText>
+          ))}
+        </Column>
+      ),
       answers: [{ value: 'signOut', label: t('profile.signOut.confirm') }],
       cancelLabel: t('profile.signOut.stay'),
     }));

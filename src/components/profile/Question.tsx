@@ -31,7 +31,8 @@ function NumberQuestion({ formik, field }: QuestionProps<NumberField>): ReactEle
       error={input.error && remedy}
       inputMode="numeric"
       autoComplete="off"
-      onSubmitEditing={() => void formik.submitForm()}
+      // Elsewhere the keypad's Done would save the answers that the keyboard still hides.
+      onSubmitEditing={field === 'birthYear' ? formik.submitForm : undefined}
     />
   );
 }

@@ -26,7 +26,7 @@ interface TopicFormProps extends Pick<ComponentProps<typeof Screen>, 'header' | 
   /** `leave` closes the screen without asking about unsaved changes. */
   onSaved: (leave: () => void) => void;
   heading?: ReactNode;
-  /** A lesser action under the main one. */
+  /** A lesser action. It scrolls with the questions, to leave them room above the keyboard. */
   aside?: ReactNode;
 }
 
@@ -68,7 +68,6 @@ export function TopicForm({ topic, action, onSaved, heading, aside, ...frame }: 
     <>
       <ErrorNotice error={save.error} />
       <Button {...action} busy={save.isPending} onPress={handleSubmit} />
-      {aside}
     </>
   );
   return (
@@ -83,6 +82,7 @@ export function TopicForm({ topic, action, onSaved, heading, aside, ...frame }: 
           <Question formik={formik} field={field} />
         </View>
       ))}
+      {aside}
     </Screen>
   );
 }

@@ -12,12 +12,10 @@ interface UsernameStatusProps {
   status: 'checking' | 'available' | null;
 }
 
-/** The line under the field: whether the name is free, and how long it is. */
+/** The line under a field with no error: whether the name is free, and how long it is. */
 export function UsernameStatus({ name, status }: UsernameStatusProps): ReactElement {
   const available = status === 'available';
   const words = status && t(`profile.username.${status}`);
-  const length = [...name].length;
-  const { max } = LIMITS.username;
   useAnnouncement(available ? words : null);
   return (
     <Row wrap spread>
@@ -27,8 +25,8 @@ export function UsernameStatus({ name, status }: UsernameStatusProps): ReactElem
           {words}
         </AppText>
       </Row>
-      <AppText variant="secondary" color={length > max ? 'danger' : 'muted'}>
-        {t('profile.username.count', { length, max })}
+      <AppText variant="secondary" color="muted">
+        {t('profile.username.count', { length: name.length, max: LIMITS.username.max })}
       </AppText>
     </Row>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
+import { space, useColors } from '@/theme';
 
 import type { Summary, Table } from './content';
 import { filledSections, rowsInWords } from './summaryText';
@@ -27,6 +28,7 @@ function TableRows({ table }: { table: Table }): ReactElement {
 
 /** Every word that she would hand over. */
 export function SummaryPreview({ summary }: { summary: Summary }): ReactElement {
+  const ruled = [styles.ruled, { borderColor: useColors().border }];
   return (
     <Card gap="md" testID="summary-preview">
       <Column gap="xs">
@@ -36,7 +38,7 @@ export function SummaryPreview({ summary }: { summary: Summary }): ReactElement 
         <AppText variant="secondary">{summary.dates}</AppText>
       </Column>
       {filledSections(summary).map((section) => (
-        <Column key={section.title} gap="xs">
+        <Column key={section.title} style={ruled}>
           <AppText bold color="primary" level={3}>
             {section.title}
           </AppText>
@@ -54,7 +56,7 @@ export function SummaryPreview({ summary }: { summary: Summary }): ReactElement 
           ) : null}
         </Column>
       ))}
-      <AppText variant="caption" color="muted">
+      <AppText variant="caption" color="muted" style={ruled}>
         {summary.disclaimer}
       </AppText>
     </Card>
@@ -62,6 +64,7 @@ export function SummaryPreview({ summary }: { summary: Summary }): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  ruled: { paddingTop: space.md, borderTopWidth: 1 },
   row: { alignItems: 'flex-start' },
   name: { minWidth: 96 },
   cells: { flexGrow: 1, flexBasis: 210 },

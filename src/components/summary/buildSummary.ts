@@ -26,7 +26,6 @@ export function buildSummary(report: Report, history: HealthHistory, today: Loca
       marks: marksSection(report, history),
       openFlags: openFlagsSection(report),
       answers: answersSection(report),
-
       notes: notesSection(report, history),
       cycle: cycleSection(report),
       history: historySection(check, profile),

@@ -16,6 +16,7 @@ import {
   type Report,
   type SelfCheck,
 } from '@/rules';
+import { ageReachedIn } from '@/rules/profile';
 
 import type { Cell, SummarySection } from './content';
 import { labelled } from './summaryText';
@@ -58,7 +59,7 @@ export function historySection(check: SelfCheck, profile: Profile): SummarySecti
   const { birthYear } = profile;
   const notGiven = t('summary.history.notGiven');
   const born =
-    birthYear && t('summary.history.born', { year: birthYear, age: Number(check.localDate.slice(0, 4)) - birthYear });
+    birthYear && t('summary.history.born', { year: birthYear, age: ageReachedIn(check.localDate, birthYear) });
   const answer = (field: 'familyHistory' | 'priorBreastCondition'): Cell => ({
     text: labelled(
       t(`summary.history.${field}`),

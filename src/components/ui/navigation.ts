@@ -31,6 +31,7 @@ export function useUnsavedGuard(dirty: boolean): () => void {
 
   return () => {
     saved.current = true;
-    goBack();
+    // A slow save can end after she has left, and must not close the screen that she is on by then.
+    if (navigation.isFocused()) goBack();
   };
 }

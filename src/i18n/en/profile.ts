@@ -28,14 +28,14 @@ export const profile = {
     periodLength: 'Days of bleeding, {{min}} to {{max}}.',
     familyHistory: 'Has a close blood relative, on either side of your family, had breast or ovarian cancer?',
     priorBreastCondition: 'Have you ever been diagnosed with breast cancer or another breast condition?',
-    rightSideState: 'After surgery, both sides are still checked, in words that fit.',
-    reminderDay: 'Your monthly check is due, and you are reminded, on this day: {{min}} to {{max}}.',
+    rightSideState: 'After surgery, the check adapts its wording.',
+    reminderDay: 'Your monthly check and its reminder fall on this day, {{min}} to {{max}}.',
   },
   remedies: {
     birthYear: 'Enter the year you were born in four digits, such as 1985.',
     cycleLength: 'Enter a whole number of days from {{min}} to {{max}}.',
     periodLength: 'Enter a whole number of days from {{min}} to {{max}}.',
-    reminderDay: 'Enter a day from {{min}} to {{max}}, so that every month has it.',
+    reminderDay: 'Enter a day from {{min}} to {{max}}, which all months have.',
   },
   statuses: { periods: 'I have periods', paused: 'Paused', menopause: 'Menopause' },
   pauseReasons: {
@@ -62,7 +62,7 @@ export const profile = {
   username: {
     edit: 'Edit username',
     label: 'Username',
-    rule: '{{min}} to {{max}} characters: letters A to Z, digits and underscores.',
+    rule: '{{min}} to {{max}} letters (A to Z), digits or underscores.',
     count: '{{length}} of {{max}}',
     checking: 'Checking…',
     available: 'Available',
@@ -81,11 +81,11 @@ export const profile = {
     title: 'Profile picture',
     add: 'Add picture',
     change: 'Edit picture',
-    private: 'Only you see your picture. Where and when the photo was taken is removed before it is saved.',
+    private: 'No other member sees your picture. Its location and date are removed before it is saved.',
     choose: 'Choose a photo',
     chooseAnother: 'Choose another photo',
     preview: 'Your photo as it will look in its circle',
-    cropHint: 'Drag and pinch, or use the buttons, until the circle holds what you want.',
+    cropHint: 'Drag and pinch to fit, or use the buttons.',
     nudges: {
       zoomOut: 'Zoom out',
       zoomIn: 'Zoom in',
@@ -105,6 +105,7 @@ export const profile = {
     faults: {
       denied: 'The app is not allowed to open your photos. To choose one, allow it in Settings.',
       unreadable: 'That file is not a picture, or it is damaged. Choose another.',
+      failed: 'That photo could not be opened. Check that it is downloaded and that the phone has free space.',
       heic: 'This browser cannot open HEIC photos. Choose a JPEG or PNG, or use the app on your phone.',
       tooManyPixels: 'That photo has more than {{megapixels}} megapixels. Choose a smaller one.',
     },
@@ -120,7 +121,7 @@ export const profile = {
   signOut: {
     action: 'Sign out',
     title: 'Not everything is sent',
-    message: 'The server does not have what is listed here. It is kept on this phone for your next sign-in.',
+    message: 'What is listed here stays on this phone until your next sign-in.',
     confirm: 'Sign out anyway',
     stay: 'Stay signed in',
     unsent: {

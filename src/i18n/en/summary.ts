@@ -55,7 +55,6 @@ export const summary = {
     notGiven: 'Not given',
     familyHistory: 'Family breast or ovarian cancer',
     priorBreastCondition: 'Prior breast diagnosis',
-
     periods: 'Yes',
     paused: 'Paused',
     menopause: 'Stopped at menopause',
