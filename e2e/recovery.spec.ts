@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { auditScreen, expect, openApp, setOffline, shoot, signIn, test } from './support';
+import { enterCredentials } from './support/credentials';
 
 const NEW_PASSWORD = 'a longer evening walk';
 
@@ -18,18 +19,15 @@ async function reset(page: Page, code: string, password = NEW_PASSWORD): Promise
   await press(page, 'Change password');
 }
 
-async function signInWith(page: Page, email: string, password: string): Promise<void> {
-  await field(page, 'E-mail').fill(email);
-  await field(page, 'Password').fill(password);
-  await press(page, 'Sign in');
-}
-
 test('she sets a new password with a mailed code, and only the new one signs her in', async ({ page, api, member }) => {
   const signUpCode = await api.mailedCode(member.email);
   await openApp(page);
+  await enterCredentials(page, { ...member, password: 'the one she forgot' });
+  await expect(page.getByText('do not match')).toBeVisible();
   await press(page, 'Forgot password');
   await expect(page.getByRole('heading', { name: 'Reset your password' })).toBeVisible();
   await auditScreen(page);
+  await shoot(page, 'recovery-address');
   await askForCode(page, ` ${member.email.toUpperCase()} `);
   await expect.poll(() => api.mailedCode(member.email)).not.toBe(signUpCode);
   const code = await api.mailedCode(member.email);
@@ -43,9 +41,11 @@ test('she sets a new password with a mailed code, and only the new one signs her
   await reset(page, `${code.slice(0, 3)} ${code.slice(3)}`);
 
   await expect(page.getByText('Your password has been changed')).toBeVisible();
-  await signInWith(page, member.email, member.password);
+  await expect(page.getByText('do not match')).toHaveCount(0);
+  await shoot(page, 'sign-in-after-recovery');
+  await enterCredentials(page, member);
   await expect(page.getByText('do not match')).toBeVisible();
-  await signInWith(page, member.email, NEW_PASSWORD);
+  await enterCredentials(page, { ...member, password: NEW_PASSWORD });
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
@@ -63,15 +63,18 @@ test('an unknown address is answered like a known one', async ({ page, member })
   expect(await answerFor('nobody@example.com')).toBe(await answerFor(member.email));
 });
 
-test('after a minute a new code can be sent, and it works', async ({ page, api, member, setClock }) => {
+test('an expired code can be replaced, and the new one works', async ({ page, api, member, setClock }) => {
   await openApp(page, '/recover');
   await askForCode(page, member.email);
   await expect(page.getByRole('button', { name: /^Resend in/ })).toBeDisabled();
   const firstCode = await api.mailedCode(member.email);
 
-  await setClock(new Date(Date.now() + 61_000));
+  await setClock(new Date(Date.now() + 16 * 60_000));
+  await reset(page, firstCode);
+  await expect(page.getByText('That code has expired')).toBeVisible();
   await press(page, 'Resend');
   await expect.poll(() => api.mailedCode(member.email)).not.toBe(firstCode);
+  await expect(page.getByText('That code has expired')).toHaveCount(0);
   await reset(page, await api.mailedCode(member.email));
 
   await expect(page.getByText('Your password has been changed')).toBeVisible();

@@ -1,5 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 
@@ -7,6 +5,7 @@ import { CodeField } from '@/components/auth/AuthFields';
 import { Brand } from '@/components/auth/Brand';
 import { ResendButton } from '@/components/auth/ResendButton';
 import { SubmitButton } from '@/components/auth/SubmitButton';
+import { useServerForm } from '@/components/auth/useServerForm';
 import { Button } from '@/components/ui/Button';
 import { textFieldProps } from '@/components/ui/form';
 import { PageTitle } from '@/components/ui/PageTitle';
@@ -19,12 +18,7 @@ const schema = object({ code: codeSchema });
 
 export default function ConfirmCodeScreen(): ReactElement {
   const session = useAccount((account) => account.session);
-  const call = useMutation({ mutationFn: (code: string) => continueConfirmation(code) });
-  const form = useFormik({
-    initialValues: { code: '' },
-    validationSchema: schema,
-    onSubmit: (values) => void (call.isPending || call.mutate(schema.cast(values).code)),
-  });
+  const { form, call } = useServerForm(schema, { code: '' }, ({ code }) => continueConfirmation(code));
 
   return (
     <Screen>
@@ -32,7 +26,7 @@ export default function ConfirmCodeScreen(): ReactElement {
       <PageTitle title={t('auth.code.title')} subtitle={t('auth.code.sentTo', { email: session?.email ?? '' })} />
       <CodeField {...textFieldProps(form, 'code')} onSubmitEditing={form.submitForm} />
       <SubmitButton call={call} icon="checkmark" label={t('auth.code.submit')} onPress={form.submitForm} />
-      <ResendButton sentAt={session?.codeSentAt ?? 0} onResend={() => continueConfirmation()} />
+      <ResendButton sentAt={session?.codeSentAt ?? 0} resend={() => continueConfirmation()} onSent={call.reset} />
       <Button variant="plain" label={t('auth.code.otherAddress')} onPress={signOut} />
     </Screen>
   );

@@ -15,7 +15,7 @@ export default function SignInScreen(): ReactElement {
   const notice = useAccount((account) => account.notice);
   return (
     <Screen>
-      <Brand />
+      <Brand withTagline />
       <PageTitle title={t('auth.signin.title')} />
       {notice && <Notice text={t(`auth.notices.${notice}`)} alert />}
       <CredentialsForm step="signin" />

@@ -12,11 +12,11 @@ import { t } from '@/i18n';
 export default function SignUpScreen(): ReactElement {
   return (
     <Screen>
-      <Brand />
+      <Brand withTagline />
       <PageTitle title={t('auth.signup.title')} />
       <CredentialsForm step="signup" />
       <Button variant="plain" label={t('auth.signup.other')} onPress={() => router.dismissTo('/sign-in')} />
-      <AppText variant="secondary" color="muted">
+      <AppText variant="caption" color="muted" centered>
         {t('common.notDiagnosis')}
       </AppText>
       <Button

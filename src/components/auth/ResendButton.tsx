@@ -10,11 +10,19 @@ import { LIMITS } from '@/rules';
 interface ResendButtonProps {
   /** When the latest code was asked for, in milliseconds. */
   sentAt: number;
-  onResend: () => Promise<unknown>;
+  resend: () => Promise<unknown>;
+  /** The moment to drop what was said about the old code. */
+  onSent: () => void;
 }
 
-export function ResendButton({ sentAt, onResend }: ResendButtonProps): ReactElement {
-  const call = useMutation({ mutationFn: onResend, onSuccess: () => showToast(t('auth.code.resent'), 'mail') });
+export function ResendButton({ sentAt, resend, onSent }: ResendButtonProps): ReactElement {
+  const call = useMutation({
+    mutationFn: resend,
+    onSuccess: () => {
+      showToast(t('auth.code.resent'), 'mail');
+      onSent();
+    },
+  });
   // Read from the clock, since timers stop while she is in her mail app.
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
@@ -22,7 +30,8 @@ export function ResendButton({ sentAt, onResend }: ResendButtonProps): ReactElem
     return () => clearInterval(timer);
   }, []);
 
-  const seconds = LIMITS.resendSeconds - Math.floor(Math.max(0, now - sentAt) / 1000);
+  // Either way from the time of sending, so that a clock set back cannot hold the button off.
+  const seconds = LIMITS.resendSeconds - Math.floor(Math.abs(now - sentAt) / 1000);
   return (
     <>
       <ErrorNotice error={call.error} />

@@ -1,12 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
-import { object, type InferType } from 'yup';
+import { object } from 'yup';
 
 import { CodeField, PasswordField } from '@/components/auth/AuthFields';
 import { ResendButton } from '@/components/auth/ResendButton';
 import { SubmitButton } from '@/components/auth/SubmitButton';
+import { useServerForm } from '@/components/auth/useServerForm';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { textFieldProps } from '@/components/ui/form';
@@ -24,21 +23,16 @@ interface PasswordStepProps {
 }
 
 export function PasswordStep({ recovery, onChange }: PasswordStepProps): ReactElement {
-  const call = useMutation({
-    mutationFn: (reset: InferType<typeof schema>) => finishRecovery(recovery, reset),
-    onSuccess: () => router.dismissTo('/sign-in'),
-  });
-  const form = useFormik({
-    initialValues: { code: '', password: '' },
-    validationSchema: schema,
-    onSubmit: (values) => void (call.isPending || call.mutate(schema.cast(values))),
+  const { form, call } = useServerForm(schema, { code: '', password: '' }, async (reset) => {
+    await finishRecovery(recovery, reset);
+    router.dismissTo('/sign-in');
   });
   const sentTo = t('recovery.sentTo', { email: recovery.email });
   useAnnouncement(sentTo);
 
   return (
     <>
-      <AppText>{sentTo}</AppText>
+      <AppText color="muted">{sentTo}</AppText>
       <CodeField {...textFieldProps(form, 'code')} />
       <PasswordField
         {...textFieldProps(form, 'password')}
@@ -48,7 +42,11 @@ export function PasswordStep({ recovery, onChange }: PasswordStepProps): ReactEl
         onSubmitEditing={form.submitForm}
       />
       <SubmitButton call={call} icon="key-outline" label={t('recovery.submit')} onPress={form.submitForm} />
-      <ResendButton sentAt={recovery.codeSentAt} onResend={() => resendRecoveryCode(recovery).then(onChange)} />
+      <ResendButton
+        sentAt={recovery.codeSentAt}
+        resend={() => resendRecoveryCode(recovery).then(onChange)}
+        onSent={call.reset}
+      />
       <Button variant="plain" label={t('auth.code.otherAddress')} onPress={() => onChange(null)} />
     </>
   );

@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: 'A guided monthly self-check, read against your own baseline.',
+  tagline: 'A monthly self-check, read against your baseline.',
   email: 'E-mail',
   password: 'Password',
   passwordHint: 'At least 8 characters.',

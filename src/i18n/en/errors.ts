@@ -10,7 +10,7 @@ export const errors = {
   not_found: 'That is no longer available.',
   unauthorized: 'Your session has ended. Sign in again.',
   wrong_credentials: 'That e-mail address and password do not match.',
-  wrong_code: 'That code is not right. Check the newest e-mail.',
+  wrong_code: 'That code is not right. Use the latest one.',
   code_expired: 'That code has expired. Ask for a new one.',
   too_many_tries: 'That code was tried too many times. Ask for a new one.',
   resend_too_soon: 'A code was sent less than a minute ago. Wait a moment before asking for another.',
