@@ -5,10 +5,9 @@ import { ArticleSection } from '@/components/education/ArticleSection';
 import { useRankedArticles } from '@/components/education/useRankedArticles';
 import { FlagAdvice } from '@/components/findings/FlagAdvice';
 import { AppText } from '@/components/ui/AppText';
+import { DownloadStatus } from '@/components/ui/DownloadStatus';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Screen } from '@/components/ui/Screen';
-import { Spinner } from '@/components/ui/Spinner';
 import { t } from '@/i18n';
 import { useOpenFlags } from '@/store/flags';
 
@@ -21,13 +20,9 @@ export default function EducationScreen(): ReactElement {
   if (!ranked?.length) {
     return (
       <Screen header={header}>
-        {download.isFetching ? (
-          <Spinner />
-        ) : (
-          <EmptyState icon="reader-outline" text={t(ranked ? 'education.none' : 'education.notDownloaded')}>
-            <ErrorNotice error={download.error} onRetry={download.refetch} />
-          </EmptyState>
-        )}
+        <DownloadStatus download={download} offlineText={t('education.notDownloaded')}>
+          <EmptyState icon="reader-outline" text={t('education.none')} />
+        </DownloadStatus>
       </Screen>
     );
   }
@@ -37,9 +32,17 @@ export default function EducationScreen(): ReactElement {
   return (
     <Screen header={header}>
       <FlagAdvice flags={flags} silent />
-      <ArticleSection title={t('education.related')} articles={related} />
-      <ArticleSection title={t('education.suggested')} articles={rest.filter(({ topic }) => topic)} />
-      <ArticleSection title={t('education.others')} articles={rest.filter(({ topic }) => !topic)} />
+      <ArticleSection icon="bookmark-outline" title={t('education.related')} articles={related} />
+      <ArticleSection
+        icon="person-outline"
+        title={t('education.suggested')}
+        articles={rest.filter(({ topic }) => topic)}
+      />
+      <ArticleSection
+        icon="library-outline"
+        title={t('education.others')}
+        articles={rest.filter(({ topic }) => !topic)}
+      />
       <AppText variant="caption" color="muted">
         {`${t('education.chosenHere')} ${t('common.notDiagnosis')}`}
       </AppText>

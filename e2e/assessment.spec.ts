@@ -33,7 +33,7 @@ test('acceptance 9: each explanation links a source, also offline', async ({ pag
     'United States',
     'England',
   ]);
-  await expect(page.getByText('From age 50: 2.4%')).toBeVisible();
+  await expect(page.getByTestId('ten-year-chance')).toHaveText([/40.*1 in 65 \(1.5%\)/, /50.*1 in 42 \(2.4%\)/]);
   for (const explanation of await explanations.all()) {
     await expect(explanation.getByRole('link').first()).toHaveAttribute('href', /^https:\/\//);
   }
@@ -55,6 +55,7 @@ test('beside an open red flag the Assessment gives no comfort, and her articles 
   await expect(page.getByTestId('flag-advice')).toContainText(/discharge/i);
   await expect(page.getByText(/Nothing on this page explains what you recorded/)).toBeVisible();
   await expect(page.getByText(/most never|7 in 8|From age/)).toHaveCount(0);
+  await auditScreen(page);
   await shoot(page, 'assessment-flagged');
 
   await page.getByRole('tab', { name: 'Home' }).click();
@@ -70,6 +71,8 @@ test('articles that fail to download say so, and come with Retry', async ({ page
   await page.route('**/api/education', (route) => route.fulfill({ status: 500, json: { error: 'server_error' } }));
   await signIn(page, member, '/education');
   await expect(page.getByText('The server had a problem')).toBeVisible();
+  await auditScreen(page);
+  await shoot(page, 'education-failed');
 
   await page.unroute('**/api/education');
   await page.getByRole('button', { name: 'Retry' }).click();

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
 import { FACTORS, OPENING, SCREENING_ADVICE, type Assessment, type Factor } from '@/rules/assessment';
 
 import { AgeFigures } from './AgeFigures';
-import { ExplanationCard } from './ExplanationCard';
+import { ExplanationCard, type ExplanationWords } from './ExplanationCard';
 
 interface ExplanationsProps {
   assessment: Assessment;
@@ -14,8 +15,7 @@ interface ExplanationsProps {
   flagged: boolean;
 }
 
-const wordsFor = (factor: Factor): { title: string; because?: string; text: string } =>
-  t(`assessment.factors.${factor}`, { returnObjects: true });
+const wordsFor = (factor: Factor): ExplanationWords => t(`assessment.factors.${factor}`, { returnObjects: true });
 
 export function Explanations({ assessment, flagged }: ExplanationsProps): ReactElement {
   const { personal, general, age, chances, needsOwnPlan } = assessment;
@@ -24,8 +24,7 @@ export function Explanations({ assessment, flagged }: ExplanationsProps): ReactE
       <ExplanationCard
         {...OPENING}
         level={2}
-        title={t('assessment.opening.title')}
-        text={t(flagged ? 'assessment.opening.flagged' : 'assessment.opening.text')}
+        {...t(flagged ? 'assessment.openingFlagged' : 'assessment.opening', { returnObjects: true })}
       />
       <Section title={t('assessment.personal')} icon="person-outline" />
       <ExplanationCard {...FACTORS.age} {...wordsFor('age')} because={t('assessment.yourAge', { age })}>
@@ -35,8 +34,8 @@ export function Explanations({ assessment, flagged }: ExplanationsProps): ReactE
         <ExplanationCard key={factor} {...FACTORS[factor]} {...wordsFor(factor)} />
       ))}
       <Section title={t('assessment.screening.title')} icon="calendar-outline">
-        <AppText>{t('assessment.screening.intro')}</AppText>
-        {needsOwnPlan && <AppText bold>{t('assessment.screening.ownPlan')}</AppText>}
+        <AppText variant="secondary">{t('assessment.screening.intro')}</AppText>
+        {needsOwnPlan && <Notice text={t('assessment.screening.ownPlan')} />}
       </Section>
       {SCREENING_ADVICE.map((source) => (
         <ExplanationCard

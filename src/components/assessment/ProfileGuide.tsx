@@ -17,7 +17,7 @@ export function ProfileGuide({ missing }: { missing: (keyof Profile)[] }): React
         <Column role="list">
           {missing.map((field) => (
             <Row key={field} role="listitem">
-              <Icon name="help-circle-outline" color="muted" />
+              <Icon name="ellipse-outline" size={18} color="muted" />
               <AppText bold>{t(`profile.fields.${field}`)}</AppText>
             </Row>
           ))}

@@ -12,13 +12,12 @@ export function SuggestedArticle(): ReactElement | null {
   const [first] = useRankedArticles().ranked ?? [];
   if (!first) return null;
 
-  const reason = t(`education.reasons.${first.topic ?? 'everyone'}`);
   return (
     <Card testID="suggested-article">
       <ListRow
         icon="reader-outline"
         title={first.article.title}
-        detail={t('education.offer', { reason })}
+        detail={t(`education.reasons.${first.topic ?? 'everyone'}`)}
         onPress={() => router.push('/education')}
       />
     </Card>

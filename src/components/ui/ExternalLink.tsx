@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
 import { space } from '@/theme';
@@ -9,26 +9,40 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export function ExternalLink({ title, url }: { title: string; url: string }): ReactElement {
+interface ExternalLinkProps {
+  title: string;
+  /** A smaller second line. */
+  detail?: string;
+  url: string;
+}
+
+export function ExternalLink({ title, detail, url }: ExternalLinkProps): ReactElement {
   // In a browser this is a real link to a new tab, which leaves the app open.
   const inBrowser = Platform.OS === 'web';
   return (
     <Touchable
       role="link"
-      label={t('common.opensBrowser', { title })}
+      label={t('common.opensBrowser', { title: detail ? `${title}: ${detail}` : title })}
       {...(inBrowser && { href: url, hrefAttrs: { target: '_blank', rel: 'noreferrer' } })}
       onPress={() => void (inBrowser || openURL(url))}
       style={styles.link}
     >
-      <Icon name="open-outline" size={18} color="primary" />
-      <AppText variant="secondary" color="primary" style={styles.title}>
-        {title}
-      </AppText>
+      <Icon name="open-outline" color="primary" />
+      <View style={styles.words}>
+        <AppText variant="secondary" color="primary" bold>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" color="muted">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { textDecorationLine: 'underline' },
+  words: { flex: 1, paddingVertical: 2 },
 });

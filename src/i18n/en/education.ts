@@ -5,7 +5,6 @@ export const education = {
   suggested: 'Suggested for you',
   related: 'On this subject',
   others: 'More articles',
-  offer: '{{reason}}. Read this and other articles.',
   readAt: 'Read more at {{site}}',
   chosenHere: 'Suggestions are chosen on this phone, from your profile and entries.',
   none: 'No article has been published yet. Look again later.',
