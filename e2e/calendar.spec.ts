@@ -35,7 +35,7 @@ test('acceptance 5: days 1 to 5 are menstrual and 13 to 15 ovulatory, with patte
   expect(patterns.size).toBe(4);
   await expect(day(page, '2027-03-31')).toHaveAccessibleName(/Day 3, menstrual \(estimated: 30 days/);
   await expect(day(page, '2027-03-31')).toContainText('M?');
-  await expect(page.getByText('no way to prevent or plan a pregnancy')).toBeVisible();
+  await expect(page.getByText('Never use them to prevent or plan a pregnancy')).toBeVisible();
   await auditScreen(page);
   await shoot(page, 'calendar');
 });
@@ -48,6 +48,7 @@ test('she adds, edits and deletes a day, but cannot log a future one', async ({ 
   await day(page, '2027-03-21').click();
   await expect(page.getByText('This day has not come yet')).toBeVisible();
   await auditScreen(page);
+  await shoot(page, 'day-log-future');
   await press(page, 'Back');
 
   await day(page, '2027-03-19').click();
@@ -62,6 +63,7 @@ test('she adds, edits and deletes a day, but cannot log a future one', async ({ 
 
   await press(page, 'Close');
   await auditScreen(page);
+  await shoot(page, 'day-log-unsaved');
   await press(page, 'Keep editing');
   await press(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Is this a period?' })).toBeVisible();
@@ -76,12 +78,16 @@ test('she adds, edits and deletes a day, but cannot log a future one', async ({ 
   await expect.poll(stored).toMatchObject([{ spotting: true, symptoms: ['headache'], note: '<b>after a run</b>' }]);
 
   await day(page, '2027-03-19').click();
+  await expect(page.getByRole('checkbox', { name: 'Spotting, not a period' })).toBeChecked();
   await page.getByRole('checkbox', { name: 'Headache' }).click();
+  await shoot(page, 'day-log-saved');
   await press(page, 'Save');
   await expect.poll(stored).toMatchObject([{ symptoms: [] }]);
 
   await day(page, '2027-03-19').click();
   await press(page, 'Delete log');
+  await auditScreen(page);
+  await shoot(page, 'day-log-delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete log' }).click();
   await expect(day(page, '2027-03-19')).toHaveAccessibleName('Friday 19 March. Day 19, luteal');
   await expect.poll(stored).toMatchObject([{ deleted: true, note: '' }]);
@@ -123,6 +129,7 @@ test('bleeding after menopause gives advice and the banner, and removing it repe
   await press(page, 'Save');
   await expect(page.getByRole('dialog')).toContainText(/after menopause/i);
   await press(page, 'Done');
+  await auditScreen(page);
   await shoot(page, 'calendar-no-periods');
 
   await press(page, 'Log today');
@@ -130,6 +137,7 @@ test('bleeding after menopause gives advice and the banner, and removing it repe
   await press(page, 'Save');
   await expect(page.getByRole('dialog')).toContainText(/after menopause/i);
   await auditScreen(page);
+  await shoot(page, 'day-log-closes-flag');
   await press(page, 'Cancel');
   await press(page, 'Close');
   await press(page, 'Discard changes');
@@ -151,8 +159,10 @@ test('with no profile, bleeding is not taken for a period until she has been ask
   await press(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Have you been through menopause?' })).toBeVisible();
   await auditScreen(page);
+  await shoot(page, 'day-log-menopause');
   await press(page, 'Yes, they had stopped');
   await expect(page.getByRole('dialog')).toContainText('Bleeding after menopause');
+  await shoot(page, 'day-log-flag');
   await press(page, 'Done');
   await expect(page.getByTestId('red-flag-banner')).toBeVisible();
 });

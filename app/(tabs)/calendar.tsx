@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { CalendarKey } from '@/components/calendar/CalendarKey';
+import { monthAdvisories } from '@/components/calendar/monthAdvisories';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { openDayLog } from '@/components/calendar/openDayLog';
 import { cycleInWords } from '@/components/cycle/cycleWords';
@@ -14,7 +15,7 @@ import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
 import { formatMonth } from '@/i18n/dates';
-import { addMonthsTo, hasPeriods, logAdvisories, monthOf, readCycle } from '@/rules';
+import { addMonthsTo, hasPeriods, monthOf, readCycle } from '@/rules';
 import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
 
@@ -25,10 +26,6 @@ export default function CalendarScreen(): ReactElement {
 
   const month = addMonthsTo(monthOf(today), monthsAhead);
   const cycle = readCycle(today, history.profile, history.cycleLogs);
-  // Missed periods still hold today, however long ago they began to.
-  const advisories = logAdvisories(history, today).filter(
-    ({ code, date }) => date?.startsWith(month) || (code === 'missed_periods' && monthsAhead === 0),
-  );
 
   return (
     <Screen>
@@ -47,7 +44,7 @@ export default function CalendarScreen(): ReactElement {
       </Pager>
       <MonthGrid month={month} />
       <Button icon="add-circle-outline" label={t('calendar.logToday')} onPress={() => openDayLog(today)} />
-      <AdvisoryList advisories={advisories} />
+      <AdvisoryList advisories={monthAdvisories(history, month, today)} silent />
       <LearnedCycleOffer />
       <CalendarKey />
     </Screen>

@@ -1,33 +1,77 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { PhaseLegend } from '@/components/cycle/PhaseLegend';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { t } from '@/i18n';
-import { hasPeriods } from '@/rules';
+import { hasPeriods, PHASES } from '@/rules';
 import { useProfile } from '@/store/member';
+import { radius, tintOf, useColors } from '@/theme';
+
+import { PhaseStrip } from './PhaseStrip';
+
+function KeyEntry({ label, look, children }: { label: string; look?: ViewStyle; children: ReactNode }): ReactElement {
+  return (
+    <Row style={styles.entry}>
+      <View style={[styles.swatch, { borderColor: useColors().border }, look]}>{children}</View>
+      <AppText variant="secondary">{label}</AppText>
+    </Row>
+  );
+}
 
 export function CalendarKey(): ReactElement {
+  const colors = useColors();
   const showsPhases = hasPeriods(useProfile());
   return (
     <Card gap="md">
-      {showsPhases && <PhaseLegend />}
-      <Row wrap gap="md">
-        <Row gap="xs">
+      <Row wrap>
+        {showsPhases &&
+          PHASES.map((phase) => (
+            <KeyEntry
+              key={phase}
+              label={t(`common.phases.${phase}`)}
+              look={{ backgroundColor: colors[tintOf(phase)], borderColor: colors[phase] }}
+            >
+              <AppText variant="caption" color={phase} bold>
+                {t(`common.phaseLetters.${phase}`)}
+              </AppText>
+              <PhaseStrip phase={phase} width={24} />
+            </KeyEntry>
+          ))}
+        <KeyEntry label={t('calendar.legend.flow')}>
           <Icon name="water" size={14} />
-          <AppText variant="secondary">{t('calendar.legend.flow')}</AppText>
-        </Row>
-        <Row gap="xs">
+        </KeyEntry>
+        <KeyEntry label={t('calendar.legend.symptoms')}>
           <Icon name="ellipse" size={8} />
-          <AppText variant="secondary">{t('calendar.legend.symptoms')}</AppText>
-        </Row>
+        </KeyEntry>
+        {showsPhases && (
+          <KeyEntry
+            label={t('calendar.legend.estimated')}
+            look={{ borderColor: colors.outline, borderStyle: 'dashed' }}
+          >
+            <AppText variant="caption" bold>
+              {t('calendar.estimatedLetter', { letter: '' })}
+            </AppText>
+          </KeyEntry>
+        )}
       </Row>
-      {showsPhases && <AppText variant="secondary">{t('calendar.legend.estimated')}</AppText>}
       <AppText variant="secondary" color="muted">
         {t(showsPhases ? 'calendar.caption' : 'calendar.noPeriods')}
       </AppText>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  entry: { minWidth: '47%' },
+  swatch: {
+    minWidth: 32,
+    minHeight: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: radius.sm,
+  },
+});

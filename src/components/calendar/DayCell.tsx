@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cycleInWords } from '@/components/cycle/cycleWords';
-import { PhaseStrip } from '@/components/cycle/PhaseStrip';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import type { CycleLog, CycleReading, LocalDate } from '@/rules';
-import { radius, tintOf, useColors } from '@/theme';
+import { radius, space, tintOf, useColors } from '@/theme';
 
 import { openDayLog } from './openDayLog';
+import { PhaseStrip } from './PhaseStrip';
 
 interface DayCellProps {
   date: LocalDate;
@@ -78,7 +78,7 @@ export function DayCell({ date, today, cycle, log }: DayCellProps): ReactElement
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, padding: 1.5 },
-  face: { flexGrow: 1, alignItems: 'center', paddingVertical: 3, borderWidth: 1, borderRadius: radius.md },
+  face: { flexGrow: 1, alignItems: 'center', paddingVertical: space.xs, borderWidth: 1, borderRadius: radius.md },
   estimated: { borderStyle: 'dashed' },
   digits: { minWidth: 26, alignItems: 'center', borderRadius: radius.lg },
   logged: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: 13 },

@@ -1,31 +1,30 @@
 import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { cycleInWords } from '@/components/cycle/cycleWords';
 import { AdvisoryList } from '@/components/findings/AdvisoryList';
 import { AppText } from '@/components/ui/AppText';
-import { ask } from '@/components/ui/ask';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
-import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { Dialog } from '@/components/ui/Dialog';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { FieldFrame } from '@/components/ui/FieldFrame';
 import { textFieldProps } from '@/components/ui/form';
-import { Row } from '@/components/ui/Layout';
 import { useUnsavedGuard } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/toast';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import { DAY_SYMPTOMS, FLOWS, hasPeriods, LIMITS, readCycle, type DaySymptom, type LocalDate } from '@/rules';
+import { LIMITS, readCycle, type Advisory, type LocalDate } from '@/rules';
 import { dayLogSchema, mergedDayLogSchema } from '@/rules/schemas';
 import { useHistory } from '@/store/member';
 import type { DayLogFields } from '@/sync/dayLogEdits';
 
 import { confirmDeletion, submitDayLog } from './dayLogActions';
+import { FlowFields } from './FlowFields';
+import { SymptomChips } from './SymptomChips';
 
 export function DayLogForm({ date }: { date: LocalDate }): ReactElement {
   const { profile, cycleLogs } = useHistory();
@@ -33,6 +32,7 @@ export function DayLogForm({ date }: { date: LocalDate }): ReactElement {
   const [shown] = useState(() => cycleLogs.find((log) => log.date === date) ?? null);
   const { flow = 'none', symptoms = [], note = '', spotting = false } = shown ?? {};
   const holdsMergedNotes = note.length > LIMITS.dayNote;
+  const [raised, setRaised] = useState<Advisory[]>([]);
 
   const action = useMutation({ mutationFn: (act: () => Promise<void>) => act() });
   const form = useFormik<DayLogFields>({
@@ -42,18 +42,19 @@ export function DayLogForm({ date }: { date: LocalDate }): ReactElement {
   });
   const leave = useUnsavedGuard(form.dirty);
 
+  // iOS leaves a field of several lines under the keyboard. The note is the only field, and lies at the end.
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    const shows = Keyboard.addListener('keyboardDidShow', () => scroller.current?.scrollToEnd({ animated: false }));
+    return () => shows.remove();
+  }, []);
+
   async function handleSave(fields: DayLogFields): Promise<void> {
     if (!form.dirty) return leave();
     const advisories = await submitDayLog(fields, shown);
     if (!advisories) return;
-    if (advisories.length === 0) showToast(t('calendar.day.saved'));
-    else
-      await ask({
-        title: t('calendar.day.adviceTitle'),
-        children: <AdvisoryList advisories={advisories} />,
-        answers: [],
-        cancelLabel: t('common.done'),
-      });
+    if (advisories.length > 0) return setRaised(advisories);
+    showToast(t('calendar.day.saved'));
     leave();
   }
 
@@ -63,17 +64,18 @@ export function DayLogForm({ date }: { date: LocalDate }): ReactElement {
     leave();
   }
 
-  const { values, setFieldValue } = form;
-  const toggle = (symptom: DaySymptom): void =>
-    void setFieldValue(
-      'symptoms',
-      DAY_SYMPTOMS.filter((each) => values.symptoms.includes(each) !== (each === symptom)),
-    );
+  function closeAdvice(): void {
+    setRaised([]);
+    leave();
+  }
+
+  const { values } = form;
   const cycle = readCycle(date, profile, cycleLogs);
 
   return (
     <Screen
       header={{ title: formatDate(date, 'weekday'), modal: true }}
+      scrollRef={scroller}
       footer={
         <>
           <ErrorNotice error={action.error} />
@@ -83,34 +85,14 @@ export function DayLogForm({ date }: { date: LocalDate }): ReactElement {
     >
       {cycle && <AppText color="muted">{cycleInWords(cycle)}</AppText>}
       <Card>
-        <ChoiceGroup
-          label={t(hasPeriods(profile) ? 'calendar.day.flow' : 'calendar.day.bleeding')}
-          choices={FLOWS.map((value) => ({ value, label: t(`calendar.flows.${value}`) }))}
-          value={values.flow}
-          onChange={(value) => void setFieldValue('flow', value)}
+        <FlowFields
+          flow={values.flow}
+          spotting={values.spotting}
+          onChange={(bleeding) => void form.setValues({ ...values, ...bleeding })}
         />
-        {values.flow !== 'none' && (
-          <Chip
-            label={t('calendar.day.spotting')}
-            selected={Boolean(values.spotting)}
-            onPress={() => void setFieldValue('spotting', !values.spotting)}
-          />
-        )}
       </Card>
       <Card>
-        <FieldFrame label={t('calendar.day.symptoms')}>
-          <Row wrap role="group" aria-label={t('calendar.day.symptoms')}>
-            {DAY_SYMPTOMS.map((symptom) => (
-              <Chip
-                key={symptom}
-                grow
-                label={t(`calendar.symptoms.${symptom}`)}
-                selected={values.symptoms.includes(symptom)}
-                onPress={() => toggle(symptom)}
-              />
-            ))}
-          </Row>
-        </FieldFrame>
+        <SymptomChips chosen={values.symptoms} onChange={(chosen) => void form.setFieldValue('symptoms', chosen)} />
       </Card>
       <Card>
         <TextField
@@ -131,9 +113,15 @@ export function DayLogForm({ date }: { date: LocalDate }): ReactElement {
           variant="plain"
           tone="danger"
           icon="trash-outline"
-          label={t('calendar.day.delete')}
+          label={t('calendar.day.deletion.confirm')}
           onPress={() => action.mutate(handleDelete)}
         />
+      )}
+      {raised.length > 0 && (
+        <Dialog title={t('calendar.day.saved')} onDismiss={closeAdvice}>
+          <AdvisoryList advisories={raised} />
+          <Button label={t('common.done')} onPress={closeAdvice} />
+        </Dialog>
       )}
     </Screen>
   );

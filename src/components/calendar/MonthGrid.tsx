@@ -8,6 +8,7 @@ import { noonOf } from '@/i18n/dates';
 import { addDaysTo, monthOf, readCycle, type LocalDate, type LocalMonth } from '@/rules';
 import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
+import { space } from '@/theme';
 
 import { DayCell } from './DayCell';
 
@@ -34,7 +35,7 @@ export function MonthGrid({ month }: { month: LocalMonth }): ReactElement {
 
   return (
     <View style={styles.grid}>
-      <View style={styles.week} aria-hidden>
+      <View style={[styles.week, styles.weekdays]} aria-hidden>
         {WEEKDAYS.map((weekday) => (
           <AppText key={weekday} variant="caption" color="muted" centered style={styles.slot}>
             {t(`calendar.weekdayLetters.${weekday}`)}
@@ -65,5 +66,6 @@ const styles = StyleSheet.create({
   // Reaches into the screen's margins, so that seven full-size targets fit a 320 pt phone.
   grid: { minWidth: 308, width: '100%', alignSelf: 'center' },
   week: { flexDirection: 'row' },
+  weekdays: { marginBottom: space.xs },
   slot: { flex: 1 },
 });

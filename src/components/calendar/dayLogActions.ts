@@ -1,5 +1,6 @@
 import { confirmClosedFlags } from '@/components/findings/confirmClosedFlags';
 import { ask } from '@/components/ui/ask';
+import { confirmErasing } from '@/components/ui/confirmErasing';
 import { t } from '@/i18n';
 import { today } from '@/platform/stamps';
 import {
@@ -17,38 +18,35 @@ import { editProfile } from '@/sync/edits';
 
 const currentAdvisories = (): Advisory[] => logAdvisories(useMember.getState().history, today());
 
+/** Neither answer is put forward. Null when she cancels. */
+async function askAboutBleeding(question: 'shortCycle' | 'stopped'): Promise<boolean | null> {
+  const { yes, no, ...words } = t(`calendar.day.${question}`, { returnObjects: true });
+  const answer = await ask({
+    ...words,
+    icon: 'water-outline',
+    answers: [
+      { value: 'yes', label: yes, variant: 'outlined' },
+      { value: 'no', label: no },
+    ],
+  });
+  return answer && answer === 'yes';
+}
+
 /** Null when she is asked and cancels. */
 async function isSpotting({ date, flow, spotting }: DayLogFields): Promise<boolean | null> {
   const { profile, cycleLogs } = useMember.getState().history;
   if (flow === 'none') return false;
   if (spotting || !wouldStartShortCycle(date, profile, cycleLogs)) return Boolean(spotting);
-
-  const answer = await ask({
-    icon: 'water-outline',
-    title: t('calendar.day.shortCycle.title'),
-    message: t('calendar.day.shortCycle.message'),
-    answers: [
-      { value: 'period', label: t('calendar.day.shortCycle.period'), variant: 'outlined' },
-      { value: 'spotting', label: t('calendar.day.shortCycle.spotting') },
-    ],
-  });
-  return answer && answer === 'spotting';
+  const isPeriod = await askAboutBleeding('shortCycle');
+  return isPeriod === null ? null : !isPeriod;
 }
 
 /** False when she is asked and cancels. */
 async function settlePeriodStatus({ date, flow }: DayLogFields): Promise<boolean> {
   if (flow === 'none' || !mayBeAfterMenopause(date, useMember.getState().history)) return true;
-  const answer = await ask({
-    icon: 'water-outline',
-    title: t('calendar.day.stopped.title'),
-    message: t('calendar.day.stopped.message'),
-    answers: [
-      { value: 'stopped', label: t('calendar.day.stopped.yes'), variant: 'outlined' },
-      { value: 'periods', label: t('calendar.day.stopped.no') },
-    ],
-  });
-  if (answer === 'stopped') await saveEdit(editProfile(menopauseBefore(date)));
-  return answer !== null;
+  const stopped = await askAboutBleeding('stopped');
+  if (stopped) await saveEdit(editProfile(menopauseBefore(date)));
+  return stopped !== null;
 }
 
 /** Resolves to the advisories that this log has raised, or to null when she cancels. */
@@ -68,13 +66,7 @@ export async function submitDayLog(fields: DayLogFields, shown: CycleLog | null)
 
 /** Resolves to whether it was deleted. */
 export async function confirmDeletion(shown: CycleLog): Promise<boolean> {
-  const confirmed = await ask({
-    icon: 'trash-outline',
-    tone: 'danger',
-    title: t('calendar.day.deleteTitle'),
-    message: t('calendar.day.deleteMessage'),
-    answers: [{ value: 'delete', label: t('calendar.day.delete'), tone: 'danger' }],
-  });
+  const confirmed = await confirmErasing(t('calendar.day.deletion', { returnObjects: true }));
   const edit = deleteDayLog(shown);
   if (!confirmed || !(await confirmClosedFlags(edit))) return false;
   await saveEdit(edit);

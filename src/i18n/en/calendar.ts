@@ -11,14 +11,13 @@ export const calendar = {
   logToday: 'Log today',
   estimatedLetter: '{{letter}}?',
   legend: {
-    estimated: 'A dashed day with “?” is estimated: no period start is logged for that cycle.',
+    estimated: 'Estimated: no period start logged',
     flow: 'Bleeding',
-    symptoms: 'Symptoms or a note',
+    symptoms: 'Symptom or note',
   },
-  caption:
-    'Phases are worked out from dates alone and cannot confirm ovulation. They are no way to prevent or plan a pregnancy.',
+  caption: 'Phases come from dates alone and cannot confirm ovulation. Never use them to prevent or plan a pregnancy.',
   noPeriods: 'No phases are shown, because your profile says that you have no periods now. You can still log any day.',
-  noStart: 'Log a day of your last period to see your phases.',
+  noStart: 'Log the first day of your last period to see your phases.',
   flows: { none: 'None', light: 'Light', medium: 'Medium', heavy: 'Heavy' },
   flowLogged: '{{flow}} flow',
   symptoms: {
@@ -39,24 +38,25 @@ export const calendar = {
     noteHint: 'For you and your clinician. The app does not read it.',
     noteCount: '{{used}} of {{limit}} characters',
     saved: 'Day log saved',
-    adviceTitle: 'Saved. Please read this',
     future: 'This day has not come yet, so it cannot be logged.',
-    delete: 'Delete log',
-    deleteTitle: 'Delete this day’s log?',
-    deleteMessage: 'Its flow, symptoms and note are removed from all your devices.',
+    deletion: {
+      title: 'Delete this day’s log?',
+      message: 'Its flow, symptoms and note are removed from all your devices.',
+      confirm: 'Delete log',
+    },
     deleted: 'Day log deleted',
     stopped: {
       title: 'Have you been through menopause?',
       message:
-        'That is, had your periods stopped for good, more than a year before this? Your answer changes the advice.',
+        'Had your periods stopped for good over a year before this day? A yes updates your profile and the advice.',
       yes: 'Yes, they had stopped',
-      no: 'No',
+      no: 'No, they had not',
     },
     shortCycle: {
       title: 'Is this a period?',
       message: 'It would make a cycle of under 21 days. Your answer decides where your cycle starts.',
-      period: 'Yes, a period',
-      spotting: 'No, spotting',
+      yes: 'Yes, a period',
+      no: 'No, spotting',
     },
   },
 } as const;

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+import { PATTERN_HEIGHT, patternPath } from '@/components/cycle/phasePattern';
 import type { Phase } from '@/rules';
 import { useColors } from '@/theme';
-
-import { PATTERN_HEIGHT, patternPath } from './phasePattern';
 
 export function PhaseStrip({ phase, width }: { phase: Phase; width: number }): ReactElement {
   return (
