@@ -15,7 +15,10 @@ export default function QuizzesScreen(): ReactElement {
     <Screen header={{ title: t('quiz.listTitle') }}>
       {items?.length ? (
         <>
-          <AppText color="muted">{`${t('quiz.rule', { points: POINTS.quiz })} ${t('quiz.worksOffline')}`}</AppText>
+          <AppText
+            variant="secondary"
+            color="muted"
+          >{`${t('quiz.rule', { points: POINTS.quiz })} ${t('quiz.worksOffline')}`}</AppText>
           {items.map((quiz) => (
             <QuizRow key={quiz.id} quiz={quiz} />
           ))}

@@ -28,6 +28,7 @@ test('a quiz explains each answer, pays the first attempt, and then is only prac
   await answerQuiz(page, true, true, true);
   await expect(page.getByRole('heading', { name: '3 of 3 correct' })).toBeVisible();
   await expect(page.getByTestId('quiz-points')).toContainText('Practice earns no points');
+  await shoot(page, 'quiz-practice');
   await button(page, 'Done').click();
   await expect(button(page, /^New quiz: How to check/)).toBeVisible();
   await page.goto('/quizzes');
@@ -64,6 +65,8 @@ test('a quiz that is not on the phone needs a connection, and opens once there i
 }) => {
   await signIn(page, member, '/quiz/no-such-quiz');
   await expect(page.getByText('This quiz is no longer available.')).toBeVisible();
+  await auditScreen(page);
+  await shoot(page, 'quiz-missing');
   const quiz = await publishQuiz(api, 'Just published', 1);
   await setReachable(page, false);
   await page.goto(`/quiz/${quiz.id}`);

@@ -14,18 +14,21 @@ export function ReminderCard(): ReactElement | null {
   const state = useReminderState();
   const { reminderDay: day, reminderTime: time } = useProfile();
   const [settingsOutOfReach, setSettingsOutOfReach] = useState(false);
-  const limit = notifier.remindMonthly ? null : (
-    <AppText variant="secondary">{t('notices.reminders.notInBrowser')}</AppText>
-  );
+  const inBrowser = !notifier.remindMonthly;
 
   if (state === null) return null;
-  if (state === 'granted') return limit && <Notice text={t('notices.reminders.notInBrowser')} />;
+  if (state === 'granted') {
+    return inBrowser ? (
+      <AppText variant="caption" color="muted">
+        {t('notices.reminders.notInBrowser')}
+      </AppText>
+    ) : null;
+  }
 
   if (state === 'unasked') {
-    const offer = limit ? 'notices.reminders.browserOffer' : 'notices.reminders.offer';
+    const offer = inBrowser ? 'notices.reminders.browserOffer' : 'notices.reminders.offer';
     return (
       <Notice icon="notifications-outline" title={t(`${offer}.title`)} text={t(`${offer}.text`, { day, time })}>
-        {limit}
         <Button variant="outlined" label={t(`${offer}.action`)} onPress={turnOnReminders} />
       </Notice>
     );
@@ -41,12 +44,11 @@ export function ReminderCard(): ReactElement | null {
       tone="warning"
       icon="notifications-off-outline"
       title={t('notices.reminders.off')}
-      text={t(`notices.reminders.${state}`)}
+      text={t(`notices.reminders.${inBrowser && state === 'denied' ? 'browserDenied' : state}`)}
     >
-      {limit}
       <Button variant="outlined" tone="warning" {...action} />
       {settingsOutOfReach && (
-        <AppText variant="secondary" role="alert" bold>
+        <AppText variant="secondary" role="alert">
           {t('notices.reminders.settingsByHand')}
         </AppText>
       )}

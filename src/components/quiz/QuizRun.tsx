@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { Goal } from '@/components/points/Goal';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { t } from '@/i18n';
@@ -38,6 +38,7 @@ export function QuizRun({ quiz, startAt = 0, terms, onAnswer, onFinish }: QuizRu
 
   const { text, options, correctIndex, explanation } = question;
   const total = quiz.questions.length;
+  const position = t('quiz.position', { number: index + 1, total });
   const isLast = index === total - 1;
   const isCorrect = choice === correctIndex;
   const correction = isCorrect ? null : t('quiz.answerIs', { answer: options[correctIndex] ?? '' });
@@ -63,10 +64,17 @@ export function QuizRun({ quiz, startAt = 0, terms, onAnswer, onFinish }: QuizRu
 
   return (
     <Screen header={{ title: t('quiz.title') }} footer={footer} scrollRef={scroll}>
-      <AppText bold color="muted">
-        {quiz.title}
-      </AppText>
-      <Goal label={t('quiz.position', { number: index + 1, total })} value={index + 1} total={total} />
+      <Column>
+        <Row wrap spread gap="xs">
+          <AppText variant="secondary" color="muted" bold>
+            {quiz.title}
+          </AppText>
+          <AppText variant="secondary" color="muted" aria-hidden>
+            {position}
+          </AppText>
+        </Row>
+        <ProgressBar label={position} value={index + 1} total={total} />
+      </Column>
       <AppText variant="heading" level={2} aria-live="polite">
         {text}
       </AppText>

@@ -1,7 +1,7 @@
 export const notices = {
   beta: {
     title: 'Breast Health is in Beta',
-    unfinished: 'Version {{version}} is still being tested, and may have faults.',
+    unfinished: 'Version {{version}} is still being tested and may have faults.',
     advice:
       'Contact a healthcare professional about a new lump, pain that stays in one spot, nipple discharge, a skin change or anything else that worries you.',
   },
@@ -19,13 +19,15 @@ export const notices = {
     },
     browserOffer: {
       title: 'Hear about new quizzes',
-      text: 'This browser can tell you of a new quiz while the app is open.',
+      text: 'Only while the app is open. The monthly reminder needs the phone app.',
       action: 'Allow notifications',
     },
     off: 'Reminders off',
     denied: 'Notifications are not allowed, so you will get no monthly reminder and no word of a new quiz.',
+    browserDenied:
+      'Notifications are blocked, so you will not hear of a new quiz. The monthly reminder needs the phone app.',
     openSettings: 'Open settings',
-    settingsByHand: 'The settings cannot be opened from here. Open them yourself, and allow this app’s notifications.',
+    settingsByHand: 'The settings cannot be opened from here. Allow this app’s notifications there yourself.',
     failed: 'This phone did not accept the reminder.',
     notInBrowser: 'A browser cannot schedule the monthly reminder. That needs the phone app.',
   },

@@ -7,7 +7,7 @@ export const quiz = {
   begun: 'Continue at question {{number}} of {{total}}',
   taken: 'Done · {{score}} of {{total}} correct',
   rule: 'Each correct answer earns {{points}} points, on your first attempt only.',
-  worksOffline: 'The quizzes listed here work offline.',
+  worksOffline: 'These work offline too.',
   none: 'No quiz has been published yet.',
   listNeedsConnection: 'Downloading quizzes needs a connection.',
   needsConnection: 'Downloading this quiz needs a connection. It opens as soon as you are back online.',
