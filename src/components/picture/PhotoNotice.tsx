@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { t } from '@/i18n';
 import { MOST_MEGAPIXELS, PhotoError } from '@/platform/photo';
@@ -12,15 +11,13 @@ export function PhotoNotice({ error }: { error: unknown }): ReactElement | null 
   const fault = error instanceof PhotoError ? error.fault : 'failed';
   const text = t(`profile.picture.faults.${fault}`, { megapixels: MOST_MEGAPIXELS });
   if (fault !== 'denied') return <Notice tone="danger" icon="alert-circle" text={text} alert />;
+  const label = t('profile.picture.openSettings');
   return (
-    <Notice tone="warning" text={text} alert>
-      <Button
-        variant="outlined"
-        tone="warning"
-        icon="settings-outline"
-        label={t('profile.picture.openSettings')}
-        onPress={openSystemSettings}
-      />
-    </Notice>
+    <Notice
+      tone="warning"
+      text={text}
+      action={{ icon: 'settings-outline', label, onPress: openSystemSettings }}
+      alert
+    />
   );
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { ApiError } from '@/api/client';
 import { useOnline } from '@/api/connection';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
@@ -25,24 +24,26 @@ export function UploadNotice(): ReactElement | null {
   const error = failure ? new ApiError(failure) : roundError;
   if (!unsent && failure) {
     return (
-      <Notice tone="danger" icon="alert-circle" title={t('profile.picture.refused')} text={describeError(error)} alert>
-        <Button variant="outlined" tone="danger" label={t('profile.picture.dismiss')} onPress={dismiss.mutate} />
-      </Notice>
+      <Notice
+        tone="danger"
+        icon="alert-circle"
+        title={t('profile.picture.refused')}
+        text={describeError(error)}
+        action={{ label: t('profile.picture.dismiss'), onPress: dismiss.mutate }}
+        alert
+      />
     );
   }
   if (!unsent) return null;
   if (!online) return <Notice icon="cloud-upload-outline" text={t('profile.picture.waiting')} />;
   if (!error) return null;
   return (
-    <Notice tone="warning" title={t('profile.picture.failed')} text={describeError(error)} alert>
-      <Button
-        variant="outlined"
-        tone="warning"
-        icon="refresh"
-        label={t('common.retry')}
-        busy={retry.isPending}
-        onPress={retry.mutate}
-      />
-    </Notice>
+    <Notice
+      tone="warning"
+      title={t('profile.picture.failed')}
+      text={describeError(error)}
+      action={{ icon: 'refresh', label: t('common.retry'), busy: retry.isPending, onPress: retry.mutate }}
+      alert
+    />
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space, tintOf, useColors, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { useAnnouncement } from './useAnnouncement';
@@ -23,10 +24,21 @@ interface NoticeProps {
   /** Read out when it appears. */
   alert?: boolean;
   testID?: string;
+  /** What she can do about it, as a button in the notice's tone. */
+  action?: Omit<ButtonProps, 'variant' | 'tone'>;
   children?: ReactNode;
 }
 
-export function Notice({ tone = 'primary', icon, title, text, alert, testID, children }: NoticeProps): ReactElement {
+export function Notice({
+  tone = 'primary',
+  icon,
+  title,
+  text,
+  alert,
+  testID,
+  action,
+  children,
+}: NoticeProps): ReactElement {
   const colors = useColors();
   useAnnouncement(alert ? [title, text].filter(Boolean).join('. ') : null);
   return (
@@ -43,6 +55,7 @@ export function Notice({ tone = 'primary', icon, title, text, alert, testID, chi
       </Row>
       {title && text ? <AppText variant="secondary">{text}</AppText> : null}
       {children}
+      {action && <Button variant="outlined" tone={tone} {...action} />}
     </View>
   );
 }
