@@ -122,6 +122,17 @@ describeEngines((engine) => {
     expect(await readAll(member.call, 'member', member)).toBe(before);
   });
 
+  test('requests that arrive together are each answered for their own token', async () => {
+    const [ana, bea, gone] = [await server.member(), await server.member(), await server.member()];
+    await gone.call('POST /auth/signout');
+    const callers = Array(10)
+      .fill([gone, ana, { call: clientOf(server.app, 'made-up') }, bea])
+      .flat();
+    const answers = await Promise.all(callers.map(({ call }) => call('GET /profile')));
+    const expected = Array(10).fill(['unauthorized', ana.email, 'unauthorized', bea.email]).flat();
+    expect(answers.map(({ body }) => body.email ?? body.error)).toEqual(expected);
+  });
+
   test('every guarded route refuses every token but its own kind', async () => {
     const member = await server.member();
     const tokenOf = async (step, email) =>

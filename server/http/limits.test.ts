@@ -57,7 +57,7 @@ describe('size and nesting', () => {
       'too large a batch',
       '/sync',
       { 'content-type': 'application/json' },
-      () => Buffer.alloc(5 << 20, ' '),
+      () => Buffer.alloc((4 << 20) + 1, ' '),
       'too_large',
     ],
     [

@@ -16,12 +16,18 @@ export const NO_STREAK = JSON.stringify({ months: [], ahead: [], paidRefIds: [] 
 /** Ten years of months. */
 const MOST_AHEAD = 120;
 
+/** Nearly every call changes nothing, and this tells so without parsing years of months. Only they are quoted bare. */
+function countsAlready(streak: string, dates: readonly LocalDate[]): boolean {
+  return streak.includes('"ahead":[]') && dates.every((date) => streak.includes(`"${monthOf(date)}"`));
+}
+
 /** Her facts after adding the dates of new checks, with the bonuses that fall due. Null when nothing changes. */
 export function advanceStreak(
   member: Member,
   newDates: readonly LocalDate[],
   now: Date,
 ): { streak: string; bonuses: Award[] } | null {
+  if (countsAlready(member.streak, newDates)) return null;
   const facts: StreakFacts = JSON.parse(member.streak);
   const today = now.toISOString().slice(0, 10);
   const months = [...facts.months];
