@@ -5,28 +5,28 @@ import { useEffect, type ReactElement } from 'react';
 
 import { queryClient, watchConnection } from '@/api/connection';
 import { prepareGuide } from '@/components/guide/prepareGuide';
-import { AfterPaint } from '@/components/notices/AfterPaint';
+import { AfterLaunch } from '@/components/shell/AfterLaunch';
 import { BetaNotice } from '@/components/notices/BetaNotice';
 import { Services } from '@/components/notices/Services';
 import { AppStack } from '@/components/shell/AppStack';
 import { Standalone } from '@/components/shell/Standalone';
 import { StartFailure } from '@/components/shell/StartFailure';
+import { SystemColors } from '@/components/shell/SystemColors';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
 import { t } from '@/i18n';
 import { reportCrash } from '@/platform/crashReports';
 import { useFontsSettled } from '@/platform/fonts';
-import { startApp, useAccount } from '@/store/account';
+import { useAccount } from '@/store/account';
 import { watchToday } from '@/store/today';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-export default function RootLayout(): ReactElement {
+function StartUpGate(): ReactElement {
   const stage = useAccount((account) => account.stage);
   const fontsSettled = useFontsSettled();
 
-  useEffect(() => void startApp(), []);
   useEffect(() => watchConnection(), []);
   useEffect(() => watchToday(), []);
   useEffect(() => (stage === 'member' ? prepareGuide() : undefined), [stage]);
@@ -34,7 +34,9 @@ export default function RootLayout(): ReactElement {
   if (stage === 'starting' || !fontsSettled) {
     return (
       <Standalone>
-        <Spinner />
+        <AfterLaunch>
+          <Spinner />
+        </AfterLaunch>
       </Standalone>
     );
   }
@@ -44,21 +46,31 @@ export default function RootLayout(): ReactElement {
     <QueryClientProvider client={queryClient}>
       <AppStack />
       <BetaNotice />
-      <AfterPaint>
+      <AfterLaunch>
         <Services />
-      </AfterPaint>
+      </AfterLaunch>
       <StatusBar style="auto" />
     </QueryClientProvider>
+  );
+}
+
+export default function RootLayout(): ReactElement {
+  return (
+    <SystemColors>
+      <StartUpGate />
+    </SystemColors>
   );
 }
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => reportCrash(error), [error]);
   return (
-    <Standalone>
-      <EmptyState icon="alert-circle-outline" title={t('shell.crashed.title')} text={t('shell.crashed.message')}>
-        <Button icon="refresh" label={t('common.retry')} onPress={retry} />
-      </EmptyState>
-    </Standalone>
+    <SystemColors>
+      <Standalone>
+        <EmptyState icon="alert-circle-outline" title={t('shell.crashed.title')} text={t('shell.crashed.message')}>
+          <Button icon="refresh" label={t('common.retry')} onPress={retry} />
+        </EmptyState>
+      </Standalone>
+    </SystemColors>
   );
 }

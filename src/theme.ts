@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 import type { Phase } from '@/rules';
 
@@ -68,9 +68,9 @@ export const palettes = { dark, light };
 export type Tone = 'primary' | 'success' | 'warning' | 'danger';
 export const tintOf = (ink: Tone | Phase): ColorName => `${ink}Tint`;
 
-export function useColors(): Palette {
-  return useColorScheme() === 'dark' ? dark : light;
-}
+export const PaletteContext = createContext(light);
+
+export const useColors = (): Palette => useContext(PaletteContext);
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 export const radius = { sm: 4, md: 8, lg: 12, xl: 16, chip: 20 } as const;

@@ -7,7 +7,7 @@ import { DueCard } from '@/components/home/DueCard';
 import { HabitCards } from '@/components/home/HabitCards';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { LatestCheck } from '@/components/home/LatestCheck';
-import { AfterPaint } from '@/components/notices/AfterPaint';
+import { AfterLaunch } from '@/components/shell/AfterLaunch';
 import { ReminderCard } from '@/components/notices/ReminderCard';
 import { NewQuizCard } from '@/components/quiz/NewQuizCard';
 import { RedemptionNotices } from '@/components/rewards/RedemptionNotices';
@@ -28,10 +28,10 @@ export default function HomeScreen(): ReactElement {
       <HabitCards />
       <LatestCheck />
       <NewQuizCard />
-      <AfterPaint>
+      <AfterLaunch>
         <ReminderCard />
         <SuggestedArticle />
-      </AfterPaint>
+      </AfterLaunch>
       <AppText variant="caption" color="muted">
         {t('common.notDiagnosis')}
       </AppText>

@@ -18,4 +18,12 @@ void translator.init({
   interpolation: { escapeValue: false },
 });
 
-export const t = translator.t;
+const fixedTexts = new Map<unknown, unknown>();
+
+/** i18next's `t`. A screen asks for dozens of texts that take no options, and each is looked up only once. */
+export const t = ((...request: Parameters<typeof translator.t>) => {
+  if (request.length > 1) return translator.t(...request);
+  const [key] = request;
+  if (!fixedTexts.has(key)) fixedTexts.set(key, translator.t(...request));
+  return fixedTexts.get(key);
+}) as typeof translator.t;

@@ -23,7 +23,10 @@ async function claimStorage(): Promise<void> {
 
 export async function openMemberDatabase(userId: string): Promise<SQLiteDatabase> {
   await claimStorage();
-  return openDatabaseAsync(fileOf(userId), { useNewConnection: true });
+  const database = await openDatabaseAsync(fileOf(userId), { useNewConnection: true });
+  // A browser charges by the read more than by the byte, and a launch reads the whole file.
+  await database.execAsync('PRAGMA page_size = 32768');
+  return database;
 }
 
 export async function eraseMemberDatabase(userId: string): Promise<void> {

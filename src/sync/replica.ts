@@ -30,7 +30,7 @@ export async function openReplica(
 ): Promise<Replica> {
   const database = await prepareDatabase(connection);
   let snapshot = await database.inTurn(async (sql) =>
-    makeSnapshot(await readRecords(sql), await readPendingRows(sql), await readDocuments(sql)),
+    makeSnapshot(...(await Promise.all([readRecords(sql), readPendingRows(sql), readDocuments(sql)]))),
   );
 
   const apply: Replica['apply'] = (edit) =>

@@ -67,6 +67,7 @@ export async function launchApp({ path = '/', ...launch }: Launch = {}) {
   // The app updates as its database and server answer, which no `act` can wrap.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
+  require('@/store/launch');
   // This is expo-router's `renderRouter` without its fake timers, under which no real call would return.
   const { getMockContext } = require('expo-router/testing-library');
   const { ExpoRoot, router } = require('expo-router') as typeof import('expo-router');

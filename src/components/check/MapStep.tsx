@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { MarkableMap, type MapPoint } from '@/components/bodyMap/MarkableMap';
 import { PositionDialog } from '@/components/bodyMap/PositionDialog';
 import { AppText } from '@/components/ui/AppText';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { t } from '@/i18n';
 import { remainingMarks, type Side } from '@/rules';
 import { useDraftPart } from '@/store/draft';
 
-import { BelowTheFold } from './BelowTheFold';
 import { CountQuestion } from './CountQuestion';
 import { MarkCard } from './MarkCard';
 import { addMark, moveMark, offerExtraMark } from './marking';

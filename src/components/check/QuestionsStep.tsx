@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/TextField';
 import { t } from '@/i18n';
@@ -9,7 +10,6 @@ import { editDraft, useDraftPart } from '@/store/draft';
 import { useHistory } from '@/store/member';
 
 import { SIGNS } from './answerWords';
-import { BelowTheFold } from './BelowTheFold';
 import { CountQuestion } from './CountQuestion';
 import { DraftAdvice } from './DraftAdvice';
 import { EarlierMarks } from './EarlierMarks';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { markInWords } from '@/components/bodyMap/markWords';
 import { AppText } from '@/components/ui/AppText';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
@@ -12,7 +13,6 @@ import { SCALE_SYMPTOMS, type CheckStep, type Lesion, type Side, type SideState 
 import { useDraftPart } from '@/store/draft';
 
 import { answerInWords, SIGNS } from './answerWords';
-import { BelowTheFold } from './BelowTheFold';
 import { CycleToday, useCycleToday } from './CycleToday';
 import { DraftAdvice } from './DraftAdvice';
 import { useEarlierMarks, useMarks, useSideState } from './sideMarks';

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { VerdictTag } from '@/components/findings/VerdictTag';
 import { EarnedPoints } from '@/components/points/EarnedPoints';
 import { AppText } from '@/components/ui/AppText';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
@@ -42,8 +43,6 @@ function Details({ report, isBaseline }: { report: Report; isBaseline: boolean }
 export function ReportView({ report, fresh }: { report: Report; fresh: boolean }): ReactElement {
   const { check, advisories, recommendation } = report;
   const isBaseline = useMember(({ history }) => currentBaseline(history)?.id === check.id);
-  // The advice is painted first; the drawings below it follow.
-  const detailsReady = useDeferredValue(true, false);
 
   return (
     <Screen
@@ -69,7 +68,9 @@ export function ReportView({ report, fresh }: { report: Report; fresh: boolean }
       <AppText variant="caption" color="muted">
         {t('common.notDiagnosis')}
       </AppText>
-      {detailsReady && <Details report={report} isBaseline={isBaseline} />}
+      <BelowTheFold>
+        <Details report={report} isBaseline={isBaseline} />
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -1,0 +1,4 @@
+/** Imported before the router, so that her database opens while the screens' code loads. */
+import { startApp } from './account';
+
+void startApp();
