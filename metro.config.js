@@ -9,11 +9,6 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 
-// Each module is evaluated at its first use, so a launch runs only what Home needs.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
-
 // Gesture Handler loads all of Reanimated if it is installed, though only gestures that run as worklets need it.
 config.resolver.resolveRequest = (context, name, platform) =>
   name === 'react-native-reanimated' && context.originModulePath.includes('react-native-gesture-handler')

@@ -246,3 +246,15 @@ test('the introduction, video and questions are accessible', async ({ page, memb
   await shoot(page, 'check-questions');
   await auditScreen(page);
 });
+
+test('the note stays above the bar when a keyboard shortens the screen', async ({ page, member }) => {
+  await signIn(page, member, '/self-check');
+  await startCheck(page);
+  await nextStep(page, 'right-questions');
+  const note = page.getByLabel('Texture note');
+  await note.fill('Ropy');
+  await page.setViewportSize({ width: 390, height: 480 });
+  await expect(note).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('4 of 500 characters')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Next')).toBeInViewport({ ratio: 1 });
+});

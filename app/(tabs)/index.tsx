@@ -13,6 +13,7 @@ import { NewQuizCard } from '@/components/quiz/NewQuizCard';
 import { RedemptionNotices } from '@/components/rewards/RedemptionNotices';
 import { SyncNotice } from '@/components/shell/SyncNotice';
 import { AppText } from '@/components/ui/AppText';
+import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
 
@@ -27,7 +28,9 @@ export default function HomeScreen(): ReactElement {
       <DueCard />
       <HabitCards />
       <LatestCheck />
-      <NewQuizCard />
+      <BelowTheFold>
+        <NewQuizCard />
+      </BelowTheFold>
       <AfterLaunch>
         <ReminderCard />
         <SuggestedArticle />

@@ -19,7 +19,7 @@ export type Settings = Record<string, string | undefined>;
 /** Expo's commands need none of its hosted services. */
 const EXPO_ALONE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-export function startTool(
+function startTool(
   tool: Tool,
   args: string[],
   settings: Settings = {},

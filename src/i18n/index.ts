@@ -18,12 +18,12 @@ void translator.init({
   interpolation: { escapeValue: false },
 });
 
+const lookUp = translator.t as (key: unknown, options?: unknown) => unknown;
 const fixedTexts = new Map<unknown, unknown>();
 
 /** i18next's `t`. A screen asks for dozens of texts that take no options, and each is looked up only once. */
-export const t = ((...request: Parameters<typeof translator.t>) => {
-  if (request.length > 1) return translator.t(...request);
-  const [key] = request;
-  if (!fixedTexts.has(key)) fixedTexts.set(key, translator.t(...request));
+export const t = ((key: unknown, options?: unknown) => {
+  if (options !== undefined || typeof key !== 'string') return lookUp(key, options);
+  if (!fixedTexts.has(key)) fixedTexts.set(key, lookUp(key));
   return fixedTexts.get(key);
 }) as typeof translator.t;

@@ -134,6 +134,21 @@ test('signing out is refused while her answers cannot be saved', async () => {
   expect(app.useDraft.getState().draft.answers.right.discharge).toBe(true);
 });
 
+test('answers that cannot be saved outlast a 401, for her alone', async () => {
+  const { api, app, member, endSession } = await signedIn();
+  phone.diskFull = true;
+  await reportDischarge(app);
+  await endSession().then(app.requestSync);
+  await expectSignIn(app, 'expired');
+
+  phone.diskFull = false;
+  await app.authenticate('signin', await api.createMember());
+  expect(app.useDraft.getState().draft).toBeNull();
+  await app.signOut();
+  await app.authenticate('signin', member);
+  expect((await launchStores()).useDraft.getState().draft.answers.right.discharge).toBe(true);
+});
+
 test('the next account gets none of her draft, her unsent check or a reply that was still on its way', async () => {
   const { api, app, member } = await signedIn();
   const other = await api.createMember();

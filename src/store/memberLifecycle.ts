@@ -2,6 +2,7 @@ import { queryClient, serverClient } from '@/api/connection';
 import { eraseMemberDatabase, openMemberDatabase } from '@/platform/memberDatabase';
 import { removePdfs } from '@/platform/printing';
 import { newId, now, today } from '@/platform/stamps';
+import type { Draft } from '@/rules';
 import { openReplica } from '@/sync/replica';
 import { EMPTY_SNAPSHOT, type Snapshot } from '@/sync/snapshot';
 
@@ -11,6 +12,9 @@ import { forgetOutbox, noteOutbox, noteStreak } from './outbox';
 import { keepInSync, requestSync, syncNow, useSyncStatus } from './syncing';
 
 let stopSyncing: (() => void) | undefined;
+
+/** By account, answers that a full disk still refused when her session ended. They wait for her next sign-in. */
+const unsavedDrafts = new Map<string, Draft>();
 
 /** The database is the truth, so a note that cannot be written loses nothing. */
 function noteProgress(userId: string, snapshot: Snapshot, before: Snapshot): void {
@@ -32,7 +36,8 @@ export async function openMember(userId: string, token: string, onUnauthorized: 
   const api = serverClient(token, () => currentLink()?.replica === replica && onUnauthorized());
   const snapshot = replica.snapshot();
   setMemberLink({ userId, replica, api });
-  loadDraft(snapshot.documents.draft);
+  loadDraft(unsavedDrafts.get(userId) ?? snapshot.documents.draft);
+  if (unsavedDrafts.delete(userId)) await saveDraft();
   noteProgress(userId, snapshot, EMPTY_SNAPSHOT);
   stopSyncing = keepInSync();
 
@@ -46,6 +51,8 @@ export async function closeMember(): Promise<void> {
   if (!link) return;
   stopSyncing?.();
   if (useDraft.getState().saveFailed) await saveDraft();
+  const { draft, saveFailed } = useDraft.getState();
+  if (draft && saveFailed) unsavedDrafts.set(link.userId, draft);
   setMemberLink(null);
   await link.replica.close();
   loadDraft(null);
@@ -56,6 +63,7 @@ export async function closeMember(): Promise<void> {
 
 /** For an account that is not open. */
 export async function eraseMember(userId: string): Promise<void> {
+  unsavedDrafts.delete(userId);
   await eraseMemberDatabase(userId);
   await forgetOutbox(userId);
   removePdfs();

@@ -7,7 +7,7 @@ export const SIGNS = ['discharge', 'skinChange', 'newLump', 'hotOrFever'] as con
 
 const EARLIEST_DATE = '1900-01-01';
 
-export const isScale = (question: Question): boolean => SCALE_SYMPTOMS.some((symptom) => symptom === question);
+const isScale = (question: Question): boolean => SCALE_SYMPTOMS.some((symptom) => symptom === question);
 
 export function answerInWords(question: Question, answer: number | boolean): string {
   if (typeof answer === 'boolean') return t(answer ? 'common.yes' : 'common.no');

@@ -1,11 +1,9 @@
 /** Each mark in words with its history, for the report and the clinician's summary. */
+import { sizesOverTime } from '@/components/bodyMap/markSizes';
 import { markInWords } from '@/components/bodyMap/markWords';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import { findingOf, markHistory, type HealthHistory, type Lesion, type Report, type Side } from '@/rules';
-
-/** Beside the first size that she gave. */
-const LATEST_SIZES_SHOWN = 3;
+import { findingOf, type HealthHistory, type Lesion, type Report, type Side } from '@/rules';
 
 export interface MarkStory {
   id: string;
@@ -16,12 +14,10 @@ export interface MarkStory {
 }
 
 function sizesInWords(lesion: Lesion, history: HealthHistory): string | null {
-  const [first, ...later] = markHistory(lesion, history).flatMap(({ date, sizeMm }) =>
-    sizeMm === null ? [] : [t('report.marks.sizeOn', { size: sizeMm, date: formatDate(date, 'short') })],
-  );
-  if (!first) return null;
-  if (later.length === 0 && lesion.sizeMm !== null) return t('report.marks.size', { size: lesion.sizeMm });
-  return t('report.marks.sizes', { sizes: [first, ...later.slice(-LATEST_SIZES_SHOWN)].join(', ') });
+  const sizes = sizesOverTime(lesion, history);
+  if (sizes.length === 0) return null;
+  if (sizes.length === 1 && lesion.sizeMm !== null) return t('report.marks.size', { size: lesion.sizeMm });
+  return t('bodyMap.sizes', { sizes: sizes.join(', ') });
 }
 
 export function markStories({ check, goneLesions }: Report, side: Side, history: HealthHistory): MarkStory[] {

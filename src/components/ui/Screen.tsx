@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTH, space, useColors } from '@/theme';
@@ -9,6 +9,7 @@ import { CONTENT_WIDTH, space, useColors } from '@/theme';
 import { QuestionHost } from './ask';
 import { HeaderBar, type HeaderBarProps } from './HeaderBar';
 import { OfflineBanner } from './OfflineBanner';
+import { ScreenScroll } from './ScreenScroll';
 import { ToastHost } from './toast';
 
 interface ScreenProps {
@@ -20,7 +21,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** The child is a list that scrolls itself; give it `listPadding`. */
   list?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: Ref<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -49,14 +50,9 @@ export function Screen({ header, top, footer, list, scrollRef, children }: Scree
           {list ? (
             children
           ) : (
-            <ScrollView
-              ref={scrollRef}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.column, styles.content]}
-            >
+            <ScreenScroll ref={scrollRef} contentStyle={[styles.column, styles.content]}>
               {children}
-            </ScrollView>
+            </ScreenScroll>
           )}
           <WhileFocused>
             <ToastHost />

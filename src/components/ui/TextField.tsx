@@ -1,11 +1,12 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useContext, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MAX_TEXT_SCALE, useColors } from '@/theme';
 
 import { FieldFrame, type FieldWords } from './FieldFrame';
 import { useFieldStyle } from './fieldStyle';
 import { Row } from './Layout';
+import { FieldInUseContext } from './ScreenScroll';
 
 export interface TextFieldProps extends FieldWords, Omit<TextInputProps, 'children'> {
   ref?: Ref<TextInput>;
@@ -18,22 +19,34 @@ export interface TextFieldProps extends FieldWords, Omit<TextInputProps, 'childr
 export function TextField({ label, hint, error, accessory, children, style, ...props }: TextFieldProps): ReactElement {
   const colors = useColors();
   const box = useFieldStyle(Boolean(error));
+  const frame = useRef<View>(null);
+  const setFieldInUse = useContext(FieldInUseContext);
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
-      <Row gap="xs">
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          accessibilityHint={hint}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          placeholderTextColor={colors.muted}
-          {...props}
-          style={[box, styles.input, props.multiline && styles.multiline, style]}
-        />
-        {accessory}
-      </Row>
-      {children}
-    </FieldFrame>
+    <View ref={frame} collapsable={false}>
+      <FieldFrame label={label} hint={hint} error={error}>
+        <Row gap="xs">
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            accessibilityHint={hint}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            placeholderTextColor={colors.muted}
+            {...props}
+            onFocus={(event) => {
+              setFieldInUse(frame.current);
+              props.onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setFieldInUse(null);
+              props.onBlur?.(event);
+            }}
+            style={[box, styles.input, props.multiline && styles.multiline, style]}
+          />
+          {accessory}
+        </Row>
+        {children}
+      </FieldFrame>
+    </View>
   );
 }
 

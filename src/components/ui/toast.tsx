@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -13,18 +13,17 @@ const SHOWN_MS = 5000;
 const useToast = create<{ text: string; icon?: IconName } | null>(() => null);
 
 /** A brief confirmation that follows her to the next screen and is read out. Errors stay on screen, in an ErrorNotice. */
-export const showToast = (text: string, icon?: IconName): void => useToast.setState({ text, icon }, true);
+export function showToast(text: string, icon?: IconName): void {
+  const toast = { text, icon };
+  useToast.setState(toast, true);
+  setTimeout(() => useToast.getState() === toast && hideToast(), SHOWN_MS);
+}
 
 export const hideToast = (): void => useToast.setState(null, true);
 
 export function ToastHost(): ReactElement {
   const toast = useToast();
   useAnnouncement(toast?.text);
-  useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(hideToast, SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
 
   return (
     <View role="status" aria-live="polite" style={styles.host}>

@@ -61,8 +61,6 @@ export const report = {
     gone: 'Gone',
     firstNoticed: 'First noticed {{date}}',
     size: 'About {{size}} mm',
-    sizeOn: '{{size}} mm on {{date}}',
-    sizes: 'Size: {{sizes}}',
   },
   cycle: {
     title: 'Your cycle',
