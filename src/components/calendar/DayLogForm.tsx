@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { cycleInWords } from '@/components/cycle/cycleWords';
 import { AdvisoryList } from '@/components/findings/AdvisoryList';
@@ -42,13 +41,6 @@ export function DayLogForm({ date }: { date: LocalDate }): ReactElement {
   });
   const leave = useUnsavedGuard(form.dirty);
 
-  // iOS leaves a field of several lines under the keyboard. The note is the only field, and lies at the end.
-  const scroller = useRef<ScrollView>(null);
-  useEffect(() => {
-    const shows = Keyboard.addListener('keyboardDidShow', () => scroller.current?.scrollToEnd({ animated: false }));
-    return () => shows.remove();
-  }, []);
-
   async function handleSave(fields: DayLogFields): Promise<void> {
     if (!form.dirty) return leave();
     const advisories = await submitDayLog(fields, shown);
@@ -75,7 +67,6 @@ export function DayLogForm({ date }: { date: LocalDate }): ReactElement {
   return (
     <Screen
       header={{ title: formatDate(date, 'weekday'), modal: true }}
-      scrollRef={scroller}
       footer={
         <>
           <ErrorNotice error={action.error} />
