@@ -23,7 +23,6 @@ import { rewardRoutes } from './rewards/routes';
 import type { ServerOptions } from './settings';
 import { createSwitches, switchRoutes } from './switches/routes';
 import { syncRoutes } from './sync/routes';
-import { serveWebApp } from './web/serve';
 
 const MEMBER_FEATURES = [
   profileRoutes,
@@ -64,7 +63,10 @@ function addRoutes(api: Api, context: Context, adminToken: string | undefined): 
   );
 }
 
-/** A server that is ready to `listen` or `inject`. With no options it lives in memory and prints nothing. */
+/**
+ * A server that is ready to `listen` or `inject`. With no options it lives in memory and prints nothing. A database's
+ * driver, the SMTP client and the web app's plugins are loaded only when the options call for them.
+ */
 export async function buildServer(options: ServerOptions = {}): Promise<FastifyInstance> {
   const { production = false, log = () => {} } = options;
   if (production && !options.smtpUrl) throw new Error('SMTP_URL is required when NODE_ENV is production.');
@@ -74,7 +76,7 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
   if (production) await retireSamples(db);
   const context: Context = {
     db,
-    mailer: createMailer(options, (mail) => switches?.mailbox.push(mail)),
+    mailer: await createMailer(options, (mail) => switches?.mailbox.push(mail)),
     now: () => new Date(Date.now() + (switches?.clockShiftMs ?? 0)),
     stockZero: () => switches?.stockZero ?? false,
     rateLimits: options.rateLimits ?? true,
@@ -112,7 +114,11 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
     { prefix: '/api' },
   );
 
-  if (options.webDir) await app.register(serveWebApp, { root: options.webDir, sentryDsn: options.sentryDsn });
+  if (options.webDir)
+    await app.register((await import('./web/serve')).serveWebApp, {
+      root: options.webDir,
+      sentryDsn: options.sentryDsn,
+    });
   else app.setNotFoundHandler(answerNotFound);
   await app.ready();
   return app;

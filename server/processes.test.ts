@@ -6,7 +6,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { addDaysTo } from '../src/rules';
 import { aLog, nextId } from '../testing/builders';
 import { ADMIN_TOKEN, startServer } from '../testing/server';
-import { SQLITE_FILE } from './db/open';
+import { SQLITE_FILE } from './db/sqlite';
 import { clientOf } from './testing/client';
 import { scratchDatabase } from './testing/databases';
 import { earn, memberOfProcess, pullAll } from './testing/members';

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { RECORD_KINDS, type Profile } from '../src/rules/types';
-import type { AuthAnswer, PullAnswer, PushAnswer, PushBody } from '../src/rules/wire';
+import { utcDateOf } from '../server/dates';
+import { clientOf } from '../server/testing/client';
+import { PASSWORD, pullAll, pushAll } from '../server/testing/members';
+import type { AuthAnswer, Profile, PushBody, RecordLists } from '../src/rules';
 import { ADMIN_TOKEN } from './server';
 
 export interface Account {
@@ -20,7 +22,6 @@ interface Switches {
   now?: string | null;
 }
 
-const BATCH_SIZE = 200;
 const DAY_MS = 86_400_000;
 
 /** Sets the scene for a test, and looks behind it, through a stand-in's own routes. */
@@ -34,17 +35,9 @@ export class Api {
 
   /** Any call, by its path under /api. Rejects unless it succeeds. */
   async call<Answer>(method: string, path: string, token?: string, body?: unknown): Promise<Answer> {
-    const response = await this.send(`${this.url}/api${path}`, {
-      method,
-      headers: {
-        ...(token !== undefined && { authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
-      },
-      body: JSON.stringify(body),
-    });
-    const text = await response.text();
-    if (!response.ok) throw new Error(`${method} ${path} gave ${response.status}: ${text}`);
-    return JSON.parse(text || 'null') as Answer;
+    const answer = await clientOf(this.url, token, this.send)(`${method} ${path}`, body);
+    if (answer.status >= 300) throw new Error(`${method} ${path} gave ${answer.status}: ${answer.bytes}`);
+    return answer.body;
   }
 
   /** An administrator's call, by its path under /api/admin. */
@@ -70,7 +63,7 @@ export class Api {
 
   /** An account that is not yet verified. */
   async signUp(email = `member-${randomUUID().slice(0, 8)}@example.com`): Promise<Account> {
-    const credentials = { email, password: 'a quiet morning walk' };
+    const credentials = { email, password: PASSWORD };
     const { token } = await this.call<AuthAnswer>('POST', '/auth/signup', undefined, credentials);
     return { ...credentials, token };
   }
@@ -81,7 +74,7 @@ export class Api {
     const code = await this.mailedCode(account.email);
     const { token, userId } = await this.call<Required<AuthAnswer>>('POST', '/auth/verify', account.token, { code });
     if (profile !== null) {
-      const lastPeriodStart = new Date(Date.now() + this.clockOffset - 7 * DAY_MS).toISOString().slice(0, 10);
+      const lastPeriodStart = utcDateOf(Date.now() + this.clockOffset - 7 * DAY_MS);
       const cycle = { cycleLength: 28, periodLength: 5, lastPeriodStart };
       const history = { familyHistory: false, priorBreastCondition: false };
       await this.call('PUT', '/profile', token, { birthYear: 1988, ...cycle, ...history, ...profile });
@@ -90,19 +83,12 @@ export class Api {
   }
 
   /** Uploads any number of records as hers. Rejects if the server refuses one. */
-  async push({ token }: Member, records: PushBody): Promise<void> {
-    for (const kind of RECORD_KINDS) {
-      const list = records[kind] ?? [];
-      for (let start = 0; start < list.length; start += BATCH_SIZE) {
-        const batch = { [kind]: list.slice(start, start + BATCH_SIZE) };
-        const { rejected } = await this.call<PushAnswer>('POST', '/sync', token, batch);
-        if (rejected.length > 0) throw new Error(`The server refused ${kind}: ${JSON.stringify(rejected)}`);
-      }
-    }
+  push({ token }: Member, records: PushBody): Promise<void> {
+    return pushAll({ call: clientOf(this.url, token, this.send) }, records);
   }
 
   /** Her records as the server holds them. */
-  pull({ token }: Member): Promise<PullAnswer> {
-    return this.call('GET', '/sync', token);
+  pull({ token }: Member): Promise<RecordLists> {
+    return pullAll({ call: clientOf(this.url, token, this.send) });
   }
 }

@@ -5,8 +5,8 @@ import sharp from 'sharp';
 import { uploadAvatar } from '../testing/client';
 import { describeEngines, useServer } from '../testing/suites';
 
-const plain = (width, height, background: string | object = 'teal') =>
-  sharp({ create: { width, height, channels: 4, background } });
+const plain = (width, height, background: string | object = 'teal', channels: 3 | 4 = 3) =>
+  sharp({ create: { width, height, channels, background } });
 
 /** Upright, it is red and green above blue and yellow. */
 const quadrants = () =>
@@ -32,15 +32,16 @@ async function cornerColours(jpeg) {
   return [...pixels].map((value) => (value > 127 ? 1 : 0)).join('');
 }
 
-describeEngines((engine) => {
-  const server = useServer(engine);
+async function storedBy(call, file) {
+  expect((await uploadAvatar(call, file)).status).toBe(200);
+  return (await call('GET /avatar')).bytes;
+}
+
+describe('the stored picture', () => {
+  const server = useServer('SQLite');
   let call;
   beforeAll(async () => ({ call } = await server.member()));
-
-  async function stored(file) {
-    expect((await uploadAvatar(call, file)).status).toBe(200);
-    return (await call('GET /avatar')).bytes;
-  }
+  const stored = (file) => storedBy(call, file);
 
   test.each(STORED_AS)('orientation %i comes out upright', async (orientation, mirrored, turn) => {
     const flipped = await sharp(await quadrants())
@@ -64,7 +65,7 @@ describeEngines((engine) => {
   });
 
   test.each([
-    ['48 megapixels', () => plain(8064, 6048).jpeg(), 512],
+    ['48 megapixels', () => plain(8064, 6048).jpeg({ optimiseCoding: false }), 512],
     ['a panorama', () => plain(9000, 700).jpeg(), 512],
     ['a tiny one', () => plain(1, 1).png(), 1],
     ['a WebP', () => plain(300, 200).webp(), 200],
@@ -74,15 +75,22 @@ describeEngines((engine) => {
   });
 
   test('transparency becomes white', async () => {
-    const clear = await plain(64, 64, { r: 0, g: 0, b: 0, alpha: 0 }).png().toBuffer();
+    const clear = await plain(64, 64, { r: 0, g: 0, b: 0, alpha: 0 }, 4).png().toBuffer();
     expect(await cornerColours(await stored(clear))).toBe('1'.repeat(12));
   });
+});
+
+describeEngines((engine) => {
+  const server = useServer(engine);
+  let call;
+  beforeAll(async () => ({ call } = await server.member()));
 
   test('a file that cannot be used names its cause, and the old picture stays', async () => {
     const photo = await sharp(await quadrants())
       .jpeg()
       .toBuffer();
-    const before = await stored(photo);
+    const before = await storedBy(call, photo);
+    expect(await cornerColours(before)).toBe('100010001110');
     const huge = await plain(8, 8).png().toBuffer();
     for (const offset of [16, 20]) huge.writeUInt32BE(30_000, offset);
     huge.writeUInt32BE(crc32(huge.subarray(12, 29)), 29);

@@ -7,7 +7,7 @@ import { scratchDatabase } from '../testing/databases';
 import { PASSWORD, pullAll } from '../testing/members';
 import { checkWithPoints } from '../testing/records';
 import { describeEngines } from '../testing/suites';
-import { SQLITE_FILE } from './open';
+import { SQLITE_FILE } from './sqlite';
 
 describeEngines((engine) => {
   let database;

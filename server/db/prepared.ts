@@ -1,16 +1,14 @@
 /** The few statements of the usual sync are written out, and PostgreSQL plans each once per connection. */
 import { CompiledQuery, type QueryResult } from 'kysely';
-import { Client } from 'pg';
 
 import { isPostgres } from './engine';
 import type { Database } from './tables';
 
 const names = new Map<string, string>();
 
-/** Kysely sends only a statement's text, so the name that makes PostgreSQL keep its plan is added here. */
-export class PreparingClient extends Client {
-  override query = ((text: string, values: unknown[]) =>
-    super.query({ name: names.get(text), text, values })) as Client['query'];
+/** Undefined for a statement whose plan is not to be kept. */
+export function statementName(text: string): string | undefined {
+  return names.get(text);
 }
 
 type Statement<Row> = (db: Database, parameters: unknown[]) => Promise<QueryResult<Row>>;

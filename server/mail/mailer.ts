@@ -1,5 +1,3 @@
-import { createTransport } from 'nodemailer';
-
 import { describeFault, Refusal } from '../http/errors';
 import type { ServerOptions } from '../settings';
 
@@ -22,7 +20,10 @@ export interface Mailer {
 /** Well inside the 15 seconds that the app waits. */
 const TIMEOUT_MS = 8000;
 
-export function createMailer({ smtpUrl, mailFrom, log }: ServerOptions, onPrinted: (mail: Mail) => void): Mailer {
+export async function createMailer(
+  { smtpUrl, mailFrom, log }: ServerOptions,
+  onPrinted: (mail: Mail) => void,
+): Promise<Mailer> {
   if (!smtpUrl) {
     const print = async (mail: Mail | null): Promise<void> => {
       if (!mail) return;
@@ -32,6 +33,7 @@ export function createMailer({ smtpUrl, mailFrom, log }: ServerOptions, onPrinte
     return { send: print, sendUnseen: print };
   }
 
+  const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: smtpUrl,
     connectionTimeout: TIMEOUT_MS,

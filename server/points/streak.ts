@@ -2,6 +2,7 @@
 import { countsTowardStreak, monthOf, streakBonusesOwed } from '../../src/rules';
 import type { Award, LocalDate, LocalMonth } from '../../src/rules';
 import type { Member } from '../auth/sessions';
+import { utcDateOf } from '../dates';
 
 interface StreakFacts {
   /** The months with a check that counts. */
@@ -29,7 +30,7 @@ export function advanceStreak(
 ): { streak: string; bonuses: Award[] } | null {
   if (countsAlready(member.streak, newDates)) return null;
   const facts: StreakFacts = JSON.parse(member.streak);
-  const today = now.toISOString().slice(0, 10);
+  const today = utcDateOf(now);
   const months = [...facts.months];
   const ahead: LocalDate[] = [];
   for (const date of [...facts.ahead, ...newDates].sort()) {

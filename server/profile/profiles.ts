@@ -1,23 +1,10 @@
-import {
-  awardKey,
-  missingProfileFields,
-  sectionAwards,
-  type LocalDate,
-  type MemberProfile,
-  type Profile,
-} from '../../src/rules';
+import { awardKey, missingProfileFields, sectionAwards, type MemberProfile, type Profile } from '../../src/rules';
 import { avatarUri } from '../avatar/avatars';
 import type { Context } from '../context';
+import { utcDateOf } from '../dates';
 import type { Database } from '../db/tables';
 import { signedOut } from '../http/errors';
 import { withJournal } from '../sync/journal';
-
-const FURTHEST_ZONE_MS = 14 * 3_600_000;
-
-/** The latest date that is today anywhere, since the server does not know her time zone. */
-export function latestToday(now: Date): LocalDate {
-  return new Date(now.getTime() + FURTHEST_ZONE_MS).toISOString().slice(0, 10);
-}
 
 export async function readProfile(db: Database, memberId: string): Promise<MemberProfile> {
   const row = await db
@@ -46,7 +33,7 @@ export async function patchProfile(context: Context, memberId: string, patch: Pa
     const profile = { ...stored, ...patch };
     // Bleeding after menopause is judged from this date, so a new status never keeps the date of the old one.
     if (profile.periodStatus !== stored.periodStatus && patch.periodStatusSince === undefined) {
-      profile.periodStatusSince = context.now().toISOString().slice(0, 10);
+      profile.periodStatusSince = utcDateOf(context.now());
     }
     await trx
       .updateTable('members')

@@ -2,9 +2,10 @@ import { lazy, object } from 'yup';
 
 import { profileSchema, usernameSchema } from '../../src/rules/schemas';
 import type { Context } from '../context';
+import { latestToday } from '../dates';
 import { ANSWERS } from '../http/answers';
 import type { Api } from '../http/validation';
-import { latestToday, patchProfile, readProfile } from './profiles';
+import { patchProfile, readProfile } from './profiles';
 import { availability, rename } from './usernames';
 
 const named = object({ username: usernameSchema });

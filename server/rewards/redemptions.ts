@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { SelectQueryBuilder } from 'kysely';
 
-import type { Redemption } from '../../src/rules';
+import { monthOf, type Redemption } from '../../src/rules';
 import { randomText } from '../auth/secrets';
 import type { Context } from '../context';
+import { utcDateOf } from '../dates';
 import type { Database, Tables } from '../db/tables';
 import { found, Refusal } from '../http/errors';
 import { readBalance } from '../points/ledger';
@@ -43,7 +44,7 @@ export async function findRedemptions(db: Database, memberId: string, key?: stri
 /** A reward's id for each that she redeemed in this UTC month, cancelled ones aside. */
 export async function redeemedThisMonth(db: Database, memberId: string, now: Date): Promise<string[]> {
   const rows = await redemptionsOf(db, memberId)
-    .where('created_at', 'like', `${now.toISOString().slice(0, 7)}%`)
+    .where('created_at', 'like', `${monthOf(utcDateOf(now))}%`)
     .where('status', '!=', 'cancelled')
     .execute();
   return rows.map((row) => row.reward_id);

@@ -2,9 +2,9 @@ import { setImmediate } from 'node:timers/promises';
 
 import fc from 'fast-check';
 
-import { RECORD_KINDS, SIDES } from '../../src/rules';
+import { SIDES } from '../../src/rules';
 import { aCheck, aCompletedCheck, aHistory, aLog, nextId, withCheck, yearsOfHistory } from '../../testing/builders';
-import { pullAll } from '../testing/members';
+import { pullAll, pushAll } from '../testing/members';
 import { checkWithPoints } from '../testing/records';
 import { describeEngines, useServer } from '../testing/suites';
 
@@ -114,11 +114,7 @@ describeEngines((engine) => {
   test('ten years come back whole in a few pages', async () => {
     const member = await server.member();
     const history = yearsOfHistory(10, '2027-03-08');
-    for (const kind of RECORD_KINDS.filter((name) => name in history)) {
-      for (let start = 0; start < history[kind].length; start += 500) {
-        await member.call('POST /sync', { [kind]: history[kind].slice(start, start + 500) });
-      }
-    }
+    await pushAll(member, history);
     const { pages, checks, cycleLogs, clinicianContacts } = await pullAll(member);
     expect(history).toMatchObject({ checks, cycleLogs, clinicianContacts });
     expect(pages).toBe(2);

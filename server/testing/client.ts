@@ -15,7 +15,8 @@ export type Target = FastifyInstance | string;
 /** `route` is a method and a path under /api, such as 'GET /points'. A string or Buffer body is sent as it is. */
 export type Call = (route: string, body?: unknown, headers?: Record<string, string>) => Promise<Answer>;
 
-export function clientOf(target: Target, token?: string): Call {
+/** `send` is for a test that has replaced the global `fetch`. */
+export function clientOf(target: Target, token?: string, send = fetch): Call {
   return async (route, body, extraHeaders) => {
     const [method, path] = route.split(' ') as ['GET', string];
     const payload =
@@ -34,7 +35,7 @@ export function clientOf(target: Target, token?: string): Call {
       const reply = await target.inject({ method, url: `/api${path}`, headers, payload });
       return answer(reply.statusCode, reply.headers, reply.rawPayload);
     }
-    const reply = await fetch(`${target}/api${path}`, { method, headers, body: payload });
+    const reply = await send(`${target}/api${path}`, { method, headers, body: payload });
     return answer(reply.status, Object.fromEntries(reply.headers), Buffer.from(await reply.arrayBuffer()));
   };
 }

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Client } from 'pg';
 
-import { SQLITE_FILE } from '../db/open';
+import { SQLITE_FILE } from '../db/sqlite';
 
 export type Engine = 'SQLite' | 'PostgreSQL';
 

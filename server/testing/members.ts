@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { RECORD_KINDS, type PullAnswer, type RecordLists } from '../../src/rules';
+import { LIMITS, RECORD_KINDS, type PullAnswer, type PushBody, type RecordLists } from '../../src/rules';
 import { aCheck } from '../../testing/builders';
 import type { RunningServer } from '../../testing/server';
 import { clientOf, type Call, type Target } from './client';
@@ -38,16 +38,33 @@ export async function makeMember(
   return { email, password: PASSWORD, token: body.token, userId: body.userId, call: clientOf(target, body.token) };
 }
 
+type Caller = Pick<TestMember, 'call'>;
+
+/** Uploads any number of records as hers. Rejects if the server refuses one. */
+export async function pushAll({ call }: Caller, records: PushBody): Promise<void> {
+  for (const kind of RECORD_KINDS) {
+    const list = records[kind] ?? [];
+    for (let start = 0; start < list.length; start += LIMITS.syncBatch) {
+      const { body } = await call('POST /sync', { [kind]: list.slice(start, start + LIMITS.syncBatch) });
+      if (body.rejected?.length !== 0)
+        throw new Error(`The server refused ${kind}: ${JSON.stringify(body.rejected ?? body)}`);
+    }
+  }
+}
+
 /** Gives her 50 points for each of this many checks. */
-export async function earn({ call }: TestMember, checks: number): Promise<void> {
-  await call('POST /sync', { checks: Array.from({ length: checks }, () => aCheck('2020-01-01')) });
+export function earn(member: Caller, checks: number): Promise<void> {
+  return pushAll(member, { checks: Array.from({ length: checks }, () => aCheck('2020-01-01')) });
 }
 
 /** Everything that a new phone would pull, and how many pages it took. */
-export async function pullAll({ call }: Pick<TestMember, 'call'>): Promise<RecordLists & { pages: number }> {
+export async function pullAll({ call }: Caller): Promise<RecordLists & { pages: number }> {
   const pages: PullAnswer[] = [];
-  do pages.push((await call(`GET /sync?since=${pages.at(-1)?.cursor ?? ''}`)).body);
-  while (pages.at(-1)?.more);
+  do {
+    const { status, body } = await call(`GET /sync?since=${pages.at(-1)?.cursor ?? ''}`);
+    if (status !== 200) throw new Error(`The pull was refused: ${body.message}`);
+    pages.push(body);
+  } while (pages.at(-1)?.more);
   const lists = RECORD_KINDS.map((kind) => [kind, pages.flatMap<unknown>((page) => page[kind])]);
   return { ...Object.fromEntries(lists), pages: pages.length };
 }

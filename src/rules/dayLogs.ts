@@ -1,4 +1,3 @@
-import { LIMITS } from './limits';
 import { DAY_SYMPTOMS, FLOWS, type CycleLog } from './types';
 
 /** Flow that counts toward a period. */
@@ -16,9 +15,11 @@ function sameContent(a: CycleLog, b: CycleLog): boolean {
   );
 }
 
-/** A search can take the product of the two lengths, so a part that is itself a merge is looked for only at the ends. */
+/** Beyond this, V8's search can take the product of the two lengths, so a longer part is looked for only at the ends. */
+const LONGEST_SEARCH = 250;
+
 function holds(note: string, part: string): boolean {
-  return part.length <= LIMITS.dayNote ? note.includes(part) : note.startsWith(part) || note.endsWith(part);
+  return part.length <= LONGEST_SEARCH ? note.includes(part) : note.startsWith(part) || note.endsWith(part);
 }
 
 function joinNotes(first: string, second: string): string {
