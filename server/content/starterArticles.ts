@@ -31,7 +31,7 @@ export const STARTER_ARTICLES: Omit<EducationItem, 'id' | 'fetchedAt'>[] = [
     url: 'https://www.nhs.uk/symptoms/breast-pain/',
     topics: ['breast_pain', 'periods'],
     summary:
-      'Pain that follows the cycle is usually a dull ache in both breasts. It builds for up to two weeks before a period and then fades. Pain alone seldom means cancer. See a clinician if it is severe, stays in one spot, gets worse or is there every day for more than about two weeks. With a high fever, or an area that is hot or swollen, get advice today.',
+      'Pain that follows the cycle is usually a dull ache in both breasts. It builds for up to two weeks before a period and then fades. Pain alone seldom means cancer. See a clinician if it is severe, stays in one spot, gets worse or is there every day for more than about two weeks. With a high fever, or an area that is hot, swollen or changed in colour, get advice today.',
   },
   {
     code: 'nipple-discharge',
@@ -135,6 +135,6 @@ export const STARTER_ARTICLES: Omit<EducationItem, 'id' | 'fetchedAt'>[] = [
     url: 'https://www.uspreventiveservicestaskforce.org/uspstf/recommendation/breast-cancer-screening',
     topics: ['screening_age'],
     summary:
-      'Advice for women at average risk differs by country. In the US, the Preventive Services Task Force advises one every two years from 40 to 74, and the American Cancer Society one a year from 45 to 54, with the choice to start at 40. In England, the NHS first invites women between 50 and 53, then every three years until 71. If you notice a change, do not wait for an invitation.',
+      'Advice for women at average risk differs by country. In the US, the Preventive Services Task Force advises one every two years from 40 to 74, and the American Cancer Society one a year from 45 to 54, with the choice to start at 40, and then one every year or two. In England, the NHS first invites women between 50 and 53, then every three years until 71. If you notice a change, do not wait for an invitation.',
   },
 ];

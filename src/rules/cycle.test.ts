@@ -4,7 +4,7 @@ import {
   addDaysTo,
   cycleOfCheck,
   cycleOn,
-  daysAfterNextPeriod,
+  suggestedCheckDays,
   learnedCycleLength,
   periodStarts,
   phaseBands,
@@ -141,7 +141,15 @@ test.each([
   expect(learnedCycleLength({ ...profile, periodStatus: 'paused' }, logs)).toBeNull();
 });
 
-test('the days after her next period', () => {
-  expect(daysAfterNextPeriod('2027-03-20', profile, [])).toEqual({ from: '2027-04-03', to: '2027-04-07' });
-  expect(daysAfterNextPeriod('2027-03-20', { ...profile, periodStatus: 'paused' }, [])).toBeNull();
+describe('the suggested days for a check', () => {
+  const checked = { profile, cycleLogs: [], checks: [aCheck('2027-03-02')] };
+  const due = { ...checked, checks: [] };
+
+  test.each([
+    ['follow her next period once this month is done', checked, '2027-03-20', { from: '2027-04-03', to: '2027-04-07' }],
+    ['follow this period while a check is due', due, '2027-03-08', { from: '2027-03-06', to: '2027-03-10' }],
+    ['never put off a check that is due', due, '2027-03-11', null],
+    ['are not guessed when her period is late', checked, '2027-03-30', null],
+    ['need periods', { ...checked, profile: { ...profile, periodStatus: 'paused' } }, '2027-03-20', null],
+  ])('%s', (_, history, today, days) => expect(suggestedCheckDays(history, today)).toEqual(days));
 });

@@ -6,7 +6,6 @@ import type { CycleReading, PhaseBand } from './readings';
 import type { CycleLog, CyclePosition, CycleProfile, HealthHistory, LocalDate, Phase, SelfCheck } from './types';
 
 const LUTEAL_DAYS = 14;
-const SUGGESTED_CHECK_DAYS = 5;
 
 function phaseOf(cycleDay: number, cycleLength: number, periodLength: number): Phase {
   const ovulation = cycleLength - LUTEAL_DAYS;
@@ -72,16 +71,4 @@ export function cycleOfCheck(
   const daysSinceStart = cycleDay - 1 + (estimated ? cycleLength : 0);
   const start = addDaysTo(check.localDate, -daysSinceStart);
   return { cycleDay, phase, estimated, start, daysSinceStart, cycleLength, periodLength: profile.periodLength };
-}
-
-/** The first days after her next period should end, when breasts are least tender. */
-export function daysAfterNextPeriod(
-  today: LocalDate,
-  profile: CycleProfile,
-  cycleLogs: readonly CycleLog[],
-): { from: LocalDate; to: LocalDate } | null {
-  const cycle = cycleOnDay(dayNumber(today), profile, cycleLogs);
-  if (!cycle) return null;
-  const from = addDaysTo(today, cycle.cycleLength - cycle.cycleDay + 1 + cycle.periodLength);
-  return { from, to: addDaysTo(from, SUGGESTED_CHECK_DAYS - 1) };
 }

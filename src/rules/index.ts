@@ -22,7 +22,7 @@ export {
 } from './streak';
 
 export { checkById, currentBaseline } from './baseline';
-export { cycleOfCheck, cycleOn, daysAfterNextPeriod, phaseBands, readCycle } from './cycle';
+export { cycleOfCheck, cycleOn, phaseBands, readCycle } from './cycle';
 export {
   answerQuestion,
   carryDraftTo,
@@ -36,7 +36,7 @@ export {
   reviewEarlierMark,
 } from './draft';
 export { completeDraft, stepIsComplete, unansweredQuestions, type RequiredQuestion } from './draftCompletion';
-export { nextDueDate } from './dueDate';
+export { nextDueDate, suggestedCheckDays } from './dueDate';
 export { educationTopics } from './education';
 export { draftFlags, flagsClosedOn, openFlags } from './flags';
 export { logAdvisories } from './logAdvisories';

@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
@@ -45,9 +46,10 @@ function ticksOf({ bands, points }: Trend): { x: number; label: string; anchor: 
 }
 
 async function openOneOf(checks: SelfCheck[]): Promise<void> {
-  const answers = checks.map(({ id, localDate }) => ({
+  const answers = checks.map(({ id, localDate, completedAt }) => ({
     value: id,
     label: formatDate(localDate),
+    detail: format(completedAt, 'HH:mm'),
     variant: 'outlined' as const,
   }));
   const id = checks.length > 1 ? await ask({ title: t('history.trends.whichCheck'), answers }) : checks[0]?.id;

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { StatBlock } from '@/components/ui/StatBlock';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import { daysAfterNextPeriod, nextDueDate, type HealthHistory, type LocalDate } from '@/rules';
+import { nextDueDate, suggestedCheckDays, type HealthHistory, type LocalDate } from '@/rules';
 import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
 
@@ -19,7 +19,7 @@ function dueInWords(history: HealthHistory, today: LocalDate): string {
 export function DueCard(): ReactElement {
   const history = useHistory();
   const today = useToday();
-  const bestDays = daysAfterNextPeriod(today, history.profile, history.cycleLogs);
+  const bestDays = suggestedCheckDays(history, today);
   return (
     <Card testID="due-card">
       <StatBlock label={t('home.due.label')} value={dueInWords(history, today)} />

@@ -9,7 +9,7 @@ import { Column } from './Layout';
 
 interface Question<Value extends string> extends Omit<DialogProps, 'onDismiss'> {
   /** The first is filled and the rest outlined, unless they say otherwise. */
-  answers: (Pick<ButtonProps, 'label' | 'tone' | 'variant' | 'icon'> & { value: Value })[];
+  answers: (Pick<ButtonProps, 'label' | 'detail' | 'tone' | 'variant' | 'icon'> & { value: Value })[];
   cancelLabel?: string;
 }
 
