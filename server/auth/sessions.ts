@@ -43,7 +43,7 @@ async function readSessions(db: Database, tokenHashes: string[]): Promise<Sessio
 
 /** The trip to the database is most of what a token costs, so requests that arrive together share one. */
 export function memberFinder({ db, now }: Context): (token: string) => Promise<Member> {
-  const findSessions = together(SESSIONS_AT_ONCE, (tokenHashes) => readSessions(db, tokenHashes));
+  const findSessions = together(SESSIONS_AT_ONCE, (tokenHashes: string[]) => readSessions(db, tokenHashes));
 
   return async (token) => {
     const tokenHash = digest(token);

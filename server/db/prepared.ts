@@ -6,7 +6,7 @@ import type { Database } from './tables';
 
 const names = new Map<string, string>();
 
-/** Undefined for a statement whose plan is not to be kept. */
+/** Undefined for a statement that Kysely built. */
 export function statementName(text: string): string | undefined {
   return names.get(text);
 }
@@ -14,9 +14,9 @@ export function statementName(text: string): string | undefined {
 type Statement<Row> = (db: Database, parameters: unknown[]) => Promise<QueryResult<Row>>;
 
 /** `text` has a `?` for each parameter. */
-export function statement<Row>(text: string, { keepPlan = true } = {}): Statement<Row> {
+export function statement<Row>(text: string): Statement<Row> {
   let count = 0;
   const numbered = text.replaceAll('?', () => `$${++count}`);
-  if (keepPlan && !names.has(numbered)) names.set(numbered, `statement${names.size}`);
+  if (!names.has(numbered)) names.set(numbered, `statement${names.size}`);
   return (db, parameters) => db.executeQuery(CompiledQuery.raw(isPostgres(db) ? numbered : text, parameters));
 }

@@ -1,32 +1,32 @@
 import { setImmediate } from 'node:timers/promises';
 
-interface Group<Row> {
-  keys: string[];
-  rows: Promise<Row[]>;
+interface Group<Item, Result> {
+  items: Item[];
+  result: Promise<Result>;
 }
 
 /**
- * Joins the look-ups asked for in one turn of the event loop into one of up to `most` keys, and gives each caller all
- * its rows. No answer is stale, since a look-up starts only after everyone who shares it has asked.
+ * Joins the calls made in one turn of the event loop into one trip of up to `most` items, whose result or failure they
+ * all share. No result is stale, since a trip starts only after everyone who shares it has asked.
  */
-export function together<Row>(
+export function together<Item, Result>(
   most: number,
-  lookUp: (keys: string[]) => Promise<Row[]>,
-): (key: string) => Promise<Row[]> {
-  let gathering: Group<Row> | null = null;
+  trip: (items: Item[]) => Promise<Result>,
+): (item: Item) => Promise<Result> {
+  let gathering: Group<Item, Result> | null = null;
 
-  function newGroup(): Group<Row> {
-    const keys: string[] = [];
-    const rows = setImmediate().then(() => {
-      if (gathering?.keys === keys) gathering = null;
-      return lookUp(keys);
+  function newGroup(): Group<Item, Result> {
+    const items: Item[] = [];
+    const result = setImmediate().then(() => {
+      if (gathering?.items === items) gathering = null;
+      return trip(items);
     });
-    return { keys, rows };
+    return { items, result };
   }
 
-  return (key) => {
-    if (!gathering || gathering.keys.length === most) gathering = newGroup();
-    gathering.keys.push(key);
-    return gathering.rows;
+  return (item) => {
+    if (!gathering || gathering.items.length === most) gathering = newGroup();
+    gathering.items.push(item);
+    return gathering.result;
   };
 }

@@ -4,43 +4,57 @@ import type { Member } from '../auth/sessions';
 import { isPostgres } from '../db/engine';
 import { statement } from '../db/prepared';
 import type { Database, Tables } from '../db/tables';
-import { signedOut } from '../http/errors';
 
-export type NewRow = Omit<Tables['journal'], 'member_id' | 'seq' | 'stamp'>;
+type Row = Tables['journal'];
+export type NewRow = Omit<Row, 'member_id' | 'seq' | 'stamp'>;
 
-const MOVE_HEAD = 'update members set seq = ?, streak = coalesce(?, streak) where id = ?';
-
-function insertRows(count: number): string {
-  const rows = Array(count).fill('(?, ?, ?, ?, ?, ?, ?, ?)').join();
-  return `insert into journal (member_id, seq, stamp, kind, key, body, amount, revisions) values ${rows}`;
+/** Rows to follow `member.seq`, and her streak after them. */
+export interface Addition {
+  member: Member;
+  rows: NewRow[];
+  streak: string;
 }
 
-/** PostgreSQL runs the update first, which takes her lock, and then the insert. */
-function bothAtOnce(count: number): string {
-  return `with appended as (${insertRows(count)}) ${MOVE_HEAD}`;
-}
+const COLUMNS = ['member_id', 'seq', 'stamp', 'kind', 'key', 'body', 'amount', 'revisions'] as const;
 
-/** For as many rows as a check with its entry and a bonus. */
-const SMALL_APPENDS = [1, 2, 3].map((count) => statement(bothAtOnce(count)));
-const moveHead = statement(MOVE_HEAD);
+/** PostgreSQL runs the update first, which takes each member's lock, and then the insert. */
+const appendAtOnce = statement(
+  `with appended as (
+     insert into journal (${COLUMNS.join()})
+     select * from unnest(?::text[], ?::int[], ?::int[], ?::text[], ?::text[], ?::text[], ?::int[], ?::text[]))
+   update members set seq = head.seq, streak = coalesce(head.streak, members.streak)
+   from unnest(?::text[], ?::int[], ?::text[]) as head (id, seq, streak) where members.id = head.id`,
+);
 
-/**
- * Adds rows after `member.seq`, and stores her streak if it has changed. On PostgreSQL that is one statement, and
- * so atomic even with no transaction.
- */
-export async function append(db: Database, member: Member, rows: NewRow[], streak: string): Promise<void> {
+function numberedRows({ member, rows }: Addition): Row[] {
   const stamp = randomInt(2 ** 31);
-  const values = rows.flatMap(({ kind, key, body, amount, revisions }, index) => {
-    return [member.id, member.seq + index + 1, stamp, kind, key, body, amount, revisions];
-  });
-  const head = [member.seq + rows.length, streak === member.streak ? null : streak, member.id];
+  return rows.map((row, index) => ({ member_id: member.id, seq: member.seq + index + 1, stamp, ...row }));
+}
 
-  if (rows.length > 0 && isPostgres(db)) {
-    const run = SMALL_APPENDS[rows.length - 1] ?? statement(bothAtOnce(rows.length), { keepPlan: false });
-    const { numAffectedRows } = await run(db, [...values, ...head]);
-    if (numAffectedRows === 0n) throw signedOut();
-    return;
-  }
-  await moveHead(db, head);
-  if (rows.length > 0) await statement(insertRows(rows.length), { keepPlan: false })(db, values);
+function lastSeq({ member, rows }: Addition): number {
+  return member.seq + rows.length;
+}
+
+/** For PostgreSQL alone. It is one statement, and so atomic even with no transaction. */
+export async function appendAll(db: Database, additions: Addition[]): Promise<void> {
+  const rows = additions.flatMap(numberedRows);
+  // In one order, so that two statements seldom wait for each other's locks.
+  const heads = additions.toSorted((a, b) => (a.member.id < b.member.id ? -1 : 1));
+  await appendAtOnce(db, [
+    ...COLUMNS.map((column) => rows.map((row) => row[column])),
+    heads.map(({ member }) => member.id),
+    heads.map(lastSeq),
+    heads.map(({ member, streak }) => (streak === member.streak ? null : streak)),
+  ]);
+}
+
+export async function append(trx: Database, addition: Addition): Promise<void> {
+  if (isPostgres(trx)) return appendAll(trx, [addition]);
+  const { member, rows, streak } = addition;
+  await trx
+    .updateTable('members')
+    .set({ seq: lastSeq(addition), streak })
+    .where('id', '=', member.id)
+    .execute();
+  if (rows.length > 0) await trx.insertInto('journal').values(numberedRows(addition)).execute();
 }

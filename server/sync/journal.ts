@@ -12,7 +12,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/tables';
 import { signedOut } from '../http/errors';
 import { advanceStreak } from '../points/streak';
-import { append, type NewRow } from './append';
+import { append, type Addition, type NewRow } from './append';
 
 type Kind = NewRow['kind'];
 type Contents = Pick<NewRow, 'body' | 'amount' | 'revisions'>;
@@ -85,10 +85,15 @@ export class Journal {
     for (const bonus of advanced.bonuses) this.pay(bonus);
   }
 
+  /** All that `write` stores, unless a day log was replaced. */
+  addition(): Addition {
+    return { member: this.member, rows: [...this.added.values()], streak: this.streak };
+  }
+
   async write(): Promise<void> {
     if (this.added.size === 0 && this.streak === this.member.streak) return;
     await this.emptyReplacedDays();
-    await append(this.db, this.member, [...this.added.values()], this.streak);
+    await append(this.db, this.addition());
   }
 
   private put(kind: Kind, key: string, contents: Partial<Contents>): void {

@@ -1,3 +1,4 @@
+import { PassThrough } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 
 import fc from 'fast-check';
@@ -42,6 +43,42 @@ describeEngines((engine) => {
     }
     await pushes;
     expect(seen.sort()).toEqual(bodies.map((body) => body.checks[0].id));
+  });
+
+  test("syncs that arrive together each get their own records, whatever is wrong with another's", async () => {
+    const members = await Promise.all([1, 2, 3].map(() => server.member()));
+    const sent = [];
+    async function sendWith(meanwhile) {
+      const bodies = members.map(() => checkWithPoints());
+      sent.push(bodies);
+      const pushes = members.map(({ call }, at) => call('POST /sync', bodies[at]));
+      const [other, ...answers] = await Promise.all([meanwhile(), ...pushes]);
+      expect(answers.map(({ body }) => body.accepted?.length)).toEqual([2, 2, 2]);
+      return other;
+    }
+    await sendWith(() => {});
+    expect((await sendWith(() => members[0].call('POST /sync', sent[0][0]))).status).toBe(200);
+
+    for (const [at, member] of members.entries()) {
+      const checks = sent.flatMap((bodies) => bodies[at].checks);
+      expect(await pullAll(member)).toMatchObject({ checks, pointEntries: checks.map(({ id }) => ({ refId: id })) });
+    }
+  });
+
+  test('a sync whose account has just been deleted fails alone', async () => {
+    const [leaver, stayer] = [await server.member(), await server.member()];
+    // Both sessions are found before the deletion, and both bodies arrive together after it.
+    const uploads = [leaver, stayer].map(({ token }) => {
+      const payload = new PassThrough();
+      const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+      return { payload, answer: server.app.inject({ method: 'POST', url: '/api/sync', headers, payload }).end() };
+    });
+    await leaver.call('GET /profile');
+    await leaver.call('DELETE /account');
+    const body = checkWithPoints();
+    for (const { payload } of uploads) payload.end(JSON.stringify(body));
+    expect(await Promise.all(uploads.map(async ({ answer }) => (await answer).statusCode))).toEqual([401, 200]);
+    expect((await pullAll(stayer)).checks).toEqual(body.checks);
   });
 
   test('a bad record is rejected by its id and blocks nothing', async () => {
