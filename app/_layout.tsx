@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 
 import { queryClient, watchConnection } from '@/api/connection';
-import { prepareGuide } from '@/components/guide/prepareGuide';
 import { AfterLaunch } from '@/components/shell/AfterLaunch';
 import { BetaNotice } from '@/components/notices/BetaNotice';
 import { Services } from '@/components/notices/Services';
@@ -15,6 +14,7 @@ import { SystemColors } from '@/components/shell/SystemColors';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
+import { watchReducedMotion } from '@/components/ui/useReducedMotion';
 import { t } from '@/i18n';
 import { reportCrash } from '@/platform/crashReports';
 import { useFontsSettled } from '@/platform/fonts';
@@ -29,7 +29,7 @@ function StartUpGate(): ReactElement {
 
   useEffect(() => watchConnection(), []);
   useEffect(() => watchToday(), []);
-  useEffect(() => (stage === 'member' ? prepareGuide() : undefined), [stage]);
+  useEffect(() => watchReducedMotion(), []);
 
   if (stage === 'starting' || !fontsSettled) {
     return (

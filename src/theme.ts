@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import type { Phase } from '@/rules';
 
@@ -71,6 +72,15 @@ export const tintOf = (ink: Tone | Phase): ColorName => `${ink}Tint`;
 export const PaletteContext = createContext(light);
 
 export const useColors = (): Palette => useContext(PaletteContext);
+
+type Inks = Record<ColorName, TextStyle>;
+
+const inksOf = (palette: Palette): Inks =>
+  StyleSheet.create(Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])) as Inks);
+const inks = { dark: inksOf(dark), light: inksOf(light) };
+
+/** Each colour as a ready-made text style, which is quicker to apply than a new one for every text. */
+export const useInks = (): Inks => (useColors() === dark ? inks.dark : inks.light);
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 export const radius = { sm: 4, md: 8, lg: 12, xl: 16, chip: 20 } as const;

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { openFlags, type RedFlag } from '@/rules';
 
@@ -8,7 +8,8 @@ import { useToday } from './today';
 
 export function useOpenFlags(): RedFlag[] {
   const history = useHistory();
-  const draft = useDraft((state) => state.draft);
+  // The screens that show these lie behind the check while the draft changes, so its steps are drawn first.
+  const draft = useDeferredValue(useDraft((state) => state.draft));
   const today = useToday();
   return useMemo(() => openFlags(history, draft, today), [history, draft, today]);
 }

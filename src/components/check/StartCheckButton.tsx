@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { t } from '@/i18n';
@@ -8,7 +8,8 @@ import { useDraft } from '@/store/draft';
 const openCheck = (): void => router.navigate('/self-check');
 
 export function StartCheckButton(): ReactElement {
-  const step = useDraft((state) => state.draft?.step);
+  // It lies behind the check while the step changes, so the step is drawn first.
+  const step = useDeferredValue(useDraft((state) => state.draft?.step));
   if (!step) return <Button icon="add-circle-outline" label={t('check.start')} onPress={openCheck} />;
   return (
     <Button

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { router, useNavigation } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 
 import { undoBrowserBack } from '@/platform/browserHistory';
 import { discardDraft, finishDraft, saveDraft, useDraft } from '@/store/draft';
@@ -20,7 +20,8 @@ interface CheckEndings {
 /** The ways out of a check. Close, Android's back and the browser's back all meet the same question. */
 export function useCheckEndings(): CheckEndings {
   const navigation = useNavigation();
-  const hasDraft = useDraft((state) => state.draft !== null);
+  // Guarding redraws the whole stack, which can wait until the step is shown.
+  const hasDraft = useDeferredValue(useDraft((state) => state.draft !== null));
   const saveFailed = useDraft((state) => state.saveFailed);
   const [ending, setEnding] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);

@@ -20,8 +20,16 @@ export type PlaybackEvent =
 // A browser reports the position four times a second, so the wait has to begin a little early.
 const WAIT_AHEAD_SECONDS = 0.4;
 
-export function startPlayback(starts: number[]): Playback {
-  return { starts, step: 0, status: 'paused', sentence: 'interrupted', atStepEnd: false, jump: { seconds: 0 } };
+export function startPlayback(starts: number[], playing: boolean): Playback {
+  const paused: Playback = {
+    starts,
+    step: 0,
+    status: 'paused',
+    sentence: 'interrupted',
+    atStepEnd: false,
+    jump: { seconds: 0 },
+  };
+  return playing ? advancePlayback(paused, { type: 'play' }) : paused;
 }
 
 function goTo(playback: Playback, step: number): Playback {

@@ -1,15 +1,11 @@
+import { queryClient } from '@/api/connection';
 import { holdMediaOffline } from '@/platform/offlineMedia';
-import { loadGuideChoices } from '@/store/guideChoices';
 
 import { BUNDLED_MEDIA } from './bundledMedia';
+import { PUBLISHED_VIDEOS } from './usePublishedVideo';
 
-/** The first screen has the network to itself for this long. */
-const AFTER_LAUNCH_MS = 1500;
-
-/** Recalls her choices and readies the guide for use without a connection. Returns the way to cancel. */
-export function prepareGuide(): () => void {
-  void loadGuideChoices();
-  const files = Object.values(BUNDLED_MEDIA).flatMap((side) => Object.values(side));
-  const timer = setTimeout(() => holdMediaOffline(files), AFTER_LAUNCH_MS);
-  return () => clearTimeout(timer);
+/** Learns which videos to play before she gets to them, and readies the bundled ones for use without a connection. */
+export function prepareGuide(): void {
+  void queryClient.prefetchQuery(PUBLISHED_VIDEOS);
+  void holdMediaOffline(Object.values(BUNDLED_MEDIA).flatMap((side) => Object.values(side)));
 }

@@ -17,14 +17,19 @@ interface PlaybackControl {
 }
 
 export function usePlayback(steps: Step[], voiceOn: boolean): PlaybackControl {
+  const reducedMotion = useReducedMotion();
   const [playback, send] = useReducer(advancePlayback, steps, (all) =>
-    startPlayback(all.map(({ startSeconds }) => startSeconds)),
+    startPlayback(
+      all.map(({ startSeconds }) => startSeconds),
+      !reducedMotion,
+    ),
   );
   const [voiceFailed, setVoiceFailed] = useState(false);
-  const reducedMotion = useReducedMotion();
   const inFront = useInFront();
 
-  useEffect(() => send({ type: reducedMotion ? 'pause' : 'play' }), [reducedMotion]);
+  useEffect(() => {
+    if (reducedMotion) send({ type: 'pause' });
+  }, [reducedMotion]);
   useEffect(() => {
     if (!inFront) send({ type: 'pause' });
   }, [inFront]);

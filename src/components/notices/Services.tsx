@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { warmUp } from '@/components/shell/warmUp';
 import { t } from '@/i18n';
 import { startCrashReports } from '@/platform/crashReports';
 import { notifier } from '@/platform/notifications';
@@ -18,6 +19,7 @@ function serveMember(): () => void {
   const channel = createPushChannel();
   const stops = [
     notifier.onQuizTap((id) => router.navigate({ pathname: '/quiz/[id]', params: { id } })),
+    warmUp(),
     keepReminder(),
     channel.onQuizPublished(announce),
     channel.register(),
@@ -25,7 +27,7 @@ function serveMember(): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
-/** Runs what has no screen: crash reports and, only while a member is signed in, her notifications. */
+/** Runs what has no screen: crash reports and, only while a member is signed in, her notifications and the warm-up. */
 export function Services(): null {
   const signedIn = useAccount((account) => account.stage === 'member');
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { fonts, MAX_TEXT_SCALE, typeScale, useColors, type ColorName } from '@/theme';
+import { fonts, MAX_TEXT_SCALE, typeScale, useInks, type ColorName } from '@/theme';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typeScale;
@@ -21,20 +21,13 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactElement {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <Text
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
-      style={[
-        styles.base,
-        styles[variant],
-        bold && styles.bold,
-        centered && styles.centered,
-        { color: colors[color] },
-        style,
-      ]}
+      style={[styles.base, styles[variant], bold && styles.bold, centered && styles.centered, inks[color], style]}
     />
   );
 }

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 
-import { useColors, type ColorName } from '@/theme';
+import { useInks, type ColorName } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,5 +13,5 @@ interface IconProps {
 
 /** Always decoration: the words beside it, or its control's label, carry the meaning. */
 export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
-  return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
+  return <Ionicons name={name} size={size} style={useInks()[color]} aria-hidden />;
 }

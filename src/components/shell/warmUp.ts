@@ -1,0 +1,20 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate these at launch. */
+import { prepareGuide } from '@/components/guide/prepareGuide';
+
+/** In the order in which she is likely to need them. */
+const CHORES = [
+  () => require('react-native-gesture-handler'),
+  () => require('@/components/check/StepContent'),
+  () => require('@shopify/flash-list'),
+  () => require('@/components/history/Trends'),
+  () => require('@/components/report/ReportView'),
+  prepareGuide,
+];
+/** Leaves room for a tap between any two. */
+const PAUSE_MS = 50;
+
+/** Readies the check, her history and a report while she looks at Home. Returns the way to cancel. */
+export function warmUp(): () => void {
+  const timers = CHORES.map((chore, index) => setTimeout(chore, index * PAUSE_MS));
+  return () => timers.forEach(clearTimeout);
+}
