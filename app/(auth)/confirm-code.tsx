@@ -6,6 +6,7 @@ import { Brand } from '@/components/auth/Brand';
 import { ResendButton } from '@/components/auth/ResendButton';
 import { SubmitButton } from '@/components/auth/SubmitButton';
 import { useServerForm } from '@/components/auth/useServerForm';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { textFieldProps } from '@/components/ui/form';
 import { PageTitle } from '@/components/ui/PageTitle';
@@ -28,6 +29,9 @@ export default function ConfirmCodeScreen(): ReactElement {
       <SubmitButton call={call} icon="checkmark" label={t('auth.code.submit')} onPress={form.submitForm} />
       <ResendButton sentAt={session?.codeSentAt ?? 0} resend={() => continueConfirmation()} onSent={call.reset} />
       <Button variant="plain" label={t('auth.code.otherAddress')} onPress={signOut} />
+      <AppText variant="caption" color="muted" centered>
+        {t('auth.code.hasAccount')}
+      </AppText>
     </Screen>
   );
 }

@@ -1,8 +1,6 @@
 /** The "likely cyclical" label. Wherever its conditions are in doubt, there is no label. */
-import { millisecondsInDay } from 'date-fns/constants';
-
 import { cycleOfCheck, phaseBands } from './cycle';
-import { addDaysTo, YEAR_DAYS } from './dates';
+import { addDaysTo, daysBetween, localDateOf, YEAR_DAYS } from './dates';
 import { countWhile } from './lookup';
 import type { CycleReading, CyclicalHint } from './readings';
 import { findingOf, type Answered } from './recommendation';
@@ -23,7 +21,7 @@ function checksAround(check: SelfCheck, { checks }: HealthHistory, today: LocalD
 
 /** A check carries the phase in which she finished it, but a draft's answers may date from an earlier one. */
 function begunInAnotherPhase({ startedAt, completedAt }: SelfCheck, cycle: CycleReading): boolean {
-  const daysOpen = Math.floor((Date.parse(completedAt) - Date.parse(startedAt)) / millisecondsInDay);
+  const daysOpen = daysBetween(localDateOf(new Date(startedAt)), localDateOf(new Date(completedAt)));
   if (daysOpen <= 0) return false;
   const band = phaseBands(cycle.cycleLength, cycle.periodLength).find(({ phase }) => phase === cycle.phase);
   return !band || cycle.cycleDay - daysOpen < band.firstDay;

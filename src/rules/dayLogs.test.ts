@@ -25,6 +25,7 @@ test('the same content changes nothing', () => {
 test('edits that did not see each other merge', () => {
   expect(merge(stored, edit({ id: 'other', flow: 'heavy', symptoms: ['mood'], note: 'Evening' }))).toStrictEqual({
     ...stored,
+    id: 'new',
     flow: 'heavy',
     symptoms: ['cramps', 'mood'],
     note: 'Morning\nEvening',
@@ -66,6 +67,9 @@ test('a settled deletion, sent again to a restored server, ends its own log and 
   const settled = { ...stored, ...removal, revision: 'r4' };
   expect(merge(stored, settled)).toStrictEqual(settled);
   expect(merge({ ...stored, id: 'afresh' }, settled)).toMatchObject({ id: 'afresh', note: 'Morning' });
+
+  const afresh = aLog(stored.date, { id: 'afresh', note: 'Evening', revision: 'r5' });
+  for (const merged of [merge(stored, afresh), merge(afresh, stored)]) expect(merge(merged, settled)).toBe(merged);
 });
 
 test('a client without revisions edits by id, and merges under another id', () => {

@@ -31,7 +31,8 @@ function combine(stored: CycleLog, incoming: CycleLog, revision: string): CycleL
   const both = [stored, incoming];
   const spotting = both.some((log) => log.spotting) && !both.some(isPeriodFlow);
   return {
-    id: stored.id,
+    // Two logs make a third, which an old deletion of either cannot name.
+    id: stored.id === incoming.id ? stored.id : revision,
     date: stored.date,
     flow: FLOWS.indexOf(incoming.flow) > FLOWS.indexOf(stored.flow) ? incoming.flow : stored.flow,
     symptoms: DAY_SYMPTOMS.filter((symptom) => both.some((log) => log.symptoms.includes(symptom))),

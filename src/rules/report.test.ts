@@ -152,6 +152,16 @@ describe('the cyclical label', () => {
     expect(report({ ...history, checks }).hints.map(({ kind }) => kind)).toEqual(kinds);
   });
 
+  test('is kept from a check left overnight as the luteal phase began', () => {
+    const history = story({ '03-22': tender, '04-05': {}, '04-13': tender });
+    const hintsIfBegun = (begun) => {
+      const [startedAt, completedAt] = [begun, '2027-04-13T08:00'].map((time) => new Date(time).toISOString());
+      return report({ ...history, checks: history.checks.with(2, { ...history.checks[2], startedAt, completedAt }) })
+        .hints;
+    };
+    expect([hintsIfBegun('2027-04-13T07:00').length, hintsIfBegun('2027-04-12T21:00').length]).toEqual([1, 0]);
+  });
+
   test('looks back 12 months and no further', () => {
     const old = (date) => aCheck(date, { ...tender, cycleDay: 8, phase: 'follicular' });
     const hints = (date) => report(story({ '04-20': tender }, { checks: [old(date)] })).hints;

@@ -24,6 +24,7 @@ export const auth = {
     resend: 'Resend',
     resendIn: 'Resend in {{seconds}} s',
     resent: 'A new code is on its way.',
+    hasAccount: 'If this address already has an account, we sent a notice instead. Sign in with your earlier password.',
     otherAddress: 'Use another address',
   },
 } as const;
