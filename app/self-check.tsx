@@ -43,7 +43,9 @@ export default function SelfCheckScreen(): ReactElement {
   const footer = (failure || !staleSince) && (
     <>
       {failure && <SaveFailure {...failure} />}
-      {!staleSince && <StepBar fromReview={fromReview} finishing={ending} onGo={goTo} onFinish={finish} />}
+      {!staleSince && (
+        <StepBar fromReview={fromReview} showsStatus={!failure} finishing={ending} onGo={goTo} onFinish={finish} />
+      )}
     </>
   );
   return (

@@ -129,3 +129,29 @@ test('after 48 hours she is offered to continue or to start again', async ({ pag
   await nextStep(page, 'right-questions');
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
 });
+
+test('an answer that cannot be saved stays, and Retry saves it', async ({ page, member }) => {
+  await signIn(page, member, '/self-check');
+  await startCheck(page);
+  await nextStep(page, 'right-questions');
+  // SQLite's worker is sent a statement that fails, as a write to a full disk does.
+  const mend = await page.evaluateHandle(() => {
+    const send = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (message) {
+      if (message.data.source === 'BEGIN IMMEDIATE') message.data.source = 'FAIL';
+      send.call(this, message);
+    };
+    return () => void (Worker.prototype.postMessage = send);
+  });
+  const severe = choice(question(page, 'pain'), 'Severe');
+  await severe.click();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await shoot(page, 'check-save-failure');
+  await auditScreen(page);
+
+  await mend.evaluate((restore) => restore());
+  await button(page, 'Retry').click();
+  await expect(button(page, 'Retry')).toBeHidden();
+  await page.reload();
+  await expect(severe).toBeChecked();
+});

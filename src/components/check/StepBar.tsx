@@ -23,6 +23,8 @@ interface FinishProps {
 
 interface StepBarProps extends FinishProps {
   fromReview: boolean;
+  /** A failed save takes the status line's place: with large text, both would leave no room for the step. */
+  showsStatus: boolean;
   onGo: (step: CheckStep) => void;
 }
 
@@ -44,7 +46,7 @@ function FinishButton({ ready, finishing, onFinish }: FinishProps & { ready: boo
   );
 }
 
-export function StepBar({ fromReview, onGo, ...finish }: StepBarProps): ReactElement {
+export function StepBar({ fromReview, showsStatus, onGo, ...finish }: StepBarProps): ReactElement {
   const earlier = earlierMarks(useHistory());
   const step = useDraftPart((draft) => draft.step);
   const complete = useDraftPart((draft) => stepIsComplete(draft, draft.step, earlier));
@@ -62,7 +64,7 @@ export function StepBar({ fromReview, onGo, ...finish }: StepBarProps): ReactEle
   const ready = complete && !hold;
   return (
     <>
-      {status ? (
+      {showsStatus && status ? (
         <AppText
           testID="check-status"
           variant="secondary"
