@@ -35,7 +35,7 @@ test('acceptance 1: the Beta notice shows on a fresh install, and again only aft
   await expect(notice).toHaveCount(0);
 
   // The update: the same app, with another version in its manifest.
-  await page.route('**/entry-*.js', async (route) => {
+  await page.route('**/index-*.js', async (route) => {
     const script = await (await route.fetch()).text();
     const body = script.replaceAll(new RegExp(`(version\\\\?":\\\\?")${version}`, 'g'), '$199.0.0');
     await route.fulfill({ contentType: 'text/javascript', body });

@@ -4,6 +4,7 @@ import * as Speech from 'expo-speech';
 import { AccessibilityInfo } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { watchReducedMotion } from '@/components/ui/useReducedMotion';
 import type { Profile, Side } from '@/rules';
 import { loadGuideChoices, useGuideChoices } from '@/store/guideChoices';
 import { useMember } from '@/store/member';
@@ -27,6 +28,8 @@ async function press(name: string) {
 }
 
 async function open(side: Side = 'right', profile: Partial<Profile> = {}) {
+  watchReducedMotion();
+  await wait();
   const { history } = useMember.getInitialState();
   useMember.setState({ history: { ...history, profile: { ...history.profile, ...profile } } });
   render(

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { useOnline } from '@/api/connection';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
@@ -20,8 +19,11 @@ export function SyncNotice(): ReactElement | null {
     ? t('shell.syncFailing', { cause: describeError(lastError) })
     : t('shell.syncRefused', { count: refused });
   return (
-    <Notice tone="warning" icon="cloud-upload-outline" text={text}>
-      <Button variant="outlined" tone="warning" icon="refresh" label={t('common.retry')} onPress={requestSync} />
-    </Notice>
+    <Notice
+      tone="warning"
+      icon="cloud-upload-outline"
+      text={text}
+      action={{ icon: 'refresh', label: t('common.retry'), onPress: requestSync }}
+    />
   );
 }

@@ -4,7 +4,6 @@ import { ApiError, type FailureCode } from '@/api/client';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/errors';
 
-import { Button } from './Button';
 import { Notice } from './Notice';
 
 const PASSING_FAULTS: FailureCode[] = ['offline', 'timeout', 'server_error', 'mail_failed', 'conflict'];
@@ -13,11 +12,7 @@ const PASSING_FAULTS: FailureCode[] = ['offline', 'timeout', 'server_error', 'ma
 export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?: () => void }): ReactElement | null {
   if (!error) return null;
   const mayPass = !(error instanceof ApiError) || PASSING_FAULTS.includes(error.code);
-  return (
-    <Notice tone="danger" icon="alert-circle" text={describeError(error)} alert>
-      {mayPass && onRetry && (
-        <Button variant="outlined" tone="danger" icon="refresh" label={t('common.retry')} onPress={onRetry} />
-      )}
-    </Notice>
-  );
+  const retry =
+    mayPass && onRetry ? ({ icon: 'refresh', label: t('common.retry'), onPress: onRetry } as const) : undefined;
+  return <Notice tone="danger" icon="alert-circle" text={describeError(error)} alert action={retry} />;
 }

@@ -12,7 +12,7 @@ interface ScreenScrollProps {
   children: ReactNode;
 }
 
-/** Brings the field in use back into view when the keyboard shortens the screen, which iOS does not do by itself. */
+/** Brings the field in use back into view when the keyboard shortens the screen. */
 export function ScreenScroll({ ref, contentStyle, children }: ScreenScrollProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
