@@ -15,9 +15,13 @@ export interface RunningServer {
 }
 
 /** Starts a server's script in a process of its own, on a free port, with none of this shell's settings. */
-export async function startScript(file: string, settings: Record<string, string>): Promise<RunningServer> {
+export async function startScript(
+  file: string,
+  settings: Record<string, string>,
+  args: string[] = [],
+): Promise<RunningServer> {
   const env: Record<string, string | undefined> = { PORT: '0', ...settings };
-  const child = spawn(process.execPath, [file], { env: env as NodeJS.ProcessEnv });
+  const child = spawn(process.execPath, [file, ...args], { env: env as NodeJS.ProcessEnv });
   const closed = once(child, 'close');
 
   let output = '';

@@ -1,5 +1,5 @@
-import { runSource } from '../lib/tools';
+import { runServer } from '../lib/serverBuild';
 
 export async function main(): Promise<void> {
-  runSource('server/main.ts');
+  await runServer('main');
 }

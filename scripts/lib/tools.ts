@@ -1,6 +1,5 @@
 import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { ROOT } from './paths';
 
@@ -44,9 +43,4 @@ export async function readTool(tool: Tool, args: string[], settings?: Settings):
   const [code] = await once(child, 'close');
   if (code !== 0) throw new Error(`${output}\n${tool} ${args.join(' ')} failed.`);
   return output;
-}
-
-/** Runs a TypeScript entry in this process, so that a signal meant for it reaches it. */
-export function runSource(file: string): void {
-  createRequire(__filename)(path.join(ROOT, file));
 }

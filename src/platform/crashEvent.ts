@@ -2,7 +2,7 @@ import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
 import { Platform } from 'react-native';
 
 /** The names of the app's own script on Android, on iOS and in a browser. */
-const BUNDLE = /(?:^|[/ ])(index\.android\.bundle|main\.jsbundle|entry-[0-9a-f]{32}\.js)$/;
+const BUNDLE = /(?:^|[/ ])(index\.android\.bundle|main\.jsbundle|index-[0-9a-f]{32}\.js)$/;
 const FUNCTION_NAME = /^[\w$.<>]{1,80}$/;
 const ERROR_NAME = /^[A-Za-z]{0,40}Error$/;
 
