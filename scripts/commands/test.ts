@@ -38,8 +38,8 @@ type Stage = keyof typeof STAGES;
 /** Rounds follow one another, and the lanes of a round run side by side. Tests that wait on a clock get a round alone. */
 const ROUNDS: Stage[][][] = [
   [
-    ['lint', 'types'],
-    ['web', 'phones'],
+    ['web', 'types'],
+    ['phones', 'lint'],
   ],
   [['jest']],
   [['browser']],

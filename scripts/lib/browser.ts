@@ -9,6 +9,13 @@ const OFF_THE_PATH = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+const UNUSED_FEATURES = [
+  // Each of these starts a process for every new device, which no page uses.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess'],
+  // Our switch replaces Playwright's own, which turns these off too.
+  ...['DestroyProfileOnBrowserClose', 'MediaRouter', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PaintHolding'],
+];
+
 function findBrowser(): string | undefined {
   return (
     process.env.CHROME_PATH ??
@@ -32,6 +39,7 @@ export function launchOptions(): LaunchOptions {
       '--disable-sync',
       '--disable-quic',
       '--disable-gpu',
+      `--disable-features=${UNUSED_FEATURES.join(',')}`,
       // No name resolves, so nothing that a page asks for can leave this machine.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],
