@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchApp, phone, standIn } from '../../../testing/phone';
+import { imagePicker } from '../../../testing/phone/media';
 import { cachedFiles, offerPhoto, sendFormsAsAPhone } from '../../../testing/phone/pictures';
 import { allOver, cameraPhoto, clearPicture, quartersOf, storedPicture, UPRIGHT } from '../../../testing/photos';
 
@@ -56,6 +57,10 @@ test('a picked photo is uploaded upright, leaves no file behind, and reaches a n
 
 test('an unusable photo is refused with its cause, and a transparent one ends on white', async () => {
   const { api, member } = await openEditor();
+  imagePicker.launchImageLibraryAsync.mockRejectedValueOnce(new Error('The photo is not downloaded'));
+  await press('Choose a photo');
+  expect(await screen.findByText(/could not be opened/)).toBeOnTheScreen();
+
   offerPhoto(Buffer.from('not a picture'));
   await press('Choose a photo');
   expect(await screen.findByText(/not a picture, or it is damaged/)).toBeOnTheScreen();

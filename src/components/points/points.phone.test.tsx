@@ -54,6 +54,10 @@ test('a redemption is not sent unless its key is on disk, and its receipt outliv
   setOnline(false);
   await launchApp({ path: '/points' });
   await press(/^−50 · Redeemed: Sample: bookmark/);
+  jest.spyOn(require('expo-clipboard'), 'setStringAsync').mockResolvedValueOnce(false);
+  await press('Copy code');
+  expect(await screen.findByText(/could not be copied/)).toBeOnTheScreen();
   await press('Copy code');
   expect(await api.admin('GET', '/redemptions')).toMatchObject([{ claimCode: phone.clipboard }]);
+  expect(screen.queryByText(/could not be copied/)).toBeNull();
 });
