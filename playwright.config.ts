@@ -2,9 +2,6 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './scripts/lib/browser';
 
-/** A test's page closes before optimised code has paid for its compiling. */
-const NO_OPTIMISING = '--js-flags=--max-lazy --no-opt --no-maglev';
-
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
@@ -13,5 +10,5 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: launchOptions(NO_OPTIMISING), actionTimeout: 15_000, screenshot: 'only-on-failure' },
+  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 15_000, screenshot: 'only-on-failure' },
 });

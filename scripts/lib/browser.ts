@@ -30,7 +30,7 @@ export async function installBrowserIfNeeded(): Promise<void> {
   await runTool('playwright', ['install', 'chromium', '--no-shell']);
 }
 
-export function launchOptions(...moreArgs: string[]): LaunchOptions {
+export function launchOptions(): LaunchOptions {
   return {
     executablePath: findBrowser() ?? chromium.executablePath(),
     args: [
@@ -42,7 +42,6 @@ export function launchOptions(...moreArgs: string[]): LaunchOptions {
       `--disable-features=${UNUSED_FEATURES.join(',')}`,
       // No name resolves, so nothing that a page asks for can leave this machine.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
-      ...moreArgs,
     ],
   };
 }
