@@ -4,11 +4,13 @@ import { build } from 'esbuild';
 import { dependencies } from '../../package.json';
 import { DIST, ROOT, SERVER_DIR } from './paths';
 
-/** Bundles the server and its stand-in, each into one file that needs only the package's native `dependencies`. */
-async function bundleInto(outdir: string): Promise<void> {
+type Entry = 'main' | 'standIn';
+
+/** Bundles each entry into one file that needs only the package's native `dependencies`. */
+async function bundleInto(outdir: string, entries: Entry[]): Promise<void> {
   await build({
     absWorkingDir: ROOT,
-    entryPoints: ['server/main.ts', 'server/standIn.ts'],
+    entryPoints: entries.map((entry) => `server/${entry}.ts`),
     outdir,
     bundle: true,
     platform: 'node',
@@ -18,11 +20,11 @@ async function bundleInto(outdir: string): Promise<void> {
   });
 }
 
-export const buildServer = (): Promise<void> => bundleInto(SERVER_DIR);
+export const buildServer = (): Promise<void> => bundleInto(SERVER_DIR, ['main', 'standIn']);
 
 /** Runs a fresh bundle in this process, so that a signal meant for it reaches it. Tests may be using the usual one. */
-export async function runServer(entry: 'main' | 'standIn'): Promise<void> {
+export async function runServer(entry: Entry): Promise<void> {
   const folder = path.join(DIST, 'running');
-  await bundleInto(folder);
+  await bundleInto(folder, [entry]);
   createRequire(__filename)(path.join(folder, `${entry}.js`));
 }
