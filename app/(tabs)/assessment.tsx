@@ -8,7 +8,7 @@ import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
 import { missingProfileFields } from '@/rules';
-import { assess } from '@/rules/assessment';
+import { assess } from '@/rules/education/assessment';
 import { useOpenFlags } from '@/store/flags';
 import { useProfile } from '@/store/member';
 import { useToday } from '@/store/today';

@@ -1,4 +1,5 @@
-import { PROFILE_SECTIONS, type CycleProfile, type LocalDate, type Profile, type ProfileSection } from './types';
+import type { CycleProfile } from './cycle/types';
+import { PROFILE_SECTIONS, type LocalDate, type Profile, type ProfileSection } from './types';
 
 export const DEFAULT_PROFILE: Profile = {
   birthYear: null,

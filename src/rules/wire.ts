@@ -1,5 +1,6 @@
 /** The API's bodies and answers, other than the synced records in `types.ts`. */
-import type { Instant, PointEntry, Profile, RecordLists } from './types';
+import type { PointEntry } from './points/types';
+import type { Instant, Profile, RecordLists } from './types';
 
 export const ERROR_CODES = [
   'invalid_input',

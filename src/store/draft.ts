@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { newId, now, today } from '@/platform/stamps';
 import { carryDraftTo, newDraft, type Draft } from '@/rules';
-import { finishCheck } from '@/sync/edits';
+import { finishCheck } from '@/replica/edits';
 
 import { memberLink } from './member';
 import { saveEdit } from './saving';

@@ -2,8 +2,8 @@ import { create } from 'zustand';
 
 import { ApiError, type ApiClient } from '@/api/client';
 import type { HealthHistory, Profile } from '@/rules';
-import type { Replica } from '@/sync/replica';
-import { EMPTY_SNAPSHOT, type Snapshot } from '@/sync/snapshot';
+import type { Replica } from '@/replica/replica';
+import { EMPTY_SNAPSHOT, type Snapshot } from '@/replica/snapshot';
 
 /** Her database and her token travel together, so that one account's records never go up as another's. */
 export interface MemberLink {

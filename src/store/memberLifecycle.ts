@@ -3,8 +3,8 @@ import { eraseMemberDatabase, openMemberDatabase } from '@/platform/memberDataba
 import { removePdfs } from '@/platform/printing';
 import { newId, now, today } from '@/platform/stamps';
 import type { Draft } from '@/rules';
-import { openReplica } from '@/sync/replica';
-import { EMPTY_SNAPSHOT, type Snapshot } from '@/sync/snapshot';
+import { openReplica } from '@/replica/replica';
+import { EMPTY_SNAPSHOT, type Snapshot } from '@/replica/snapshot';
 
 import { loadDraft, saveDraft, useDraft } from './draft';
 import { currentLink, setMemberLink, useMember } from './member';

@@ -2,7 +2,7 @@
 import { preferenceNames, removePreference, writePreference } from '@/platform/preferences';
 import { currentStreak, monthOf, type LocalDate } from '@/rules';
 import { queuedRows } from '@/sync/push';
-import type { Snapshot } from '@/sync/snapshot';
+import type { Snapshot } from '@/replica/snapshot';
 
 import { updateAppMeta } from './appMeta';
 

@@ -12,7 +12,7 @@ import {
   type SelfCheck,
 } from '@/rules';
 import { cachedOn } from '@/rules/lookup';
-import { pendingRowOf, type Snapshot } from '@/sync/snapshot';
+import { pendingRowOf, type Snapshot } from '@/replica/snapshot';
 
 import { memberLink, useMember } from './member';
 

@@ -1,5 +1,5 @@
 import type { PointEntry } from '@/rules';
-import type { Edit } from '@/sync/replica';
+import type { Edit } from '@/replica/replica';
 
 import { memberLink } from './member';
 import { requestSync } from './syncing';

@@ -3,7 +3,7 @@ import type { PictureEdit } from '@/db/documents';
 import { formFile } from '@/platform/formFile';
 import { readJpeg } from '@/platform/jpeg';
 
-import type { Edit, Replica } from './replica';
+import type { Edit, Replica } from '@/replica/replica';
 
 /** Sending the same bytes again cannot help. */
 const REFUSALS: FailureCode[] = ['invalid_input', 'too_large', 'not_an_image', 'unsupported_image', 'too_many_pixels'];

@@ -1,7 +1,7 @@
 /** A deleted account and an ended session give the same 401, so the phone notes that she asked for the first. */
 import { mayStillArrive, type ApiClient } from '@/api/client';
 
-import type { Edit, Replica } from './replica';
+import type { Edit, Replica } from '@/replica/replica';
 
 export async function requestDeletion(replica: Replica, api: ApiClient): Promise<void> {
   // A full disk must not keep her from deleting her account.

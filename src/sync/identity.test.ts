@@ -5,9 +5,9 @@ import { startStandIn, type RunningServer } from '../../testing/server';
 import { openTestDatabase } from '../../testing/sqlite';
 import { createClient, type ApiClient } from '../api/client';
 import { editPicture, syncPicture } from './avatar';
-import { saveDayLog } from './dayLogEdits';
+import { saveDayLog } from '@/replica/dayLogEdits';
 import { pullProfile, pushUsername } from './profile';
-import { openReplica } from './replica';
+import { openReplica } from '@/replica/replica';
 import { synchronize, unsentWork } from './synchronize';
 
 jest.mock('@/platform/formFile', () => jest.requireActual('@/platform/formFile.web'));

@@ -1,7 +1,7 @@
 import { ApiError, type ApiClient, type ApiRequest } from '@/api/client';
 import type { MemberProfile, Profile } from '@/rules';
 
-import type { Edit, Replica } from './replica';
+import type { Edit, Replica } from '@/replica/replica';
 
 const takeMember =
   (answer: MemberProfile, sent: Partial<Profile>, heldWhenAsked: MemberProfile | null): Edit =>

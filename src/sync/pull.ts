@@ -2,10 +2,10 @@ import { ApiError, type ApiClient } from '@/api/client';
 import type { RecordRow } from '@/db/records';
 import { DEFAULT_PROFILE, RECORD_KINDS, type PullAnswer } from '@/rules';
 
-import { notingUntoldAwards, settleStreakClaims } from './awards';
-import { keyOf, rowOf } from './recordKinds';
-import type { Edit, Replica } from './replica';
-import { pendingRowOf } from './snapshot';
+import { notingUntoldAwards, settleStreakClaims } from '@/replica/awards';
+import { keyOf, rowOf } from '@/replica/recordKinds';
+import type { Edit, Replica } from '@/replica/replica';
+import { pendingRowOf } from '@/replica/snapshot';
 
 const takePage =
   (page: PullAnswer): Edit =>

@@ -2,9 +2,9 @@ import type { ApiClient } from '@/api/client';
 import type { RecordRow } from '@/db/records';
 import { RECORD_KINDS, type PushAnswer, type RecordKind } from '@/rules';
 
-import { rowOf } from './recordKinds';
-import type { Edit, Replica } from './replica';
-import { pendingRowOf, type Snapshot } from './snapshot';
+import { rowOf } from '@/replica/recordKinds';
+import type { Edit, Replica } from '@/replica/replica';
+import { pendingRowOf, type Snapshot } from '@/replica/snapshot';
 
 /** Small enough to get through a weak connection within the time limit. */
 const BATCH_SIZE = 100;

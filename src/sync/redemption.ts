@@ -6,9 +6,9 @@ import { ApiError, mayStillArrive, type ApiClient, type FailureCode } from '@/ap
 import type { OpenRedemption } from '@/db/documents';
 import { awardKey, type PointEntry, type Redemption, type Reward } from '@/rules';
 
-import { rowOf } from './recordKinds';
-import type { Edit, Replica } from './replica';
-import type { Change, Snapshot } from './snapshot';
+import { rowOf } from '@/replica/recordKinds';
+import type { Edit, Replica } from '@/replica/replica';
+import type { Change, Snapshot } from '@/replica/snapshot';
 
 /** After any other failure, the server may or may not have paid. */
 const REFUSALS: FailureCode[] = ['low_balance', 'out_of_stock', 'monthly_limit', 'cost_changed', 'not_found'];

@@ -9,9 +9,9 @@ import { aDraft } from '../../testing/builders';
 import { FATES, Network } from '../../testing/simulation/network';
 import { Phone } from '../../testing/simulation/phone';
 import { addDaysTo, awardKey, ledgerBalance, type PointEntry, type Quiz } from '../rules';
-import { deleteDayLog, saveDayLog } from './dayLogEdits';
-import { attemptQuiz, editProfile, finishCheck } from './edits';
-import type { Edit } from './replica';
+import { deleteDayLog, saveDayLog } from '@/replica/dayLogEdits';
+import { attemptQuiz, editProfile, finishCheck } from '@/replica/edits';
+import type { Edit } from '@/replica/replica';
 import { unsentWork } from './synchronize';
 
 // A thousand sign-ups would otherwise spend most of the run hashing.

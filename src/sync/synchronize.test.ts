@@ -9,11 +9,11 @@ import { aCheck, aDraft } from '../../testing/builders';
 import { openTestDatabase } from '../../testing/sqlite';
 import { createClient } from '../api/client';
 import { ledgerBalance, localDateOf, type PullAnswer } from '../rules';
-import { deleteDayLog, saveDayLog } from './dayLogEdits';
+import { deleteDayLog, saveDayLog } from '@/replica/dayLogEdits';
 import { requestDeletion } from './deletion';
-import { editProfile, finishCheck } from './edits';
-import { rowOf } from './recordKinds';
-import { openReplica } from './replica';
+import { editProfile, finishCheck } from '@/replica/edits';
+import { rowOf } from '@/replica/recordKinds';
+import { openReplica } from '@/replica/replica';
 import { synchronize, unsentWork } from './synchronize';
 
 const today = localDateOf(new Date());

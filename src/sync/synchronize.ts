@@ -6,8 +6,8 @@ import { pullProfile, pushProfile } from './profile';
 import { pullRecords } from './pull';
 import { pushRecords, queuedRows } from './push';
 import { findLostRedemptions } from './redemption';
-import type { Replica } from './replica';
-import type { Snapshot } from './snapshot';
+import type { Replica } from '@/replica/replica';
+import type { Snapshot } from '@/replica/snapshot';
 
 /** One round with the server. It may stop at any point and be run again; only one may run at a time. */
 export async function synchronize(replica: Replica, api: ApiClient): Promise<void> {

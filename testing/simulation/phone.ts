@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { ApiError, type ApiClient } from '../../src/api/client';
 import type { Sql } from '../../src/db/sql';
-import { openReplica, type Replica, type Stamps } from '../../src/sync/replica';
+import { openReplica, type Replica, type Stamps } from '../../src/replica/replica';
 import { synchronize } from '../../src/sync/synchronize';
 import { openTestDatabase } from '../sqlite';
 import type { Network } from './network';

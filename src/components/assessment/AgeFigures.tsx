@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Layout';
 import { StatBlock } from '@/components/ui/StatBlock';
 import { t } from '@/i18n';
-import type { TenYearChance } from '@/rules/assessment';
+import type { TenYearChance } from '@/rules/education/assessment';
 import { radius, space, useColors } from '@/theme';
 
 export function AgeFigures({ chances }: { chances: TenYearChance[] }): ReactElement {

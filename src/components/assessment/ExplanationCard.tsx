@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Tag } from '@/components/ui/Tag';
-import type { Reading } from '@/rules/assessment';
+import type { Reading } from '@/rules/education/assessment';
 
 import { FurtherReading } from './FurtherReading';
 

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
-import { FACTORS, OPENING, SCREENING_ADVICE, type Assessment, type Factor } from '@/rules/assessment';
+import { FACTORS, OPENING, SCREENING_ADVICE, type Assessment, type Factor } from '@/rules/education/assessment';
 
 import { AgeFigures } from './AgeFigures';
 import { ExplanationCard, type ExplanationWords } from './ExplanationCard';

@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { ExternalLink } from '@/components/ui/ExternalLink';
 import { Column, Row } from '@/components/ui/Layout';
 import { t } from '@/i18n';
-import type { Reading } from '@/rules/assessment';
-import { SOURCES } from '@/rules/sources';
+import type { Reading } from '@/rules/education/assessment';
+import { SOURCES } from '@/rules/education/sources';
 import { space, useColors } from '@/theme';
 
 /** The foot of an explanation: where it comes from, and the articles that go with it. */

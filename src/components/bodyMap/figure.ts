@@ -1,5 +1,5 @@
 /** The body map's drawing, as plain data for the app and the clinician's summary. */
-import { MAP_GEOMETRY } from '../../rules/mapGeometry';
+import { MAP_GEOMETRY } from '../../rules/check/mapGeometry';
 import type { Side, SideState } from '../../rules/types';
 
 /** The side of the square viewBox. A mark at (x, y) is drawn at (x * FIGURE_SIZE, y * FIGURE_SIZE). */

@@ -19,7 +19,7 @@ import { formatDate } from '@/i18n/dates';
 import { LIMITS, readCycle, type Advisory, type LocalDate } from '@/rules';
 import { dayLogSchema, mergedDayLogSchema } from '@/rules/schemas';
 import { useHistory } from '@/store/member';
-import type { DayLogFields } from '@/sync/dayLogEdits';
+import type { DayLogFields } from '@/replica/dayLogEdits';
 
 import { confirmDeletion, submitDayLog } from './dayLogActions';
 import { FlowFields } from './FlowFields';

@@ -13,8 +13,8 @@ import {
 } from '@/rules';
 import { useMember } from '@/store/member';
 import { saveEdit } from '@/store/saving';
-import { deleteDayLog, saveDayLog, type DayLogFields } from '@/sync/dayLogEdits';
-import { editProfile } from '@/sync/edits';
+import { deleteDayLog, saveDayLog, type DayLogFields } from '@/replica/dayLogEdits';
+import { editProfile } from '@/replica/edits';
 
 const currentAdvisories = (): Advisory[] => logAdvisories(useMember.getState().history, today());
 

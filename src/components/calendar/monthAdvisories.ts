@@ -1,5 +1,5 @@
 import { addMonthsTo, dayNumber, type Advisory, type HealthHistory, type LocalDate, type LocalMonth } from '@/rules';
-import { logAdvisoriesWithin } from '@/rules/logAdvisories';
+import { logAdvisoriesWithin } from '@/rules/cycle/logAdvisories';
 
 /** Those that held on any day of the month so far, also when they began in the month before. */
 export function monthAdvisories(history: HealthHistory, month: LocalMonth, today: LocalDate): Advisory[] {

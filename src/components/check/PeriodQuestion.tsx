@@ -12,8 +12,8 @@ import { addDaysTo, periodStarts, type CycleLog, type CycleReading, type HealthH
 import { useHistory } from '@/store/member';
 import { saveEdit } from '@/store/saving';
 import { useToday } from '@/store/today';
-import { deleteDayLog, saveDayLog, type DayLogFields } from '@/sync/dayLogEdits';
-import type { Edit } from '@/sync/replica';
+import { deleteDayLog, saveDayLog, type DayLogFields } from '@/replica/dayLogEdits';
+import type { Edit } from '@/replica/replica';
 
 import { pastDateFault } from './answerWords';
 import { CycleToday } from './CycleToday';

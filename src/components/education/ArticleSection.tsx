@@ -8,7 +8,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { Tag } from '@/components/ui/Tag';
 import { t } from '@/i18n';
-import type { RankedArticle } from '@/rules/articles';
+import type { RankedArticle } from '@/rules/education/articles';
 import { space } from '@/theme';
 
 const siteOf = (url: string): string => url.replace(/^\w+:\/\/(www\.)?([^/?#]+).*/, '$2');

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { educationTopics } from '@/rules';
-import { rankArticles, type RankedArticle } from '@/rules/articles';
+import { rankArticles, type RankedArticle } from '@/rules/education/articles';
 import { useHistory } from '@/store/member';
 import { useSavedList, type SavedList } from '@/store/savedLists';
 import { useToday } from '@/store/today';

@@ -9,7 +9,7 @@ import { t } from '@/i18n';
 import { learnedCycleLength } from '@/rules';
 import { useHistory, useMember } from '@/store/member';
 import { saveEdit } from '@/store/saving';
-import { declineCycleLength, editProfile } from '@/sync/edits';
+import { declineCycleLength, editProfile } from '@/replica/edits';
 
 /** Offers the length that her logged cycles show. A length that she turned down is not offered again. */
 export function LearnedCycleOffer(): ReactElement | null {

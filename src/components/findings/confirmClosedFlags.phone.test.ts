@@ -1,7 +1,7 @@
 import { NO_DOCUMENTS } from '@/db/documents';
 import { useMember } from '@/store/member';
-import { deleteDayLog, saveDayLog } from '@/sync/dayLogEdits';
-import { makeSnapshot } from '@/sync/snapshot';
+import { deleteDayLog, saveDayLog } from '@/replica/dayLogEdits';
+import { makeSnapshot } from '@/replica/snapshot';
 
 import { logsFrom } from '../../../testing/builders';
 import { ask } from '../ui/ask';

@@ -2,8 +2,8 @@ import { ask } from '@/components/ui/ask';
 import { t } from '@/i18n';
 import { newId, now, today } from '@/platform/stamps';
 import { useMember } from '@/store/member';
-import type { Edit } from '@/sync/replica';
-import { applyChange } from '@/sync/snapshot';
+import type { Edit } from '@/replica/replica';
+import { applyChange } from '@/replica/snapshot';
 
 import { FlagAdvice } from './FlagAdvice';
 import { flagsLost } from './flagsLost';

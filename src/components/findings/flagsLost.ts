@@ -1,6 +1,6 @@
 import { openFlags, type HealthHistory, type LocalDate, type RedFlag } from '@/rules';
 import { dateOfDay } from '@/rules/dates';
-import { advisoryOf, flaggedEpisodes } from '@/rules/logAdvisories';
+import { advisoryOf, flaggedEpisodes } from '@/rules/cycle/logAdvisories';
 
 const dayOf = ({ finding }: RedFlag): LocalDate | undefined => ('date' in finding ? finding.date : undefined);
 

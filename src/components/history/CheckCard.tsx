@@ -12,7 +12,7 @@ import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { currentBaseline, cycleOfCheck, findingOf, SCALE_SYMPTOMS, SIDES, type SelfCheck, type Side } from '@/rules';
 import { useHistory, useMember } from '@/store/member';
-import { pendingRowOf } from '@/sync/snapshot';
+import { pendingRowOf } from '@/replica/snapshot';
 
 import { openReport } from './openReport';
 

@@ -13,7 +13,7 @@ import type { Profile } from '@/rules';
 import { useProfile } from '@/store/member';
 import { saveEdit } from '@/store/saving';
 import { useToday } from '@/store/today';
-import { editProfile } from '@/sync/edits';
+import { editProfile } from '@/replica/edits';
 import { space } from '@/theme';
 
 import { changesOf, errorsOf, valuesOf } from './formValues';

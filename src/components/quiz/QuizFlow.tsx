@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 import { POINTS, type PointEntry, type Quiz } from '@/rules';
 import { useQuizStanding } from '@/store/quizzes';
 import { saveEdit } from '@/store/saving';
-import { answerQuiz } from '@/sync/edits';
+import { answerQuiz } from '@/replica/edits';
 
 import { QuizPractice } from './QuizPractice';
 import { QuizResult } from './QuizResult';

@@ -10,7 +10,7 @@ import { t } from '@/i18n';
 import { baselineResetNeedsWarning, type SelfCheck } from '@/rules';
 import { useHistory } from '@/store/member';
 import { saveEdit } from '@/store/saving';
-import { resetBaseline } from '@/sync/edits';
+import { resetBaseline } from '@/replica/edits';
 
 export function BaselineReset({ check }: { check: SelfCheck }): ReactElement {
   const history = useHistory();

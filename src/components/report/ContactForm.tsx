@@ -19,7 +19,7 @@ import { flagsClosedOn, isLocalDate, type LocalDate, type RedFlag } from '@/rule
 import { useOpenFlags } from '@/store/flags';
 import { saveEdit } from '@/store/saving';
 import { useToday } from '@/store/today';
-import { recordContact } from '@/sync/edits';
+import { recordContact } from '@/replica/edits';
 
 function dateError(date: string | null, flags: RedFlag[], today: LocalDate): string | undefined {
   if (!isLocalDate(date)) return t('report.contact.errors.missing');

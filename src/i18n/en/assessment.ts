@@ -1,4 +1,4 @@
-import type { Factor } from '@/rules/assessment';
+import type { Factor } from '@/rules/education/assessment';
 
 export const assessment = {
   subtitle: 'Information, not a score or a diagnosis',

@@ -2,7 +2,8 @@ import { boolean, object, string, type ObjectSchema } from 'yup';
 
 import { isLocalDate } from '../dates';
 import { LIMITS } from '../limits';
-import { PAUSE_REASONS, PERIOD_STATUSES, SIDE_STATES, type LocalDate, type Profile } from '../types';
+import { PAUSE_REASONS, PERIOD_STATUSES } from '../cycle/types';
+import { SIDE_STATES, type LocalDate, type Profile } from '../types';
 import { choice, localDateSchema, wholeNumber } from './fields';
 
 const EARLIEST_BIRTH_YEAR = 1900;

@@ -2,20 +2,11 @@
 import { array, boolean, number, object, string, type AnyObjectSchema } from 'yup';
 
 import { LIMITS } from '../limits';
-import {
-  ADVISORY_LEVELS,
-  DAY_SYMPTOMS,
-  FLOWS,
-  PERIOD_STATUSES,
-  PHASES,
-  POINT_SOURCES,
-  REASON_CODES,
-  RECOMMENDATIONS,
-  SCALE_SYMPTOMS,
-  SIDE_STATES,
-  SIDES,
-  type RecordKind,
-} from '../types';
+import { RECOMMENDATIONS, SCALE_SYMPTOMS } from '../check/types';
+import { ADVISORY_LEVELS, REASON_CODES } from '../concerns/types';
+import { DAY_SYMPTOMS, FLOWS, PERIOD_STATUSES, PHASES } from '../cycle/types';
+import { POINT_SOURCES } from '../points/types';
+import { SIDE_STATES, SIDES, type RecordKind } from '../types';
 import { choice, idSchema, instantSchema, localDateSchema, wholeNumber } from './fields';
 
 const id = idSchema.required();

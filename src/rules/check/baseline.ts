@@ -1,0 +1,45 @@
+/** What a check is compared with: the baseline and the check before it. */
+import { cachedOn } from '../lookup';
+import type { BaselineReset, BaselineSnapshot, SelfCheck } from './types';
+import type { HealthHistory, Instant } from '../types';
+
+export type CheckHistory = Pick<HealthHistory, 'checks' | 'baselineResets'>;
+
+const positions = cachedOn((checks: SelfCheck[]) => new Map(checks.map((check, index) => [check.id, index])));
+
+// The id settles a tie, so that every phone picks the same reset.
+const newestFirst = cachedOn((resets: BaselineReset[]) =>
+  [...resets].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt) || (a.id < b.id ? 1 : -1)),
+);
+
+export function checkById(checks: SelfCheck[], id: string): SelfCheck | null {
+  return checks[positions(checks).get(id) ?? -1] ?? null;
+}
+
+/** A check that the list does not hold yet follows its last one. */
+export function checkBefore(checks: SelfCheck[], id: string): SelfCheck | null {
+  return checks[(positions(checks).get(id) ?? checks.length) - 1] ?? null;
+}
+
+function baselineAt({ checks, baselineResets }: CheckHistory, moment?: Instant): SelfCheck | null {
+  for (const reset of newestFirst(baselineResets)) {
+    // A reset can sync before the check that it names.
+    const check = checkById(checks, reset.checkId);
+    if (check && (!moment || Date.parse(reset.createdAt) <= Date.parse(moment))) return check;
+  }
+  return checks[0] ?? null;
+}
+
+export function currentBaseline(history: CheckHistory): SelfCheck | null {
+  return baselineAt(history);
+}
+
+/** The baseline in force when the check was completed, or now for a draft. Never the check itself. */
+export function baselineFor(check: { id: string; completedAt?: Instant }, history: CheckHistory): SelfCheck | null {
+  const baseline = baselineAt(history, check.completedAt);
+  return baseline?.id === check.id ? null : baseline;
+}
+
+export function snapshotOf({ id, localDate, cycleDay, phase, findings }: SelfCheck): BaselineSnapshot {
+  return { id, localDate, cycleDay, phase, findings };
+}

@@ -1,0 +1,3 @@
+export { draftFlags, flagsClosedOn, openFlags } from './flags';
+export { earlierMarks, markHistory } from './marks';
+export * from './types';

@@ -1,0 +1,97 @@
+import type { BaselineSnapshot, Lesion, Recommendation, Scale, ScaleSymptom, SelfCheck } from '../check/types';
+import type { CycleReading, CyclicalHint, LogSummary } from '../cycle/types';
+import type { Instant, LocalDate, Side } from '../types';
+
+export const REASON_CODES = [
+  'new_lump',
+  'discharge',
+  'skin_change',
+  'lesions',
+  'repeated_pain',
+  'above_baseline',
+] as const;
+
+/** Why a recommendation is not `routine`. Only `above_baseline` names a symptom. */
+export interface Reason {
+  code: (typeof REASON_CODES)[number];
+  side: Side;
+  symptom?: ScaleSymptom;
+}
+
+/** Each advisory's code with its level. */
+export const ADVISORY_LEVELS = {
+  hot_or_fever: 'urgent',
+  severe_symptom: 'book',
+  one_sided_swelling: 'book',
+  monitor_twice: 'book',
+  lasting_pain: 'book',
+  bleeding_after_menopause: 'book',
+  moderate_symptom: 'info',
+  texture_note: 'info',
+  heavy_flow: 'info',
+  spotting: 'info',
+  long_period: 'info',
+  missed_periods: 'info',
+} as const;
+export type AdvisoryCode = keyof typeof ADVISORY_LEVELS;
+export type AdvisoryLevel = (typeof ADVISORY_LEVELS)[AdvisoryCode];
+
+export interface Advisory {
+  code: AdvisoryCode;
+  side?: Side;
+  symptom?: ScaleSymptom;
+  /** For an advisory from day logs: the day on which it first held. */
+  date?: LocalDate;
+}
+
+/** Closes exactly the flags that she saw when she recorded it. */
+export interface ClinicianContact {
+  id: string;
+  date: LocalDate;
+  createdAt: Instant;
+  flagKeys: string[];
+}
+
+export interface RedFlag {
+  /** The same on every phone; a clinician contact lists the keys that it closes. */
+  key: string;
+  level: 'urgent' | 'book';
+  date: LocalDate;
+  finding: Reason | Advisory;
+  /** The check or draft that raised it; absent for day logs. */
+  checkId?: string;
+  inDraft?: boolean;
+}
+
+export interface ScaleChange {
+  side: Side;
+  symptom: ScaleSymptom;
+  from: Scale;
+  to: Scale;
+}
+
+/** The firmest thing that a check has to say. `flag_open` is a routine check while a flag from elsewhere is open. */
+export type Standing = 'urgent' | 'see_clinician' | 'book' | 'monitor' | 'flag_open' | 'calm';
+
+export interface Report {
+  check: SelfCheck;
+  recommendation: Recommendation;
+  reasons: Reason[];
+  /** From the answers and from day logs since the previous check, most pressing first. */
+  advisories: Advisory[];
+  /** Open flags that this report does not already state as a reason or an advisory. */
+  openFlags: RedFlag[];
+  /** When she contacted a clinician about what this report states. Null while any of that is still open. */
+  contactDate: LocalDate | null;
+  /** `routine`, with no urgent or book advisory and no open flag. Only then is the wording calm. */
+  calm: boolean;
+  baseline: BaselineSnapshot | null;
+  changes: ScaleChange[];
+  cycle: CycleReading | null;
+  baselineCycle: CycleReading | null;
+  differentPhases: boolean;
+  hints: CyclicalHint[];
+  logSummary: LogSummary;
+  /** Earlier marks that she said were gone. */
+  goneLesions: Lesion[];
+}

@@ -1,0 +1,58 @@
+import { addDaysTo, addMonthsTo, daysBetween, monthOf } from '../dates';
+import { POINTS } from './points';
+import type { Award } from './types';
+import type { SelfCheck } from '../check/types';
+import type { Instant, LocalDate, LocalMonth } from '../types';
+
+export const STREAK_BONUS_MONTHS = 3;
+
+/** Her calendar is never more than a day from UTC. */
+const ZONE_SLACK_DAYS = 1;
+
+/** False for a check dated before the account or in the future, as a wrong clock would date it. */
+export function countsTowardStreak(localDate: LocalDate, accountCreatedAt: Instant, today: LocalDate): boolean {
+  return (
+    daysBetween(localDate, accountCreatedAt.slice(0, 10)) <= ZONE_SLACK_DAYS &&
+    daysBetween(today, localDate) <= ZONE_SLACK_DAYS
+  );
+}
+
+export const streakRefId = (month: LocalMonth): string => `streak:${month}`;
+
+function monthRuns(months: readonly LocalMonth[]): LocalMonth[][] {
+  const runs: LocalMonth[][] = [];
+  for (const month of [...new Set(months)].sort()) {
+    const run = runs.at(-1);
+    if (run?.at(-1) === addMonthsTo(month, -1)) run.push(month);
+    else runs.push([month]);
+  }
+  return runs;
+}
+
+/**
+ * A run of n months is worth floor(n / 3) bonuses. A late check can lengthen a run at its start and shift
+ * every third month, so bonuses are counted by run rather than matched by month.
+ */
+export function streakBonusesOwed(months: readonly LocalMonth[], paidRefIds: readonly string[]): Award[] {
+  const paid = new Set(paidRefIds);
+  return monthRuns(months).flatMap((run) => {
+    const refIds = run.map(streakRefId);
+    const earned = refIds.filter((_, index) => (index + 1) % STREAK_BONUS_MONTHS === 0);
+    const shortfall = earned.length - refIds.filter((refId) => paid.has(refId)).length;
+    const owed = shortfall > 0 ? earned.filter((refId) => !paid.has(refId)).slice(-shortfall) : [];
+    return owed.map((refId): Award => ({ amount: POINTS.streak, source: 'streak', refId }));
+  });
+}
+
+/** Months in a row with a check. This month is not skipped until it is over. */
+export function currentStreak(checks: readonly Pick<SelfCheck, 'localDate'>[], today: LocalDate): number {
+  const lastDay = addDaysTo(today, ZONE_SLACK_DAYS);
+  const months = checks.filter((check) => check.localDate <= lastDay).map((check) => monthOf(check.localDate));
+  const run = monthRuns(months).at(-1) ?? [];
+  const lastMonth = addMonthsTo(monthOf(today), -1);
+  return run.some((month) => month >= lastMonth) ? run.length : 0;
+}
+
+export function monthsToNextBonus(streak: number): number {
+  return STREAK_BONUS_MONTHS - (streak % STREAK_BONUS_MONTHS);
+}
