@@ -7,6 +7,7 @@ import {
   earlierMarks,
   landmarkPoint,
   newDraft,
+  noRecords,
   openFlags,
   placeMark,
   recommend,
@@ -47,7 +48,7 @@ export function aProfile(fields: Partial<Profile> = {}): Profile {
 }
 
 export function aHistory(fields: Partial<HealthHistory> = {}): HealthHistory {
-  return { profile: aProfile(), checks: [], cycleLogs: [], baselineResets: [], clinicianContacts: [], ...fields };
+  return { profile: aProfile(), ...noRecords(), ...fields };
 }
 
 export function aLog(date: LocalDate, fields: Partial<CycleLog> = {}): CycleLog {

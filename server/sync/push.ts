@@ -1,4 +1,4 @@
-import { awardKey, examAward, quizAward, scoreQuiz } from '../../src/rules';
+import { awardKey, examAward, PLAIN_KINDS, quizAward, scoreQuiz } from '../../src/rules';
 import type { PointSource, PushAnswer, Quiz, QuizAttempt, RecordLists, RejectionCode } from '../../src/rules';
 import type { Member } from '../auth/sessions';
 import { findQuizzes } from '../content/items';
@@ -48,7 +48,7 @@ function applyBatch(journal: Journal, batch: RecordLists, quizzes: Quiz[]): Push
     settle(attempt.id, quiz ? undefined : 'unknown_quiz');
   }
 
-  for (const kind of ['baselineResets', 'clinicianContacts'] as const) {
+  for (const kind of PLAIN_KINDS) {
     for (const record of batch[kind]) {
       journal.add(kind, record.id, { body: JSON.stringify(record) });
       settle(record.id);
@@ -71,8 +71,7 @@ async function pushLocked(context: Context, member: Member, batch: RecordLists):
       cycleLogs: batch.cycleLogs.map((log) => log.date),
       quizAttempts: ids(batch.quizAttempts),
       quizzesTaken: quizIds,
-      baselineResets: ids(batch.baselineResets),
-      clinicianContacts: ids(batch.clinicianContacts),
+      ...Object.fromEntries(PLAIN_KINDS.map((kind) => [kind, ids(batch[kind])])),
       pointEntries: batch.pointEntries.map(awardKey),
     });
     return applyBatch(journal, batch, quizzes);

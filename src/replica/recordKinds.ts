@@ -15,6 +15,9 @@ const TRAITS: { [Kind in RecordKind]: KindTraits<RecordTypes[Kind]> } = {
   quizAttempts: { key: byId, time: (attempt) => attempt.completedAt },
   baselineResets: { key: byId, time: (reset) => reset.createdAt },
   clinicianContacts: { key: byId, time: (contact) => contact.createdAt },
+  sightings: { key: byId, time: (sighting) => sighting.createdAt },
+  followUps: { key: byId, time: (followUp) => followUp.createdAt },
+  withdrawals: { key: byId, time: (withdrawal) => withdrawal.createdAt },
   // Keyed by what earned it, so the server's entry takes the place of the phone's pending one.
   pointEntries: { key: awardKey, time: (entry) => entry.createdAt },
 };

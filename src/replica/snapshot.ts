@@ -2,6 +2,8 @@ import { NO_DOCUMENTS, type Documents } from '@/db/documents';
 import type { PendingRow, RecordAddress, RecordRow } from '@/db/records';
 import {
   DEFAULT_PROFILE,
+  HEALTH_KINDS,
+  noRecords,
   RECORD_KINDS,
   type HealthHistory,
   type Profile,
@@ -28,15 +30,6 @@ export interface Change {
   documents?: Partial<Documents>;
 }
 
-const NO_RECORDS: RecordLists = {
-  checks: [],
-  cycleLogs: [],
-  quizAttempts: [],
-  baselineResets: [],
-  clinicianContacts: [],
-  pointEntries: [],
-};
-
 const addressText = ({ kind, key }: RecordAddress): string => `${kind}/${key}`;
 
 export function pendingRowOf<Kind extends RecordKind>(
@@ -54,22 +47,21 @@ function profileOf({ member, profileEdits }: Documents): Profile {
 function historyOf(records: RecordLists, documents: Documents, before?: Snapshot): HealthHistory {
   const sameProfile =
     before?.documents.member === documents.member && before.documents.profileEdits === documents.profileEdits;
+  const lists = Object.fromEntries(HEALTH_KINDS.map((kind) => [kind, records[kind]])) as Omit<HealthHistory, 'profile'>;
   const history: HealthHistory = {
+    ...lists,
     profile: sameProfile ? before.history.profile : profileOf(documents),
-    checks: records.checks,
     cycleLogs:
       before?.records.cycleLogs === records.cycleLogs
         ? before.history.cycleLogs
         : records.cycleLogs.filter((log) => !log.deleted),
-    baselineResets: records.baselineResets,
-    clinicianContacts: records.clinicianContacts,
   };
   const parts = Object.keys(history) as (keyof HealthHistory)[];
   return before && parts.every((part) => history[part] === before.history[part]) ? before.history : history;
 }
 
 export function makeSnapshot(stored: Partial<RecordLists>, pendingRows: PendingRow[], documents: Documents): Snapshot {
-  const records = { ...NO_RECORDS, ...stored };
+  const records = { ...noRecords(), ...stored };
   for (const kind of RECORD_KINDS) sortRecords(kind, records[kind]);
   const pending = new Map(pendingRows.map((row) => [addressText(row), row]));
   return { records, pending, documents, history: historyOf(records, documents) };

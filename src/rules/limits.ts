@@ -2,6 +2,8 @@
 export const LIMITS = {
   textureNote: 500,
   dayNote: 300,
+  careNote: 500,
+  historyNote: 200,
   /** Merging joins two notes uncut, so an edit of a synced log may be longer than `dayNote`. */
   mergedDayNote: 10_000,
   lesionsPerSide: 5,

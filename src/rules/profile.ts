@@ -15,6 +15,11 @@ export const DEFAULT_PROFILE: Profile = {
   leftSideState: 'natural',
   reminderDay: 1,
   reminderTime: '09:00',
+  checkTiming: 'fixed_day',
+  hormones: null,
+  familyDetails: '',
+  priorConditionDetails: '',
+  lastMammogram: null,
 };
 
 const REQUIRED_FIELDS: Record<ProfileSection, (keyof Profile)[]> = {

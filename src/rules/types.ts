@@ -1,7 +1,7 @@
 /** What every subject shares: dates, sides, the profile and the synced kinds. Optional fields may be absent on the wire. */
-import type { BaselineReset, SelfCheck } from './check/types';
-import type { ClinicianContact } from './concerns/types';
-import type { CycleLog, PauseReason, PeriodStatus } from './cycle/types';
+import type { BaselineReset, SelfCheck, Sighting } from './check/types';
+import type { ClinicianContact, Withdrawal } from './concerns/types';
+import type { CycleLog, FollowUp, PauseReason, PeriodStatus } from './cycle/types';
 import type { PointEntry, QuizAttempt } from './points/types';
 
 /** The member's own calendar day, `YYYY-MM-DD`. No later time zone moves it. */
@@ -16,6 +16,12 @@ export type Side = (typeof SIDES)[number];
 
 export const SIDE_STATES = ['natural', 'reconstructed', 'flat'] as const;
 export type SideState = (typeof SIDE_STATES)[number];
+
+export const CHECK_TIMINGS = ['fixed_day', 'cycle'] as const;
+export type CheckTiming = (typeof CHECK_TIMINGS)[number];
+
+export const HORMONES = ['none', 'combined_pill', 'other_contraception', 'menopausal'] as const;
+export type Hormones = (typeof HORMONES)[number];
 
 export interface Profile {
   birthYear: number | null;
@@ -33,6 +39,13 @@ export interface Profile {
   reminderDay: number;
   /** `HH:mm`. */
   reminderTime: string;
+  checkTiming?: CheckTiming;
+  hormones?: Hormones | null;
+  /** Which relative and at what age, in her words. */
+  familyDetails?: string;
+  /** Her earlier diagnosis, in her words. */
+  priorConditionDetails?: string;
+  lastMammogram?: LocalDate | null;
 }
 
 export const PROFILE_SECTIONS = ['about', 'cycle', 'history'] as const;
@@ -45,28 +58,30 @@ export interface RecordTypes {
   quizAttempts: QuizAttempt;
   baselineResets: BaselineReset;
   clinicianContacts: ClinicianContact;
+  sightings: Sighting;
+  followUps: FollowUp;
+  withdrawals: Withdrawal;
   pointEntries: PointEntry;
 }
 export type RecordKind = keyof RecordTypes;
 export type RecordLists = { [Kind in RecordKind]: RecordTypes[Kind][] };
 
+/** Written once under its own id, and earns nothing. */
+export const PLAIN_KINDS = ['baselineResets', 'sightings', 'clinicianContacts', 'followUps', 'withdrawals'] as const;
+
+export const HEALTH_KINDS = ['checks', 'cycleLogs', ...PLAIN_KINDS] as const;
+
 /** In upload order: an entry follows the record that earned it. */
-export const RECORD_KINDS = [
-  'checks',
-  'cycleLogs',
-  'quizAttempts',
-  'baselineResets',
-  'clinicianContacts',
-  'pointEntries',
-] as const satisfies readonly RecordKind[];
+export const RECORD_KINDS = [...HEALTH_KINDS, 'quizAttempts', 'pointEntries'] as const satisfies readonly RecordKind[];
+
+export function noRecords(): RecordLists {
+  return Object.fromEntries(RECORD_KINDS.map((kind) => [kind, []])) as Record<RecordKind, never[]>;
+}
 
 /**
  * What the health rules read. Checks run oldest first by `completedAt`, and logs by date, without
  * deleted ones. A list is replaced, never changed in place, so results may be cached on its identity.
  */
-export interface HealthHistory extends Pick<
-  RecordLists,
-  'checks' | 'cycleLogs' | 'baselineResets' | 'clinicianContacts'
-> {
+export interface HealthHistory extends Pick<RecordLists, (typeof HEALTH_KINDS)[number]> {
   profile: Profile;
 }

@@ -118,7 +118,7 @@ export const check = {
     title: 'Marks from earlier checks',
     hint: 'Feel each place again.',
     mark: 'Earlier mark {{number}}',
-    outcomes: { same: 'Still there', changed: 'Changed', gone: 'Gone' },
+    outcomes: { same: 'Still there', changed: 'Changed', smaller: 'Smaller', gone: 'Gone' },
   },
   count: {
     newLump:

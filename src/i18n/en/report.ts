@@ -58,6 +58,7 @@ export const report = {
     new: 'New in this check',
     same: 'Still there',
     changed: 'Changed',
+    smaller: 'Smaller',
     gone: 'Gone',
     firstNoticed: 'First noticed {{date}}',
     size: 'About {{size}} mm',

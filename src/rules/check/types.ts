@@ -11,6 +11,17 @@ export type ScaleSymptom = (typeof SCALE_SYMPTOMS)[number];
 export const RECOMMENDATIONS = ['routine', 'monitor', 'see_clinician'] as const;
 export type Recommendation = (typeof RECOMMENDATIONS)[number];
 
+export const SIGNS = ['lump', 'dimpling', 'rash', 'shape', 'nipple_in', 'fluid', 'heat', 'fever'] as const;
+export type Sign = (typeof SIGNS)[number];
+
+export const FLUID_COLOURS = ['clear', 'milky', 'yellow_green', 'bloody', 'unsure'] as const;
+
+export interface Fluid {
+  colour?: (typeof FLUID_COLOURS)[number];
+  /** It came without squeezing. */
+  byItself?: boolean;
+}
+
 export interface SideFinding {
   side: Side;
   tenderness: Scale;
@@ -22,12 +33,31 @@ export interface SideFinding {
   newLump: boolean;
   lesionsReported: number;
   hotOrFever?: boolean;
+  /** What she picked; the yes-or-no fields follow from it. Absent when she answered those directly. */
+  signs?: Sign[];
+  /** What she said of each sign that was last seen present. */
+  signOutcomes?: Partial<Record<Sign, MarkOutcome>>;
+  fluid?: Fluid;
+  /** She has a new lump beyond the five that a side can mark. */
+  furtherLump?: boolean;
   /** The profile's state of this side on the day. */
   state?: SideState;
 }
 
-export const MARK_OUTCOMES = ['same', 'changed', 'gone'] as const;
+/** `changed` is larger or different. */
+export const MARK_OUTCOMES = ['same', 'changed', 'smaller', 'gone'] as const;
 export type MarkOutcome = (typeof MARK_OUTCOMES)[number];
+
+/** Each comparison with its millimetres. */
+export const SIZE_COMPARISONS = { pea: 10, grape: 30, walnut: 40 } as const;
+export type SizeComparison = keyof typeof SIZE_COMPARISONS;
+
+/** It never changes the advice. */
+export interface LumpFeel {
+  firm?: boolean;
+  moves?: boolean;
+  sore?: boolean;
+}
 
 /** A mark on one side's map. x and y run from 0 to 1, as someone facing her sees them. */
 export interface Lesion {
@@ -36,6 +66,9 @@ export interface Lesion {
   x: number;
   y: number;
   sizeMm: number | null;
+  /** Set when `sizeMm` comes from her comparison. */
+  sizeLike?: SizeComparison;
+  feel?: LumpFeel;
   /** The id of the earlier mark that this one continues. */
   continues?: string;
   /** What she said of that earlier mark. */
@@ -77,6 +110,17 @@ export interface SelfCheck {
   advisories?: Advisory[];
   /** Earlier marks that she said were gone. */
   goneLesionIds?: string[];
+  /** The check that this one replaces. It keeps that check's date and earns nothing. */
+  corrects?: string;
+}
+
+/** What she noticed on one side, outside a check. */
+export interface Sighting extends Pick<SideFinding, 'side' | 'fluid'> {
+  id: string;
+  localDate: LocalDate;
+  createdAt: Instant;
+  signs: Sign[];
+  lesions: Lesion[];
 }
 
 export interface BaselineReset {

@@ -44,12 +44,33 @@ export interface Advisory {
   date?: LocalDate;
 }
 
-/** Closes exactly the flags that she saw when she recorded it. */
+export const CARE_STEPS = ['contacted', 'seen', 'declined'] as const;
+export type CareStep = (typeof CARE_STEPS)[number];
+
+export const VISIT_RESULTS = ['nothing_needed', 'come_back', 'tests', 'treatment'] as const;
+export type VisitResult = (typeof VISIT_RESULTS)[number];
+
+/** A care step. It covers exactly the sightings that her phone had when she recorded it. */
 export interface ClinicianContact {
   id: string;
   date: LocalDate;
   createdAt: Instant;
   flagKeys: string[];
+  /** Absent means `contacted`. */
+  step?: CareStep;
+  /** For `seen`. */
+  result?: VisitResult;
+  /** The appointment, or the day to come back. */
+  nextDate?: LocalDate | null;
+  /** What she was told, in her words. No rule reads it. */
+  note?: string;
+}
+
+/** Takes back a check, a sighting or a care step. */
+export interface Withdrawal {
+  id: string;
+  recordId: string;
+  createdAt: Instant;
 }
 
 export interface RedFlag {

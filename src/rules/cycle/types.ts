@@ -1,4 +1,4 @@
-import type { LocalDate, Profile } from '../types';
+import type { Instant, LocalDate, Profile } from '../types';
 
 export const PHASES = ['menstrual', 'follicular', 'ovulatory', 'luteal'] as const;
 export type Phase = (typeof PHASES)[number];
@@ -72,4 +72,17 @@ export interface PhaseBand {
   phase: Phase;
   firstDay: number;
   lastDay: number;
+}
+
+export const FOLLOW_UP_ANSWERS = ['gone', 'usual', 'still_there'] as const;
+export type FollowUpAnswer = (typeof FOLLOW_UP_ANSWERS)[number];
+
+/** Her answer to "Has it settled?". */
+export interface FollowUp {
+  id: string;
+  date: LocalDate;
+  createdAt: Instant;
+  /** The check that it follows; absent when day logs prompted it. */
+  checkId?: string;
+  answer: FollowUpAnswer;
 }

@@ -3,7 +3,7 @@ import { boolean, object, string, type ObjectSchema } from 'yup';
 import { isLocalDate } from '../dates';
 import { LIMITS } from '../limits';
 import { PAUSE_REASONS, PERIOD_STATUSES } from '../cycle/types';
-import { SIDE_STATES, type LocalDate, type Profile } from '../types';
+import { CHECK_TIMINGS, HORMONES, SIDE_STATES, type LocalDate, type Profile } from '../types';
 import { choice, localDateSchema, wholeNumber } from './fields';
 
 const EARLIEST_BIRTH_YEAR = 1900;
@@ -53,5 +53,10 @@ export function profileSchema(today: LocalDate): ObjectSchema<Partial<Profile>> 
     leftSideState: choice(SIDE_STATES),
     reminderDay: wholeNumber(LIMITS.reminderDay),
     reminderTime: string().matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'invalid_time'),
+    checkTiming: choice(CHECK_TIMINGS),
+    hormones: choice(HORMONES).nullable(),
+    familyDetails: string().max(LIMITS.historyNote),
+    priorConditionDetails: string().max(LIMITS.historyNote),
+    lastMammogram: pastDate,
   });
 }

@@ -2,9 +2,9 @@
 import { array, boolean, number, object, string, type AnyObjectSchema } from 'yup';
 
 import { LIMITS } from '../limits';
-import { RECOMMENDATIONS, SCALE_SYMPTOMS } from '../check/types';
-import { ADVISORY_LEVELS, REASON_CODES } from '../concerns/types';
-import { DAY_SYMPTOMS, FLOWS, PERIOD_STATUSES, PHASES } from '../cycle/types';
+import { FLUID_COLOURS, MARK_OUTCOMES, RECOMMENDATIONS, SCALE_SYMPTOMS, SIGNS, SIZE_COMPARISONS } from '../check/types';
+import { ADVISORY_LEVELS, CARE_STEPS, REASON_CODES, VISIT_RESULTS } from '../concerns/types';
+import { DAY_SYMPTOMS, FLOWS, FOLLOW_UP_ANSWERS, PERIOD_STATUSES, PHASES } from '../cycle/types';
 import { POINT_SOURCES } from '../points/types';
 import { SIDE_STATES, SIDES, type RecordKind } from '../types';
 import { choice, idSchema, instantSchema, localDateSchema, wholeNumber } from './fields';
@@ -15,6 +15,8 @@ const scale = wholeNumber({ min: 0, max: 3 }).required();
 const coordinate = number().min(0).max(1).required();
 const cycleDay = number().integer().min(1).nullable().defined();
 const phase = choice(PHASES).nullable().defined();
+const signs = array(choice(SIGNS).required()).max(SIGNS.length);
+const fluid = object({ colour: choice(FLUID_COLOURS), byItself: boolean() }).default(undefined);
 
 const findings = array(
   object({
@@ -28,6 +30,10 @@ const findings = array(
     newLump: boolean().required(),
     lesionsReported: wholeNumber({ min: 0, max: LIMITS.lesionsPerSide }).required(),
     hotOrFever: boolean(),
+    signs,
+    signOutcomes: object(Object.fromEntries(SIGNS.map((sign) => [sign, choice(MARK_OUTCOMES)]))).default(undefined),
+    fluid,
+    furtherLump: boolean(),
     state: choice(SIDE_STATES),
   }).required(),
 )
@@ -41,7 +47,9 @@ const lesion = object({
   y: coordinate,
   sizeMm: wholeNumber(LIMITS.sizeMm).nullable().defined(),
   continues: idSchema,
-  outcome: choice(['same', 'changed']),
+  outcome: choice(MARK_OUTCOMES.filter((outcome) => outcome !== 'gone')),
+  sizeLike: choice(Object.keys(SIZE_COMPARISONS)),
+  feel: object({ firm: boolean(), moves: boolean(), sore: boolean() }).default(undefined),
   firstNoticed: localDateSchema,
 });
 
@@ -85,6 +93,7 @@ const checkSchema = object({
     }).required(),
   ),
   goneLesionIds: array(id),
+  corrects: idSchema,
 });
 
 const note = string().max(LIMITS.dayNote);
@@ -123,7 +132,28 @@ export const RECORD_SCHEMAS: Record<RecordKind, AnyObjectSchema> = {
     date: localDateSchema.required(),
     createdAt: instantSchema.required(),
     flagKeys: array(string().required()).required(),
+    step: choice(CARE_STEPS),
+    result: choice(VISIT_RESULTS),
+    nextDate: localDateSchema.nullable(),
+    note: string().max(LIMITS.careNote),
   }),
+  sightings: object({
+    id,
+    localDate: localDateSchema.required(),
+    createdAt: instantSchema.required(),
+    side: side.required(),
+    signs: signs.min(1).required(),
+    fluid,
+    lesions: array(lesion.required()).max(LIMITS.lesionsPerSide).required(),
+  }),
+  followUps: object({
+    id,
+    date: localDateSchema.required(),
+    createdAt: instantSchema.required(),
+    checkId: idSchema,
+    answer: choice(FOLLOW_UP_ANSWERS).required(),
+  }),
+  withdrawals: object({ id, recordId: id, createdAt: instantSchema.required() }),
   pointEntries: object({
     id,
     amount: number().integer().required(),
