@@ -4,7 +4,7 @@ import { signedOut } from '../http/errors';
 import { BODY_BYTES } from '../http/limits';
 import type { Api } from '../http/validation';
 import { bearerToken, digest } from './secrets';
-import { memberFinder, type Member } from './sessions';
+import { memberOfToken, type Member } from './sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -14,10 +14,9 @@ declare module 'fastify' {
 }
 
 export function requireMember(scope: Api, context: Context): void {
-  const memberOfToken = memberFinder(context);
   scope.decorateRequest('member');
   scope.addHook('onRequest', async (request) => {
-    request.member = await memberOfToken(bearerToken(request));
+    request.member = await memberOfToken(context, bearerToken(request));
   });
 }
 

@@ -2,9 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { AuthAnswer, Instant } from '../../src/rules';
 import type { Context } from '../context';
-import { statement } from '../db/prepared';
 import type { Database, Tables } from '../db/tables';
-import { together } from '../db/together';
 import { signedOut } from '../http/errors';
 import { digest, newToken } from './secrets';
 
@@ -28,39 +26,27 @@ export async function startSession(db: Database, memberId: string, now: Date): P
   return { token, verified: true, userId: memberId };
 }
 
-type Session = Member & Pick<Tables['sessions'], 'token_hash' | 'expires_at'>;
+/** Nothing is cached, so a revoked token fails at once in every process. */
+export async function memberOfToken({ db, now }: Context, token: string): Promise<Member> {
+  const tokenHash = digest(token);
+  const session = await db
+    .selectFrom('sessions')
+    .innerJoin('members', 'id', 'member_id')
+    .select([...MEMBER_COLUMNS, 'expires_at'])
+    .where('token_hash', '=', tokenHash)
+    .executeTakeFirst();
+  const daysLeft = session ? (Date.parse(session.expires_at) - now().getTime()) / millisecondsInDay : 0;
+  if (!session || daysLeft <= 0) throw signedOut();
 
-/** Each count up to this is a prepared statement of its own. */
-const SESSIONS_AT_ONCE = 16;
-
-async function readSessions(db: Database, tokenHashes: string[]): Promise<Session[]> {
-  const select = statement<Session>(
-    `select ${MEMBER_COLUMNS.join()}, token_hash, expires_at from sessions join members on id = member_id
-     where token_hash in (${tokenHashes.map(() => '?').join()})`,
-  );
-  return (await select(db, tokenHashes)).rows;
-}
-
-/** The trip to the database is most of what a token costs, so requests that arrive together share one. */
-export function memberFinder({ db, now }: Context): (token: string) => Promise<Member> {
-  const findSessions = together(SESSIONS_AT_ONCE, (tokenHashes: string[]) => readSessions(db, tokenHashes));
-
-  return async (token) => {
-    const tokenHash = digest(token);
-    const session = (await findSessions(tokenHash)).find((row) => row.token_hash === tokenHash);
-    const daysLeft = session ? (Date.parse(session.expires_at) - now().getTime()) / millisecondsInDay : 0;
-    if (!session || daysLeft <= 0) throw signedOut();
-
-    // At most one write a day.
-    if (daysLeft < SESSION_DAYS - 1) {
-      await db
-        .updateTable('sessions')
-        .set({ expires_at: expiry(now()) })
-        .where('token_hash', '=', tokenHash)
-        .execute();
-    }
-    return session;
-  };
+  // At most one write a day.
+  if (daysLeft < SESSION_DAYS - 1) {
+    await db
+      .updateTable('sessions')
+      .set({ expires_at: expiry(now()) })
+      .where('token_hash', '=', tokenHash)
+      .execute();
+  }
+  return session;
 }
 
 export async function revokeToken(db: Database, token: string): Promise<void> {

@@ -17,7 +17,3 @@ export function isUniqueViolation(error: unknown): boolean {
 export function isMissingParent(error: unknown): boolean {
   return hasCode(error, '23503', 'SQLITE_CONSTRAINT_FOREIGNKEY');
 }
-
-export function isDeadlock(error: unknown): boolean {
-  return hasCode(error, '40P01');
-}

@@ -2,18 +2,18 @@
  * A member's records and ledger form one journal, numbered without gaps. The database refuses a second row for a
  * number or for a record's key, so a write made on stale knowledge fails whole.
  */
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
 import { awardKey, type Award, type Instant, type LocalDate, type PointEntry } from '../../src/rules';
 import { MEMBER_COLUMNS, type Member } from '../auth/sessions';
 import type { Context } from '../context';
-import type { Database } from '../db/tables';
+import type { Database, Tables } from '../db/tables';
 import { signedOut } from '../http/errors';
 import { advanceStreak } from '../points/streak';
-import { append, type Addition, type NewRow } from './append';
 
+type NewRow = Omit<Tables['journal'], 'member_id' | 'seq' | 'stamp'>;
 type Kind = NewRow['kind'];
 type Contents = Pick<NewRow, 'body' | 'amount' | 'revisions'>;
 
@@ -85,15 +85,18 @@ export class Journal {
     for (const bonus of advanced.bonuses) this.pay(bonus);
   }
 
-  /** All that `write` stores, unless a day log was replaced. */
-  addition(): Addition {
-    return { member: this.member, rows: [...this.added.values()], streak: this.streak };
-  }
-
   async write(): Promise<void> {
-    if (this.added.size === 0 && this.streak === this.member.streak) return;
+    const { id, seq, streak } = this.member;
+    if (this.added.size === 0 && this.streak === streak) return;
     await this.emptyReplacedDays();
-    await append(this.db, this.addition());
+    const stamp = randomInt(2 ** 31);
+    const rows = [...this.added.values()].map((row, index) => ({ member_id: id, seq: seq + index + 1, stamp, ...row }));
+    await this.db
+      .updateTable('members')
+      .set({ seq: seq + rows.length, streak: this.streak })
+      .where('id', '=', id)
+      .execute();
+    if (rows.length > 0) await this.db.insertInto('journal').values(rows).execute();
   }
 
   private put(kind: Kind, key: string, contents: Partial<Contents>): void {

@@ -3,14 +3,8 @@ import type { PointSource, PushAnswer, Quiz, QuizAttempt, RecordLists, Rejection
 import type { Member } from '../auth/sessions';
 import { findQuizzes } from '../content/items';
 import type { Context } from '../context';
-import { isDeadlock, isMissingParent, isPostgres, isUniqueViolation } from '../db/engine';
-import type { Database } from '../db/tables';
-import { together } from '../db/together';
-import { appendAll, type Addition } from './append';
 import { applyDayLog } from './dayLogs';
-import { Journal, withJournal } from './journal';
-
-const PUSHES_AT_ONCE = 16;
+import { withJournal, type Journal } from './journal';
 
 /** Why the ledger does not hold what a phone claimed. */
 const UNPAID: Record<PointSource, RejectionCode> = {
@@ -61,7 +55,8 @@ function applyBatch(journal: Journal, batch: RecordLists, quizzes: Quiz[]): Push
   return answer;
 }
 
-async function pushLocked(context: Context, member: Member, batch: RecordLists): Promise<PushAnswer> {
+/** Stores a batch whole or not at all. */
+export async function push(context: Context, member: Member, batch: RecordLists): Promise<PushAnswer> {
   const ids = (records: { id: string }[]): string[] => records.map((record) => record.id);
   const quizIds = batch.quizAttempts.map((attempt) => attempt.quizId);
   const quizzes = await findQuizzes(context.db, quizIds);
@@ -76,33 +71,4 @@ async function pushLocked(context: Context, member: Member, batch: RecordLists):
     });
     return applyBatch(journal, batch, quizzes);
   });
-}
-
-/** False, with nothing stored, if for any member a record was there already, a write came first, or she has left. */
-async function tryAppend(db: Database, additions: Addition[]): Promise<boolean> {
-  try {
-    await appendAll(db, additions);
-    return true;
-  } catch (error) {
-    if (isUniqueViolation(error) || isMissingParent(error) || isDeadlock(error)) return false;
-    throw error;
-  }
-}
-
-/**
- * Stores a batch whole or not at all. The usual one brings only new checks, so on PostgreSQL it is first tried with no
- * look-up, in one statement with others that arrive with it. If that guess was wrong, each is repeated under her lock.
- */
-export function pusher(context: Context): (member: Member, batch: RecordLists) => Promise<PushAnswer> {
-  const { db, now } = context;
-  const appendAsNew = together(PUSHES_AT_ONCE, (additions: Addition[]) => tryAppend(db, additions));
-
-  return async (member, batch) => {
-    if (isPostgres(db) && batch.checks.length > 0 && batch.cycleLogs.length === 0) {
-      const journal = new Journal(db, member, now());
-      const answer = applyBatch(journal, batch, []);
-      if (answer.rejected.length === 0 && (await appendAsNew(journal.addition()))) return answer;
-    }
-    return pushLocked(context, member, batch);
-  };
 }

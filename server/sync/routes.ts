@@ -8,19 +8,17 @@ import type { Api } from '../http/validation';
 import { settleStreak } from '../points/ledger';
 import { readBatch } from './batch';
 import { CURSOR_SHAPE, pull } from './pull';
-import { pusher } from './push';
+import { push } from './push';
 
 const pullQuery = object({ since: string().matches(CURSOR_SHAPE).default('') });
 
 export function syncRoutes(api: Api, context: Context): void {
-  const push = pusher(context);
-
   api.post(
     '/sync',
     { bodyLimit: BODY_BYTES.sync, schema: { summary: 'Upload records', accepts: recordLists, answer: ANSWERS.push } },
     async (request): Promise<PushAnswer> => {
       const { batch, rejected } = readBatch(request);
-      const answer = await push(request.member, batch);
+      const answer = await push(context, request.member, batch);
       return { accepted: [...new Set(answer.accepted)], rejected: [...rejected, ...answer.rejected] };
     },
   );

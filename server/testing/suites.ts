@@ -26,8 +26,10 @@ interface TestServer {
 
 /** Turns a success that the API's document does not describe into a 500. */
 async function holdAnswersToDocument(app: FastifyInstance): Promise<void> {
-  app.addHook('preSerialization', async (request, reply, payload) => {
-    if (reply.statusCode === 200) request.routeOptions.schema?.answer?.validateSync(payload, { strict: true });
+  app.addHook('onSend', async (request, reply, payload) => {
+    if (reply.statusCode === 200 && typeof payload === 'string') {
+      request.routeOptions.schema?.answer?.validateSync(JSON.parse(payload), { strict: true });
+    }
     return payload;
   });
 }
