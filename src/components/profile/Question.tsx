@@ -55,6 +55,19 @@ export function Question({ formik, field }: QuestionProps<ProfileField>): ReactE
       return <NumberQuestion formik={formik} field={field} />;
     case 'reminderTime':
       return <DateField {...words} mode="time" value={values[field]} onChange={answer} />;
+    case 'familyDetails':
+    case 'priorConditionDetails':
+      return <TextField {...textFieldProps(formik, field)} label={words.label} hint={t(`profile.hints.${field}`)} />;
+    case 'lastMammogram':
+      return (
+        <DateField
+          {...words}
+          hint={t(`profile.hints.${field}`)}
+          latest={today}
+          value={values[field] ?? null}
+          onChange={answer}
+        />
+      );
     case 'lastPeriodStart':
     case 'periodStatusSince': {
       const isMenopause = values.periodStatus === 'menopause';

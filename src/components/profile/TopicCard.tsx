@@ -19,9 +19,11 @@ import { useSyncStatus } from '@/store/syncing';
 import { choicesFor } from './choices';
 import { fieldsOf, TOPIC_ICONS, type ProfileField, type Topic } from './topics';
 
+const isBlank = (answer: unknown): boolean => String(answer ?? '').trim() === '';
+
 function answerInWords(profile: Profile, field: ProfileField): string {
   const answer = profile[field];
-  if (answer === null) return t('profile.notSet');
+  if (isBlank(answer)) return t('profile.notSet');
   if (isLocalDate(answer)) return formatDate(answer, 'short');
   if (field === 'cycleLength' || field === 'periodLength') return t('profile.days', { count: profile[field] });
   return choicesFor(field)?.find(({ value }) => value === answer)?.label ?? String(answer);
@@ -58,7 +60,7 @@ export function TopicCard({ topic }: { topic: Topic }): ReactElement {
           <Row wrap gap="md" style={styles.answers}>
             {answers.map(({ field, label, value }) => (
               <View key={field} style={styles.answer}>
-                <StatBlock label={label} value={value} color={profile[field] === null ? 'muted' : 'text'} />
+                <StatBlock label={label} value={value} color={isBlank(profile[field]) ? 'muted' : 'text'} />
               </View>
             ))}
           </Row>

@@ -4,7 +4,7 @@ import { yupToFormErrors, type FormikErrors } from 'formik';
 import type { LocalDate, PeriodStatus, Profile } from '@/rules';
 import { profileSchema } from '@/rules/schemas';
 
-import { fieldsOf, type ProfileField, type Topic } from './topics';
+import { fieldsOf, OPTIONAL_FIELDS, type ProfileField, type Topic } from './topics';
 
 const NUMBER_FIELDS = ['birthYear', 'cycleLength', 'periodLength', 'reminderDay'] as const;
 export type NumberField = (typeof NUMBER_FIELDS)[number];
@@ -31,11 +31,13 @@ function answersOf(values: FormValues, fields: ProfileField[]): [ProfileField, u
   return fields.map((field) => [field, answers[field]]);
 }
 
-/** Every question on the screen needs an answer. */
+/** Every question on the screen needs an answer, unless it is optional. */
 export function errorsOf(topic: Topic, values: FormValues, today: LocalDate): FormikErrors<FormValues> {
   const answers = answersOf(values, fieldsOf(topic, values.periodStatus));
   const missing = Object.fromEntries(
-    answers.filter(([, value]) => value === null).map(([field]) => [field, 'required']),
+    answers
+      .filter(([field, value]) => value === null && !OPTIONAL_FIELDS.includes(field))
+      .map(([field]) => [field, 'required']),
   );
   try {
     profileSchema(today).validateSync(Object.fromEntries(answers), { abortEarly: false });

@@ -1,8 +1,8 @@
 import type { IconName } from '@/components/ui/Icon';
 import { PROFILE_SECTIONS, type PeriodStatus, type Profile } from '@/rules';
 
-/** Each has a card on Profile and a form. All but the reminder are also the steps of setup. */
-export const TOPICS = [...PROFILE_SECTIONS, 'reminder'] as const;
+/** Each has a card on Profile and a form. The profile's sections are also the steps of setup. */
+export const TOPICS = [...PROFILE_SECTIONS, 'clinician', 'reminder'] as const;
 export type Topic = (typeof TOPICS)[number];
 export type ProfileField = keyof Profile;
 
@@ -10,8 +10,11 @@ export const TOPIC_ICONS: Record<Topic, IconName> = {
   about: 'person-outline',
   cycle: 'sync-outline',
   history: 'medkit-outline',
+  clinician: 'document-text-outline',
   reminder: 'alarm-outline',
 };
+
+export const OPTIONAL_FIELDS: ProfileField[] = ['familyDetails', 'priorConditionDetails', 'hormones', 'lastMammogram'];
 
 const CYCLE_FIELDS: Record<PeriodStatus, ProfileField[]> = {
   periods: ['lastPeriodStart', 'cycleLength', 'periodLength'],
@@ -25,6 +28,7 @@ export function fieldsOf(topic: Topic, periodStatus: PeriodStatus): ProfileField
     about: ['birthYear'],
     cycle: ['periodStatus', ...CYCLE_FIELDS[periodStatus]],
     history: ['familyHistory', 'priorBreastCondition', 'rightSideState', 'leftSideState'],
+    clinician: [...OPTIONAL_FIELDS],
     reminder: ['reminderDay', 'reminderTime'],
   };
   return fields[topic];

@@ -50,13 +50,7 @@ export function ReportView({ report, fresh }: { report: Report; fresh: boolean }
         title: t('report.title'),
         trailing: fresh && <Button variant="plain" label={t('common.done')} onPress={() => router.dismissTo('/')} />,
       }}
-      footer={
-        <Button
-          icon="document-text-outline"
-          label={t('summary.open')}
-          onPress={() => router.push(`/summary/${check.id}`)}
-        />
-      }
+      footer={<Button icon="document-text-outline" label={t('summary.open')} onPress={() => router.push('/summary')} />}
     >
       <Row wrap spread>
         <AppText variant="heading">{formatDate(check.localDate)}</AppText>

@@ -45,7 +45,7 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="quizzes" />
           <Stack.Screen name="quiz/[id]" />
           <Stack.Screen name="report/[id]" />
-          <Stack.Screen name="summary/[id]" />
+          <Stack.Screen name="summary" />
           <Stack.Screen name="clinician-contact" options={MODAL} />
           <Stack.Screen name="education" />
         </Stack.Protected>
