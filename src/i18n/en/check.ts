@@ -106,6 +106,28 @@ export const check = {
       hint: 'Count each lump, thickening or changed patch of skin (a lesion) on this side, old or new. Each gets a mark on the body map.',
     },
   },
+  noticed: { open: 'I noticed something' },
+  correct: { open: 'Correct this check' },
+  fluid: {
+    colours: {
+      clear: 'Clear',
+      milky: 'Milky',
+      yellow_green: 'Yellow or green',
+      bloody: 'Bloody or brown',
+      unsure: 'Colour not known',
+    },
+    byItself: { true: 'Came by itself', false: 'Only when pressed' },
+  },
+  feel: {
+    firm: { true: 'Firm', false: 'Soft' },
+    moves: { true: 'Moves', false: 'Does not move' },
+    sore: { true: 'Sore', false: 'Not sore' },
+  },
+  size: {
+    things: { pea: 'Pea', grape: 'Grape', walnut: 'Walnut' },
+    like: 'Like a {{thing}} (about {{size}})',
+    millimetres: '{{size}} mm',
+  },
   earlierAnswers: { baseline: 'Baseline: {{answer}}', previous: 'Last time: {{answer}}' },
   note: {
     name: 'Texture note',

@@ -19,6 +19,7 @@ import { quiz } from './quiz';
 import { recovery } from './recovery';
 import { report } from './report';
 import { shell } from './shell';
+import { signs } from './signs';
 import { summary } from './summary';
 import { validation } from './validation';
 
@@ -44,6 +45,7 @@ export const en = {
   recovery,
   report,
   shell,
+  signs,
   summary,
   validation,
 } as const;

@@ -1,18 +1,12 @@
 import type { Advisory, Reason } from '../concerns/types';
 import type { CycleProfile, Phase } from '../cycle/types';
 import type { Instant, LocalDate, Side, SideState } from '../types';
+import type { ReportedSign, Scale, Sign } from './questions';
 
-export const SCALES = [0, 1, 2, 3] as const;
-export type Scale = (typeof SCALES)[number];
-
-export const SCALE_SYMPTOMS = ['tenderness', 'swelling', 'pain'] as const;
-export type ScaleSymptom = (typeof SCALE_SYMPTOMS)[number];
+export * from './questions';
 
 export const RECOMMENDATIONS = ['routine', 'monitor', 'see_clinician'] as const;
 export type Recommendation = (typeof RECOMMENDATIONS)[number];
-
-export const SIGNS = ['lump', 'dimpling', 'rash', 'shape', 'nipple_in', 'fluid', 'heat', 'fever'] as const;
-export type Sign = (typeof SIGNS)[number];
 
 export const FLUID_COLOURS = ['clear', 'milky', 'yellow_green', 'bloody', 'unsure'] as const;
 
@@ -33,10 +27,10 @@ export interface SideFinding {
   newLump: boolean;
   lesionsReported: number;
   hotOrFever?: boolean;
-  /** What she picked; the yes-or-no fields follow from it. Absent when she answered those directly. */
+  /** Every sign that is there, new or not, and `lump` for a new lump. The yes-or-no fields follow from it. */
   signs?: Sign[];
   /** What she said of each sign that was last seen present. */
-  signOutcomes?: Partial<Record<Sign, MarkOutcome>>;
+  signOutcomes?: Partial<Record<ReportedSign, MarkOutcome>>;
   fluid?: Fluid;
   /** She has a new lump beyond the five that a side can mark. */
   furtherLump?: boolean;
@@ -52,12 +46,9 @@ export type MarkOutcome = (typeof MARK_OUTCOMES)[number];
 export const SIZE_COMPARISONS = { pea: 10, grape: 30, walnut: 40 } as const;
 export type SizeComparison = keyof typeof SIZE_COMPARISONS;
 
+export const LUMP_FEELS = ['firm', 'moves', 'sore'] as const;
 /** It never changes the advice. */
-export interface LumpFeel {
-  firm?: boolean;
-  moves?: boolean;
-  sore?: boolean;
-}
+export type LumpFeel = Partial<Record<(typeof LUMP_FEELS)[number], boolean>>;
 
 /** A mark on one side's map. x and y run from 0 to 1, as someone facing her sees them. */
 export interface Lesion {
