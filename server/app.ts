@@ -2,7 +2,6 @@ import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { object, string } from 'yup';
 
-import { isLocalDate } from '../src/rules';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { requireAdmin, requireMember } from './auth/guards';
@@ -14,7 +13,7 @@ import type { Context } from './context';
 import { openDatabase } from './db/open';
 import { answerErrors, answerNotFound } from './http/errors';
 import { BODY_BYTES, limitRates, readJsonBodies } from './http/limits';
-import { validateWithYup, type Api } from './http/validation';
+import { JSON_SCHEMA_OPTIONS, validateWithYup, type Api } from './http/validation';
 import { createMailer } from './mail/mailer';
 import { pointsRoutes } from './points/routes';
 import { profileRoutes } from './profile/routes';
@@ -87,9 +86,7 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
     requestTimeout: 120_000,
     trustProxy: options.trustProxy ?? false,
     frameworkErrors: answerErrors(log),
-    ajv: {
-      customOptions: { coerceTypes: false, allowUnionTypes: true, formats: { 'local-date': isLocalDate } },
-    },
+    ajv: JSON_SCHEMA_OPTIONS,
   });
   app.addHook('onClose', () => db.destroy());
   app.setErrorHandler(answerErrors(log));

@@ -1,7 +1,9 @@
+import { domainToASCII } from 'node:url';
+
 import { object } from 'yup';
 
 import type { AuthAnswer } from '../../src/rules';
-import { codeSchema, emailSchema, passwordSchema } from '../../src/rules/schemas';
+import { codeSchema, emailSchema, passwordSchema, presentPasswordSchema } from '../../src/rules/schemas';
 import type { Context } from '../context';
 import { ANSWERS } from '../http/answers';
 import { PER_MINUTE } from '../http/limits';
@@ -15,11 +17,17 @@ const config = { perMinute: PER_MINUTE.auth };
 const open = { answer: ANSWERS.auth, security: [] };
 const inFlow = { answer: ANSWERS.auth, security: [{ flow: [] }] };
 
-const signupBody = object({ email: emailSchema, password: passwordSchema });
-/** A password that is too short is simply a wrong one. */
-const signinBody = object({ email: emailSchema, password: passwordSchema.min(1) });
+/** An international domain has two spellings, and an account is kept under the ASCII one. */
+const address = emailSchema.transform((text: unknown) =>
+  typeof text === 'string'
+    ? text.replace(/(?<=@).*/, (domain) => (/[^ -~]/.test(domain) ? domainToASCII(domain) : domain))
+    : text,
+);
+
+const signupBody = object({ email: address, password: passwordSchema });
+const signinBody = object({ email: address, password: presentPasswordSchema });
 const verifyBody = object({ code: codeSchema });
-const recoverBody = object({ email: emailSchema });
+const recoverBody = object({ email: address });
 const resetBody = object({ code: codeSchema, password: passwordSchema });
 
 export function authRoutes(api: Api, context: Context): void {

@@ -2,6 +2,7 @@ import type {
   FastifyBaseLogger,
   FastifyInstance,
   FastifySchemaCompiler,
+  FastifyServerOptions,
   FastifyTypeProvider,
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
@@ -10,7 +11,8 @@ import type {
 import { isSchema, object, ValidationError } from 'yup';
 import type { AnyObjectSchema, AnySchema, InferType, ISchema, ObjectSchema } from 'yup';
 
-import { idSchema, type ValidationCode } from '../../src/rules/schemas';
+import { fitsIn, isLocalDate } from '../../src/rules';
+import { idSchema, MOST_CHARACTERS, type ValidationCode } from '../../src/rules/schemas';
 import { Refusal } from './errors';
 
 interface YupTypes extends FastifyTypeProvider {
@@ -93,6 +95,24 @@ const compileYup: FastifySchemaCompiler<AnySchema> =
       return { error: error as Error };
     }
   };
+
+/** Teaches Fastify's own validator what the shared schemas add to JSON Schema. */
+export const JSON_SCHEMA_OPTIONS: FastifyServerOptions['ajv'] = {
+  customOptions: {
+    coerceTypes: false,
+    allowUnionTypes: true,
+    formats: { 'local-date': isLocalDate },
+    keywords: [
+      {
+        keyword: MOST_CHARACTERS,
+        type: 'string',
+        errors: false,
+        validate: (most: number, text: string) => fitsIn(text, most),
+        error: { message: ({ schema }) => `must NOT have more than ${schema} characters` },
+      },
+    ],
+  },
+};
 
 /** Routes with no yup schema keep Fastify's own validator, which the sync route borrows. */
 export function validateWithYup(app: FastifyInstance): void {

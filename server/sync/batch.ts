@@ -1,7 +1,7 @@
 /** Sorts a pushed body into good records and rejections, so that one bad record never blocks the rest. */
 import type { FastifyRequest } from 'fastify';
 
-import { LIMITS, RECORD_KINDS } from '../../src/rules';
+import { fitsIn, LIMITS, RECORD_KINDS } from '../../src/rules';
 import type { PushAnswer, RecordKind, RecordLists, RecordTypes } from '../../src/rules';
 import { RECORD_SCHEMAS } from '../../src/rules/schemas';
 import { Refusal } from '../http/errors';
@@ -18,7 +18,7 @@ const FURTHER_FAULTS: { [Kind in RecordKind]?: (record: RecordTypes[Kind]) => st
   checks: ({ findings }) => findings[0]?.side === findings[1]?.side && 'findings must cover both sides',
   // Only a log that has been through a merge, and so has a revision, may hold more than one note's worth.
   cycleLogs: ({ note, revision }) =>
-    !revision && [...note].length > LIMITS.dayNote && `note must NOT have more than ${LIMITS.dayNote} characters`,
+    !revision && !fitsIn(note, LIMITS.dayNote) && `note must NOT have more than ${LIMITS.dayNote} characters`,
 };
 
 function faultOf<Kind extends RecordKind>(request: FastifyRequest, kind: Kind, record: unknown): string | false {

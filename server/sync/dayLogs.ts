@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { LIMITS, mergeDayLog, type CycleLog } from '../../src/rules';
+import { fitsIn, LIMITS, mergeDayLog, type CycleLog } from '../../src/rules';
 import type { Journal } from './journal';
 
 /** For one date. A duplicate older than this many edits is merged like any other edit. */
@@ -23,7 +23,7 @@ export function applyDayLog(journal: Journal, incoming: CycleLog): boolean {
 
   const repeated = stored && incoming.revision !== undefined && applied.includes(incoming.revision);
   const kept = repeated ? stored : tidy(mergeDayLog(stored, incoming, randomUUID()));
-  if ([...kept.note].length > LIMITS.mergedDayNote) return false;
+  if (!fitsIn(kept.note, LIMITS.mergedDayNote)) return false;
 
   // An edit also stands for those that it was made from, which may yet arrive late.
   const revisions = new Set(

@@ -9,3 +9,4 @@ export { LIMITS } from './limits';
 export { addDaysTo, addMonthsTo, dayNumber, daysBetween, isLocalDate, localDateOf, monthOf } from './dates';
 export { completedSections, DEFAULT_PROFILE, hasPeriods, missingProfileFields } from './profile';
 export { educationTopics } from './education/education';
+export { asciiDigits, countCharacters, firstCharacters, fitsIn } from './typing';

@@ -1,26 +1,37 @@
-import { boolean, object, string, type ObjectSchema } from 'yup';
+import { boolean, object, string, type ObjectSchema, type StringSchema } from 'yup';
 
 import { isLocalDate } from '../dates';
 import { LIMITS } from '../limits';
 import { PAUSE_REASONS, PERIOD_STATUSES } from '../cycle/types';
 import { CHECK_TIMINGS, HORMONES, SIDE_STATES, type LocalDate, type Profile } from '../types';
-import { choice, localDateSchema, wholeNumber } from './fields';
+import { asciiDigits, countCharacters, plainText } from '../typing';
+import { choice, localDateSchema, typedText, wholeNumber } from './fields';
 
 const EARLIEST_BIRTH_YEAR = 1900;
 
-export const emailSchema = string()
-  .trim()
-  .lowercase()
+const tidied = (tidy: (text: string) => string): StringSchema =>
+  string().transform((value: unknown) => (typeof value === 'string' ? tidy(value) : value));
+
+/** The HTML standard's address, but with a dot in its domain, which may be in any script. */
+const ADDRESS = /^[\w.!#$%&'*+/=?^`{|}~-]+@[^@.]+(\.[^@.]+)+$/;
+const DOMAIN = /@[\p{L}\p{M}\p{Nd}.-]+$/u;
+
+export const emailSchema = tidied((text) => plainText(text).replace(/。/g, '.').trim().toLowerCase())
   .required()
   .max(254)
-  .email('invalid_email')
-  .matches(/@.+\./, { message: 'invalid_email', excludeEmptyString: true });
+  .test('address', 'invalid_email', (text) => !text || (ADDRESS.test(text) && DOMAIN.test(text)));
 
-export const passwordSchema = string().strict().required().min(LIMITS.password.min).max(LIMITS.password.max);
+/** One that she already has: if it is too short, it is simply wrong. */
+export const presentPasswordSchema = typedText(LIMITS.password.max).strict().required();
+
+export const passwordSchema = presentPasswordSchema.test({
+  message: 'too_short',
+  params: { min: LIMITS.password.min },
+  test: (text) => !text || countCharacters(text) >= LIMITS.password.min,
+});
 
 /** A pasted code may bring spaces or a dash with it. */
-export const codeSchema = string()
-  .transform((value: unknown) => (typeof value === 'string' ? value.replace(/[\s-]/g, '') : value))
+export const codeSchema = tidied((text) => asciiDigits(text).replace(/[\s\u2010-\u2015-]/g, ''))
   .required()
   .matches(new RegExp(`^\\d{${LIMITS.codeLength}}$`), { message: 'invalid_code', excludeEmptyString: true });
 
@@ -36,10 +47,12 @@ export function profileSchema(today: LocalDate): ObjectSchema<Partial<Profile>> 
   const pastDate = localDateSchema
     .nullable()
     .test('past', 'future_date', (date) => !isLocalDate(date) || date <= today);
-  const latestBirthYear = Number(today.slice(0, 4)) - LIMITS.adultAge;
+  const thisYear = Number(today.slice(0, 4));
+  // A later year, such as 2528, belongs to another calendar and not to a child.
+  const isChilds = (year: number): boolean => year > thisYear - LIMITS.adultAge && year <= thisYear;
   return object({
-    birthYear: wholeNumber({ min: EARLIEST_BIRTH_YEAR, max: latestBirthYear })
-      .max(latestBirthYear, 'not_adult')
+    birthYear: wholeNumber({ min: EARLIEST_BIRTH_YEAR, max: thisYear })
+      .test('adult', 'not_adult', (year) => !year || !isChilds(year))
       .nullable(),
     periodStatus: choice(PERIOD_STATUSES),
     pauseReason: choice(PAUSE_REASONS).nullable(),
@@ -55,8 +68,8 @@ export function profileSchema(today: LocalDate): ObjectSchema<Partial<Profile>> 
     reminderTime: string().matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'invalid_time'),
     checkTiming: choice(CHECK_TIMINGS),
     hormones: choice(HORMONES).nullable(),
-    familyDetails: string().max(LIMITS.historyNote),
-    priorConditionDetails: string().max(LIMITS.historyNote),
+    familyDetails: typedText(LIMITS.historyNote),
+    priorConditionDetails: typedText(LIMITS.historyNote),
     lastMammogram: pastDate,
   });
 }

@@ -2,6 +2,7 @@
 import { number, setLocale, string, type NumberSchema, type StringSchema } from 'yup';
 
 import { isLocalDate } from '../dates';
+import { fitsIn } from '../typing';
 
 export type ValidationCode =
   | 'required'
@@ -34,6 +35,19 @@ export function wholeNumber({ min, max }: { min: number; max: number }): NumberS
 
 export function choice<Value extends string>(values: readonly Value[]): StringSchema<Value | undefined> {
   return string<Value>().oneOf(values);
+}
+
+/** JSON Schema's `maxLength` counts code points, so `typedText` has a keyword of its own there. */
+export const MOST_CHARACTERS = 'x-maxCharacters';
+
+/** Her own words, of at most `max` characters as she sees them. */
+export function typedText(max: number): StringSchema {
+  return string()
+    .meta({ [MOST_CHARACTERS]: max })
+    .test(
+      'characters',
+      (text, field) => fitsIn(text ?? '', max) || field.createError({ message: 'too_long', params: { max } }),
+    );
 }
 
 export const idSchema = string().matches(/^[\w:.-]{1,80}$/);

@@ -7,7 +7,7 @@ import { ADVISORY_LEVELS, CARE_STEPS, REASON_CODES, VISIT_RESULTS } from '../con
 import { DAY_SYMPTOMS, FLOWS, FOLLOW_UP_ANSWERS, PERIOD_STATUSES, PHASES } from '../cycle/types';
 import { POINT_SOURCES } from '../points/types';
 import { SIDE_STATES, SIDES, type RecordKind } from '../types';
-import { choice, idSchema, instantSchema, localDateSchema, wholeNumber } from './fields';
+import { choice, idSchema, instantSchema, localDateSchema, typedText, wholeNumber } from './fields';
 
 const id = idSchema.required();
 const side = choice(SIDES);
@@ -24,7 +24,7 @@ const findings = array(
     tenderness: scale,
     swelling: scale,
     pain: scale,
-    textureNote: string().max(LIMITS.textureNote).defined(),
+    textureNote: typedText(LIMITS.textureNote).defined(),
     discharge: boolean().required(),
     skinChange: boolean().required(),
     newLump: boolean().required(),
@@ -96,25 +96,23 @@ const checkSchema = object({
   corrects: idSchema,
 });
 
-const note = string().max(LIMITS.dayNote);
-
 /** What she enters for a day. */
 export const dayLogSchema = object({
   flow: choice(FLOWS).required(),
   symptoms: array(choice(DAY_SYMPTOMS).required()).max(DAY_SYMPTOMS.length).required(),
-  note,
+  note: typedText(LIMITS.dayNote),
   spotting: boolean(),
 });
 
 /** The same for a log whose note a merge has already made longer than a new one may be. */
-export const mergedDayLogSchema = dayLogSchema.shape({ note: note.max(LIMITS.mergedDayNote) });
+export const mergedDayLogSchema = dayLogSchema.shape({ note: typedText(LIMITS.mergedDayNote) });
 
 export const RECORD_SCHEMAS: Record<RecordKind, AnyObjectSchema> = {
   checks: checkSchema,
   cycleLogs: mergedDayLogSchema.shape({
     id,
     date: localDateSchema.required(),
-    note: note.max(LIMITS.mergedDayNote).defined(),
+    note: typedText(LIMITS.mergedDayNote).defined(),
     deleted: boolean(),
     revision: idSchema,
     editedFrom: array(id),
@@ -135,7 +133,7 @@ export const RECORD_SCHEMAS: Record<RecordKind, AnyObjectSchema> = {
     step: choice(CARE_STEPS),
     result: choice(VISIT_RESULTS),
     nextDate: localDateSchema.nullable(),
-    note: string().max(LIMITS.careNote),
+    note: typedText(LIMITS.careNote),
   }),
   sightings: object({
     id,
