@@ -30,6 +30,11 @@ const dark = {
   ovulatoryTint: '#40330f',
   luteal: '#c0a8ff',
   lutealTint: '#352b55',
+  /** The drawn body is blue, so that it is nobody's skin in particular. */
+  figure: '#36536f',
+  figureShade: '#2b445d',
+  figureLine: '#d3e4f5',
+  figureGround: '#161d26',
 };
 
 export type Palette = typeof dark;
@@ -61,6 +66,10 @@ const light: Palette = {
   ovulatoryTint: '#fcefc4',
   luteal: '#5b3cb5',
   lutealTint: '#e9e2fd',
+  figure: '#d9e8f7',
+  figureShade: '#c1d7ee',
+  figureLine: '#34516f',
+  figureGround: '#ffffff',
 };
 
 export const palettes = { dark, light };
