@@ -1,4 +1,4 @@
-const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
+const alias = { '^@/(.*)$': '<rootDir>/src/$1', '^expo-localization$': '<rootDir>/testing/localization.ts' };
 
 const phone = (platform) => ({
   displayName: platform,

@@ -29,11 +29,4 @@ export const common = {
   scale: ['None', 'Mild', 'Moderate', 'Severe'],
   phases: { menstrual: 'Menstrual', follicular: 'Follicular', ovulatory: 'Ovulatory', luteal: 'Luteal' },
   phaseLetters: { menstrual: 'M', follicular: 'F', ovulatory: 'O', luteal: 'L' },
-  dateFormats: {
-    full: 'd MMMM yyyy',
-    dayMonth: 'd MMMM',
-    short: 'd MMM yyyy',
-    weekday: 'EEEE d MMMM',
-    month: 'MMMM yyyy',
-  },
 } as const;
