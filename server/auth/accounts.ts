@@ -4,7 +4,7 @@ import { DEFAULT_PROFILE, type AuthAnswer } from '../../src/rules';
 import type { Context } from '../context';
 import type { Database } from '../db/tables';
 import { Refusal, signedOut } from '../http/errors';
-import { NO_STREAK } from '../points/streak';
+import { NO_STREAK } from '../points/checks';
 import { generatedUsername, usernameKey } from '../profile/usernames';
 import { finishChallenge, recentSignups, resumeChallenge, type Challenge } from './challenges';
 import { hashPassword, passwordMatches } from './secrets';

@@ -41,6 +41,11 @@ const MIGRATIONS: ((binary: string) => string[])[] = [
       how_to_collect text not null, claim_code text not null unique, status text not null,
       created_at text not null, unique (member_id, idempotency_key))`,
   ],
+  () => [
+    'alter table redemptions add column time_zone text',
+    'alter table redemptions add column closed_at text',
+    'create index redemptions_status on redemptions (status, created_at, id)',
+  ],
 ];
 
 /** Any number that no other program on the same PostgreSQL database locks. */

@@ -16,6 +16,7 @@ export interface Tables {
     created_at: Instant;
     /** The last `seq` in her journal. */
     seq: number;
+    /** The tally of her checks and streak bonuses. */
     streak: string;
   };
   sessions: { token_hash: string; member_id: string; expires_at: Instant };
@@ -75,6 +76,9 @@ export interface Tables {
     claim_code: string;
     status: Redemption['status'];
     created_at: Instant;
+    /** Hers when she redeemed. Null in rows of format 1. */
+    time_zone: string | null;
+    closed_at: Instant | null;
   };
 }
 

@@ -30,6 +30,7 @@ const redemption = object({
   claimCode: text,
   status: choice(REDEMPTION_STATUSES).required(),
   createdAt: instantSchema.required(),
+  closedAt: instantSchema,
 });
 
 export const ANSWERS = {

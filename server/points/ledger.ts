@@ -1,15 +1,5 @@
-import type { PointEntry } from '../../src/rules';
-import type { Member } from '../auth/sessions';
-import type { Context } from '../context';
+import type { RecordKind, RecordTypes } from '../../src/rules';
 import type { Database } from '../db/tables';
-import { withJournal } from '../sync/journal';
-import { advanceStreak } from './streak';
-
-/** Pays a bonus that fell due with the passing of time, for a check that was dated ahead. */
-export async function settleStreak(context: Context, member: Member): Promise<void> {
-  if (!advanceStreak(member, [], context.now())) return;
-  await withJournal(context, member.id, async (journal) => journal.countChecks([]));
-}
 
 /** No balance is stored, so it cannot differ from the ledger. */
 export async function readBalance(db: Database, memberId: string): Promise<number> {
@@ -22,13 +12,17 @@ export async function readBalance(db: Database, memberId: string): Promise<numbe
   return Number(balance);
 }
 
-/** Oldest first. */
-export async function readLedger(db: Database, memberId: string): Promise<PointEntry[]> {
+/** In the order of their arrival. */
+export async function readRecords<Kind extends Exclude<RecordKind, 'cycleLogs'>>(
+  db: Database,
+  memberId: string,
+  kind: Kind,
+): Promise<RecordTypes[Kind][]> {
   const rows = await db
     .selectFrom('journal')
     .select('body')
     .where('member_id', '=', memberId)
-    .where('kind', '=', 'pointEntries')
+    .where('kind', '=', kind)
     .orderBy('seq')
     .$narrowType<{ body: string }>()
     .execute();

@@ -12,6 +12,9 @@ describeEngines((engine) => {
   const refIdsOf = async ({ call }, source) =>
     (await call('GET /points')).body.entries.filter((entry) => entry.source === source).map((entry) => entry.refId);
   const send = ({ call }, ...dates) => call('POST /sync', { checks: dates.map((date) => aCheck(date)) });
+  const balanceOf = async ({ call }) => (await call('GET /points')).body.balance;
+  const refusalsOf = async ({ call }, check) =>
+    (await call('POST /sync', checkWithPoints(check))).body.rejected.map(({ error }) => error);
   const attempt = (quizId, answers, day = 8) => ({
     id: nextId(),
     quizId,
@@ -45,7 +48,7 @@ describeEngines((engine) => {
     const { call } = await server.member();
     await call('PUT /profile', { birthYear: 1990 });
     const claim = aClaim({ amount: 10, source: 'questionnaire', refId: 'profile:about' });
-    const check = aCheck('2027-03-08');
+    const [check] = checkWithPoints().checks;
     const { body } = await call('POST /sync', { checks: [check], pointEntries: [claim] });
     expect(body).toEqual({ accepted: [check.id, claim.id], rejected: [] });
     expect((await call('GET /points')).body.balance).toBe(60);
@@ -91,14 +94,53 @@ describeEngines((engine) => {
     }
   });
 
-  test('checks dated before the account earn no bonus, and one dated ahead earns it when its day comes', async () => {
+  test('a check dated before the account is unpaid, and one dated ahead is paid when its day comes', async () => {
     const member = await memberSince('2027-01-10T12:00:00Z', '2027-02-20T12:00:00Z');
-    await send(member, '2026-11-15', '2026-12-15', '2027-01-15', '2027-02-15', '2027-03-20', '2027-03-15');
-    expect(await refIdsOf(member, 'exam')).toHaveLength(6);
-    expect(await refIdsOf(member, 'streak')).toEqual([]);
+    await send(member, '2026-11-15', '2027-01-15', '2027-02-15', '2027-03-20');
+    expect(await refusalsOf(member, aCheck('2026-12-15'))).toEqual(['before_account']);
+    expect(await refusalsOf(member, aCheck('2027-03-15'))).toEqual(['dated_ahead']);
+    expect(await balanceOf(member)).toBe(100);
 
     await server.setNow('2027-03-14T12:00:00Z');
-    expect((await pullAll(member)).pointEntries.at(-1)).toMatchObject({ amount: 30, refId: 'streak:2027-03' });
-    expect(await refIdsOf(member, 'streak')).toHaveLength(1);
+    expect((await pullAll(member)).pointEntries.map(({ amount }) => amount)).toEqual([50, 50, 50, 30]);
+    await server.setNow('2027-03-19T12:00:00Z');
+    expect(await Promise.all([balanceOf(member), balanceOf(member)])).toEqual([230, 230]);
+  });
+
+  test('12 checks sent at once are all kept and pay 250, in one batch or in twelve', async () => {
+    for (const isRace of [false, true]) {
+      const member = await memberSince('2027-03-01T12:00:00Z', '2027-04-01T12:00:00Z');
+      const checks = Array.from({ length: 12 }, () => aCheck('2027-03-08'));
+      if (!isRace) await member.call('POST /sync', { checks });
+      const refusals = await Promise.all(checks.map((check) => refusalsOf(member, check)));
+      expect(refusals.flat()).toEqual(Array(7).fill('check_limit'));
+      expect([(await pullAll(member)).checks.length, await balanceOf(member)]).toEqual([12, 250]);
+      expect(await refusalsOf(member, aCheck('2027-04-01'))).toEqual([]);
+    }
+  });
+
+  test('a correction earns nothing and takes no place, and a withdrawal removes nothing', async () => {
+    const member = await memberSince('2027-03-01T12:00:00Z', '2027-03-09T12:00:00Z');
+    const first = aCheck('2027-03-02');
+    await member.call('POST /sync', { checks: [first] });
+    expect(await refusalsOf(member, aCheck('2027-03-02', { corrects: first.id }))).toEqual(['not_earned']);
+    const withdrawal = { id: nextId(), recordId: first.id, createdAt: '2027-03-03T12:00:00.000Z' };
+    expect((await member.call('POST /sync', { withdrawals: [withdrawal] })).body.rejected).toEqual([]);
+    expect(await balanceOf(member)).toBe(50);
+    await send(member, ...Array(5).fill('2027-03-08'));
+    expect(await balanceOf(member)).toBe(250);
+  });
+
+  test('checks that version 0.1 paid count toward their month, and nothing is paid twice', async () => {
+    const member = await memberSince('2027-01-01T12:00:00Z', '2027-03-09T12:00:00Z');
+    await send(member, '2027-01-08', '2027-02-08', ...Array(4).fill('2027-03-08'));
+    const streak = JSON.stringify({
+      months: ['2027-01', '2027-02', '2027-03'],
+      ahead: [],
+      paidRefIds: ['streak:2027-03'],
+    });
+    await server.database.query(`update members set streak = '${streak}' where id = '${member.userId}' returning id`);
+    await send(member, '2027-03-09', '2027-03-09');
+    expect(await balanceOf(member)).toBe(7 * 50 + 30);
   });
 });

@@ -1,17 +1,15 @@
 /** Every change here takes the member's lock first and the reward's second, so none can deadlock another. */
 import { randomUUID } from 'node:crypto';
 
-import type { SelectQueryBuilder } from 'kysely';
-
-import { monthOf, type Redemption } from '../../src/rules';
+import type { Redemption } from '../../src/rules';
 import { randomText } from '../auth/secrets';
 import type { Context } from '../context';
-import { utcDateOf } from '../dates';
 import type { Database, Tables } from '../db/tables';
 import { found, Refusal } from '../http/errors';
 import { readBalance } from '../points/ledger';
 import { withJournal } from '../sync/journal';
 import { addStock, updateReward, type RewardRow } from './catalogue';
+import { redeemedThisMonth } from './monthlyLimit';
 
 type Row = Tables['redemptions'];
 
@@ -28,26 +26,14 @@ export function toRedemption(row: Row): Redemption {
     claimCode: row.claim_code,
     status: row.status,
     createdAt: row.created_at,
+    ...(row.closed_at && { closedAt: row.closed_at }),
   };
-}
-
-function redemptionsOf(db: Database, memberId: string): SelectQueryBuilder<Tables, 'redemptions', Row> {
-  return db.selectFrom('redemptions').selectAll().where('member_id', '=', memberId);
 }
 
 /** Newest first: all of hers, or the one made with an idempotency key. */
 export async function findRedemptions(db: Database, memberId: string, key?: string): Promise<Redemption[]> {
-  const hers = redemptionsOf(db, memberId).orderBy('created_at', 'desc');
+  const hers = db.selectFrom('redemptions').selectAll().where('member_id', '=', memberId).orderBy('created_at', 'desc');
   return (await (key === undefined ? hers : hers.where('idempotency_key', '=', key)).execute()).map(toRedemption);
-}
-
-/** A reward's id for each that she redeemed in this UTC month, cancelled ones aside. */
-export async function redeemedThisMonth(db: Database, memberId: string, now: Date): Promise<string[]> {
-  const rows = await redemptionsOf(db, memberId)
-    .where('created_at', 'like', `${monthOf(utcDateOf(now))}%`)
-    .where('status', '!=', 'cancelled')
-    .execute();
-  return rows.map((row) => row.reward_id);
 }
 
 interface Order {
@@ -56,6 +42,7 @@ interface Order {
   key: string;
   /** The price that she confirmed. */
   cost?: number;
+  timeZone: string;
 }
 
 async function checkOrder(context: Context, trx: Database, reward: RewardRow, order: Order): Promise<void> {
@@ -65,8 +52,8 @@ async function checkOrder(context: Context, trx: Database, reward: RewardRow, or
     throw new Refusal('cost_changed', `This reward now costs ${reward.cost} points.`);
   }
   if (reward.limit_per_month !== null) {
-    const redeemed = (await redeemedThisMonth(trx, order.memberId, context.now())).filter((id) => id === reward.id);
-    if (redeemed.length >= reward.limit_per_month) {
+    const redeemed = await redeemedThisMonth(trx, order.memberId, context.now(), order.timeZone);
+    if (redeemed.filter((id) => id === reward.id).length >= reward.limit_per_month) {
       throw new Refusal('monthly_limit', `This reward is limited to ${reward.limit_per_month} a month.`);
     }
   }
@@ -95,6 +82,8 @@ export function redeem(context: Context, order: Order): Promise<Redemption> {
       claim_code: `${randomText(CLAIM_ALPHABET, 5)}-${randomText(CLAIM_ALPHABET, 5)}`,
       status: 'requested',
       created_at: context.now().toISOString(),
+      time_zone: order.timeZone,
+      closed_at: null,
     };
     await trx.insertInto('redemptions').values(row).execute();
     journal.pay({ amount: -row.cost, source: 'redemption', refId: row.id, title: row.title }, row.created_at);
@@ -111,7 +100,11 @@ export async function closeRedemption(context: Context, id: string, status: 'ful
     const row = await read(trx);
     if (row.status === status) return;
     if (row.status !== 'requested') throw new Refusal('conflict', `This redemption is already ${row.status}.`);
-    await trx.updateTable('redemptions').set({ status }).where('id', '=', id).execute();
+    await trx
+      .updateTable('redemptions')
+      .set({ status, closed_at: context.now().toISOString() })
+      .where('id', '=', id)
+      .execute();
     if (status === 'fulfilled') return;
     await addStock(trx, row.reward_id, 1);
     journal.pay({ amount: row.cost, source: 'redemption', refId: `refund:${id}`, title: row.title });

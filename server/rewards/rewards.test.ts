@@ -15,7 +15,7 @@ describeEngines((engine) => {
 
   async function memberWith(points) {
     const member = await server.member();
-    await earn(member, points / 50);
+    await earn(member, points / 50, (await member.call('GET /profile')).body.createdAt.slice(0, 10));
     return member;
   }
 
@@ -84,6 +84,30 @@ describeEngines((engine) => {
     expect((await redeem(member, id)).status).toBe(200);
     await server.setNow('2027-04-01T00:00:00Z');
     expect((await redeem(member, id)).status).toBe(200);
+  });
+
+  test.each([
+    ['her own month', 'LA 03-31T22:15 200', 'LA 04-01T01:00 403', 'LA 04-01T07:00 200', 'LA 05-01T06:59 403'],
+    ['a month that begins before UTC’s', 'NZ 03-31T10:00 200', 'NZ 03-31T11:00 200', 'NZ 04-01T01:00 403'],
+    ['a jump east', 'LA 03-31T22:15 200', 'NZ 03-31T22:16 403', 'UTC 04-01T01:00 403', 'NZ 04-01T07:00 200'],
+    ['a jump west', 'NZ 03-31T22:15 200', 'LA 03-31T22:16 403', 'LA 04-15T12:00 403', 'LA 05-01T07:00 200'],
+  ])('the limit holds through %s', async (_name, ...tries) => {
+    await server.setNow('2027-03-20T12:00:00Z');
+    const [member, id] = [await memberWith(200), await publish({ limitPerMonth: 1 })];
+    for (const [place, moment, status] of tries.map((step) => step.split(' '))) {
+      const timeZone = { LA: 'America/Los_Angeles', NZ: 'Pacific/Auckland' }[place] ?? place;
+      await server.setNow(`2027-${moment}:00Z`);
+      const listed = (await member.call(`GET /rewards?timeZone=${timeZone}`)).body.find((reward) => reward.id === id);
+      const answer = await redeem(member, id, undefined, { timeZone });
+      expect([moment, answer.status, listed.redeemedThisMonth]).toEqual([
+        moment,
+        Number(status),
+        Number(status === '403'),
+      ]);
+    }
+    expect((await redeem(member, id, undefined, { timeZone: 'Mars/Base' })).body.message).toBe(
+      'timeZone is malformed.',
+    );
   });
 
   test('cancelling refunds and restocks once, and a fulfilled redemption cannot be cancelled', async () => {

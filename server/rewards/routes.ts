@@ -6,22 +6,24 @@ import type { Reward } from '../../src/rules';
 import type { Context } from '../context';
 import { ANSWERS, listOf } from '../http/answers';
 import { idParams, parseInput, type Api } from '../http/validation';
-import { settleStreak } from '../points/ledger';
+import { settleChecks } from '../points/checks';
 import { listRewards, toReward } from './catalogue';
-import { findRedemptions, redeem, redeemedThisMonth } from './redemptions';
+import { redeemedThisMonth, timeZoneSchema } from './monthlyLimit';
+import { findRedemptions, redeem } from './redemptions';
 
 const keySchema = string().matches(/^[ -~]{1,200}$/);
 const keyHeader = object({ 'idempotency-key': keySchema });
-const redeemBody = object({ cost: number().integer() });
+const herZone = object({ timeZone: timeZoneSchema });
+const redeemBody = herZone.shape({ cost: number().integer() });
 
 export function rewardRoutes(api: Api, context: Context): void {
   const { db, now } = context;
 
   api.get(
     '/rewards',
-    { schema: { summary: 'Rewards on offer, cheapest first', answer: listOf(ANSWERS.reward) } },
-    async ({ member }): Promise<Reward[]> => {
-      const redeemed = await redeemedThisMonth(db, member.id, now());
+    { schema: { summary: 'Rewards on offer, cheapest first', querystring: herZone, answer: listOf(ANSWERS.reward) } },
+    async ({ member, query }): Promise<Reward[]> => {
+      const redeemed = await redeemedThisMonth(db, member.id, now(), query.timeZone);
       return (await listRewards(db))
         .filter((row) => !row.retired_at)
         .map((row) => ({
@@ -45,8 +47,8 @@ export function rewardRoutes(api: Api, context: Context): void {
     },
     async ({ member, params, body, headers }) => {
       const key = parseInput(keyHeader, headers)['idempotency-key'] ?? randomUUID();
-      await settleStreak(context, member);
-      return redeem(context, { memberId: member.id, rewardId: params.id, key, cost: body.cost });
+      await settleChecks(context, member);
+      return redeem(context, { memberId: member.id, rewardId: params.id, key, ...body });
     },
   );
 

@@ -11,7 +11,6 @@ import { MEMBER_COLUMNS, type Member } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Database, Tables } from '../db/tables';
 import { signedOut } from '../http/errors';
-import { advanceStreak } from '../points/streak';
 
 type NewRow = Omit<Tables['journal'], 'member_id' | 'seq' | 'stamp'>;
 type Kind = NewRow['kind'];
@@ -23,12 +22,13 @@ export class Journal {
   private readonly added = new Map<string, NewRow>();
   private readonly replacedDays: LocalDate[] = [];
   private readonly entryIds = new Map<string, string>();
-  private streak: string;
+  /** Written with the rows. `server/points/checks.ts` keeps it. */
+  streak: string;
 
   constructor(
     private readonly db: Database,
-    private readonly member: Member,
-    private readonly now: Date,
+    readonly member: Member,
+    readonly now: Date,
   ) {
     this.streak = member.streak;
   }
@@ -75,14 +75,6 @@ export class Journal {
     const key = awardKey(award);
     const entry: PointEntry = { id: this.entryIds.get(key) ?? randomUUID(), ...award, createdAt };
     this.add('pointEntries', key, { body: JSON.stringify(entry), amount: entry.amount });
-  }
-
-  /** Counts new checks toward the streak, and pays every bonus that is due. */
-  countChecks(dates: readonly LocalDate[]): void {
-    const advanced = advanceStreak({ ...this.member, streak: this.streak }, dates, this.now);
-    if (!advanced) return;
-    this.streak = advanced.streak;
-    for (const bonus of advanced.bonuses) this.pay(bonus);
   }
 
   async write(): Promise<void> {

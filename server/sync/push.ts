@@ -1,8 +1,18 @@
-import { awardKey, examAward, PLAIN_KINDS, quizAward, scoreQuiz } from '../../src/rules';
-import type { PointSource, PushAnswer, Quiz, QuizAttempt, RecordLists, RejectionCode } from '../../src/rules';
+import { awardKey, PLAIN_KINDS, quizAward, scoreQuiz } from '../../src/rules';
+import type {
+  PointEntry,
+  PointSource,
+  PushAnswer,
+  Quiz,
+  QuizAttempt,
+  RecordLists,
+  RejectionCode,
+} from '../../src/rules';
 import type { Member } from '../auth/sessions';
 import { findQuizzes } from '../content/items';
 import type { Context } from '../context';
+import type { Database } from '../db/tables';
+import { payChecks, whyCheckIsUnpaid } from '../points/checks';
 import { applyDayLog } from './dayLogs';
 import { withJournal, type Journal } from './journal';
 
@@ -23,15 +33,19 @@ function applyAttempt(journal: Journal, attempt: QuizAttempt, quiz: Quiz): void 
   if (award) journal.pay(award, attempt.completedAt);
 }
 
-function applyBatch(journal: Journal, batch: RecordLists, quizzes: Quiz[]): PushAnswer {
+function claimFault(journal: Journal, claim: PointEntry): RejectionCode | undefined {
+  if (journal.get('pointEntries', awardKey(claim))) return undefined;
+  return (claim.source === 'exam' && whyCheckIsUnpaid(journal, claim.refId)) || UNPAID[claim.source];
+}
+
+async function applyBatch(journal: Journal, trx: Database, batch: RecordLists, quizzes: Quiz[]): Promise<PushAnswer> {
   const answer: PushAnswer = { accepted: [], rejected: [] };
   const settle = (id: string, error?: RejectionCode): unknown =>
     error ? answer.rejected.push({ id, error }) : answer.accepted.push(id);
   journal.adoptIds(batch.pointEntries);
 
   const newChecks = batch.checks.filter((check) => journal.add('checks', check.id, { body: JSON.stringify(check) }));
-  for (const check of newChecks) journal.pay(examAward(check.id), check.completedAt);
-  journal.countChecks(newChecks.map((check) => check.localDate));
+  await payChecks(journal, trx, newChecks);
   for (const check of batch.checks) settle(check.id);
 
   for (const log of batch.cycleLogs) settle(log.id, applyDayLog(journal, log) ? undefined : 'invalid_record');
@@ -49,9 +63,7 @@ function applyBatch(journal: Journal, batch: RecordLists, quizzes: Quiz[]): Push
     }
   }
 
-  for (const claim of batch.pointEntries) {
-    settle(claim.id, journal.get('pointEntries', awardKey(claim)) ? undefined : UNPAID[claim.source]);
-  }
+  for (const claim of batch.pointEntries) settle(claim.id, claimFault(journal, claim));
   return answer;
 }
 
@@ -60,15 +72,15 @@ export async function push(context: Context, member: Member, batch: RecordLists)
   const ids = (records: { id: string }[]): string[] => records.map((record) => record.id);
   const quizIds = batch.quizAttempts.map((attempt) => attempt.quizId);
   const quizzes = await findQuizzes(context.db, quizIds);
-  return withJournal(context, member.id, async (journal) => {
+  return withJournal(context, member.id, async (journal, trx) => {
     await journal.load({
-      checks: ids(batch.checks),
+      checks: [...ids(batch.checks), ...batch.pointEntries.map((claim) => claim.refId)],
       cycleLogs: batch.cycleLogs.map((log) => log.date),
       quizAttempts: ids(batch.quizAttempts),
       quizzesTaken: quizIds,
       ...Object.fromEntries(PLAIN_KINDS.map((kind) => [kind, ids(batch[kind])])),
       pointEntries: batch.pointEntries.map(awardKey),
     });
-    return applyBatch(journal, batch, quizzes);
+    return applyBatch(journal, trx, batch, quizzes);
   });
 }

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { ANSWERS, recordLists } from '../http/answers';
 import { BODY_BYTES } from '../http/limits';
 import type { Api } from '../http/validation';
-import { settleStreak } from '../points/ledger';
+import { settleChecks } from '../points/checks';
 import { readBatch } from './batch';
 import { CURSOR_SHAPE, pull } from './pull';
 import { push } from './push';
@@ -29,7 +29,7 @@ export function syncRoutes(api: Api, context: Context): void {
       schema: { summary: 'Her records since a cursor, a page at a time', querystring: pullQuery, answer: ANSWERS.pull },
     },
     async ({ member, query }, reply) => {
-      await settleStreak(context, member);
+      await settleChecks(context, member);
       const page = await pull(context.db, member.id, query.since);
       return reply.type('application/json').send(page);
     },

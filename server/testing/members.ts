@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS, RECORD_KINDS, type PullAnswer, type PushBody, type RecordLists } from '../../src/rules';
 import { aCheck } from '../../testing/builders';
 import type { RunningServer } from '../../testing/server';
+import { utcDateOf } from '../dates';
 import { clientOf, type Call, type Target } from './client';
 
 export const PASSWORD = 'correct horse battery';
@@ -52,9 +53,9 @@ export async function pushAll({ call }: Caller, records: PushBody): Promise<void
   }
 }
 
-/** Gives her 50 points for each of this many checks. */
-export function earn(member: Caller, checks: number): Promise<void> {
-  return pushAll(member, { checks: Array.from({ length: checks }, () => aCheck('2020-01-01')) });
+/** Gives her 50 points for each of this many checks, up to five in all. */
+export function earn(member: Caller, checks: number, today = utcDateOf(Date.now())): Promise<void> {
+  return pushAll(member, { checks: Array.from({ length: checks }, () => aCheck(today)) });
 }
 
 /** Everything that a new phone would pull, and how many pages it took. */

@@ -1,5 +1,5 @@
 import type { RecordRow } from '@/db/records';
-import { awardKey, countsTowardStreak, monthOf, streakBonusesOwed, type Award, type SelfCheck } from '@/rules';
+import { awardKey, earningDays, examAward, reckonChecks, streakBonusesOwed, type Award, type SelfCheck } from '@/rules';
 
 import { rowOf } from './recordKinds';
 import type { Edit, Stamps } from './replica';
@@ -13,17 +13,14 @@ export function claimAwards(snapshot: Snapshot, stamps: Stamps, awards: Award[])
     .map((award) => rowOf('pointEntries', { ...award, id: stamps.newId(), createdAt: stamps.now() }, 'pending'));
 }
 
-/** Makes the pending streak bonuses exactly those that the server still owes for `checks`. */
+/** Makes the pending streak bonuses exactly those that the server still owes. A withdrawn check still counts. */
 export function settleStreakClaims(
   snapshot: Snapshot,
   stamps: Stamps,
-  checks: SelfCheck[],
+  checks = snapshot.records.checks,
 ): Required<Omit<Change, 'documents'>> {
-  const joined = snapshot.documents.member?.createdAt ?? stamps.now();
-  const today = stamps.today();
-  const months = checks
-    .filter((check) => countsTowardStreak(check.localDate, joined, today))
-    .map((check) => monthOf(check.localDate));
+  const days = earningDays(snapshot.documents.member?.createdAt ?? stamps.now(), stamps.today());
+  const { months } = reckonChecks(checks, days, {}).tally;
 
   const bonuses = snapshot.records.pointEntries.filter((entry) => entry.source === 'streak');
   const claimed = bonuses.filter((entry) => pendingRowOf(snapshot, 'pointEntries', entry));
@@ -36,6 +33,12 @@ export function settleStreakClaims(
       .filter((entry) => !owed.some((award) => award.refId === entry.refId))
       .map((entry) => ({ kind: 'pointEntries', key: awardKey(entry) })),
   };
+}
+
+/** What a new check claims. One past the month's limit claims too, so that her ledger can say why it is unpaid. */
+export function claimCheck(snapshot: Snapshot, stamps: Stamps, check: SelfCheck): Required<Omit<Change, 'documents'>> {
+  const { write, remove } = settleStreakClaims(snapshot, stamps, [...snapshot.records.checks, check]);
+  return { write: [...claimAwards(snapshot, stamps, check.corrects ? [] : [examAward(check.id)]), ...write], remove };
 }
 
 const isBonusOrRefund = ({ body }: RecordRow): boolean =>

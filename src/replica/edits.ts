@@ -1,7 +1,6 @@
 /** What a member can record. Each record is saved together with the points that it claims. */
 import {
   completeDraft,
-  examAward,
   quizAward,
   scoreQuiz,
   sectionAwards,
@@ -11,7 +10,7 @@ import {
   type Quiz,
 } from '@/rules';
 
-import { claimAwards, settleStreakClaims } from './awards';
+import { claimAwards, claimCheck } from './awards';
 import { rowOf } from './recordKinds';
 import type { Edit } from './replica';
 
@@ -22,16 +21,8 @@ export const finishCheck =
     if (checks.some(({ id }) => id === draft.id)) return { documents: { draft: null } };
 
     const check = completeDraft(draft, snapshot.history, stamps.now(), stamps.today());
-    const streak = settleStreakClaims(snapshot, stamps, [...checks, check]);
-    return {
-      write: [
-        rowOf('checks', check, 'pending'),
-        ...claimAwards(snapshot, stamps, [examAward(check.id)]),
-        ...streak.write,
-      ],
-      remove: streak.remove,
-      documents: { draft: null },
-    };
+    const { write, remove } = claimCheck(snapshot, stamps, check);
+    return { write: [rowOf('checks', check, 'pending'), ...write], remove, documents: { draft: null } };
   };
 
 export const editProfile =

@@ -1,5 +1,5 @@
 /** The API's bodies and answers, other than the synced records in `types.ts`. */
-import type { PointEntry } from './points/types';
+import { UNPAID_REASONS, type PointEntry } from './points/types';
 import type { Instant, Profile, RecordLists } from './types';
 
 export const ERROR_CODES = [
@@ -61,6 +61,7 @@ export const REJECTION_CODES = [
   'not_earned',
   'streak_superseded',
   'server_only',
+  ...UNPAID_REASONS,
 ] as const;
 export type RejectionCode = (typeof REJECTION_CODES)[number];
 
@@ -143,7 +144,7 @@ export interface Reward {
   stock: number;
   limitPerMonth: number | null;
   howToCollect: string;
-  /** Hers in the server's current UTC month, cancelled ones aside. */
+  /** Hers in her calendar month, cancelled ones aside. */
   redeemedThisMonth: number;
 }
 
@@ -158,4 +159,11 @@ export interface Redemption {
   claimCode: string;
   status: (typeof REDEMPTION_STATUSES)[number];
   createdAt: Instant;
+  /** When it was handed over or cancelled. */
+  closedAt?: Instant;
+}
+
+/** A redemption as the back office sees it. */
+export interface Claim extends Redemption {
+  username: string;
 }

@@ -17,7 +17,7 @@ export async function noteOutbox(userId: string, snapshot: Snapshot, failures: n
   });
 }
 
-export function noteStreak({ history: { checks } }: Snapshot, today: LocalDate): Promise<void> {
+export function noteStreak({ records: { checks } }: Snapshot, today: LocalDate): Promise<void> {
   const latest = checks.at(-1);
   return updateAppMeta({
     streak: currentStreak(checks, today),

@@ -1,65 +1,37 @@
 import { useMemo } from 'react';
 
-import {
-  awardKey,
-  localDateOf,
-  monthOf,
-  streakRefId,
-  type LocalDate,
-  type PointEntry,
-  type PointSource,
-  type RejectionCode,
-  type SelfCheck,
-} from '@/rules';
+import { balanceOf, entryState, whyNextCheckIsUnpaid, type EntryState, type PointBalance } from '@/replica/standing';
+import { awardKey, currentStreak, localDateOf, monthOf, streakRefId } from '@/rules';
+import type { LocalDate, PointEntry, SelfCheck, UnpaidReason } from '@/rules';
 import { cachedOn } from '@/rules/lookup';
-import { pendingRowOf, type Snapshot } from '@/replica/snapshot';
 
 import { memberLink, useMember } from './member';
+import { useToday } from './today';
 
-interface PointBalance {
-  /** What the server has confirmed. */
-  spendable: number;
-  pending: number;
-  /** These add up to `spendable`. */
-  bySource: Record<PointSource, number>;
-}
-
-/** A code is the reason why the server refused the claim. */
-export type EntryState = 'synced' | 'pending' | RejectionCode;
-
-function stateOf(pending: Snapshot['pending'], entry: PointEntry): EntryState {
-  const row = pendingRowOf({ pending }, 'pointEntries', entry);
-  return row ? (row.refusal ?? 'pending') : 'synced';
-}
-
-export const useEntryState = (entry: PointEntry): EntryState => useMember(({ pending }) => stateOf(pending, entry));
+export const useEntryState = (entry: PointEntry): EntryState => useMember((snapshot) => entryState(snapshot, entry));
 
 export const useEntries = (): PointEntry[] => useMember(({ records }) => records.pointEntries);
 
-const tallyOf = cachedOn((entries: PointEntry[]) =>
-  cachedOn((pending: Snapshot['pending']): PointBalance => {
-    const bySource = { exam: 0, questionnaire: 0, quiz: 0, streak: 0, redemption: 0 };
-    const balance = { spendable: 0, pending: 0, bySource };
-    for (const entry of entries) {
-      const state = pending.size === 0 ? 'synced' : stateOf(pending, entry);
-      if (state === 'pending') balance.pending += entry.amount;
-      if (state !== 'synced') continue;
-      balance.spendable += entry.amount;
-      bySource[entry.source] += entry.amount;
-    }
-    return balance;
-  }),
-);
-
-export const balanceOf = ({ records, pending }: Snapshot): PointBalance => tallyOf(records.pointEntries)(pending);
-
-/** A refused claim counts as neither spendable nor pending. */
 export const usePointBalance = (): PointBalance => useMember(balanceOf);
+
+/** Withdrawn and corrected checks are among these, since they keep their points and their place in a streak. */
+export const useEarningChecks = (): SelfCheck[] => useMember(({ records }) => records.checks);
+
+export function useStreak(): number {
+  const checks = useEarningChecks();
+  const today = useToday();
+  return useMemo(() => currentStreak(checks, today), [checks, today]);
+}
+
+export function useWhyNextCheckIsUnpaid(): UnpaidReason | null {
+  const today = useToday();
+  return useMember((snapshot) => whyNextCheckIsUnpaid(snapshot, today));
+}
 
 /** By refId: each check, and for a month's streak bonus the first check of that month. */
 const checksByRef = cachedOn((checks: SelfCheck[]) => {
   const found = new Map<string, SelfCheck>();
-  for (const check of checks) {
+  for (const check of checks.filter(({ corrects }) => !corrects)) {
     const bonus = streakRefId(monthOf(check.localDate));
     found.set(check.id, check);
     if (!found.has(bonus)) found.set(bonus, check);
@@ -75,14 +47,21 @@ export function earnedOn(entry: PointEntry, checks: SelfCheck[]): LocalDate {
   return checkBehind(entry, checks)?.localDate ?? localDateOf(new Date(entry.createdAt));
 }
 
-/** The check's own entry, then any streak bonus that it brought. */
+/** The first version of a check that may have been corrected any number of times. */
+function originalIdOf(checkId: string, checks: SelfCheck[]): string {
+  const versions = new Set([checkId]);
+  for (const id of versions) versions.add(checks.find((check) => check.id === id)?.corrects ?? id);
+  return [...versions].at(-1) ?? checkId;
+}
+
+/** The check's own entry, then any streak bonus that it brought. A correction shows those of the check that it corrects. */
 export function useEntriesOfCheck(checkId: string): PointEntry[] {
   const entries = useEntries();
-  const checks = useMember(({ records }) => records.checks);
-  return useMemo(
-    () => entries.filter((entry) => checkBehind(entry, checks)?.id === checkId).sort((a, b) => b.amount - a.amount),
-    [entries, checks, checkId],
-  );
+  const checks = useEarningChecks();
+  return useMemo(() => {
+    const id = originalIdOf(checkId, checks);
+    return entries.filter((entry) => checkBehind(entry, checks)?.id === id).sort((a, b) => b.amount - a.amount);
+  }, [entries, checks, checkId]);
 }
 
 export const useHasUntoldAwards = (): boolean => useMember(({ documents }) => documents.untoldAwards.length > 0);

@@ -1,11 +1,11 @@
 import { ApiError } from '@/api/client';
 import { queryClient } from '@/api/connection';
 import type { OpenRedemption } from '@/db/documents';
+import { balanceOf } from '@/replica/standing';
 import type { Reward } from '@/rules';
 import { acknowledgeRedemption, openRedemptionOf, redeem } from '@/sync/redemption';
 
 import { memberLink, useMember } from './member';
-import { balanceOf } from './points';
 import { downloadList } from './savedLists';
 import { requestSync, syncNow } from './syncing';
 

@@ -43,7 +43,5 @@ export async function pullRecords(replica: Replica, api: ApiClient): Promise<voi
       await replica.apply(startOver);
     }
   }
-  await replica.apply(
-    notingUntoldAwards((snapshot, stamps) => settleStreakClaims(snapshot, stamps, snapshot.history.checks)),
-  );
+  await replica.apply(notingUntoldAwards(settleStreakClaims));
 }

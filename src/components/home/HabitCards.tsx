@@ -8,14 +8,10 @@ import { Row } from '@/components/ui/Layout';
 import { StatBlock } from '@/components/ui/StatBlock';
 import { Tag } from '@/components/ui/Tag';
 import { t } from '@/i18n';
-import { currentStreak } from '@/rules';
-import { useMember } from '@/store/member';
-import { usePointBalance } from '@/store/points';
-import { useToday } from '@/store/today';
+import { usePointBalance, useStreak } from '@/store/points';
 
 export function HabitCards(): ReactElement {
-  const checks = useMember((snapshot) => snapshot.history.checks);
-  const today = useToday();
+  const streak = useStreak();
   const { spendable, pending } = usePointBalance();
   const pendingWords = pending > 0 ? t('home.pendingPoints', { count: pending }) : null;
   const spoken = [t('home.points'), String(spendable), pendingWords].filter(Boolean).join(', ');
@@ -23,7 +19,7 @@ export function HabitCards(): ReactElement {
   return (
     <Row wrap gap="md" style={styles.row}>
       <Card testID="streak-card" style={styles.card}>
-        <StatBlock label={t('home.streak')} value={t('home.months', { count: currentStreak(checks, today) })} />
+        <StatBlock label={t('home.streak')} value={t('home.months', { count: streak })} />
       </Card>
       <Card testID="points-card" style={styles.card} action={{ label: spoken, onPress: () => router.push('/points') }}>
         <Row spread>

@@ -8,18 +8,16 @@ import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
-import { currentStreak, monthsToNextBonus, POINTS, PROFILE_SECTIONS, STREAK_BONUS_MONTHS } from '@/rules';
-import { useHistory } from '@/store/member';
-import { useEntries } from '@/store/points';
-import { useToday } from '@/store/today';
+import { monthsToNextBonus, PAID_CHECKS_A_MONTH, POINTS, PROFILE_SECTIONS, STREAK_BONUS_MONTHS } from '@/rules';
+import { useEntries, useStreak, useWhyNextCheckIsUnpaid } from '@/store/points';
 import { space } from '@/theme';
 
 import { Goal } from './Goal';
 import { SOURCE_ICONS } from './sourceIcons';
 
 export function EarnMore(): ReactElement {
-  const { checks } = useHistory();
-  const monthsLeft = monthsToNextBonus(currentStreak(checks, useToday()));
+  const isAtLimit = useWhyNextCheckIsUnpaid() === 'check_limit';
+  const monthsLeft = monthsToNextBonus(useStreak());
   const sectionsLeft = PROFILE_SECTIONS.length - useEntries().filter(({ source }) => source === 'questionnaire').length;
 
   return (
@@ -28,7 +26,10 @@ export function EarnMore(): ReactElement {
         <ListRow
           icon={SOURCE_ICONS.exam}
           title={t('points.earn.exam')}
-          detail={t('points.earn.examDetail', { points: POINTS.exam })}
+          detail={t(isAtLimit ? 'points.earn.examAtLimit' : 'points.earn.examDetail', {
+            points: POINTS.exam,
+            limit: PAID_CHECKS_A_MONTH,
+          })}
           onPress={() => router.push('/self-check')}
         />
         {sectionsLeft > 0 && (

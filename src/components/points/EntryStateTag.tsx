@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Tag } from '@/components/ui/Tag';
 import { t } from '@/i18n';
-import type { PointEntry } from '@/rules';
-import type { EntryState } from '@/store/points';
+import type { EntryState } from '@/replica/standing';
+import { PAID_CHECKS_A_MONTH, type PointEntry } from '@/rules';
 
 const isRefusal = (state: EntryState): state is Exclude<EntryState, 'synced' | 'pending'> =>
   state !== 'synced' && state !== 'pending';
@@ -12,12 +12,14 @@ export const stateInWords = (state: EntryState): string => t(isRefusal(state) ? 
 
 export function refusalInWords({ source }: PointEntry, state: EntryState): string | null {
   if (!isRefusal(state)) return null;
-  return t(`points.refusals.${source === 'quiz' && state === 'not_earned' ? source : state}`);
+  return t(`points.refusals.${source === 'quiz' && state === 'not_earned' ? source : state}`, {
+    limit: PAID_CHECKS_A_MONTH,
+  });
 }
 
 export function EntryStateTag({ state }: { state: EntryState }): ReactElement {
   const label = stateInWords(state);
   if (state === 'synced') return <Tag label={label} icon="cloud-done-outline" />;
   if (state === 'pending') return <Tag label={label} icon="time-outline" tone="warning" />;
-  return <Tag label={label} icon="close-circle-outline" tone="danger" />;
+  return <Tag label={label} icon="close-circle-outline" />;
 }

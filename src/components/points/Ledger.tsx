@@ -10,8 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
 import { formatMonth } from '@/i18n/dates';
 import { awardKey, POINT_SOURCES, POINTS, type PointSource } from '@/rules';
-import { useHistory } from '@/store/member';
-import { useEntries } from '@/store/points';
+import { useEarningChecks, useEntries } from '@/store/points';
 import { space } from '@/theme';
 
 import { ledgerItems, type LedgerItem } from './ledgerItems';
@@ -34,7 +33,7 @@ function renderItem({ item }: { item: LedgerItem }): ReactElement {
 export function Ledger({ children }: { children: ReactNode }): ReactElement {
   const [chosen, setChosen] = useState<PointSource | null>(null);
   const entries = useEntries();
-  const { checks } = useHistory();
+  const checks = useEarningChecks();
   const sources = POINT_SOURCES.filter((source) => entries.some((entry) => entry.source === source));
   // A sync can withdraw a source's only pending entry.
   const filter = sources.find((source) => source === chosen) ?? null;

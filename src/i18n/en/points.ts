@@ -20,9 +20,6 @@ export const points = {
     streak: 'Streaks',
     redemption: 'Redeemed',
   },
-  earned: 'Points earned',
-  quietLead: 'Points:',
-  quietAward: ' {{award}} ({{state}}).',
   refused: 'Not paid',
   refusals: {
     invalid_record: 'The server could not read this entry.',
@@ -30,7 +27,15 @@ export const points = {
     not_earned: 'The server holds no record that earns these points.',
     streak_superseded: 'The server counts no bonus due for this month.',
     server_only: 'Only the server can make this kind of entry.',
+    check_limit: 'Up to {{limit}} checks a month earn points. This one is saved in full.',
+    before_account: 'This check is dated before you joined. It is saved in full.',
+    dated_ahead: 'This check is dated in the future. It is saved, and can earn once that day comes.',
     quiz: 'Only a first attempt earns points, and the server does not count this as one.',
+  },
+  unpaidCheck: {
+    limit: 'This check earns no points, as {{limit}} already have this month. It is saved in full.',
+    clock:
+      'Your phone’s date is before the day you joined. Correct it, or this check is saved with that date and earns no points.',
   },
   spendable: 'Balance',
   pendingNote: 'Pending points can be spent once synced.',
@@ -40,7 +45,8 @@ export const points = {
   earn: {
     title: 'Earn more',
     exam: 'Do a self-check',
-    examDetail: '+{{points}} for each one',
+    examDetail: '+{{points}} each, for up to {{limit}} a month',
+    examAtLimit: 'Earns points again next month',
     questionnaire: 'Complete your profile',
     questionnaireDetail_one: '+{{points}} for the section that is left',
     questionnaireDetail_other: '+{{points}} for each of {{count}} sections',

@@ -4,14 +4,15 @@ import {
   addMonthsTo,
   awardKey,
   completedSections,
-  countsTowardStreak,
   currentStreak,
   DEFAULT_PROFILE,
+  earningDays,
   examAward,
   ledgerBalance,
   missingProfileFields,
   monthsToNextBonus,
   quizAward,
+  reckonChecks,
   scoreQuiz,
   sectionAwards,
   streakBonusesOwed,
@@ -79,9 +80,34 @@ test('months to the next bonus', () => {
   expect([0, 1, 2, 3, 4].map(monthsToNextBonus)).toEqual([3, 2, 1, 3, 2]);
 });
 
-test('a check counts from a day before the account to a day ahead of the server', () => {
-  const counts = (day) => countsTowardStreak(`2027-03-${day}`, '2027-03-10T00:30:00.000Z', '2027-03-20');
-  expect(['08', '09', '21', '22'].map(counts)).toEqual([false, true, true, false]);
+describe('which checks are paid', () => {
+  const days = earningDays('2027-03-10T00:30:00.000Z', '2027-04-20');
+  const on = (...dates) => dates.map((date, index) => ({ id: String(index), localDate: `2027-${date}` }));
+  const outcomes = (checks, before = {}) => {
+    const { due, unpaid } = reckonChecks(checks, days, before);
+    return checks.map((check) => (due.includes(check) ? 'due' : unpaid.get(check.id)));
+  };
+
+  test('those from a day before the account to a day ahead of the server', () => {
+    expect(outcomes(on('03-08', '03-09', '04-21', '04-22'))).toEqual(['before_account', 'due', 'due', 'dated_ahead']);
+  });
+
+  test('five in a calendar month', () => {
+    const checks = on('03-08', '03-11', '03-11', '03-12', '03-13', '03-31', '03-31', '04-01');
+    expect(outcomes(checks).slice(5)).toEqual(['due', 'check_limit', 'due']);
+  });
+
+  test('what was paid stays paid, and takes its place among the five', () => {
+    const paidIds = new Set('123456');
+    const checks = on('03-11', '03-01', '03-02', '03-13', '03-14', '03-15', '03-16');
+    expect(outcomes(checks, { paidIds })).toEqual(['check_limit', ...Array(6)]);
+  });
+
+  test('no correction, which counts toward neither the five nor a streak', () => {
+    const corrections = on('04-02').map((check) => ({ ...check, corrects: 'another' }));
+    expect(reckonChecks(corrections, days, {})).toEqual(reckonChecks([], days, {}));
+    expect(currentStreak(corrections, '2027-04-02')).toBe(0);
+  });
 });
 
 describe('streak bonuses', () => {

@@ -1,21 +1,11 @@
-import { addDaysTo, addMonthsTo, daysBetween, monthOf } from '../dates';
+import { addDaysTo, addMonthsTo, monthOf } from '../dates';
+import { ZONE_SLACK_DAYS } from './checkPay';
 import { POINTS } from './points';
 import type { Award } from './types';
 import type { SelfCheck } from '../check/types';
-import type { Instant, LocalDate, LocalMonth } from '../types';
+import type { LocalDate, LocalMonth } from '../types';
 
 export const STREAK_BONUS_MONTHS = 3;
-
-/** Her calendar is never more than a day from UTC. */
-const ZONE_SLACK_DAYS = 1;
-
-/** False for a check dated before the account or in the future, as a wrong clock would date it. */
-export function countsTowardStreak(localDate: LocalDate, accountCreatedAt: Instant, today: LocalDate): boolean {
-  return (
-    daysBetween(localDate, accountCreatedAt.slice(0, 10)) <= ZONE_SLACK_DAYS &&
-    daysBetween(today, localDate) <= ZONE_SLACK_DAYS
-  );
-}
 
 export const streakRefId = (month: LocalMonth): string => `streak:${month}`;
 
@@ -45,9 +35,11 @@ export function streakBonusesOwed(months: readonly LocalMonth[], paidRefIds: rea
 }
 
 /** Months in a row with a check. This month is not skipped until it is over. */
-export function currentStreak(checks: readonly Pick<SelfCheck, 'localDate'>[], today: LocalDate): number {
+export function currentStreak(checks: readonly Pick<SelfCheck, 'localDate' | 'corrects'>[], today: LocalDate): number {
   const lastDay = addDaysTo(today, ZONE_SLACK_DAYS);
-  const months = checks.filter((check) => check.localDate <= lastDay).map((check) => monthOf(check.localDate));
+  const months = checks
+    .filter((check) => !check.corrects && check.localDate <= lastDay)
+    .map((check) => monthOf(check.localDate));
   const run = monthRuns(months).at(-1) ?? [];
   const lastMonth = addMonthsTo(monthOf(today), -1);
   return run.some((month) => month >= lastMonth) ? run.length : 0;

@@ -3,6 +3,10 @@ import type { Instant } from '../types';
 export const POINT_SOURCES = ['exam', 'questionnaire', 'quiz', 'streak', 'redemption'] as const;
 export type PointSource = (typeof POINT_SOURCES)[number];
 
+export const UNPAID_REASONS = ['check_limit', 'before_account', 'dated_ahead'] as const;
+/** Why a check that is kept earns nothing. */
+export type UnpaidReason = (typeof UNPAID_REASONS)[number];
+
 /** Unique by member, source and refId. */
 export interface PointEntry {
   id: string;
