@@ -28,6 +28,13 @@ export interface OpenRedemption {
   redemptionId?: string;
 }
 
+/** A form that was open when her session ended: its route, and the fields that she had changed. */
+export interface InterruptedForm {
+  screen: string;
+  params: Record<string, string>;
+  changes: object;
+}
+
 /** What a member has one of. */
 export interface Documents extends SavedLists {
   draft: Draft | null;
@@ -52,6 +59,7 @@ export interface Documents extends SavedLists {
   restored: boolean;
   /** When she last asked to delete her account, while that may have gone through unconfirmed. */
   deletionAskedAt: Instant | null;
+  interruptedForm: InterruptedForm | null;
   openRedemptions: OpenRedemption[];
   /** The award keys of bonuses and refunds that came with a sync, until she has been told. */
   untoldAwards: string[];
@@ -76,6 +84,7 @@ export const NO_DOCUMENTS: Documents = {
   cursor: null,
   restored: false,
   deletionAskedAt: null,
+  interruptedForm: null,
   openRedemptions: [],
   untoldAwards: [],
   quizAnswers: {},

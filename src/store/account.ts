@@ -8,6 +8,7 @@ import { unsentWork } from '@/sync/synchronize';
 
 import { loadAppMeta } from './appMeta';
 import { saveDraft, useDraft } from './draft';
+import { keepOpenForm } from './interruptedForm';
 import { currentLink, memberLink, useMember, type MemberLink } from './member';
 import { closeMember, eraseMember, openMember } from './memberLifecycle';
 import { readSession, removeSession, writeSession, type Session } from './session';
@@ -59,6 +60,7 @@ function handleUnauthorized(session: Session): void {
   // Leaving revokes her token, and the 401 that follows is no news.
   if (useAccount.getState().session !== session) return;
   const link = memberLink();
+  keepOpenForm();
   void leave(async () => {
     if (!link.replica.snapshot().documents.deletionAskedAt) return 'expired';
     await eraseIfAllSent(link);

@@ -1,8 +1,9 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove, useRoute } from '@react-navigation/native';
 import { router, useNavigation } from 'expo-router';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { t } from '@/i18n';
+import { holdForm, takeInterruptedForm } from '@/store/interruptedForm';
 
 import { ask } from './ask';
 
@@ -12,8 +13,42 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-/** Asks before she leaves unsaved changes by any route. Returns the way to leave after saving. */
-export function useUnsavedGuard(dirty: boolean): () => void {
+/** As Formik gives it. The values must survive JSON. */
+interface GuardedForm<Values> {
+  dirty: boolean;
+  values: Values;
+  initialValues: Values;
+  setValues(values: Values): unknown;
+}
+
+function useKeptPastSession<Values extends object>({
+  dirty,
+  values,
+  initialValues,
+  setValues,
+}: GuardedForm<Values>): void {
+  const route = useRoute();
+  const opened = useRef(false);
+  useEffect(() => {
+    const place = { screen: route.name, params: { ...route.params } };
+    const kept = !opened.current && takeInterruptedForm(place);
+    opened.current = true;
+    if (kept) setValues({ ...values, ...kept });
+    if (!dirty) return;
+    const changes = Object.entries(values).filter(([name, value]) => value !== initialValues[name as keyof Values]);
+    return holdForm({ ...place, changes: Object.fromEntries(changes) });
+  }, [route, dirty, values, initialValues, setValues]);
+}
+
+const NOTHING_TYPED: GuardedForm<object> = { dirty: false, values: {}, initialValues: {}, setValues: () => undefined };
+
+/**
+ * Asks before she leaves unsaved changes by any route, and brings them back if her session ends meanwhile. A screen on
+ * which nothing is typed may pass only whether it has changes. Returns the way to leave after saving.
+ */
+export function useUnsavedGuard<Values extends object>(form: GuardedForm<Values> | boolean): () => void {
+  const dirty = typeof form === 'boolean' ? form : form.dirty;
+  useKeptPastSession<object>(typeof form === 'boolean' ? NOTHING_TYPED : form);
   const navigation = useNavigation();
   const saved = useRef(false);
 
