@@ -45,7 +45,7 @@ describeEngines((engine) => {
       Object.keys(busy)
         .filter((table) => !hers.includes(table))
         .sort(),
-    ).toEqual(['content', 'migrations', 'rewards']);
+    ).toEqual(['content', 'former_members', 'migrations', 'rewards', 'unlogged_events']);
 
     expect((await member.call('DELETE /account', '')).status).toBe(204);
     if (engine === 'SQLite') {

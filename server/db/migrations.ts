@@ -45,32 +45,42 @@ const MIGRATIONS: ((binary: string) => string[])[] = [
     'alter table redemptions add column time_zone text',
     'alter table redemptions add column closed_at text',
     'create index redemptions_status on redemptions (status, created_at, id)',
+    'alter table members add column password_changed_at text',
+    'create table former_members (id_hash text primary key, joined_at text)',
+    'create table unlogged_events (member_id text not null, event text not null, at text not null)',
   ],
 ];
 
 /** Any number that no other program on the same PostgreSQL database locks. */
 const MIGRATION_LOCK = 742_001;
 
-/** Brings the database to the newest format in one transaction. `seed` runs only for a new database. */
-export async function migrate(db: Database, seed: (trx: Database) => Promise<void>): Promise<void> {
+/** Rejects if it is newer than this program. */
+export async function formatOf(db: Database): Promise<number> {
+  const applied = await db.selectFrom('migrations').select('format').execute();
+  const format = Math.max(0, ...applied.map((row) => row.format));
+  if (format <= MIGRATIONS.length) return format;
+  throw new Error(
+    `The database has format ${format}, newer than this program's ${MIGRATIONS.length}. Update the program.`,
+  );
+}
+
+/** Brings the database to a format in one transaction. `seed` runs only for a new database. */
+export async function migrate(
+  db: Database,
+  seed?: (trx: Database) => Promise<void>,
+  to = MIGRATIONS.length,
+): Promise<void> {
   await db.transaction().execute(async (trx) => {
     if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
     await sql`create table if not exists migrations (format integer primary key)`.execute(trx);
-    const applied = await trx.selectFrom('migrations').select('format').execute();
-    const format = Math.max(0, ...applied.map((row) => row.format));
-    if (format > MIGRATIONS.length) {
-      throw new Error(
-        `The database has format ${format}, newer than this program's ${MIGRATIONS.length}. Update the program.`,
-      );
-    }
-
-    for (const [index, migration] of [...MIGRATIONS.entries()].slice(format)) {
+    const format = await formatOf(trx);
+    for (const [index, migration] of [...MIGRATIONS.entries()].slice(format, to)) {
       for (const statement of migration(isPostgres(trx) ? 'bytea' : 'blob')) await sql.raw(statement).execute(trx);
       await trx
         .insertInto('migrations')
         .values({ format: index + 1 })
         .execute();
     }
-    if (format === 0) await seed(trx);
+    if (format === 0) await seed?.(trx);
   });
 }

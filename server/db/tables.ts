@@ -10,6 +10,7 @@ export interface Tables {
     id: string;
     email: string;
     password_hash: string;
+    password_changed_at: Instant | null;
     username: string;
     username_key: string;
     profile: string;
@@ -19,6 +20,10 @@ export interface Tables {
     /** The tally of her checks and streak bonuses. */
     streak: string;
   };
+  /** Accounts that are gone, by a digest of the id. One that she deleted has no `joined_at`; one that a restore lost has. */
+  former_members: { id_hash: string; joined_at: Instant | null };
+  /** Committed, and on their way to the account log. */
+  unlogged_events: { member_id: string; event: 'joined' | 'password' | 'deleted'; at: Instant };
   sessions: { token_hash: string; member_id: string; expires_at: Instant };
   /** One attempt to prove an address, with its own code and, for a sign-up, its own password. */
   challenges: {

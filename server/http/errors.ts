@@ -5,6 +5,7 @@ import { isMissingParent } from '../db/engine';
 
 const STATUSES: Record<ErrorCode, number> = {
   invalid_input: 400,
+  wrong_password: 400,
   wrong_code: 400,
   code_expired: 400,
   not_an_image: 400,
@@ -25,6 +26,7 @@ const STATUSES: Record<ErrorCode, number> = {
   resend_too_soon: 429,
   server_error: 500,
   mail_failed: 503,
+  unhealthy: 503,
 };
 
 /** A refusal whose message is safe to show. */

@@ -9,7 +9,10 @@ export type FailureCode = ErrorCode | 'offline' | 'timeout';
 export class ApiError extends Error {
   override name = 'ApiError';
 
-  constructor(readonly code: FailureCode) {
+  constructor(
+    readonly code: FailureCode,
+    readonly retryAfterSeconds?: number,
+  ) {
     super(code);
   }
 }
@@ -42,7 +45,10 @@ async function readAnswer(response: Response, binary?: boolean): Promise<unknown
 
   const { error } = (await response.json()) as Partial<ErrorAnswer>;
   const isOutage = GATEWAY_STATUSES.includes(response.status) && error !== 'mail_failed';
-  throw new ApiError(isOutage ? 'offline' : (error ?? 'server_error'));
+  throw new ApiError(
+    isOutage ? 'offline' : (error ?? 'server_error'),
+    Number(response.headers.get('Retry-After')) || undefined,
+  );
 }
 
 export function createClient({ address, token, onOutcome }: ClientOptions): ApiClient {

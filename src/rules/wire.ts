@@ -9,6 +9,7 @@ export const ERROR_CODES = [
   'not_found',
   'unauthorized',
   'wrong_credentials',
+  'wrong_password',
   'wrong_code',
   'code_expired',
   'too_many_tries',
@@ -24,6 +25,7 @@ export const ERROR_CODES = [
   'cost_changed',
   'conflict',
   'server_error',
+  'unhealthy',
 ] as const;
 export type ErrorCode = (typeof ERROR_CODES)[number];
 

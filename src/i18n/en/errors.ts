@@ -6,10 +6,11 @@ export const errors = {
   timeout: 'The server took more than 15 seconds to answer.',
   invalid_input: 'The server did not accept what was entered. Check it, then try again.',
   too_large: 'That is too large to send.',
-  rate_limited: 'There have been too many tries. Wait a few minutes, then try again.',
+  rate_limited: 'There have been too many tries. Try again {{wait}}.',
   not_found: 'That is no longer available.',
   unauthorized: 'Your session has ended. Sign in again.',
   wrong_credentials: 'That e-mail address and password do not match.',
+  wrong_password: 'That is not your current password.',
   wrong_code: 'That code is not right. Use the latest one.',
   code_expired: 'That code has expired. Ask for a new one.',
   too_many_tries: 'That code was tried too many times. Ask for a new one.',
@@ -25,4 +26,11 @@ export const errors = {
   cost_changed: 'The cost of this reward has changed. No points were spent.',
   conflict: 'That changed in the meantime. Try again.',
   server_error: 'The server had a problem. Try again in a moment.',
-} as const satisfies Record<FailureCode | 'storage', string>;
+  unhealthy: 'The server is not ready. Try again later.',
+  wait: {
+    unknown: 'later',
+    minutes_one: 'in a minute',
+    minutes_other: 'in {{count}} minutes',
+    hours: 'in {{count}} hours',
+  },
+} as const satisfies Record<FailureCode | 'storage', string> & { wait: object };
