@@ -1,23 +1,31 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { Lesion } from '@/rules';
+import { AppText } from '@/components/ui/AppText';
+import { acceptTap, tapOf, type Tap } from '@/components/ui/doubleTap';
+import { Column } from '@/components/ui/Layout';
+import { t } from '@/i18n';
+import type { MapPoint } from '@/rules';
 import { TOUCH_TARGET } from '@/theme';
 
-import { BodyMap, type BodyMapProps } from './BodyMap';
+import { MapFigure } from './BodyMap';
+import type { MapContent, NumberedMark } from './mapDrawing';
+import { shownAt, storedAt } from './mapViews';
+import { useFigureFit } from './useFigureFit';
 
-export type MapPoint = Pick<Lesion, 'x' | 'y'>;
+export type { MapPoint };
 
-/** Less than a scroll view needs, so that a drag which starts on a mark is never taken for a scroll. */
-const DRAG_AFTER = 4;
 /** A swipe across the figure scrolls the page and places nothing. */
 const TAP_SLOP = 10;
+/** Less than a scroll view needs, so that a drag which starts on a mark is never taken for a scroll. */
+const DRAG_AFTER = 7;
 const SLOWEST_TAP_MS = 2000;
 
-interface MarkableMapProps extends BodyMapProps {
+interface MarkableMapProps extends MapContent {
+  /** A tap on her body, even on top of a mark: only a drag moves one. */
   onTap: (point: MapPoint) => void;
-  onSelect: (id: string) => void;
+  onSelect?: (id: string) => void;
   onMove: (id: string, point: MapPoint) => void;
 }
 
@@ -27,58 +35,87 @@ function dropLateClick(event: GestureResponderEvent): void {
 }
 
 /** The body map under her finger. It needs a GestureHandlerRootView around its scroll view. */
-export function MarkableMap({ onTap, onSelect, onMove, marks, selectedId, ...map }: MarkableMapProps): ReactElement {
-  const [width, setWidth] = useState(0);
-  const [dragged, setDragged] = useState<Lesion | null>(null);
+export function MarkableMap({ onTap, onMove, marks, selectedId, ...map }: MarkableMapProps): ReactElement {
+  const { side, state } = map;
+  const fit = useFigureFit(0.45);
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [dragged, setDragged] = useState<NumberedMark | null>(null);
+  const [missed, setMissed] = useState(false);
+  const touch = useRef<Tap>(null);
+
+  const under = (x: number, y: number): MapPoint | null =>
+    storedAt(side, state, { x: x / size.width, y: y / size.height });
+
+  /** A gesture does not say when the finger touched. */
+  function noteTouch(event: GestureResponderEvent): boolean {
+    touch.current = tapOf(event);
+    return false;
+  }
+
+  function place({ x, y }: MapPoint): void {
+    if (!acceptTap(touch.current)) return;
+    const point = under(x, y);
+    setMissed(!point);
+    if (point) onTap(point);
+  }
 
   const tap = Gesture.Tap()
     .withTestId('body-map')
     .runOnJS(true)
     .maxDistance(TAP_SLOP)
     .maxDuration(SLOWEST_TAP_MS)
-    .onStart(({ x, y }) => width > 0 && onTap({ x: x / width, y: y / width }));
+    .onStart(place);
 
   const handles = marks.map((mark, index) => {
+    const shown = shownAt(side, mark);
+    const name = `mark-${mark.number ?? index + 1}`;
     // The handle stays put during a drag, and the finger is measured from its corner.
-    const reached = (finger: MapPoint): MapPoint => ({
-      x: mark.x + (finger.x - TOUCH_TARGET / 2) / width,
-      y: mark.y + (finger.y - TOUCH_TARGET / 2) / width,
-    });
+    const reached = ({ x, y }: MapPoint): MapPoint | null =>
+      under(shown.x * size.width + x - TOUCH_TARGET / 2, shown.y * size.height + y - TOUCH_TARGET / 2);
     const drag = Gesture.Pan()
-      .withTestId(`mark-${index + 1}`)
+      .withTestId(name)
       .runOnJS(true)
       .minDistance(DRAG_AFTER)
-      .onUpdate((event) => setDragged({ ...mark, ...reached(event) }))
-      .onEnd((event, completed) => completed && onMove(mark.id, reached(event)))
+      .onUpdate((finger) => setDragged({ ...mark, ...reached(finger) }))
+      .onEnd((finger, completed) => {
+        const point = reached(finger);
+        if (completed && point) onMove(mark.id, point);
+      })
       .onFinalize(() => setDragged(null));
-    const select = Gesture.Tap()
-      .runOnJS(true)
-      .maxDuration(SLOWEST_TAP_MS)
-      .onStart(() => onSelect(mark.id));
     return (
-      <GestureDetector key={mark.id} gesture={Gesture.Race(drag, select)}>
+      <GestureDetector key={mark.id} gesture={drag}>
         <View
-          testID={`mark-${index + 1}`}
+          testID={name}
           collapsable={false}
-          style={[styles.handle, { left: `${mark.x * 100}%`, top: `${mark.y * 100}%` }]}
+          style={[styles.handle, { left: `${shown.x * 100}%`, top: `${shown.y * 100}%` }]}
         />
       </GestureDetector>
     );
   });
 
   return (
-    <View testID="body-map" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <Column gap="xs">
       <GestureDetector gesture={tap} touchAction="manipulation">
-        <View collapsable={false} onTouchEnd={dropLateClick}>
-          <BodyMap
+        <View
+          testID="body-map"
+          collapsable={false}
+          style={fit}
+          onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+          onStartShouldSetResponderCapture={noteTouch}
+          onTouchEnd={dropLateClick}
+        >
+          <MapFigure
             {...map}
             marks={marks.map((mark) => (mark.id === dragged?.id ? dragged : mark))}
             selectedId={dragged?.id ?? selectedId}
           />
+          {handles}
         </View>
       </GestureDetector>
-      {handles}
-    </View>
+      <AppText variant="caption" color={missed ? 'warning' : 'muted'} bold={missed} centered aria-live="polite">
+        {t(missed ? `bodyMap.missed.${side}` : `bodyMap.views.mirror.${side}`)}
+      </AppText>
+    </Column>
   );
 }
 

@@ -1,70 +1,66 @@
 import { useState, type ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { ChoiceGroup, type Choice } from '@/components/ui/ChoiceGroup';
 import { Dialog } from '@/components/ui/Dialog';
 import { Column } from '@/components/ui/Layout';
 import { t } from '@/i18n';
-import { describeMark, landmarkPoint, pointAt, type Lesion, type Side, type SideState } from '@/rules';
+import {
+  describeMark,
+  DISTANCES,
+  isQuadrant,
+  LANDMARKS,
+  pointIn,
+  QUADRANTS,
+  type MapPoint,
+  type Region,
+  type Side,
+  type SideState,
+} from '@/rules';
 
-import type { MapPoint } from './MarkableMap';
-import { markInWords, wordingFor } from './markWords';
+import { wordingFor } from './markWords';
 
-const AREAS = ['clock', 'nipple', 'armpit', 'collarbone'] as const;
-const DISTANCES = ['near_nipple', 'midway', 'near_edge'] as const;
-const HOURS = [12, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
+const ON_BREAST: Region[] = [...QUADRANTS, 'nipple'];
+const AROUND = LANDMARKS.filter((landmark) => !ON_BREAST.includes(landmark));
 
 interface PositionDialogProps {
   side: Side;
   state: SideState;
   number: number;
   /** The mark to move; absent for a new one. */
-  mark?: Lesion;
+  mark?: MapPoint;
   onChoose: (point: MapPoint) => void;
   onDismiss: () => void;
 }
 
-/** Places a mark by the words that a clinician uses, for anyone who cannot tap the figure. */
+/** Places a mark by the name of its place, for anyone who cannot tap the figure. */
 export function PositionDialog({ side, state, number, mark, onChoose, onDismiss }: PositionDialogProps): ReactElement {
-  const current = mark && describeMark(mark);
-  const [area, setArea] = useState<(typeof AREAS)[number]>(current?.landmark ?? 'clock');
-  const [hour, setHour] = useState(current?.hour);
-  const [distance, setDistance] = useState(current?.distance);
+  const [point, setPoint] = useState(mark && { x: mark.x, y: mark.y });
+  const position = point && describeMark({ side, ...point });
+  const region = position?.landmark ?? position?.quadrant;
+  const distance = position && !position.landmark ? position.distance : 'midway';
 
-  const onClock = hour && distance ? pointAt(side, hour, distance) : null;
-  const point = area === 'clock' ? onClock : landmarkPoint(side, area);
+  const choicesOf = (regions: Region[]): Choice<Region>[] =>
+    regions.map((value) => ({ value, label: wordingFor(state, `bodyMap.places.${value}`) }));
+  const choose = (chosen: Region): void => setPoint(pointIn(side, chosen, distance));
+
   return (
     <Dialog title={t(mark ? 'bodyMap.picker.move' : 'bodyMap.picker.place', { number })} onDismiss={onDismiss}>
       <ChoiceGroup
-        label={t('bodyMap.picker.area')}
-        choices={AREAS.map((value) => ({ value, label: wordingFor(state, `bodyMap.picker.areas.${value}`) }))}
-        value={area}
-        onChange={setArea}
+        label={wordingFor(state, 'bodyMap.picker.onBreast')}
+        choices={choicesOf(ON_BREAST)}
+        value={region}
+        onChange={choose}
       />
-      {area === 'clock' && (
-        <>
-          <ChoiceGroup
-            label={t('bodyMap.picker.hour')}
-            hint={t('bodyMap.picker.hourHint')}
-            choices={HOURS.map((value) => ({ value, label: String(value) }))}
-            value={hour}
-            onChange={setHour}
-          />
-          <ChoiceGroup
-            label={t('bodyMap.picker.distance')}
-            choices={DISTANCES.map((value) => ({
-              value,
-              label: wordingFor(state, `bodyMap.picker.distances.${value}`),
-            }))}
-            value={distance}
-            onChange={setDistance}
-          />
-        </>
+      <ChoiceGroup label={t('bodyMap.picker.around')} choices={choicesOf(AROUND)} value={region} onChange={choose} />
+      {region && isQuadrant(region) && (
+        <ChoiceGroup
+          label={t('bodyMap.picker.distance')}
+          choices={DISTANCES.map((value) => ({ value, label: wordingFor(state, `bodyMap.picker.distances.${value}`) }))}
+          value={distance}
+          onChange={(chosen) => setPoint(pointIn(side, region, chosen))}
+        />
       )}
-      <AppText variant="secondary" color="muted" centered aria-live="polite">
-        {point ? markInWords({ side, ...point }, state) : t('bodyMap.picker.incomplete')}
-      </AppText>
       <Column>
         <Button
           icon="location"

@@ -1,100 +1,74 @@
-/** The body map's drawing, as plain data for the app and the clinician's summary. */
-import { MAP_GEOMETRY } from '../../rules/check/mapGeometry';
-import type { Side, SideState } from '../../rules/types';
+/**
+ * Her right side as someone facing her sees it, with the arm raised. A stored point (x, y) of that side lies at
+ * (x * UNITS, y * UNITS), and every other view is a mirror image of this one.
+ */
+import { MAP_GEOMETRY, type SideState } from '@/rules';
 
-/** The side of the square viewBox. A mark at (x, y) is drawn at (x * FIGURE_SIZE, y * FIGURE_SIZE). */
-export const FIGURE_SIZE = 1000;
+import { circle, flippedAbout, type Stroke } from './drawing';
 
-export interface FigurePath {
-  d: string;
-  /** `body` is filled and not stroked. The rest are stroked and not filled, each fainter than the last. */
-  kind: 'body' | 'outline' | 'detail' | 'guide';
-}
+export const UNITS = 1000;
 
-/** Stroke widths that suit the drawing, in its own units. */
-export const FIGURE_STROKES = { outline: 7, detail: 5, guide: 2.5 } as const;
+const { nipple, breastboneX } = MAP_GEOMETRY.right;
+export const MIDLINE = breastboneX * UNITS;
+const aroundNipple = (radius: number): string => circle(nipple.x * UNITS, nipple.y * UNITS, radius);
 
-export interface FigureLabel {
-  name: 'armpit' | 'collarbone' | 'breastbone';
-  x: number;
-  /** The text's baseline. */
-  y: number;
-  anchor: 'start' | 'middle' | 'end';
-}
-
-// Her right side, in absolute `x,y` pairs so that the left is its mirror image.
-const NECK_AND_SHOULDER =
-  '776,0 C774,40 756,62 708,78 C636,102 540,118 462,118 C404,118 366,96 296,96 C240,96 196,102 140,92 C90,82 44,70 0,56';
-const UNDER_ARM = '0,286 C50,300 104,312 142,340 C186,374 206,430 228,490';
-const WAIST = 'C330,850 340,930 346,1000';
-const FLANK = `C254,562 294,664 316,774 ${WAIST}`;
-const FLANK_ROUND_BREAST = 'C240,524 254,560 271,596 C266,670 282,728 316,774';
+const NECK_TO_ELBOW =
+  '750,-200 C758,-130 760,-60 742,-18 C720,32 610,58 512,70 C470,62 446,22 384,4 C326,-12 274,-14 212,-46 C140,-84 70,-128 -20,-172';
+const UNDER_ARM = '-20,206 C40,246 112,284 156,348 C190,398 206,458 232,520';
+const WAIST = 'C334,856 348,930 350,1020';
+const FLAT_FLANK = `C264,598 300,690 318,784 ${WAIST}`;
+const BREAST_SIDE = 'C242,544 252,566 262,586 C256,664 278,732 318,784';
 const BREAST =
-  'M306,456 C286,500 274,548 271,596 C266,670 282,728 316,774 C366,850 452,900 550,900 C672,900 776,822 814,712';
-const CHEST_FOLD = 'M150,226 C236,246 300,306 314,384';
-const ARMPIT_CREASES = 'M178,304 C208,318 230,344 240,378';
-const COLLARBONES = 'M452,166 C530,150 600,168 680,182 C750,194 810,190 868,206 M972,206 C982,203 992,201 1000,199';
-const THROAT = 'M818,64 C836,108 856,144 880,172 M892,204 C904,226 936,226 948,204 M960,172 C974,156 988,134 1000,112';
-const SCAR = 'M346,548 C450,616 620,648 776,630';
+  'M310,440 C284,484 266,534 262,586 C256,664 278,732 318,784 C372,856 456,900 550,900 C680,900 792,822 826,696';
+const UNDER_BREAST =
+  'M318,784 C372,856 456,900 550,900 C680,900 792,822 826,696 C812,846 696,940 556,940 C466,940 384,904 332,846 Z';
+const ARMPIT_HOLLOW =
+  'M128,196 C226,226 300,310 310,440 C290,474 276,508 268,546 C232,478 224,408 198,340 C180,292 160,240 128,196 Z';
+const CHEST_FOLD = 'M128,196 C210,221 275,284 300,380';
+const SHOULDER_CREASE = 'M512,70 C488,78 466,94 452,116';
+const COLLARBONE = 'M506,146 C570,136 630,156 700,168 C764,179 822,174 866,196';
+const THROAT = 'M812,-10 C826,56 848,112 878,156 M896,196 C902,208 910,213 920,213';
+const JAW = 'M730,-200 C770,-130 850,-76 920,-76';
+const UNDER_JAW = 'M754,-164 C796,-112 862,-76 920,-76 L920,-22 C860,-22 800,-58 757,-110 Z';
+const SCAR = 'M352,552 C456,612 620,644 776,632';
 
-function circle(x: number, y: number, radius: number): string {
-  const pull = radius * 0.5523;
-  const quarters = [
-    [x + pull, y - radius, x + radius, y - pull, x + radius, y],
-    [x + radius, y + pull, x + pull, y + radius, x, y + radius],
-    [x - pull, y + radius, x - radius, y + pull, x - radius, y],
-    [x - radius, y - pull, x - pull, y - radius, x, y - radius],
-  ].map((curve) => `C${curve.map((value, index) => `${Math.round(value)}${index % 2 ? ' ' : ','}`).join('')}`);
-  return `M${x},${y - radius} ${quarters.join('')}Z`;
-}
+const flankOf = (state: SideState): string =>
+  `${UNDER_ARM} ${state === 'flat' ? FLAT_FLANK : `${BREAST_SIDE} ${WAIST}`}`;
 
-const { nipple, breastRadius, breastboneX } = MAP_GEOMETRY.right;
-const toUnits = (share: number): number => Math.round(share * FIGURE_SIZE);
-const CENTRE = { x: toUnits(nipple.x), y: toUnits(nipple.y) };
-const RADIUS = toUnits(breastRadius);
+/** This side of her body, as far across as `innerEdge`. */
+export const silhouette = (state: SideState, innerEdge: number): string =>
+  `M${innerEdge},1020 L${innerEdge},-200 L${NECK_TO_ELBOW} L${flankOf(state)} Z`;
 
-function clockGuides(): string {
-  const ticks = Array.from({ length: 12 }, (_, hour) => {
-    const angle = (hour * Math.PI) / 6;
-    const at = (distance: number): string =>
-      `${Math.round(CENTRE.x + distance * Math.sin(angle))},${Math.round(CENTRE.y - distance * Math.cos(angle))}`;
-    return `M${at(RADIUS - (hour % 3 === 0 ? 48 : 24))} L${at(RADIUS)}`;
-  });
-  return `${circle(CENTRE.x, CENTRE.y, RADIUS)} ${ticks.join(' ')}`;
-}
+const outline = (d: string): Stroke => ({ d, stroke: 'figureLine', width: 8 });
+const detail = (d: string): Stroke => ({ d, stroke: 'figureLine', width: 7, opacity: 0.6 });
+const shade = (d: string): Stroke => ({ d, fill: 'figureShade' });
 
-function rightSide(state: SideState): FigurePath[] {
-  const flat = state === 'flat';
-  const lowerEdge = `${UNDER_ARM} ${flat ? FLANK : `${FLANK_ROUND_BREAST} ${WAIST}`}`;
-  const areola = circle(CENTRE.x, CENTRE.y, 56);
-  const centre = {
-    natural: `${areola} ${circle(CENTRE.x, CENTRE.y, 16)}`,
-    // A reconstructed breast may have no nipple, so only its place is shown.
-    reconstructed: areola,
-    flat: SCAR,
-  }[state];
-  return [
-    { kind: 'body', d: `M1000,1000 L1000,0 L${NECK_AND_SHOULDER} L${lowerEdge} Z` },
-    { kind: 'guide', d: `${clockGuides()} M${toUnits(breastboneX)},260 L${toUnits(breastboneX)},856` },
-    { kind: 'detail', d: `${THROAT} ${COLLARBONES} ${CHEST_FOLD} ${ARMPIT_CREASES} ${centre}` },
-    { kind: 'outline', d: `M${NECK_AND_SHOULDER} M${lowerEdge}${flat ? '' : ` ${BREAST}`}` },
-  ];
-}
+const CHESTS: Record<SideState, Stroke[]> = {
+  natural: [
+    shade(`${UNDER_BREAST} ${aroundNipple(54)}`),
+    outline(BREAST),
+    { ...detail(aroundNipple(54)), width: 4 },
+    { d: aroundNipple(15), fill: 'figureLine', opacity: 0.8 },
+  ],
+  // It may have no nipple, so only the place of one is shown.
+  reconstructed: [shade(UNDER_BREAST), outline(BREAST), { ...detail(aroundNipple(48)), dash: '1 19' }],
+  flat: [{ d: SCAR, stroke: 'figureShade', width: 26 }, detail(SCAR)],
+};
 
-/** One side of the chest as someone facing her sees it, in drawing order. */
-export function figurePaths(side: Side, state: SideState): FigurePath[] {
-  const paths = rightSide(state);
-  if (side === 'right') return paths;
-  return paths.map(({ d, kind }) => ({ kind, d: d.replace(/\d+(?=,)/g, (x) => `${FIGURE_SIZE - Number(x)}`) }));
-}
+const half = (state: SideState): Stroke[] => [
+  // A little past the midline, so that no seam shows between the halves.
+  { d: silhouette(state, MIDLINE + 2), fill: 'figure' },
+  shade(`${ARMPIT_HOLLOW} ${UNDER_JAW}`),
+  detail(`${THROAT} ${COLLARBONE} ${SHOULDER_CREASE} ${CHEST_FOLD}`),
+  ...CHESTS[state],
+  outline(`M${NECK_TO_ELBOW} M${flankOf(state)}`),
+  { d: `${JAW} L${MIDLINE},-200 Z`, fill: 'figure' },
+  outline(JAW),
+];
 
-/** Where each landmark's name fits, for text up to about 42 units high. */
-export function figureLabels(side: Side): FigureLabel[] {
-  const right = side === 'right';
-  const across = (x: number): number => (right ? x : FIGURE_SIZE - x);
-  return [
-    { name: 'armpit', x: across(24), y: 452, anchor: right ? 'start' : 'end' },
-    { name: 'collarbone', x: across(640), y: 252, anchor: 'middle' },
-    { name: 'breastbone', x: across(984), y: 916, anchor: right ? 'end' : 'start' },
-  ];
-}
+/** Her whole chest, with the other side veiled. */
+export const torso = (state: SideState, otherState: SideState): Stroke[] => [
+  ...flippedAbout(MIDLINE, half(otherState)),
+  ...half(state),
+  { d: `M${MIDLINE},-200 h${UNITS} v1220 h${-UNITS} Z`, fill: 'figureGround', opacity: 0.6 },
+];

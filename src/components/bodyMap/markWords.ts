@@ -3,17 +3,27 @@ import type { ParseKeys } from 'i18next';
 import { t } from '@/i18n';
 import { describeMark, type Lesion, type SideState } from '@/rules';
 
+type Place = Pick<Lesion, 'side' | 'x' | 'y'>;
+
 /** The key's `_reconstructed` or `_flat` wording where it has one, and otherwise its plain wording. */
 export function wordingFor(state: SideState, key: ParseKeys): string {
   return t([`${key}_${state}` as ParseKeys, key]);
 }
 
-/** Such as "Right side, 10 o’clock, upper outer quadrant, midway out". */
-export function markInWords(lesion: Pick<Lesion, 'side' | 'x' | 'y'>, state: SideState = 'natural'): string {
-  const { side, hour, quadrant, distance, landmark } = describeMark(lesion);
-  // At the centre of the clock there is no hour to give.
-  const bearing = landmark === 'nipple' ? [] : [t('bodyMap.hour', { hour }), t(`bodyMap.quadrants.${quadrant}`)];
-  return [t(`bodyMap.side.${side}`), ...bearing, wordingFor(state, `bodyMap.places.${landmark ?? distance}`)].join(
-    ', ',
-  );
+/** Such as "Upper, toward the armpit". */
+export function placeInWords(mark: Place, state: SideState = 'natural'): string {
+  const { landmark, quadrant } = describeMark(mark);
+  return wordingFor(state, `bodyMap.places.${landmark ?? quadrant}`);
+}
+
+/** Such as "Right side, upper, toward the armpit". */
+export const markInWords = (mark: Place, state?: SideState): string =>
+  `${t(`bodyMap.side.${mark.side}`)}, ${placeInWords(mark, state).toLowerCase()}`;
+
+/** Such as "Right side, 10 o’clock, upper outer quadrant, midway out". Only the breast itself has a clock. */
+export function markForClinician(mark: Place, state: SideState = 'natural'): string {
+  const { side, hour, quadrant, distance, landmark } = describeMark(mark);
+  const bearing = landmark ? [] : [t('bodyMap.clinical.hour', { hour }), t(`bodyMap.clinical.${quadrant}`)];
+  const place = wordingFor(state, `bodyMap.clinical.${landmark ?? distance}`);
+  return [t(`bodyMap.side.${side}`), ...bearing, place].join(', ');
 }

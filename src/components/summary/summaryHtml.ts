@@ -1,9 +1,9 @@
+import { mapMarkup } from '@/components/bodyMap/mapMarkup';
 import { t } from '@/i18n';
 import { PAGE_MARGIN } from '@/platform/page';
 import { palettes } from '@/theme';
 
 import type { Cell, Summary, SummarySection, Table } from './content';
-import { mapMarkup } from './mapMarkup';
 import { markup, type Markup } from './markup';
 
 const { text, muted, outline, border, background, card } = palettes.light;
@@ -39,13 +39,6 @@ const STYLE = markup`
   footer { margin-top: 8pt; padding-top: 3pt; border-top: 0.5pt solid ${outline}; }
   .maps { display: flex; flex: 0 0 45%; align-items: center; gap: 4pt; padding-top: 8pt; }
   figure { flex: 1; text-align: center; font-weight: bold; }
-  svg { display: block; width: 100%; border: 0.5pt solid ${border}; font-size: 50px; font-weight: normal; fill: ${muted}; }
-  path { fill: none; stroke: ${outline}; stroke-linecap: round; }
-  path.body { fill: ${background}; }
-  path.outline { stroke: ${text}; }
-  .gone { fill: none; stroke: ${text}; stroke-width: 8; stroke-dasharray: 16 14; }
-  .mark circle { fill: ${text}; stroke: ${card}; stroke-width: 6; }
-  .mark text { fill: ${card}; font-size: 74px; font-weight: bold; text-anchor: middle; }
 `;
 
 const weighted = ({ text: words, strong }: Cell): Markup => (strong ? markup`<b>${words}</b>` : markup`${words}`);

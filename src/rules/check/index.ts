@@ -13,7 +13,7 @@ export {
 } from './draft';
 export { completeDraft, stepIsComplete, unansweredQuestions, type RequiredQuestion } from './draftCompletion';
 export * from './mapGeometry';
-export { describeMark, landmarkPoint, pointAt } from './markPosition';
+export * from './markPosition';
 export { readSize } from './markSize';
 export { advisoryLevel, answerAdvisories, findingKey, findingOf, reasonsFor, recommend } from './recommendation';
 export { baselineResetNeedsWarning, readReport, standingOf } from './report';
