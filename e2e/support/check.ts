@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { check as words } from '../../src/i18n/en/check';
 import { common } from '../../src/i18n/en/common';
 import { pointAt, SIDES, type CheckStep, type MarkOutcome, type SideAnswers, type Side } from '../../src/rules';
+import { tapMap } from './map';
 
 /** From 0 to 1 across the figure, as `pointAt` gives it. */
 export interface MarkAnswer {
@@ -64,12 +65,6 @@ export async function answerQuestions(page: Page, replies: SideReplies = {}, ear
   await choice(question(page, 'lesionsReported'), String(count)).click();
 }
 
-export async function tapMap(page: Page, { x, y }: MarkAnswer): Promise<void> {
-  const map = page.getByTestId('body-map');
-  const { width } = (await map.boundingBox())!;
-  await map.click({ position: { x: x * width, y: y * width } });
-}
-
 /** Places marks until the counter shows none remaining, and stays on the map. */
 export async function placeMarks(page: Page, side: Side, marks: MarkAnswer[] = []): Promise<void> {
   const cards = page.getByTestId(/^mark-card-/);
@@ -78,7 +73,7 @@ export async function placeMarks(page: Page, side: Side, marks: MarkAnswer[] = [
   for (let index = 0; index < remaining; index++) {
     const number = carried + index + 1;
     const mark: MarkAnswer = marks[index] ?? pointAt(side, 2 * number, 'near_edge');
-    await tapMap(page, mark);
+    await tapMap(page, side, mark);
     await expect(cards).toHaveCount(number);
     if (mark.size) await page.getByLabel(`Size of mark ${number}`).fill(mark.size);
     if (mark.firstNoticed) await page.getByLabel(`Mark ${number} first noticed`).fill(mark.firstNoticed);

@@ -49,18 +49,19 @@ const CURVE_PIECES = 12;
 /** The corners along a path of absolute M, L and C commands. */
 function cornersOf(path: string): Corner[] {
   const corners: Corner[] = [];
-  for (const [, command, numbers] of path.matchAll(/([MLC])([^MLCZ]+)/g)) {
+  for (const [, command, numbers = ''] of path.matchAll(/([MLC])([^MLCZ]+)/g)) {
     const pairs = numbers.trim().split(' ');
     const points = pairs.map((pair) => pair.split(',').map(Number) as Corner);
     if (command !== 'C') {
       corners.push(...points);
       continue;
     }
-    const pulls = [corners[corners.length - 1], ...points];
+    const pulls = [...corners.slice(-1), ...points];
     for (let piece = 1; piece <= CURVE_PIECES; piece++) {
       const [on, left] = [piece / CURVE_PIECES, 1 - piece / CURVE_PIECES];
       const weights = [left ** 3, 3 * left ** 2 * on, 3 * left * on ** 2, on ** 3];
-      const along = (axis: 0 | 1): number => pulls.reduce((sum, pull, index) => sum + pull[axis] * weights[index], 0);
+      const along = (axis: 0 | 1): number =>
+        pulls.reduce((sum, pull, index) => sum + pull[axis] * (weights[index] ?? 0), 0);
       corners.push([along(0), along(1)]);
     }
   }
@@ -71,7 +72,7 @@ function cornersOf(path: string): Corner[] {
 export function surrounds(path: string, x: number, y: number): boolean {
   const corners = cornersOf(path);
   const crossed = corners.filter(([fromX, fromY], index) => {
-    const [toX, toY] = corners[(index + 1) % corners.length];
+    const [toX, toY] = corners.at(index - 1) ?? [fromX, fromY];
     return fromY > y !== toY > y && x < fromX + ((y - fromY) / (toY - fromY)) * (toX - fromX);
   });
   return crossed.length % 2 === 1;

@@ -33,6 +33,7 @@ export function CropButtons({ photo, square, onChange }: CropProps): ReactElemen
         <IconButton
           key={name}
           icon={icon}
+          repeatable
           label={t(`profile.picture.nudges.${name}`)}
           disabled={isSame(apply(photo, square), square)}
           onPress={() => onChange((now) => apply(photo, now))}

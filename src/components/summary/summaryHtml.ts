@@ -6,7 +6,7 @@ import { palettes } from '@/theme';
 import type { Cell, Summary, SummarySection, Table } from './content';
 import { markup, type Markup } from './markup';
 
-const { text, muted, outline, border, background, card } = palettes.light;
+const { text, muted, outline, border } = palettes.light;
 
 // Ink only, so that a monochrome printer or a fax loses nothing.
 const STYLE = markup`

@@ -12,6 +12,7 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   disabled?: boolean;
+  repeatable?: boolean;
 }
 
 export function IconButton({ icon, color = 'primary', ...props }: IconButtonProps): ReactElement {

@@ -14,11 +14,11 @@ interface Turn {
 export function Pager({ back, forward, children }: { back: Turn; forward: Turn; children: ReactNode }): ReactElement {
   return (
     <Row gap="xs">
-      <IconButton icon="chevron-back" {...back} />
+      <IconButton icon="chevron-back" repeatable {...back} />
       <View aria-live="polite" style={styles.caption}>
         {children}
       </View>
-      <IconButton icon="chevron-forward" {...forward} />
+      <IconButton icon="chevron-forward" repeatable {...forward} />
     </Row>
   );
 }

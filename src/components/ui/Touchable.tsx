@@ -1,24 +1,36 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spaceKeyProps } from '@/platform/spaceKey';
 import { TOUCH_TARGET } from '@/theme';
 
+import { acceptTap, tapOf } from './doubleTap';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'role'> {
   role?: 'button' | 'link' | 'radio' | 'checkbox' | 'switch' | 'tab';
   label: string;
   onPress: () => void;
+  /** Quick taps all count, as on an arrow that turns pages. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a role, a label, a full-size target and a pressed look. */
-export function Touchable({ role = 'button', label, onPress, style, ...props }: TouchableProps): ReactElement {
+/** The base of every control: a role, a label, a full-size target, a pressed look, and one press for a double tap. */
+export function Touchable({
+  role = 'button',
+  label,
+  onPress,
+  repeatable,
+  style,
+  ...props
+}: TouchableProps): ReactElement {
+  const id = useId();
   const needsSpaceKey = role !== 'button' && role !== 'link' && !props.disabled;
   return (
     <Pressable
       role={role}
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={(event) => acceptTap(tapOf(event), repeatable ? id : undefined) && onPress()}
       {...(needsSpaceKey && spaceKeyProps(onPress))}
       {...props}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

@@ -2,44 +2,78 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
-import { CONTENT_WIDTH, space } from '@/theme';
+import { CONTENT_WIDTH, radius, space, TOUCH_TARGET, useColors } from '@/theme';
 
-import type { IconName } from './Icon';
-import { Notice } from './Notice';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
 import { useAnnouncement } from './useAnnouncement';
 
 const SHOWN_MS = 5000;
+const SHOWN_WITH_ACTION_MS = 12_000;
 
-const useToast = create<{ text: string; icon?: IconName } | null>(() => null);
+interface Toast {
+  text: string;
+  icon: IconName;
+  action?: Pick<ButtonProps, 'label' | 'onPress'>;
+}
 
-/** A brief confirmation that follows her to the next screen and is read out. Errors stay on screen, in an ErrorNotice. */
-export function showToast(text: string, icon?: IconName): void {
-  const toast = { text, icon };
+const useToast = create<Toast | null>(() => null);
+
+/**
+ * A brief confirmation that follows her to the next screen and is read out, with an action such as Undo.
+ * Errors stay on screen, in an ErrorNotice.
+ */
+export function showToast(text: string, icon: IconName = 'checkmark-circle', action?: Toast['action']): void {
+  const toast = { text, icon, action };
   useToast.setState(toast, true);
-  setTimeout(() => useToast.getState() === toast && hideToast(), SHOWN_MS);
+  setTimeout(() => useToast.getState() === toast && hideToast(), action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
 }
 
 export const hideToast = (): void => useToast.setState(null, true);
 
+function ToastBar({ text, icon, action }: Toast): ReactElement {
+  const colors = useColors();
+
+  function act(): void {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <Row style={[styles.bar, { backgroundColor: colors.successTint, borderColor: colors.success }]}>
+      <Icon name={icon} color="success" />
+      <AppText variant="secondary" style={styles.text}>
+        {text}
+      </AppText>
+      {action && <Button variant="plain" tone="success" label={action.label} onPress={act} />}
+    </Row>
+  );
+}
+
+/** Takes a row of its own under the screen's content, so that it covers nothing. */
 export function ToastHost(): ReactElement {
   const toast = useToast();
   useAnnouncement(toast?.text);
 
   return (
     <View role="status" aria-live="polite" style={styles.host}>
-      {toast && <Notice tone="success" {...toast} />}
+      {toast && <ToastBar {...toast} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: {
-    position: 'absolute',
-    bottom: space.md,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
-    paddingHorizontal: space.md,
-    pointerEvents: 'none',
+  host: { alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTH },
+  bar: {
+    minHeight: TOUCH_TARGET,
+    marginHorizontal: space.md,
+    marginVertical: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
   },
+  text: { flex: 1, paddingVertical: space.sm },
 });
