@@ -22,7 +22,6 @@ test('a newcomer signs up and does a check, which outlasts a restart of app and 
   const printedCode = () => /newcomer@example\.com.*(\d{6})$/m.exec(server.output())?.[1];
   await page.goto('/');
   await button(page, 'Continue').click();
-  await button(page, 'Create an account').click();
   await enterCredentials(page, account, 'Sign up');
   await expect.poll(printedCode).toBeTruthy();
   await page.getByRole('textbox', { name: 'Code' }).fill(printedCode()!);
@@ -46,6 +45,7 @@ test('a newcomer signs up and does a check, which outlasts a restart of app and 
     const second = await newDevice();
     await second.goto('/');
     await button(second, 'Continue').click();
+    await button(second, 'Sign in').click();
     await enterCredentials(second, account);
     await second.getByTestId('check-card').click();
     await expect(second.getByText('soft and even')).toBeVisible();

@@ -15,7 +15,10 @@ export default function SignUpScreen(): ReactElement {
       <Brand withTagline />
       <PageTitle title={t('auth.signup.title')} />
       <CredentialsForm step="signup" />
-      <Button variant="plain" label={t('auth.signup.other')} onPress={() => router.dismissTo('/sign-in')} />
+      <AppText variant="secondary" color="muted" centered>
+        {t('auth.signup.other')}
+      </AppText>
+      <Button variant="outlined" label={t('auth.signin.title')} onPress={() => router.dismissTo('/sign-in')} />
       <AppText variant="caption" color="muted" centered>
         {t('common.notDiagnosis')}
       </AppText>

@@ -6,7 +6,7 @@ import { missingProfileFields, type AuthAnswer } from '@/rules';
 import { requestDeletion } from '@/sync/deletion';
 import { unsentWork } from '@/sync/synchronize';
 
-import { loadAppMeta } from './appMeta';
+import { loadAppMeta, updateAppMeta } from './appMeta';
 import { saveDraft, useDraft } from './draft';
 import { keepOpenForm } from './interruptedForm';
 import { currentLink, memberLink, useMember, type MemberLink } from './member';
@@ -99,6 +99,7 @@ async function adopt(email: string, { token, verified, userId }: AuthAnswer, jus
   const session: Session = verified
     ? { token, email, verified, userId }
     : { token, email, verified: false, codeSentAt: Date.now() };
+  if (verified) await updateAppMeta({ isNewInstall: false });
   await writeSession(session);
   await enter(session, justVerified);
 }

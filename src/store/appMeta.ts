@@ -7,6 +7,8 @@ interface AppMeta {
   lastSeenVersion: string | null;
   streak: number;
   lastCheckMonth: LocalMonth | null;
+  /** Nobody has been signed in here yet. */
+  isNewInstall?: boolean;
 }
 
 const NAME = 'app-meta';
@@ -24,5 +26,5 @@ export async function loadAppMeta(onFirstRun: () => Promise<void>): Promise<void
   const stored = await readPreference<AppMeta>(NAME);
   if (stored) return useAppMeta.setState({ ...FIRST_RUN, ...stored });
   await onFirstRun();
-  await updateAppMeta(FIRST_RUN);
+  await updateAppMeta({ ...FIRST_RUN, isNewInstall: true });
 }

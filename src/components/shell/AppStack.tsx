@@ -7,13 +7,18 @@ import { dismissQuestion } from '@/components/ui/ask';
 import { hideToast } from '@/components/ui/toast';
 import { useReducedMotion } from '@/components/ui/useReducedMotion';
 import { useAccount } from '@/store/account';
+import { useAppMeta } from '@/store/appMeta';
 import { palettes, useColors } from '@/theme';
 
 /** Full screen rather than a sheet, so that a swipe cannot drop a form and the keyboard's offset holds. */
 const MODAL = { presentation: 'fullScreenModal', gestureEnabled: false } as const;
 
+/** The app opens on the first. */
+const DOORS = { known: ['sign-in', 'sign-up', 'recover'], new: ['sign-up', 'sign-in', 'recover'] };
+
 export function AppStack(): ReactElement {
   const stage = useAccount((account) => account.stage);
+  const doors = useAppMeta((meta) => (meta.isNewInstall ? DOORS.new : DOORS.known));
   const colors = useColors();
   const reducedMotion = useReducedMotion();
 
@@ -50,9 +55,9 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="education" />
         </Stack.Protected>
         <Stack.Protected guard={stage === 'signedOut'}>
-          <Stack.Screen name="(auth)/sign-in" />
-          <Stack.Screen name="(auth)/sign-up" />
-          <Stack.Screen name="(auth)/recover" />
+          {doors.map((door) => (
+            <Stack.Screen key={door} name={`(auth)/${door}`} />
+          ))}
         </Stack.Protected>
         <Stack.Protected guard={stage === 'unverified'}>
           <Stack.Screen name="(auth)/confirm-code" />

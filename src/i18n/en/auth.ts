@@ -6,7 +6,7 @@ export const auth = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   signin: { title: 'Sign in', submit: 'Sign in', other: 'Create an account' },
-  signup: { title: 'Create an account', submit: 'Sign up', other: 'I already have an account' },
+  signup: { title: 'Create an account', submit: 'Sign up', other: 'Already have an account?' },
   needsConnection: 'This needs a connection.',
   notices: {
     expired: 'Your session has ended. Sign in again; nothing on this phone is lost.',
