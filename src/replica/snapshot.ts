@@ -3,6 +3,7 @@ import type { PendingRow, RecordAddress, RecordRow } from '@/db/records';
 import {
   DEFAULT_PROFILE,
   HEALTH_KINDS,
+  inForce,
   noRecords,
   RECORD_KINDS,
   type HealthHistory,
@@ -20,6 +21,7 @@ export interface Snapshot {
   records: RecordLists;
   pending: ReadonlyMap<string, PendingRow>;
   documents: Documents;
+  /** The records that stand, with her withdrawals and corrections applied. */
   history: HealthHistory;
 }
 
@@ -48,14 +50,14 @@ function historyOf(records: RecordLists, documents: Documents, before?: Snapshot
   const sameProfile =
     before?.documents.member === documents.member && before.documents.profileEdits === documents.profileEdits;
   const lists = Object.fromEntries(HEALTH_KINDS.map((kind) => [kind, records[kind]])) as Omit<HealthHistory, 'profile'>;
-  const history: HealthHistory = {
+  const history: HealthHistory = inForce({
     ...lists,
     profile: sameProfile ? before.history.profile : profileOf(documents),
     cycleLogs:
       before?.records.cycleLogs === records.cycleLogs
         ? before.history.cycleLogs
         : records.cycleLogs.filter((log) => !log.deleted),
-  };
+  });
   const parts = Object.keys(history) as (keyof HealthHistory)[];
   return before && parts.every((part) => history[part] === before.history[part]) ? before.history : history;
 }

@@ -1,25 +1,17 @@
-/** What a check is compared with: the baseline and the check before it. */
+/** The check that her scales are compared with. */
 import { cachedOn } from '../lookup';
+import { checkById } from './order';
 import type { BaselineReset, BaselineSnapshot, SelfCheck } from './types';
 import type { HealthHistory, Instant } from '../types';
 
-export type CheckHistory = Pick<HealthHistory, 'checks' | 'baselineResets'>;
+export { checkBefore, checkById } from './order';
 
-const positions = cachedOn((checks: SelfCheck[]) => new Map(checks.map((check, index) => [check.id, index])));
+export type CheckHistory = Pick<HealthHistory, 'checks' | 'baselineResets'>;
 
 // The id settles a tie, so that every phone picks the same reset.
 const newestFirst = cachedOn((resets: BaselineReset[]) =>
   [...resets].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt) || (a.id < b.id ? 1 : -1)),
 );
-
-export function checkById(checks: SelfCheck[], id: string): SelfCheck | null {
-  return checks[positions(checks).get(id) ?? -1] ?? null;
-}
-
-/** A check that the list does not hold yet follows its last one. */
-export function checkBefore(checks: SelfCheck[], id: string): SelfCheck | null {
-  return checks[(positions(checks).get(id) ?? checks.length) - 1] ?? null;
-}
 
 function baselineAt({ checks, baselineResets }: CheckHistory, moment?: Instant): SelfCheck | null {
   for (const reset of newestFirst(baselineResets)) {

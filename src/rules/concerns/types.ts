@@ -1,4 +1,4 @@
-import type { BaselineSnapshot, Lesion, Recommendation, Scale, ScaleSymptom, SelfCheck } from '../check/types';
+import type { BaselineSnapshot, Fluid, Lesion, LumpFeel, MarkOutcome, Recommendation, ReportedSign, Scale, ScaleSymptom, SelfCheck, SizeComparison } from '../check/types';
 import type { CycleReading, CyclicalHint, LogSummary } from '../cycle/types';
 import type { Instant, LocalDate, Side } from '../types';
 
@@ -71,6 +71,81 @@ export interface Withdrawal {
   id: string;
   recordId: string;
   createdAt: Instant;
+}
+
+/** The advisories from day logs that call for a clinician. */
+export const EPISODE_KINDS = ['lasting_pain', 'bleeding_after_menopause', 'bleeding_in_pregnancy'] as const;
+export type EpisodeKind = (typeof EPISODE_KINDS)[number];
+
+export type ConcernKind = ReportedSign | ScaleSymptom | EpisodeKind;
+
+export const CONCERN_STATES = ['act', 'waiting', 'examined', 'closed'] as const;
+export type ConcernState = (typeof CONCERN_STATES)[number];
+
+/** Enough to call a concern by what it is. */
+export interface ConcernName {
+  kind: ConcernKind;
+  /** Null for a concern from day logs. */
+  side: Side | null;
+  /** A lump's number on its side, which it keeps for good. */
+  number?: number;
+}
+
+/** A size as she gave it on that day. One that an old check copied forward is not one. */
+export interface LumpSize {
+  mm: number;
+  like?: SizeComparison;
+  date: LocalDate;
+}
+
+/** One report of a concern. */
+export interface ConcernSighting {
+  /** The same on every phone. A step covers the sightings whose keys it lists. */
+  key: string;
+  date: LocalDate;
+  source: 'check' | 'draft' | 'noticed' | 'follow_up' | 'log';
+  /** The check, draft, sighting or follow-up; absent for a logged day. */
+  recordId?: string;
+  /** What she said of it beside the time before. */
+  outcome?: Exclude<MarkOutcome, 'gone'>;
+  mark?: Lesion;
+  size?: LumpSize;
+  fluid?: Fluid;
+  /** For a scale: its reading, and why that calls for a clinician. */
+  value?: Scale;
+  why?: ScaleCause[];
+  covered: boolean;
+  quiet: boolean;
+}
+
+export type ScaleCause = 'repeated_pain' | 'severe_symptom' | 'one_sided_swelling' | 'monitor_twice' | 'not_settled';
+
+/** One change that she lives with, from the day she noticed it. Derived, never stored. */
+export interface Concern extends ConcernName {
+  /** The same on every phone, and safe in an address. */
+  id: string;
+  state: ConcernState;
+  level: 'urgent' | 'book';
+  firstNoticed: LocalDate;
+  /** What a step about it lists as its `flagKeys`. */
+  keys: string[];
+  /** Oldest first, and never empty. */
+  sightings: ConcernSighting[];
+  latest: ConcernSighting;
+  /** Oldest first. */
+  steps: ClinicianContact[];
+  /** A lump or sign that was there when she last said. */
+  present: boolean;
+  /** The check in which she last said that it had gone, unless it has come back. */
+  gone: { date: LocalDate; checkId: string } | null;
+  /** The latest of each that she gave. A lump has no mark until she places it, or when its side was full. */
+  mark?: Lesion;
+  size?: LumpSize;
+  feel?: LumpFeel;
+  fluid?: Fluid;
+  /** While waiting: the day from which Home asks how it went, and whether that day has come. */
+  askOn: LocalDate | null;
+  asking: boolean;
 }
 
 export interface RedFlag {

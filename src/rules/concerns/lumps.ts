@@ -1,0 +1,141 @@
+/** Follows each lump from mark to mark. */
+import { everyVersion, parentsFirst, rootOf } from '../check/order';
+import { reportedSigns, type Lesion, type SelfCheck, type Sighting } from '../check/types';
+import { asRecorded, oldestFirst } from '../inForce';
+import { LIMITS } from '../limits';
+import { cachedOn } from '../lookup';
+import type { HealthHistory, Side } from '../types';
+import { interleave } from './occasions';
+import { traceOn, type Occasion, type Trace, type Trail } from './trail';
+
+type MarkHistory = Pick<HealthHistory, 'checks' | 'sightings'>;
+type Answers = Occasion['findings'][number];
+
+const unmarkedId = (keyId: string, side: Side, nth: number): string => `${keyId}-${side}-${nth}`;
+
+/** How many lumps she reported on a side beyond those that she marked. */
+function unmarkedCount(answers: Answers, marks: Lesion[]): number {
+  const toMark = Math.max((answers.lesionsReported ?? 0) - marks.length, 0) + Number(answers.furtherLump ?? false);
+  return toMark || Number(reportedSigns(answers).includes('lump') && marks.every((mark) => mark.continues));
+}
+
+const mentionsLump = (answers: Answers): boolean =>
+  Boolean(answers.newLump || answers.lesionsReported || answers.furtherLump || answers.signs?.includes('lump'));
+
+/** Withdrawn and corrected marks count here, so that they still link a lump's marks and no number is used twice. */
+const registerOf = cachedOn((checks: SelfCheck[]) =>
+  cachedOn((sightings: Sighting[]) => {
+    const records = interleave(everyVersion(checks), [...asRecorded(sightings)].sort(oldestFirst));
+    const marks = new Map<string, Lesion>();
+    for (const { lesions } of records) for (const mark of lesions) marks.set(mark.id, mark);
+
+    const roots = new Map<string, string>();
+    const lumpOf = (mark: Lesion): string => rootOf(mark.continues ?? mark.id, (id) => marks.get(id)?.continues, roots);
+    const numbered: Record<Side, Set<string>> = { right: new Set(), left: new Set() };
+    for (const record of records) {
+      for (const mark of record.lesions) numbered[mark.side].add(lumpOf(mark));
+      if (!('findings' in record) || record.corrects) continue;
+      for (const { side, furtherLump } of record.findings) {
+        if (furtherLump) numbered[side].add(unmarkedId(record.id, side, 0));
+      }
+    }
+    return { marks, lumpOf, numbered };
+  }),
+);
+
+/** The number that her next new lump on that side takes. */
+export function nextLumpNumber({ checks, sightings }: MarkHistory, side: Side): number {
+  return registerOf(checks)(sightings).numbered[side].size + 1;
+}
+
+/**
+ * A step may have been recorded in a draft before the lump was marked. The first release's steps name "a new lump"
+ * and a side's count of marks, not each lump.
+ */
+function aliasesOf({ keyId }: Occasion, { side, newLump }: Answers, position: number, nthNew: number): string[][] {
+  const asNew = newLump && nthNew === 0 ? [`${keyId}:new_lump:${side}`] : [];
+  const least = Math.min(position + 1, LIMITS.lesionsPerSide);
+  const counts = Array.from({ length: LIMITS.lesionsPerSide - least + 1 }, (_, index) => least + index);
+  return [
+    ...counts.map((count) => [`${keyId}:lesions:${side}:${count}`, ...asNew]),
+    ...(nthNew < 0 ? [] : [[`${keyId}:unmarked:${side}:${nthNew}`]]),
+  ];
+}
+
+function markTrace(occasion: Occasion, mark: Lesion, earlier: Lesion | undefined): Trace {
+  const { id, sizeMm, sizeLike, outcome } = mark;
+  // The first release, whose checks name none before them, copied the last size into a mark that had not changed.
+  const copied = occasion.source === 'check' && !occasion.follows && outcome === 'same' && sizeMm === earlier?.sizeMm;
+  return {
+    // A step that knew the lump as unchanged does not cover her saying, in a correction, that it is larger.
+    ...traceOn(occasion, `lump:${id}${outcome === 'changed' ? ':changed' : ''}`),
+    mark,
+    ...(outcome && { outcome }),
+    ...(sizeMm !== null && !copied && { size: { mm: sizeMm, date: occasion.localDate, ...(sizeLike && { like: sizeLike }) } }),
+  };
+}
+
+/** Two phones can each continue one mark, so the marks of a lump are not always a chain. */
+function inOrderOfMarks(traces: Trace[]): Trace[] {
+  const byMark = new Map(traces.map((trace) => [trace.mark?.id, trace]));
+  return parentsFirst(traces, ({ mark }) => {
+    const earlier = mark?.continues && byMark.get(mark.continues);
+    return earlier ? [earlier] : [];
+  });
+}
+
+export function lumpTrails(occasions: Occasion[], { checks, sightings }: MarkHistory): Trail[] {
+  const { marks, lumpOf, numbered } = registerOf(checks)(sightings);
+  const numbers = { right: [...numbered.right], left: [...numbered.left] };
+  const trails = new Map<string, Trail>();
+  const goneMarks = new Map<string, Trail['gone']>();
+  const unmarked = new Set<Trail>();
+
+  const add = (lumpId: string, side: Side, trace: Trace): Trail => {
+    const number = numbers[side].indexOf(lumpId) + 1 || numbers[side].push(lumpId);
+    const trail = trails.get(lumpId) ?? { id: `lump-${lumpId}`, kind: 'lump', side, number, gone: null, traces: [] };
+    trail.traces.push(trace);
+    trails.set(lumpId, trail);
+    return trail;
+  };
+
+  for (const occasion of occasions) {
+    const gone = { date: occasion.localDate, checkId: occasion.id };
+    for (const id of occasion.goneLesionIds ?? []) goneMarks.set(id, gone);
+
+    for (const answers of occasion.findings) {
+      const { side } = answers;
+      // No check can ask about a lump without a mark, so it lasts until one has room to mark it.
+      if (occasion.source === 'check' && (answers.lesionsReported ?? 0) < LIMITS.lesionsPerSide) {
+        for (const trail of unmarked) if (trail.side === side && unmarked.delete(trail)) trail.gone = gone;
+      }
+      if (occasion.lesions.length === 0 && !mentionsLump(answers)) continue;
+
+      const own = occasion.lesions.filter((mark) => mark.side === side);
+      const fresh = own.filter((mark) => !mark.continues);
+      own.forEach((mark, position) => {
+        const aliases = aliasesOf(occasion, answers, position, fresh.indexOf(mark));
+        add(lumpOf(mark), side, { ...markTrace(occasion, mark, marks.get(mark.continues ?? '')), aliases });
+      });
+      for (let nth = 0; nth < unmarkedCount(answers, own); nth++) {
+        const aliases = answers.lesionsReported
+          ? aliasesOf(occasion, answers, own.length + nth, fresh.length + nth)
+          : [[`${occasion.keyId}:new_lump:${side}`]];
+        const trace = { ...traceOn(occasion, `unmarked:${side}:${fresh.length + nth}`), aliases };
+        unmarked.add(add(unmarkedId(occasion.keyId, side, nth), side, trace));
+      }
+    }
+  }
+
+  // If she withdraws the mark that she later called gone, the lump has still gone.
+  const standing = new Set(occasions.flatMap(({ lesions }) => lesions).map((mark) => mark.id));
+  for (const [id, gone] of goneMarks) {
+    const earlier = marks.get(id)?.continues;
+    if (earlier && !standing.has(id)) goneMarks.set(earlier, gone);
+  }
+
+  return [...trails.values()].map((trail) => {
+    const traces = inOrderOfMarks(trail.traces);
+    return { ...trail, traces, gone: trail.gone ?? goneMarks.get(traces.at(-1)?.mark?.id ?? '') ?? null };
+  });
+}

@@ -1,0 +1,103 @@
+/** What her steps make of a concern's sightings. */
+import { isUrgentSign, REPORTED_SIGNS, type ReportedSign } from '../check/types';
+import { addDaysTo } from '../dates';
+import { cachedOn } from '../lookup';
+import type { LocalDate } from '../types';
+import type { Trace, Trail } from './trail';
+import type { ClinicianContact, Concern, ConcernKind, ConcernSighting, ConcernState } from './types';
+
+export const GROWTH_MM = 5;
+const QUIET_DAYS = 28;
+const ASK_AFTER_DAYS = 14;
+
+export const isLumpOrSign = (kind: ConcernKind): kind is ReportedSign => REPORTED_SIGNS.some((sign) => sign === kind);
+
+export const levelOf = (kind: ConcernKind): Concern['level'] =>
+  kind === 'bleeding_in_pregnancy' || (isLumpOrSign(kind) && isUrgentSign(kind)) ? 'urgent' : 'book';
+
+/** A step in one word. A visit with no result recorded has more to come. */
+export function stageOf({ step = 'contacted', result = 'come_back' }: Pick<ClinicianContact, 'step' | 'result'>) {
+  return step === 'seen' ? result : step;
+}
+
+function keepsQuiet(step: ClinicianContact, date: LocalDate, lastCovered: LocalDate): boolean {
+  const stage = stageOf(step);
+  if (stage === 'declined') return false;
+  if (stage === 'nothing_needed' || stage === 'treatment') return true;
+  // A sighting dated before the one that it follows had a wrong clock, so it may be past the date.
+  return date >= addDaysTo(lastCovered, -1) && date <= (step.nextDate ?? addDaysTo(step.date, QUIET_DAYS));
+}
+
+function withQuietOnes(sightings: ConcernSighting[], step: ClinicianContact): ConcernSighting[] {
+  const coveredSize = sightings.findLast(({ covered, size }) => covered && size)?.size;
+  let earlier: ConcernSighting | undefined;
+  let mm = 0;
+  return sightings.map((sighting) => {
+    const { outcome, size, date, covered } = sighting;
+    mm = size?.mm ?? mm;
+    if (covered) earlier = sighting;
+    if (covered || !earlier || (outcome !== 'same' && outcome !== 'smaller')) return sighting;
+    const grown = coveredSize !== undefined && mm - coveredSize.mm >= GROWTH_MM;
+    return { ...sighting, quiet: !grown && keepsQuiet(step, date, earlier.date) };
+  });
+}
+
+export const needsAction = ({ covered, quiet }: ConcernSighting): boolean => !covered && !quiet;
+
+function stateOf(sightings: ConcernSighting[], step: ClinicianContact | undefined, present: boolean): ConcernState {
+  if (!step || sightings.some(needsAction)) return 'act';
+  if (stageOf(step) === 'declined') return 'closed';
+  if (stageOf(step) !== 'nothing_needed') return 'waiting';
+  return present ? 'examined' : 'closed';
+}
+
+const stepsByKey = cachedOn((steps: ClinicianContact[]) => {
+  const byKey = new Map<string, ClinicianContact[]>();
+  for (const step of steps) for (const key of step.flagKeys) byKey.set(key, [...(byKey.get(key) ?? []), step]);
+  return byKey;
+});
+
+const keyGroups = ({ key, aliases = [] }: Trace): string[][] => [[key], ...aliases];
+
+/** `allSteps` run oldest first. A trail with no sighting is no concern. */
+export function concernFrom({ traces, ...trail }: Trail, allSteps: ClinicianContact[], today: LocalDate): Concern[] {
+  const byKey = stepsByKey(allSteps);
+  const own = new Set<ClinicianContact>();
+  const read = traces.map((trace): ConcernSighting => {
+    const { aliases: _aliases, ...sighting } = trace;
+    const listed = keyGroups(trace).filter((group) => group.every((key) => byKey.has(key)));
+    for (const key of listed.flat()) for (const step of byKey.get(key) ?? []) own.add(step);
+    return { ...sighting, covered: listed.length > 0, quiet: false };
+  });
+  const steps = allSteps.filter((step) => own.has(step));
+  const step = steps.at(-1);
+  const sightings = trail.kind === 'lump' && step ? withQuietOnes(read, step) : read;
+  const latest = sightings.at(-1);
+  if (!latest) return [];
+
+  const present = isLumpOrSign(trail.kind) && !trail.gone;
+  const state = stateOf(sightings, step, present);
+  const askOn = state === 'waiting' && step ? addDaysTo(step.nextDate ?? step.date, step.nextDate ? 1 : ASK_AFTER_DAYS) : null;
+  const [first = latest] = sightings;
+  // The day of a later check is left out, since its clock may have been behind.
+  const noticed = sightings.flatMap(({ mark }) => mark?.firstNoticed ?? []);
+  return [
+    {
+      ...trail,
+      state,
+      level: levelOf(trail.kind),
+      firstNoticed: noticed.reduce((a, b) => (b < a ? b : a), first.date),
+      keys: sightings.map(({ key }) => key),
+      sightings,
+      latest,
+      steps,
+      present,
+      mark: latest.mark,
+      size: sightings.findLast(({ size }) => size)?.size,
+      feel: sightings.findLast(({ mark }) => mark?.feel)?.mark?.feel,
+      fluid: sightings.findLast(({ fluid }) => fluid)?.fluid,
+      askOn,
+      asking: askOn !== null && askOn <= today,
+    },
+  ];
+}
