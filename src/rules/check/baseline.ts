@@ -27,9 +27,9 @@ export function currentBaseline(history: CheckHistory): SelfCheck | null {
 }
 
 /** The baseline in force when the check was completed, or now for a draft. Never the check itself. */
-export function baselineFor(check: { id: string; completedAt?: Instant }, history: CheckHistory): SelfCheck | null {
+export function baselineFor(check: { id: string; corrects?: string; completedAt?: Instant }, history: CheckHistory): SelfCheck | null {
   const baseline = baselineAt(history, check.completedAt);
-  return baseline?.id === check.id ? null : baseline;
+  return baseline === checkById(history.checks, check.corrects ?? check.id) ? null : baseline;
 }
 
 export function snapshotOf({ id, localDate, cycleDay, phase, findings }: SelfCheck): BaselineSnapshot {

@@ -18,7 +18,7 @@ import {
 import { SCALE_SYMPTOMS, type SelfCheck } from './types';
 import type { Advisory } from '../concerns/types';
 import { SIDES, type HealthHistory, type LocalDate } from '../types';
-import { verdictOf } from './verdict';
+import { judgementOf } from './judgement';
 
 function changesFrom(baseline: Answered, check: Answered): ScaleChange[] {
   return SIDES.flatMap((side) =>
@@ -41,7 +41,7 @@ function logAdvisoriesFor(check: SelfCheck, history: HealthHistory): Advisory[] 
 
 /** `flags` are her open flags, from `openFlags`. */
 export function readReport(check: SelfCheck, history: HealthHistory, flags: RedFlag[], today: LocalDate): Report {
-  const { baseline, recommendation, reasons, advisories: fromAnswers } = verdictOf(check, history);
+  const { baseline, recommendation, reasons, advisories: fromAnswers } = judgementOf(check, history);
   const fromLogs = logAdvisoriesFor(check, history);
   const advisories = mostPressingFirst([...fromAnswers, ...fromLogs]);
 
@@ -74,7 +74,7 @@ export function readReport(check: SelfCheck, history: HealthHistory, flags: RedF
 
 /** For a tag beside a check, without the cost of a whole report. */
 export function standingOf(check: SelfCheck, history: HealthHistory, flags: RedFlag[]): Standing {
-  const { recommendation, advisories } = verdictOf(check, history);
+  const { recommendation, advisories } = judgementOf(check, history);
   const levels = [...advisories, ...logAdvisoriesFor(check, history)].map(advisoryLevel);
   if (levels.includes('urgent')) return 'urgent';
   if (recommendation === 'see_clinician') return recommendation;
@@ -85,7 +85,7 @@ export function standingOf(check: SelfCheck, history: HealthHistory, flags: RedF
 
 /** Whether making this check her baseline could make a symptom look usual. A scale of 2 or more is an advisory. */
 export function baselineResetNeedsWarning(check: SelfCheck, history: HealthHistory): boolean {
-  const { recommendation, advisories } = verdictOf(check, history);
+  const { recommendation, advisories } = judgementOf(check, history);
   return (
     recommendation !== 'routine' ||
     advisories.length > 0 ||

@@ -1,4 +1,4 @@
-import type { Advisory, Reason } from '../concerns/types';
+import type { Advisory, ConcernThen, Reason } from '../concerns/types';
 import type { CycleProfile, Phase } from '../cycle/types';
 import type { Instant, LocalDate, Side, SideState } from '../types';
 import type { ReportedSign, Scale, Sign } from './questions';
@@ -103,6 +103,10 @@ export interface SelfCheck {
   goneLesionIds?: string[];
   /** The check that this one replaces. It keeps that check's date and earns nothing. */
   corrects?: string;
+  /** The latest checks that her phone had. They, and not the clock, give the order of checks. */
+  follows?: string[];
+  /** Her concerns on its day, so that no later record changes its report. */
+  concerns?: ConcernThen[];
 }
 
 /** What she noticed on one side, outside a check. */

@@ -1,36 +1,68 @@
-import { baselineFor, checkBefore, snapshotOf, type CheckHistory } from './baseline';
-import type { Report } from '../concerns/types';
-import {
-  answerAdvisories,
-  distinctFindings,
-  firmerOf,
-  needsClinician,
-  reasonsFor,
-  recommendationFrom,
-} from './recommendation';
+/** The one verdict of a check: its firmest advice, and what led to it. */
+import { concernsOnItsDay, historyAt } from '../concerns/onItsDay';
+import { levelOf } from '../concerns/state';
+import { CHANGES, type ConcernThen, type Standing } from '../concerns/types';
+import { cycleOfCheck } from '../cycle/cycle';
+import { asRecorded, inForce } from '../inForce';
+import type { HealthHistory } from '../types';
+import { judge, judgementOf, type Judgement } from './judgement';
+import { checkById, idsToFollow } from './order';
 import type { SelfCheck } from './types';
 
-type Verdict = Pick<Report, 'baseline' | 'recommendation' | 'reasons' | 'advisories'>;
+export interface Verdict extends Judgement {
+  standing: Standing;
+  /** Those that call for action first, and among them what is new or changed. */
+  concerns: ConcernThen[];
+}
 
-/**
- * What a check said at completion. Whatever its record lacks is worked out from the checks around it, and
- * its own answers are always read again: the result can be firmer than the record, never softer.
- */
-export function verdictOf(check: SelfCheck, history: CheckHistory): Verdict {
-  const derivedBaseline = check.baseline === undefined ? baselineFor(check, history) : null;
-  const baseline = derivedBaseline ? snapshotOf(derivedBaseline) : (check.baseline ?? null);
-  const previous = checkBefore(history.checks, check.id);
+type Unjudged = Omit<SelfCheck, keyof Judgement | 'isBaseline' | 'follows' | 'concerns'>;
 
-  let reasons = [...(check.reasons ?? []), ...reasonsFor(check, baseline, check.reasons ? null : previous)];
-  // Only pain repeated from a check that is not here can explain this.
-  if (check.recommendation === 'see_clinician' && !reasons.some(needsClinician)) {
-    reasons = reasonsFor(check, baseline, check);
-  }
-  const advisories = answerAdvisories(check, baseline, check.advisories ? null : previous);
-  return {
-    baseline,
-    recommendation: firmerOf(check.recommendation, recommendationFrom(reasons)),
-    reasons: distinctFindings(reasons),
-    advisories: distinctFindings([...(check.advisories ?? []), ...advisories]),
+/** Completes a check, or a correction, with all that its verdict rests on, so that no later record can change it. */
+export function withVerdict(answers: Unjudged, recorded: HealthHistory): SelfCheck {
+  const history = inForce(recorded);
+  const corrected = answers.corrects ? checkById(history.checks, answers.corrects) : null;
+  const judged = judge({ ...answers, baseline: corrected?.baseline }, history);
+  const { baseline } = judged;
+  const cycle = baseline && cycleOfCheck(checkById(history.checks, baseline.id) ?? baseline, history);
+  const check: SelfCheck = {
+    ...answers,
+    ...judged,
+    baseline: baseline && { ...baseline, cycleDay: cycle?.cycleDay ?? null, phase: cycle?.phase ?? null },
+    isBaseline: baseline === null,
+    follows: corrected ? (corrected.follows ?? []) : idsToFollow(history.checks),
   };
+  const withCheck = inForce({ ...history, checks: [...asRecorded(history.checks), check] });
+  return { ...check, concerns: concernsOnItsDay(check, withCheck, !corrected) };
+}
+
+function standingFrom({ recommendation }: Judgement, concerns: ConcernThen[]): Standing {
+  const pressing = concerns.filter(({ act }) => act);
+  if (pressing.some(({ kind }) => levelOf(kind) === 'urgent')) return 'urgent';
+  const reported = concerns.filter(({ change }) => change);
+  const onlyQuietLumps = reported.length > 0 && reported.every(({ act }) => !act);
+  if (recommendation === 'see_clinician' && !onlyQuietLumps) return recommendation;
+  if (pressing.length > 0) return pressing.some(({ change }) => change) ? 'book' : 'still_open';
+  return recommendation === 'see_clinician' || concerns.length > 0 ? 'following' : 'calm';
+}
+
+const rank = ({ act, kind, change }: ConcernThen): number[] => [
+  Number(!act),
+  Number(levelOf(kind) !== 'urgent'),
+  change ? CHANGES.indexOf(change) : CHANGES.length,
+];
+
+function newestNewsFirst(a: ConcernThen, b: ConcernThen): number {
+  const other = rank(b);
+  return rank(a).map((value, index) => value - (other[index] ?? 0)).find(Boolean) ?? 0;
+}
+
+/** What held on the check's own day. */
+export function verdictOf(check: SelfCheck, history: HealthHistory): Verdict {
+  const then = check.concerns ? history : historyAt(check, history);
+  const judgement = judgementOf(check, then);
+  const concerns = [...(check.concerns ?? concernsOnItsDay(check, then, false))].sort(newestNewsFirst);
+  const standing = standingFrom(judgement, concerns);
+  // A raised scale still has to be watched when a known lump, or nothing else, decides the rest.
+  const toWatch = (standing === 'following' || standing === 'calm') && (judgement.recommendation === 'monitor' || judgement.reasons.some(({ code }) => code === 'above_baseline'));
+  return { ...judgement, concerns, standing: toWatch ? 'monitor' : standing };
 }

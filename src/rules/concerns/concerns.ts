@@ -15,13 +15,13 @@ import type { CheckSoFar, Occasion, Trail } from './trail';
 import { CONCERN_STATES, EPISODE_KINDS, type Concern } from './types';
 
 function episodeTrails(history: HealthHistory): Trail[] {
-  return flaggedEpisodes(history).flatMap(({ code, days }): Trail[] => {
+  return flaggedEpisodes(history).flatMap(({ code, days, heldFrom }): Trail[] => {
     const kind = EPISODE_KINDS.find((candidate) => candidate === code);
     const dates = days.map(dateOfDay);
     // A step of the first release names one day, and covers the whole run.
     const aliases = dates.map((date) => [`log:${code}:${date}`]);
     const traces = dates.map((date) => ({ key: `day:${code}:${date}`, date, source: 'log' as const, aliases }));
-    return kind ? [{ id: `${kind}-${dates[0]}`, kind, side: null, gone: null, traces }] : [];
+    return kind ? [{ id: `${kind}-${dates[0]}`, kind, side: null, gone: null, traces, heldFrom: dateOfDay(heldFrom) }] : [];
   });
 }
 

@@ -22,7 +22,7 @@ import {
 import type { BaselineReset, SelfCheck } from '../check/types';
 import type { Advisory, ClinicianContact, Reason } from './types';
 import { SIDES, type HealthHistory, type LocalDate } from '../types';
-import { verdictOf } from '../check/verdict';
+import { judgementOf } from '../check/judgement';
 
 type Source = Pick<SelfCheck, 'id' | 'localDate' | 'findings'>;
 
@@ -55,7 +55,7 @@ function flagsOfChecks(history: CheckHistory): RedFlag[] {
       previous = check;
       continue;
     }
-    const verdict = verdictOf(check, history);
+    const verdict = judgementOf(check, history);
     const baseline = verdict.baseline ?? baselineFor(check, history);
     const reasons = reasonsFor(check, baseline, previous);
     const advisories = answerAdvisories(check, baseline, previous);

@@ -1,9 +1,7 @@
 /** Follows each scale, side by side, through the readings that call for a clinician. */
-import { baselineFor } from '../check/baseline';
-import { checksJustBefore, originalId } from '../check/order';
-import { answerAdvisories, findingOf, firmerOf, isQuiet, reasonsFor, recommendationFrom } from '../check/recommendation';
-import type { Recommendation, SelfCheck } from '../check/types';
-import { verdictOf } from '../check/verdict';
+import { judge, judgementOf } from '../check/judgement';
+import { originalId } from '../check/order';
+import { findingOf, isQuiet } from '../check/recommendation';
 import type { HealthHistory } from '../types';
 import { trailFor, type CheckSoFar, type Trail } from './trail';
 import type { Advisory, Reason, ScaleCause } from './types';
@@ -13,23 +11,16 @@ const CAUSES: readonly string[] = ['repeated_pain', 'severe_symptom', 'one_sided
 export function scaleTrails(history: HealthHistory, draft: CheckSoFar | null): Trail[] {
   const { checks, followUps } = history;
   const trails = new Map<string, Trail>();
-  const firmest = new Map<SelfCheck, Recommendation>();
 
   for (const check of draft ? [...checks, draft] : checks) {
     // Most checks end here, which keeps launch quick however many there are.
     if (isQuiet(check)) continue;
     const keyId = originalId(checks, check.corrects ?? check.id);
-    const verdict = verdictOf(check, history);
-    const baseline = verdict.baseline ?? baselineFor(check, history);
-    const reasons = [...verdict.reasons, ...reasonsFor(check, baseline, null)];
-    const advisories = [...verdict.advisories];
+    const verdict = judgementOf(check, history);
     // Two phones that were offline never saw each other's checks, so each is read again beside its neighbours.
-    for (const earlier of checksJustBefore(checks, keyId, check.completedAt)) {
-      const previous = { ...earlier, recommendation: firmest.get(earlier) ?? earlier.recommendation };
-      reasons.push(...reasonsFor(check, baseline, previous));
-      advisories.push(...answerAdvisories(check, baseline, previous));
-    }
-    firmest.set(check, firmerOf(check.recommendation, recommendationFrom(reasons)));
+    const merged = judge(check, history);
+    const reasons = [...verdict.reasons, ...merged.reasons];
+    const advisories = [...verdict.advisories, ...merged.advisories];
 
     const raised = reasons.filter(({ code }) => code === 'above_baseline');
     const twice = advisories.some(({ code }) => code === 'monitor_twice');

@@ -4,9 +4,9 @@ import { addDaysTo } from '../dates';
 import { cachedOn } from '../lookup';
 import type { LocalDate } from '../types';
 import type { Trace, Trail } from './trail';
-import type { ClinicianContact, Concern, ConcernKind, ConcernSighting, ConcernState } from './types';
+import type { Change, ClinicianContact, Concern, ConcernKind, ConcernSighting, ConcernState, LumpSize, Stage } from './types';
 
-export const GROWTH_MM = 5;
+const GROWTH_MM = 5;
 const QUIET_DAYS = 28;
 const ASK_AFTER_DAYS = 14;
 
@@ -16,7 +16,7 @@ export const levelOf = (kind: ConcernKind): Concern['level'] =>
   kind === 'bleeding_in_pregnancy' || (isLumpOrSign(kind) && isUrgentSign(kind)) ? 'urgent' : 'book';
 
 /** A step in one word. A visit with no result recorded has more to come. */
-export function stageOf({ step = 'contacted', result = 'come_back' }: Pick<ClinicianContact, 'step' | 'result'>) {
+export function stageOf({ step = 'contacted', result = 'come_back' }: Pick<ClinicianContact, 'step' | 'result'>): Stage {
   return step === 'seen' ? result : step;
 }
 
@@ -42,6 +42,20 @@ function withQuietOnes(sightings: ConcernSighting[], step: ClinicianContact): Co
   });
 }
 
+/** The size to hold a sighting against: the last that a clinician was told of, or else the last that she gave. */
+export function sizeBefore(sighting: ConcernSighting, sightings: ConcernSighting[]): LumpSize | undefined {
+  const sized = sightings.slice(0, sightings.indexOf(sighting)).filter(({ size }) => size);
+  return (sized.findLast(({ covered }) => covered) ?? sized.at(-1))?.size;
+}
+
+export function changeIn(sighting: ConcernSighting, sightings: ConcernSighting[]): Change {
+  const { outcome, size } = sighting;
+  if (sighting === sightings[0] && !outcome) return 'new';
+  const before = sizeBefore(sighting, sightings);
+  const growth = size && before ? size.mm - before.mm : 0;
+  return growth >= (outcome === 'changed' ? 1 : GROWTH_MM) ? 'larger' : (outcome ?? 'again');
+}
+
 export const needsAction = ({ covered, quiet }: ConcernSighting): boolean => !covered && !quiet;
 
 function stateOf(sightings: ConcernSighting[], step: ClinicianContact | undefined, present: boolean): ConcernState {
@@ -60,7 +74,7 @@ const stepsByKey = cachedOn((steps: ClinicianContact[]) => {
 const keyGroups = ({ key, aliases = [] }: Trace): string[][] => [[key], ...aliases];
 
 /** `allSteps` run oldest first. A trail with no sighting is no concern. */
-export function concernFrom({ traces, ...trail }: Trail, allSteps: ClinicianContact[], today: LocalDate): Concern[] {
+export function concernFrom({ traces, heldFrom: _heldFrom, ...trail }: Trail, allSteps: ClinicianContact[], today: LocalDate): Concern[] {
   const byKey = stepsByKey(allSteps);
   const own = new Set<ClinicianContact>();
   const read = traces.map((trace): ConcernSighting => {

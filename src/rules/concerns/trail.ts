@@ -1,4 +1,5 @@
 import type { SelfCheck, SideFinding } from '../check/types';
+import type { LocalDate } from '../types';
 import type { Concern, ConcernName, ConcernSighting } from './types';
 
 /** A sighting before her steps are read. */
@@ -10,6 +11,8 @@ export interface Trace extends Omit<ConcernSighting, 'covered' | 'quiet'> {
 /** All that she has reported of one concern. */
 export interface Trail extends ConcernName, Pick<Concern, 'id' | 'gone'> {
   traces: Trace[];
+  /** For a run of logged days: the day on which it first called for a clinician. */
+  heldFrom?: LocalDate;
 }
 
 /** A check, a draft or "I noticed something", as far as they are alike. */

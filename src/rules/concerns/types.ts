@@ -21,6 +21,7 @@ export interface Reason {
 /** Each advisory's code with its level. */
 export const ADVISORY_LEVELS = {
   hot_or_fever: 'urgent',
+  bleeding_in_pregnancy: 'urgent',
   severe_symptom: 'book',
   one_sided_swelling: 'book',
   monitor_twice: 'book',
@@ -148,6 +149,25 @@ export interface Concern extends ConcernName {
   asking: boolean;
 }
 
+/** A step in one word: what she did, or what she was told at a visit. */
+export const STAGES = ['contacted', ...VISIT_RESULTS, 'declined'] as const;
+export type Stage = (typeof STAGES)[number];
+
+/** What a sighting adds to those before it, most telling first. `again` says nothing of how it compares. */
+export const CHANGES = ['new', 'larger', 'changed', 'again', 'same', 'smaller'] as const;
+export type Change = (typeof CHANGES)[number];
+
+/** A concern as it stood when a check was completed. */
+export interface ConcernThen extends ConcernName {
+  id: string;
+  act: boolean;
+  /** Absent when the check did not report it. */
+  change?: Change;
+  /** Her latest step then, with its date to come. */
+  stage?: Stage;
+  nextDate?: LocalDate;
+}
+
 export interface RedFlag {
   /** The same on every phone; a clinician contact lists the keys that it closes. */
   key: string;
@@ -166,8 +186,8 @@ export interface ScaleChange {
   to: Scale;
 }
 
-/** The firmest thing that a check has to say. `flag_open` is a routine check while a flag from elsewhere is open. */
-export type Standing = 'urgent' | 'see_clinician' | 'book' | 'monitor' | 'flag_open' | 'calm';
+/** The firmest thing that a check has to say. `still_open`: a concern from elsewhere called for action. `following`: a clinician knew of all that there was. */
+export type Standing = 'urgent' | 'see_clinician' | 'book' | 'monitor' | 'flag_open' | 'still_open' | 'following' | 'calm';
 
 export interface Report {
   check: SelfCheck;

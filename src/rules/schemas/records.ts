@@ -3,7 +3,7 @@ import { array, boolean, number, object, string, type AnyObjectSchema } from 'yu
 
 import { LIMITS } from '../limits';
 import { FLUID_COLOURS, MARK_OUTCOMES, RECOMMENDATIONS, SCALE_SYMPTOMS, SIGNS, SIZE_COMPARISONS } from '../check/types';
-import { ADVISORY_LEVELS, CARE_STEPS, REASON_CODES, VISIT_RESULTS } from '../concerns/types';
+import { ADVISORY_LEVELS, CARE_STEPS, CHANGES, EPISODE_KINDS, REASON_CODES, STAGES, VISIT_RESULTS } from '../concerns/types';
 import { DAY_SYMPTOMS, FLOWS, FOLLOW_UP_ANSWERS, PERIOD_STATUSES, PHASES } from '../cycle/types';
 import { POINT_SOURCES } from '../points/types';
 import { SIDE_STATES, SIDES, type RecordKind } from '../types';
@@ -94,6 +94,19 @@ const checkSchema = object({
   ),
   goneLesionIds: array(id),
   corrects: idSchema,
+  follows: array(id),
+  concerns: array(
+    object({
+      id: string().required(),
+      kind: choice([...REPORTED_SIGNS, ...SCALE_SYMPTOMS, ...EPISODE_KINDS]).required(),
+      side: side.nullable().defined(),
+      number: number().integer().min(1),
+      act: boolean().required(),
+      change: choice(CHANGES),
+      stage: choice(STAGES),
+      nextDate: localDateSchema,
+    }).required(),
+  ),
 });
 
 /** What she enters for a day. */
