@@ -13,6 +13,8 @@ export const STANDING_LOOKS: Record<Standing, { tone?: Tone; icon: IconName }> =
   see_clinician: { tone: 'danger', icon: 'warning' },
   book: { tone: 'danger', icon: 'warning' },
   monitor: { tone: 'warning', icon: 'eye' },
+  still_open: { tone: 'danger', icon: 'flag' },
+  following: { icon: 'pulse' },
   flag_open: { icon: 'flag' },
   calm: { tone: 'success', icon: 'calendar' },
 };

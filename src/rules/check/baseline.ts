@@ -27,7 +27,10 @@ export function currentBaseline(history: CheckHistory): SelfCheck | null {
 }
 
 /** The baseline in force when the check was completed, or now for a draft. Never the check itself. */
-export function baselineFor(check: { id: string; corrects?: string; completedAt?: Instant }, history: CheckHistory): SelfCheck | null {
+export function baselineFor(
+  check: { id: string; corrects?: string; completedAt?: Instant },
+  history: CheckHistory,
+): SelfCheck | null {
   const baseline = baselineAt(history, check.completedAt);
   return baseline === checkById(history.checks, check.corrects ?? check.id) ? null : baseline;
 }

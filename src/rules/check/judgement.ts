@@ -30,7 +30,9 @@ function baselineOf(check: Answers, history: HealthHistory): BaselineSnapshot | 
 }
 
 function saidItSettled(check: SelfCheck, { checks, followUps }: HealthHistory): boolean {
-  const answers = followUps.filter(({ checkId }) => checkId && originalId(checks, checkId) === originalId(checks, check.id));
+  const answers = followUps.filter(
+    ({ checkId }) => checkId && originalId(checks, checkId) === originalId(checks, check.id),
+  );
   return answers.length > 0 && answers.every(({ answer }) => answer !== 'still_there');
 }
 
@@ -69,7 +71,10 @@ export function judgementOf(check: SelfCheck, history: HealthHistory): Judgement
   if (check.recommendation === 'see_clinician' && !reasons.some(needsClinician)) {
     reasons = reasonsFor(check, baseline, check);
   }
-  const advisories = [...(check.advisories ?? judge(check, history).advisories), ...answerAdvisories(check, baseline, null)];
+  const advisories = [
+    ...(check.advisories ?? judge(check, history).advisories),
+    ...answerAdvisories(check, baseline, null),
+  ];
   const reread = judgement(baseline, reasons, advisories);
   return { ...reread, recommendation: firmerOf(check.recommendation, reread.recommendation) };
 }

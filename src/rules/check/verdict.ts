@@ -53,7 +53,11 @@ const rank = ({ act, kind, change }: ConcernThen): number[] => [
 
 function newestNewsFirst(a: ConcernThen, b: ConcernThen): number {
   const other = rank(b);
-  return rank(a).map((value, index) => value - (other[index] ?? 0)).find(Boolean) ?? 0;
+  return (
+    rank(a)
+      .map((value, index) => value - (other[index] ?? 0))
+      .find(Boolean) ?? 0
+  );
 }
 
 /** What held on the check's own day. */
@@ -63,6 +67,8 @@ export function verdictOf(check: SelfCheck, history: HealthHistory): Verdict {
   const concerns = [...(check.concerns ?? concernsOnItsDay(check, then, false))].sort(newestNewsFirst);
   const standing = standingFrom(judgement, concerns);
   // A raised scale still has to be watched when a known lump, or nothing else, decides the rest.
-  const toWatch = (standing === 'following' || standing === 'calm') && (judgement.recommendation === 'monitor' || judgement.reasons.some(({ code }) => code === 'above_baseline'));
+  const toWatch =
+    (standing === 'following' || standing === 'calm') &&
+    (judgement.recommendation === 'monitor' || judgement.reasons.some(({ code }) => code === 'above_baseline'));
   return { ...judgement, concerns, standing: toWatch ? 'monitor' : standing };
 }

@@ -12,7 +12,9 @@ export type StepFields = Omit<ClinicianContact, 'id' | 'createdAt'>;
 function isUnchanged({ kind, sightings }: Concern): boolean {
   return sightings
     .filter(needsAction)
-    .every((one) => one.source === 'log' || (isLumpOrSign(kind) && kind !== 'lump' && changeIn(one, sightings) === 'same'));
+    .every(
+      (one) => one.source === 'log' || (isLumpOrSign(kind) && kind !== 'lump' && changeIn(one, sightings) === 'same'),
+    );
 }
 
 /** "My clinician knows": her last step again, covering the newer sightings. Null where one tap is not enough. */

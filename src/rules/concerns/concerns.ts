@@ -21,7 +21,9 @@ function episodeTrails(history: HealthHistory): Trail[] {
     // A step of the first release names one day, and covers the whole run.
     const aliases = dates.map((date) => [`log:${code}:${date}`]);
     const traces = dates.map((date) => ({ key: `day:${code}:${date}`, date, source: 'log' as const, aliases }));
-    return kind ? [{ id: `${kind}-${dates[0]}`, kind, side: null, gone: null, traces, heldFrom: dateOfDay(heldFrom) }] : [];
+    return kind
+      ? [{ id: `${kind}-${dates[0]}`, kind, side: null, gone: null, traces, heldFrom: dateOfDay(heldFrom) }]
+      : [];
   });
 }
 

@@ -21,7 +21,8 @@ import {
 } from '../check/recommendation';
 import type { BaselineReset, SelfCheck } from '../check/types';
 import type { Advisory, ClinicianContact, Reason } from './types';
-import { SIDES, type HealthHistory, type LocalDate } from '../types';
+import { DEFAULT_PROFILE } from '../profile';
+import { noRecords, SIDES, type HealthHistory, type LocalDate } from '../types';
 import { judgementOf } from '../check/judgement';
 
 type Source = Pick<SelfCheck, 'id' | 'localDate' | 'findings'>;
@@ -55,7 +56,7 @@ function flagsOfChecks(history: CheckHistory): RedFlag[] {
       previous = check;
       continue;
     }
-    const verdict = judgementOf(check, history);
+    const verdict = judgementOf(check, { ...noRecords(), profile: DEFAULT_PROFILE, ...history });
     const baseline = verdict.baseline ?? baselineFor(check, history);
     const reasons = reasonsFor(check, baseline, previous);
     const advisories = answerAdvisories(check, baseline, previous);

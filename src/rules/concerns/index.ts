@@ -1,10 +1,11 @@
 export { idsToFollow, latestCheckDate, originalId } from '../check/order';
 export { verdictOf, withVerdict, type Verdict } from '../check/verdict';
 export { inForce } from '../inForce';
+export { careNotices, repeatOfLastStep, type CareNotice, type StepFields } from './care';
 export { earlierMarks, readConcerns, stillPresent } from './concerns';
 export { draftFlags, flagsClosedOn, openFlags } from './flags';
 export { nextLumpNumber } from './lumps';
 export { markHistory } from './marks';
-export { changeIn, isLumpOrSign, levelOf, needsAction, sizeBefore, stageOf } from './state';
+export { awaitsMore, changeIn, isLumpOrSign, levelOf, needsAction, sizeBefore, stageOf } from './state';
 export * from './types';
 export { adviceLost, concernsWithDraft } from './withDraft';

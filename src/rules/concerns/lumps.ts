@@ -71,7 +71,8 @@ function markTrace(occasion: Occasion, mark: Lesion, earlier: Lesion | undefined
     ...traceOn(occasion, `lump:${id}${outcome === 'changed' ? ':changed' : ''}`),
     mark,
     ...(outcome && { outcome }),
-    ...(sizeMm !== null && !copied && { size: { mm: sizeMm, date: occasion.localDate, ...(sizeLike && { like: sizeLike }) } }),
+    ...(sizeMm !== null &&
+      !copied && { size: { mm: sizeMm, date: occasion.localDate, ...(sizeLike && { like: sizeLike }) } }),
   };
 }
 

@@ -46,7 +46,7 @@ describe('with two phones offline', () => {
 
 test('a clock set back does not double a lump', () => {
   const later = aCompletedCheck('2026-12-08', {}, found);
-  expect(earlierMarks({ checks: [later, ...found.checks] })).toEqual(later.lesions);
+  expect(earlierMarks(aHistory({ checks: [later, ...found.checks] }))).toEqual(later.lesions);
 });
 
 test('a mark that continues itself does not hang', () => {

@@ -34,13 +34,19 @@ export function concernsOnItsDay(check: SelfCheck, history: HealthHistory, justM
   };
   const ownKeys = `${originalId(history.checks, check.id)}:`;
   const steps = history.clinicianContacts.filter(
-    ({ createdAt, flagKeys }) => (justMade || createdAt <= check.completedAt) && !flagKeys.some((key) => key.startsWith(ownKeys)),
+    ({ createdAt, flagKeys }) =>
+      (justMade || createdAt <= check.completedAt) && !flagKeys.some((key) => key.startsWith(ownKeys)),
   );
 
   return savedTrails(history)
     .filter(({ heldFrom }) => justMade || !heldFrom || heldFrom <= check.localDate)
-    .flatMap((trail) => concernFrom(justMade ? trail : { ...trail, traces: trail.traces.filter(cameBefore) }, steps, ''))
-    .filter(({ state, sightings }) => state === 'act' || state === 'waiting' || sightings.some((one) => one.recordId === check.id))
+    .flatMap((trail) =>
+      concernFrom(justMade ? trail : { ...trail, traces: trail.traces.filter(cameBefore) }, steps, ''),
+    )
+    .filter(
+      ({ state, sightings }) =>
+        state === 'act' || state === 'waiting' || sightings.some((one) => one.recordId === check.id),
+    )
     .map(({ id, kind, side, number, state, sightings, steps: own }) => {
       const step = own.at(-1);
       const sighting = sightings.findLast(({ recordId }) => recordId === check.id);

@@ -52,7 +52,13 @@ export function scaleTrails(history: HealthHistory, draft: CheckSoFar | null): T
       for (const { side, symptom } of verdict.reasons) {
         if (!symptom) continue;
         const key = `${id}:${symptom}:${side}`;
-        trailFor(trails, { kind: symptom, side }).traces.push({ key, date, source: 'follow_up', recordId: id, why: ['not_settled'] });
+        trailFor(trails, { kind: symptom, side }).traces.push({
+          key,
+          date,
+          source: 'follow_up',
+          recordId: id,
+          why: ['not_settled'],
+        });
       }
     }
   }

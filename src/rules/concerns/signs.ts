@@ -3,7 +3,12 @@ import { fieldOfSign, reportedSigns, type ReportedSign } from '../check/types';
 import { traceOn, trailFor, type Occasion, type Trail } from './trail';
 
 /** What the first release's steps called each yes. */
-const FIRST_RELEASE_NAMES = { newLump: 'new_lump', discharge: 'discharge', skinChange: 'skin_change', hotOrFever: 'hot_or_fever' };
+const FIRST_RELEASE_NAMES = {
+  newLump: 'new_lump',
+  discharge: 'discharge',
+  skinChange: 'skin_change',
+  hotOrFever: 'hot_or_fever',
+};
 
 export function signTrails(occasions: Occasion[]): Trail[] {
   const trails = new Map<string, Trail>();

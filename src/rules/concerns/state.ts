@@ -4,7 +4,16 @@ import { addDaysTo } from '../dates';
 import { cachedOn } from '../lookup';
 import type { LocalDate } from '../types';
 import type { Trace, Trail } from './trail';
-import type { Change, ClinicianContact, Concern, ConcernKind, ConcernSighting, ConcernState, LumpSize, Stage } from './types';
+import type {
+  Change,
+  ClinicianContact,
+  Concern,
+  ConcernKind,
+  ConcernSighting,
+  ConcernState,
+  LumpSize,
+  Stage,
+} from './types';
 
 const GROWTH_MM = 5;
 const QUIET_DAYS = 28;
@@ -16,9 +25,14 @@ export const levelOf = (kind: ConcernKind): Concern['level'] =>
   kind === 'bleeding_in_pregnancy' || (isLumpOrSign(kind) && isUrgentSign(kind)) ? 'urgent' : 'book';
 
 /** A step in one word. A visit with no result recorded has more to come. */
-export function stageOf({ step = 'contacted', result = 'come_back' }: Pick<ClinicianContact, 'step' | 'result'>): Stage {
+export function stageOf({
+  step = 'contacted',
+  result = 'come_back',
+}: Pick<ClinicianContact, 'step' | 'result'>): Stage {
   return step === 'seen' ? result : step;
 }
+
+export const awaitsMore = (stage: Stage): boolean => stage !== 'nothing_needed' && stage !== 'declined';
 
 function keepsQuiet(step: ClinicianContact, date: LocalDate, lastCovered: LocalDate): boolean {
   const stage = stageOf(step);
@@ -74,7 +88,11 @@ const stepsByKey = cachedOn((steps: ClinicianContact[]) => {
 const keyGroups = ({ key, aliases = [] }: Trace): string[][] => [[key], ...aliases];
 
 /** `allSteps` run oldest first. A trail with no sighting is no concern. */
-export function concernFrom({ traces, heldFrom: _heldFrom, ...trail }: Trail, allSteps: ClinicianContact[], today: LocalDate): Concern[] {
+export function concernFrom(
+  { traces, heldFrom: _heldFrom, ...trail }: Trail,
+  allSteps: ClinicianContact[],
+  today: LocalDate,
+): Concern[] {
   const byKey = stepsByKey(allSteps);
   const own = new Set<ClinicianContact>();
   const read = traces.map((trace): ConcernSighting => {
@@ -91,7 +109,10 @@ export function concernFrom({ traces, heldFrom: _heldFrom, ...trail }: Trail, al
 
   const present = isLumpOrSign(trail.kind) && !trail.gone;
   const state = stateOf(sightings, step, present);
-  const askOn = state === 'waiting' && step ? addDaysTo(step.nextDate ?? step.date, step.nextDate ? 1 : ASK_AFTER_DAYS) : null;
+  const askOn =
+    step && awaitsMore(stageOf(step))
+      ? addDaysTo(step.nextDate ?? step.date, step.nextDate ? 1 : ASK_AFTER_DAYS)
+      : null;
   const [first = latest] = sightings;
   // The day of a later check is left out, since its clock may have been behind.
   const noticed = sightings.flatMap(({ mark }) => mark?.firstNoticed ?? []);

@@ -1,4 +1,16 @@
-import type { BaselineSnapshot, Fluid, Lesion, LumpFeel, MarkOutcome, Recommendation, ReportedSign, Scale, ScaleSymptom, SelfCheck, SizeComparison } from '../check/types';
+import type {
+  BaselineSnapshot,
+  Fluid,
+  Lesion,
+  LumpFeel,
+  MarkOutcome,
+  Recommendation,
+  ReportedSign,
+  Scale,
+  ScaleSymptom,
+  SelfCheck,
+  SizeComparison,
+} from '../check/types';
 import type { CycleReading, CyclicalHint, LogSummary } from '../cycle/types';
 import type { Instant, LocalDate, Side } from '../types';
 
@@ -144,7 +156,7 @@ export interface Concern extends ConcernName {
   size?: LumpSize;
   feel?: LumpFeel;
   fluid?: Fluid;
-  /** While waiting: the day from which Home asks how it went, and whether that day has come. */
+  /** While her latest step has more to come: the day from which Home asks how it went, and whether that day has come. */
   askOn: LocalDate | null;
   asking: boolean;
 }
@@ -187,7 +199,8 @@ export interface ScaleChange {
 }
 
 /** The firmest thing that a check has to say. `still_open`: a concern from elsewhere called for action. `following`: a clinician knew of all that there was. */
-export type Standing = 'urgent' | 'see_clinician' | 'book' | 'monitor' | 'flag_open' | 'still_open' | 'following' | 'calm';
+export type Standing =
+  'urgent' | 'see_clinician' | 'book' | 'monitor' | 'flag_open' | 'still_open' | 'following' | 'calm';
 
 export interface Report {
   check: SelfCheck;

@@ -22,7 +22,8 @@ function asFarAsAnswered(draft: Draft): SelfCheck {
 
 /** Her concerns with those of a check under way, under the keys that the finished check will use. */
 export function concernsWithDraft(history: HealthHistory, draft: Draft | null, today: LocalDate): Concern[] {
-  if (!draft || everyVersion(inForce(history).checks).some(({ id }) => id === draft.id)) return readConcerns(history, today);
+  if (!draft || everyVersion(inForce(history).checks).some(({ id }) => id === draft.id))
+    return readConcerns(history, today);
   const swellingOpen = SIDES.some((side) => draft.answers[side].swelling === null);
   return readConcerns(history, today, { ...asFarAsAnswered(draft), swellingOpen });
 }

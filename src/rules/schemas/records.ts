@@ -2,8 +2,24 @@
 import { array, boolean, number, object, string, type AnyObjectSchema } from 'yup';
 
 import { LIMITS } from '../limits';
-import { FLUID_COLOURS, MARK_OUTCOMES, RECOMMENDATIONS, SCALE_SYMPTOMS, SIGNS, SIZE_COMPARISONS } from '../check/types';
-import { ADVISORY_LEVELS, CARE_STEPS, CHANGES, EPISODE_KINDS, REASON_CODES, STAGES, VISIT_RESULTS } from '../concerns/types';
+import {
+  FLUID_COLOURS,
+  MARK_OUTCOMES,
+  RECOMMENDATIONS,
+  REPORTED_SIGNS,
+  SCALE_SYMPTOMS,
+  SIGNS,
+  SIZE_COMPARISONS,
+} from '../check/types';
+import {
+  ADVISORY_LEVELS,
+  CARE_STEPS,
+  CHANGES,
+  EPISODE_KINDS,
+  REASON_CODES,
+  STAGES,
+  VISIT_RESULTS,
+} from '../concerns/types';
 import { DAY_SYMPTOMS, FLOWS, FOLLOW_UP_ANSWERS, PERIOD_STATUSES, PHASES } from '../cycle/types';
 import { POINT_SOURCES } from '../points/types';
 import { SIDE_STATES, SIDES, type RecordKind } from '../types';
