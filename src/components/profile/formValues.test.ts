@@ -48,3 +48,9 @@ test('periods that come back are dated today, so the pause does not count as mis
   const changes = changesOf('cycle', withStatus(paused, 'periods', paused, TODAY), paused);
   expect(changes).toEqual({ periodStatus: 'periods', pauseReason: null, periodStatusSince: TODAY });
 });
+
+test('what she adds for her clinician is optional, and bounded', () => {
+  expect(errorsOf('clinician', opened, TODAY)).toEqual({});
+  const values = { ...opened, familyDetails: 'x'.repeat(201), lastMammogram: '2027-03-09' };
+  expect(errorsOf('clinician', values, TODAY)).toEqual({ familyDetails: 'too_long', lastMammogram: 'future_date' });
+});

@@ -53,6 +53,12 @@ export const profile = {
     periodLength: 'Enter a whole number of days from {{min}} to {{max}}.',
     reminderDay: 'Enter a day from {{min}} to {{max}}, which all months have.',
   },
+  hormones: {
+    none: 'None',
+    combined_pill: 'Combined pill',
+    other_contraception: 'Other hormonal contraception',
+    menopausal: 'Menopausal hormones',
+  },
   statuses: { periods: 'I have periods', paused: 'Paused', menopause: 'Menopause' },
   pauseReasons: {
     pregnancy: 'Pregnancy',

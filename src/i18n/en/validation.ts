@@ -30,5 +30,7 @@ export const validation = {
   required_priorBreastCondition: 'Choose Yes or No.',
   too_short_password: 'Use at least 8 characters.',
   too_long_password: 'Use at most 128 characters.',
+  too_long_familyDetails: 'Use at most 200 characters.',
+  too_long_priorConditionDetails: 'Use at most 200 characters.',
   too_long_note: 'A note holds at most 300 characters. Shorten it to save.',
 } as const satisfies Record<ValidationCode, string> & Record<string, string>;
