@@ -1,4 +1,4 @@
 // Fast Refresh in a browser needs this first.
 import '@expo/metro-runtime';
 import '@/store/launch';
-import '@/platform/router';
+import 'expo-router/entry';

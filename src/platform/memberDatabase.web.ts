@@ -23,10 +23,7 @@ async function claimStorage(): Promise<void> {
 
 export async function openMemberDatabase(userId: string): Promise<SQLiteDatabase> {
   await claimStorage();
-  const database = await openDatabaseAsync(fileOf(userId), { useNewConnection: true });
-  // A browser charges by the read more than by the byte, and a launch reads the whole file.
-  await database.execAsync('PRAGMA page_size = 32768');
-  return database;
+  return openDatabaseAsync(fileOf(userId), { useNewConnection: true });
 }
 
 export async function eraseMemberDatabase(userId: string): Promise<void> {
