@@ -7,7 +7,8 @@ const LIGHT_GROUND = '#f4f6f8';
 const ACCENT = '#0b63b6';
 
 const config: ExpoConfig = {
-  name: 'Breast Health',
+  // An onlooker sees this beside every reminder, so it is not the name that the app has inside.
+  name: 'Monthly Check',
   slug: 'breast-health',
   version,
   scheme: 'breasthealth',
@@ -43,7 +44,7 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Breast Health opens your photos only so that you can choose a profile picture.',
+        photosPermission: 'This app opens your photos only so that you can choose a profile picture.',
         cameraPermission: false,
         microphonePermission: false,
       },

@@ -10,6 +10,7 @@ import { Services } from '@/components/notices/Services';
 import { AppStack } from '@/components/shell/AppStack';
 import { Standalone } from '@/components/shell/Standalone';
 import { StartFailure } from '@/components/shell/StartFailure';
+import { SwitcherCover } from '@/components/shell/SwitcherCover';
 import { SystemColors } from '@/components/shell/SystemColors';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -58,6 +59,7 @@ export default function RootLayout(): ReactElement {
   return (
     <SystemColors>
       <StartUpGate />
+      <SwitcherCover />
     </SystemColors>
   );
 }

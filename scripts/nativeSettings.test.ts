@@ -36,12 +36,18 @@ test("Android, with every linked library's manifest merged in, has only the perm
 
   expect([...asked].filter((name) => !removed.includes(name)).sort()).toEqual([
     'android.permission.ACCESS_NETWORK_STATE', // the offline banner
+    'android.permission.DETECT_SCREEN_CAPTURE', // expo-screen-capture uses it unasked as it starts
     'android.permission.INTERNET',
     'android.permission.MODIFY_AUDIO_SETTINGS', // the video player
     'android.permission.POST_NOTIFICATIONS',
     'android.permission.RECEIVE_BOOT_COMPLETED', // reminders that outlast a restart
     'android.permission.VIBRATE', // a reminder's buzz
   ]);
+});
+
+test('the label on the home screen, the lock screen and the app switcher does not say what the app is for', () => {
+  const androidLabel = android.strings.resources.string.find(({ $ }) => $.name === 'app_name')._;
+  expect([androidLabel, ios.infoPlist.CFBundleDisplayName]).toEqual(['Monthly Check', 'Monthly Check']);
 });
 
 test('native libraries are linked although they are devDependencies', () => {

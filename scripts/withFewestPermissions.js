@@ -7,6 +7,8 @@ const UNUSED_ON_ANDROID = [
   // The system's photo picker hands over the one chosen picture without them.
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  // expo-screen-capture, to notice screenshots among her photos.
+  'android.permission.READ_MEDIA_IMAGES',
   // NetInfo, for the network's name.
   'android.permission.ACCESS_WIFI_STATE',
   // expo-secure-store, through androidx.biometric.

@@ -1,17 +1,11 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 
 import { PAGE_MARGIN } from './page';
+import { removeTemporaryFiles, shareFile } from './temporaryFiles';
 
 /** For iOS. Android takes its margins from the page's own style. */
 const margins = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
-
-/** Removes every PDF that expo-print has written, since they are not encrypted. */
-export function removePdfs(): void {
-  const folder = new Directory(Paths.cache, 'Print');
-  if (folder.exists) folder.delete();
-}
 
 export async function printPage(html: string): Promise<void> {
   try {
@@ -23,19 +17,19 @@ export async function printPage(html: string): Promise<void> {
 }
 
 interface PdfSharing {
-  /** Resolves to the file's URI, in which `name` is not escaped. The file stays until `removePdfs`. */
+  /** Resolves to the file's URI, in which `name` is not escaped. The file stays until `removeTemporaryFiles`. */
   make: (html: string, name: string) => Promise<string>;
-  /** On iOS this never settles if she picks an app and then cancels in it, so nothing may wait for it. */
+  /** Settles as `shareFile` does. */
   share: (uri: string) => Promise<void>;
 }
 
 /** Null where there is no share sheet. */
 export const pdfSharing: PdfSharing | null = {
   async make(html, name) {
-    removePdfs();
+    removeTemporaryFiles();
     const file = new File((await printToFileAsync({ html, margins })).uri);
     file.rename(`${name}.pdf`);
     return file.uri;
   },
-  share: (uri) => shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
+  share: (uri) => shareFile(uri, 'pdf'),
 };

@@ -1,13 +1,9 @@
-const FRAME_ID = 'print-frame';
-
-export function removePdfs(): void {
-  document.getElementById(FRAME_ID)?.remove();
-}
+import { removeTemporaryFiles } from './temporaryFiles';
 
 /** expo-print would print the app's own page. The frame outlasts the call, as some browsers print after it returns. */
 export async function printPage(html: string): Promise<void> {
-  removePdfs();
-  const frame = Object.assign(document.createElement('iframe'), { id: FRAME_ID, srcdoc: html, tabIndex: -1 });
+  removeTemporaryFiles();
+  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, tabIndex: -1 });
   frame.setAttribute('aria-hidden', 'true');
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
   await new Promise((resolve) => {

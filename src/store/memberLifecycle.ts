@@ -1,7 +1,7 @@
 import { queryClient, serverClient } from '@/api/connection';
 import { eraseMemberDatabase, openMemberDatabase } from '@/platform/memberDatabase';
-import { removePdfs } from '@/platform/printing';
 import { newId, now, today } from '@/platform/stamps';
+import { removeTemporaryFiles } from '@/platform/temporaryFiles';
 import type { Draft } from '@/rules';
 import { openReplica } from '@/replica/replica';
 import { EMPTY_SNAPSHOT, type Snapshot } from '@/replica/snapshot';
@@ -57,7 +57,7 @@ export async function closeMember(): Promise<void> {
   await link.replica.close();
   loadDraft(null);
   queryClient.clear();
-  removePdfs();
+  removeTemporaryFiles();
   await noteStreak(EMPTY_SNAPSHOT, today()).catch(() => undefined);
 }
 
@@ -66,5 +66,5 @@ export async function eraseMember(userId: string): Promise<void> {
   unsavedDrafts.delete(userId);
   await eraseMemberDatabase(userId);
   await forgetOutbox(userId);
-  removePdfs();
+  removeTemporaryFiles();
 }

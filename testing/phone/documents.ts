@@ -1,19 +1,34 @@
 import { phone } from './state';
 
-const CACHE = 'file:///cache';
+export const CACHE = 'file:///cache';
 
 export const fileSystem = {
   Paths: { cache: CACHE },
   File: class {
-    constructor(public uri: string) {}
+    uri: string;
+    constructor(...parts: string[]) {
+      this.uri = parts.join('/');
+    }
+    get exists() {
+      return phone.files.has(this.uri);
+    }
+    create({ overwrite = false } = {}) {
+      if (this.exists && !overwrite) throw new Error('The file already exists');
+      this.write('');
+    }
+    write(content: string) {
+      if (phone.diskFull) throw new Error('No space left on device');
+      phone.files.set(this.uri, content);
+    }
     delete() {
-      phone.files.delete(this.uri);
+      if (!phone.files.delete(this.uri)) throw new Error('The file does not exist');
     }
     rename(name: string) {
-      const content = phone.files.get(this.uri)!;
+      const renamed = this.uri.replace(/[^/]*$/, name);
+      if (phone.files.has(renamed)) throw new Error('The file already exists');
+      phone.files.set(renamed, phone.files.get(this.uri)!);
       this.delete();
-      this.uri = this.uri.replace(/[^/]*$/, name);
-      phone.files.set(this.uri, content);
+      this.uri = renamed;
     }
   },
   Directory: class {
@@ -53,6 +68,6 @@ export const sharing = {
   async shareAsync(uri: string, { mimeType }: { mimeType?: string } = {}) {
     const content = phone.files.get(uri);
     if (content === undefined) throw new Error(`No file to share at ${uri}`);
-    phone.shared.push({ uri, mimeType, content });
+    phone.shared.push({ uri, mimeType, content: String(content) });
   },
 };

@@ -1,6 +1,6 @@
 export { pickDate } from './datePicker';
-export { launchApp, launchStores, standIn } from './launch';
+export { launchApp, launchStores, recreateActivity, standIn } from './launch';
 export { interceptCalls, setOnline } from './network';
 export { tapNotification } from './notifications';
 export { phone } from './state';
-export { pressBack, setAppState } from './lifecycle';
+export { pressBack, setAppState, switcherShowsScreen } from './lifecycle';

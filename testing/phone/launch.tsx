@@ -1,4 +1,5 @@
 import { act, cleanupAsync, render } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 import { Api, type Member } from '../api';
 import { startStandIn, type RunningServer } from '../server';
 import { storedMeta, storedSession } from '../session';
@@ -21,6 +22,7 @@ for (const name of ['react', 'react/jsx-runtime', 'react-test-renderer', '@testi
 }
 
 const realFetch = fetch;
+let root: ReactElement;
 let server: Promise<RunningServer> | undefined;
 
 /** This test's own stand-in server, started at the first call. */
@@ -71,9 +73,18 @@ export async function launchApp({ path = '/', ...launch }: Launch = {}) {
   // This is expo-router's `renderRouter` without its fake timers, under which no real call would return.
   const { getMockContext } = require('expo-router/testing-library');
   const { ExpoRoot, router } = require('expo-router') as typeof import('expo-router');
-  render(<ExpoRoot context={getMockContext('app')} location={path} />);
+  root = <ExpoRoot context={getMockContext('app')} location={path} />;
+  render(root);
   await act(async () => {});
   return { router, native: require('react-native') as typeof import('react-native') };
+}
+
+/** Android makes a new window and mounts the screens again, while the app's modules live on. */
+export async function recreateActivity(): Promise<void> {
+  await cleanupAsync();
+  phone.secureWindow = false;
+  render(root);
+  await act(async () => {});
 }
 
 afterEach(async () => {

@@ -1,30 +1,27 @@
-/** The native side of a picture: real files in a cache folder, sharp for the manipulator, and React Native's own FormData. */
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+/** The native side of a picture: sharp for the manipulator, and React Native's own FormData. */
 import { Platform } from 'react-native';
 import sharp, { type Sharp } from 'sharp';
+import { CACHE } from './documents';
 import { phone } from './state';
 
-let cache: string;
 let filesMade = 0;
 
-function cacheFile(bytes: Buffer): string {
-  const file = path.join(cache, `${filesMade++}.jpg`);
-  writeFileSync(file, bytes);
-  return file;
+function cacheFile(folder: string, bytes: Buffer): string {
+  const uri = `${CACHE}/${folder}/${filesMade++}.jpg`;
+  phone.files.set(uri, bytes);
+  return uri;
 }
 
-export const cachedFiles = (): string[] => readdirSync(cache);
+export const cachedFiles = (): string[] => [...phone.files.keys()];
 
 /** The picker answers with a copy of this in the cache. */
 export function offerPhoto(bytes: Buffer, facts: typeof phone.photo = {}): void {
-  phone.photo = { uri: cacheFile(bytes), width: 900, height: 1200, mimeType: 'image/jpeg', ...facts };
+  phone.photo = { uri: cacheFile('ImagePicker', bytes), width: 900, height: 1200, mimeType: 'image/jpeg', ...facts };
 }
 
 function manipulate(source: string | { bytes: Buffer }) {
   let bitmap = (async () =>
-    typeof source === 'string' ? sharp(readFileSync(source)).autoOrient().png().toBuffer() : source.bytes)();
+    typeof source === 'string' ? sharp(phone.files.get(source)).autoOrient().png().toBuffer() : source.bytes)();
   function transform(step: (picture: Sharp) => Sharp) {
     bitmap = bitmap.then((bytes) => step(sharp(bytes)).toBuffer());
     return context;
@@ -46,19 +43,12 @@ function manipulate(source: string | { bytes: Buffer }) {
         const background = Platform.OS === 'android' ? 'black' : 'white';
         const picture = format === 'jpeg' ? sharp(bytes).flatten({ background }) : sharp(bytes);
         const file = await picture.toFormat(format, { quality: compress * 100 }).toBuffer();
-        return { uri: cacheFile(file), base64: file.toString('base64') };
+        return { uri: cacheFile('ImageManipulator', file), base64: file.toString('base64') };
       }
       return { bytes, width, height, saveAsync, release() {} };
     },
   };
   return context;
-}
-
-class File {
-  constructor(private readonly uri: string) {}
-  delete() {
-    rmSync(this.uri);
-  }
 }
 
 class PhoneFileReader {
@@ -70,7 +60,6 @@ class PhoneFileReader {
   }
 }
 
-jest.doMock('expo-file-system', () => ({ File }));
 jest.doMock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate },
   SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
@@ -93,8 +82,3 @@ export function sendFormsAsAPhone(): void {
     return send(address, { ...request, body });
   };
 }
-
-beforeEach(() => {
-  cache = mkdtempSync(path.join(tmpdir(), 'phone-cache-'));
-});
-afterEach(() => rmSync(cache, { recursive: true, force: true }));

@@ -4,7 +4,7 @@ import { configure } from '@testing-library/react-native';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { datePicker } from './datePicker';
 import { fileSystem, print, sharing } from './documents';
-import { appState, backHandler } from './lifecycle';
+import { appState, backHandler, screenCapture } from './lifecycle';
 import { av, imagePicker, keepAwake, speech } from './media';
 import { netInfo } from './network';
 import { notifications } from './notifications';
@@ -35,6 +35,7 @@ const FAKES = {
   'expo-keep-awake': keepAwake,
   'expo-notifications': notifications,
   'expo-print': print,
+  'expo-screen-capture/build/ExpoScreenCapture': { default: screenCapture },
   'expo-secure-store': secureStore,
   'expo-sharing': sharing,
   'expo-speech': speech,

@@ -28,8 +28,11 @@ const factorySettings = () => ({
   awakeTags: new Set<string>(),
   spoken: [] as string[],
   clipboard: '',
+  /** Android's FLAG_SECURE, which belongs to the activity's window. */
+  secureWindow: false,
+  blursWhenInactive: false,
   /** Each file's content, by its URI. */
-  files: new Map<string, string>(),
+  files: new Map<string, string | Buffer>(),
   shared: [] as { uri: string; mimeType?: string; content: string }[],
   printed: [] as string[],
   /** She closes the print sheet, which iOS reports as an error. */

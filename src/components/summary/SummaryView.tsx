@@ -9,7 +9,8 @@ import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/toast';
 import { t } from '@/i18n';
 import { copyText } from '@/platform/clipboard';
-import { pdfSharing, printPage, removePdfs } from '@/platform/printing';
+import { pdfSharing, printPage } from '@/platform/printing';
+import { removeTemporaryFiles } from '@/platform/temporaryFiles';
 import type { Report } from '@/rules';
 import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
@@ -26,7 +27,7 @@ export function SummaryView({ report }: { report: Report }): ReactElement {
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<'pdfFailed' | 'copyFailed' | null>(null);
   // Not sooner: Android's share sheet can return while the other app is still reading the file.
-  useEffect(() => removePdfs, []);
+  useEffect(() => removeTemporaryFiles, []);
 
   const attempt = (failed: NonNullable<typeof failure>, action: () => Promise<void>) => (): void => {
     setFailure(null);

@@ -1,0 +1,2 @@
+/** A page has no say in how the browser previews it. */
+export const SwitcherCover = (): null => null;
