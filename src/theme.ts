@@ -35,6 +35,10 @@ const dark = {
   figureShade: '#2b445d',
   figureLine: '#d3e4f5',
   figureGround: '#161d26',
+  /** The region that she is feeling, those that she has felt, and her fingers. */
+  figureLit: '#2f7fc7',
+  figureFelt: '#356189',
+  figureTouch: '#ffe08a',
 };
 
 export type Palette = typeof dark;
@@ -70,6 +74,9 @@ const light: Palette = {
   figureShade: '#c1d7ee',
   figureLine: '#34516f',
   figureGround: '#ffffff',
+  figureLit: '#8cc2f5',
+  figureFelt: '#c0dbf6',
+  figureTouch: '#0a4a87',
 };
 
 export const palettes = { dark, light };

@@ -1,4 +1,4 @@
-/** Turns one moment of a scene, drawn for her right side, into a frame for either side. */
+/** Turns one moment of a scene, drawn facing her right side, into a frame that shows either side as in a mirror. */
 import type { Side } from '../../src/rules/types';
 import { type Point, radians } from './motion';
 import { box, faded, FRAME, group, INK, mirrored, shape, stroke, xy } from './svg';
@@ -45,7 +45,7 @@ export function seen({ x, y, zoom, turn }: Camera, point: Point): Point {
 const SWAPPED: Record<string, string> = { right: 'left', left: 'right', Right: 'Left', Left: 'Right' };
 
 function drawLabel({ text, at, tone, pointsTo, opacity = 1 }: Label, side: Side): string {
-  const place = ([x, y]: Point): Point => [side === 'right' ? x : -x, y];
+  const place = ([x, y]: Point): Point => [side === 'right' ? -x : x, y];
   const words = side === 'right' ? text : text.replace(/right|left/gi, (word) => SWAPPED[word] ?? word);
   const [x, y] = place(at);
   const width = words.length * 15.4 + 34;
@@ -62,7 +62,7 @@ export function frameSvg({ art, labels }: Shot, side: Side): Buffer {
   return Buffer.from(
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${-FRAME / 2} 0 ${FRAME} ${FRAME}" stroke-linecap="round"
       stroke-linejoin="round" font-family="${FONT.family}" font-weight="600" font-size="29" text-anchor="middle">
-      ${shape(box(-FRAME / 2, 0, FRAME, FRAME, 0), INK.ground)}${side === 'right' ? art : mirrored(art)}
+      ${shape(box(-FRAME / 2, 0, FRAME, FRAME, 0), INK.ground)}${side === 'right' ? mirrored(art) : art}
       ${labels.map((label) => drawLabel(label, side)).join('')}</svg>`,
   );
 }

@@ -31,6 +31,10 @@ const FAKES = {
     getRandomBytes: (count: number) => Uint8Array.from(randomBytes(count)),
   },
   'expo-file-system': fileSystem,
+  'expo-haptics': {
+    ...jest.requireActual('expo-haptics/src/Haptics.types'),
+    notificationAsync: async () => void (phone.vibrations += 1),
+  },
   'expo-image-picker': imagePicker,
   'expo-keep-awake': keepAwake,
   'expo-notifications': notifications,

@@ -27,6 +27,7 @@ const factorySettings = () => ({
   lastTap: null as NotificationResponse | null,
   awakeTags: new Set<string>(),
   spoken: [] as string[],
+  vibrations: 0,
   clipboard: '',
   /** Android's FLAG_SECURE, which belongs to the activity's window. */
   secureWindow: false,

@@ -77,3 +77,24 @@ export function surrounds(path: string, x: number, y: number): boolean {
   });
   return crossed.length % 2 === 1;
 }
+
+/** Evenly spaced points from one end of such a path to the other. */
+export function alongPath(path: string, count: number): Corner[] {
+  const corners = cornersOf(path);
+  let total = 0;
+  const legs = corners.slice(1).map((to, index) => {
+    const from = corners[index] ?? to;
+    const start = total;
+    total += Math.hypot(to[0] - from[0], to[1] - from[1]);
+    return { from, to, start, end: total };
+  });
+  const distances = Array.from({ length: count }, (_, index) => (total * index) / count);
+  return legs.flatMap(({ from, to, start, end }) =>
+    distances
+      .filter((distance) => distance >= start && distance < end)
+      .map((distance): Corner => {
+        const share = (distance - start) / (end - start);
+        return [from[0] + (to[0] - from[0]) * share, from[1] + (to[1] - from[1]) * share];
+      }),
+  );
+}

@@ -24,7 +24,7 @@ const UNDER_BREAST =
   'M318,784 C372,856 456,900 550,900 C680,900 792,822 826,696 C812,846 696,940 556,940 C466,940 384,904 332,846 Z';
 const ARMPIT_HOLLOW =
   'M128,196 C226,226 300,310 310,440 C290,474 276,508 268,546 C232,478 224,408 198,340 C180,292 160,240 128,196 Z';
-const CHEST_FOLD = 'M128,196 C210,221 275,284 300,380';
+const CHEST_FOLD = 'M128,196 C178,211 222,241 254,284';
 const SHOULDER_CREASE = 'M512,70 C488,78 466,94 452,116';
 const COLLARBONE = 'M506,146 C570,136 630,156 700,168 C764,179 822,174 866,196';
 const THROAT = 'M812,-10 C826,56 848,112 878,156 M896,196 C902,208 910,213 920,213';
@@ -45,20 +45,23 @@ const shade = (d: string): Stroke => ({ d, fill: 'figureShade' });
 
 const CHESTS: Record<SideState, Stroke[]> = {
   natural: [
-    shade(`${UNDER_BREAST} ${aroundNipple(54)}`),
+    { d: aroundNipple(54), fill: 'figureLine', opacity: 0.14 },
     outline(BREAST),
     { ...detail(aroundNipple(54)), width: 4 },
     { d: aroundNipple(15), fill: 'figureLine', opacity: 0.8 },
   ],
   // It may have no nipple, so only the place of one is shown.
-  reconstructed: [shade(UNDER_BREAST), outline(BREAST), { ...detail(aroundNipple(48)), dash: '1 19' }],
+  reconstructed: [outline(BREAST), { ...detail(aroundNipple(48)), dash: '1 19' }],
   flat: [{ d: SCAR, stroke: 'figureShade', width: 26 }, detail(SCAR)],
 };
 
-const half = (state: SideState): Stroke[] => [
+const half = (state: SideState, onSkin: Stroke[] = []): Stroke[] => [
   // A little past the midline, so that no seam shows between the halves.
   { d: silhouette(state, MIDLINE + 2), fill: 'figure' },
-  shade(`${ARMPIT_HOLLOW} ${UNDER_JAW}`),
+  shade(`${ARMPIT_HOLLOW} ${UNDER_JAW} ${state === 'flat' ? '' : UNDER_BREAST}`),
+  ...onSkin,
+  // Trims what was laid on the skin.
+  { d: `M${flankOf(state)} L-20,1020 Z`, fill: 'figureGround' },
   detail(`${THROAT} ${COLLARBONE} ${SHOULDER_CREASE} ${CHEST_FOLD}`),
   ...CHESTS[state],
   outline(`M${NECK_TO_ELBOW} M${flankOf(state)}`),
@@ -66,9 +69,9 @@ const half = (state: SideState): Stroke[] => [
   outline(JAW),
 ];
 
-/** Her whole chest, with the other side veiled. */
-export const torso = (state: SideState, otherState: SideState): Stroke[] => [
+/** Her whole chest, with the other side veiled. `onSkin` goes on this side, under the figure's lines. */
+export const torso = (state: SideState, otherState: SideState, onSkin?: Stroke[]): Stroke[] => [
   ...flippedAbout(MIDLINE, half(otherState)),
-  ...half(state),
+  ...half(state, onSkin),
   { d: `M${MIDLINE},-200 h${UNITS} v1220 h${-UNITS} Z`, fill: 'figureGround', opacity: 0.6 },
 ];

@@ -1,70 +1,106 @@
-/** One small drawing for each sign: the body in quiet ink, and the sign alone in the accent. */
+/** One drawing for each sign, 48 units square: the body in quiet ink, and the sign alone in the accent. */
 import type { SideState, Sign } from '@/rules';
 
-import { circle, type Drawing, type Stroke } from './drawing';
+import { circle, transformed, type Drawing, type Stroke } from './drawing';
 
 const skin = (d: string): Stroke => ({ d, fill: 'figureShade' });
 const edge = (d: string): Stroke => ({ d, stroke: 'figureLine', width: 1.4 });
 const line = (d: string, width = 2): Stroke => ({ d, stroke: 'primary', width });
 const solid = (d: string, opacity?: number): Stroke => ({ d, fill: 'primary', opacity });
 const spots = (...all: [number, number, number][]): Stroke => solid(all.map((spot) => circle(...spot)).join(' '));
-
-const FRONT = 'M11,4 C11,12 5,18 5,27 C5,38 13,45 24,45 C35,45 43,38 43,27 C43,18 37,12 37,4';
-const FLAT_FRONT = 'M4,4 C4,14 8,18 9,26 C10,33 10,39 10,45 M38,45 C38,39 38,33 39,26 C40,18 44,14 44,4';
-
-const FRONTS: Record<SideState, Stroke[]> = {
-  natural: [skin(FRONT), edge(`${FRONT} ${circle(24, 31, 4.6)}`), { d: circle(24, 31, 1.6), fill: 'figureLine' }],
-  reconstructed: [skin(FRONT), edge(FRONT), { ...edge(circle(24, 31, 4.2)), dash: '0.1 3.2' }],
-  flat: [skin(FLAT_FRONT.replace(' M', ' L')), edge(`${FLAT_FRONT} M15,32 C20,35 27,36 33,35`)],
-};
-
-/** The breast from the side, with this stretch of outline where the nipple is. */
-function profile(tip: string): Stroke[] {
-  const d = `M11,3 C14,11 26,15 32,21 ${tip} C30,39 21,42 12,39 L12,45`;
-  return [skin(`${d} L4,45 L4,3 Z`), edge(d)];
-}
-
 const drop = (x: number, y: number): Stroke =>
   solid(`M${x},${y} c2,3.5 4.6,6 4.6,9 a4.6,4.6 0 0 1 -9.2,0 c0,-3 2.6,-5.5 4.6,-9 Z`);
+
+const SLOPE = 'C12,11 27,14 35,22';
+const NIPPLE = 'C36,23 36.6,24 37,25 C42,23.6 42.4,30 37.4,29.4 C37.4,30.6 37.2,31.8 36.6,33';
+const ROUND_TIP = 'C38,25 38.2,29.6 36.6,33';
+const TURNED_IN = 'C36.6,24 35,25 32,25 C28,25 28,30 32,30 C35,30 37.4,30.6 36.6,33';
+const DENT = 'C19,13 17.5,20 21,21.4 C24,22.4 26,16.6 30,18.4';
+
+/** A breast from the side. A sign may change the outline of its slope or its tip. */
+function breast(tip: string, slope = SLOPE): Stroke[] {
+  const d = `M9,2 ${slope} ${tip} C32,44 19,45 10,40.5 L10,46`;
+  return [skin(`${d} L2,46 L2,2 Z`), edge(d)];
+}
+
+const PATCH = 'M12,4 H36 a8,8 0 0 1 8,8 V36 a8,8 0 0 1 -8,8 H12 a8,8 0 0 1 -8,-8 V12 a8,8 0 0 1 8,-8 Z';
+const CHEST_WALL = [skin(PATCH), edge(PATCH)];
+const SCAR = edge('M11,35 L37,39 M16.3,33.8 l-0.6,4 M24.3,35 l-0.6,4 M32.3,36.2 l-0.6,4');
+
+const tipOf = (state: SideState): string => (state === 'natural' ? NIPPLE : ROUND_TIP);
+
+/** A sign drawn for the middle of a breast. On a flat side it moves above the scar. */
+const onSkin = (state: SideState, ...sign: Stroke[]): Stroke[] =>
+  state === 'flat'
+    ? [...CHEST_WALL, SCAR, ...transformed('translate(4 -9)', sign)]
+    : [...breast(tipOf(state)), ...sign];
+
+const heatWaves = (...feet: [number, number][]): Stroke =>
+  line(feet.map(([x, y]) => `M${x},${y} c-4,-4 4,-6 0,-10 c-1.2,-1.2 -1.2,-2.4 0,-4`).join(' '));
 
 const THERMOMETER = 'M16,9 a5,5 0 0 1 10,0 V29.5 a8.5,8.5 0 1 1 -10,0 Z';
 
 const SIGN_STROKES: Record<Sign, (state: SideState) => Stroke[]> = {
-  lump: (state) => [...FRONTS[state], solid(circle(30, 18, 8.5), 0.3), solid(circle(30, 18, 5.5))],
-  dimpling: (state) => [
-    ...FRONTS[state],
-    line('M19,17 Q24,22 29,17', 2.6),
-    line('M24,8 V14 M16,9.5 L19.5,13.5 M32,9.5 L28.5,13.5 M11.5,20 L15.5,19.5 M36.5,20 L32.5,19.5', 1.7),
-  ],
-  rash: (state) => [
-    ...FRONTS[state],
-    spots([17, 22, 2], [23, 20.5, 1.5], [29, 22.5, 2.2], [34, 27, 1.5], [13.5, 28, 1.6], [20, 15, 1.5], [27, 15, 1.9]),
-    spots([33.5, 19, 1.3], [14.5, 17, 1.1], [23.5, 10.5, 1.1], [18, 39, 1.3], [29.5, 39.5, 1.5]),
-  ],
-  shape: (state) => [
-    ...(state === 'flat'
-      ? [skin('M11,3 C14,14 16,28 12,45 L4,45 L4,3 Z'), edge('M11,3 C14,14 16,28 12,45')]
+  lump: (state) => onSkin(state, solid(circle(20, 28.5, 9.5), 0.3), solid(circle(20, 28.5, 6))),
+  dimpling: (state) =>
+    state === 'flat'
+      ? onSkin(
+          state,
+          solid(circle(20, 28, 2)),
+          line(
+            'M20,23 q1,-3 0,-6 M24.5,25.5 q3,-1 5,-4 M24.5,30.5 q2,2 6,3 M20,33 q-1,2 0,5 M15.5,30.5 q-3,1 -5,4 M15.5,25.5 q-2,-2 -6,-3',
+          ),
+        )
       : [
-          skin('M11,3 C12,12 22,18 23,26 C23,33 17,36 12,35 L12,45 L4,45 L4,3 Z'),
-          edge('M11,3 C12,12 22,18 23,26 C23,33 17,36 12,35 L12,45'),
-        ]),
-    { ...line('M16,6 C24,12 43,16 44,28 C44,41 28,46 16,42'), dash: '3 4' },
-    line('M27.5,28 H38 M34.5,24.5 L38,28 L34.5,31.5'),
-  ],
+          ...breast(tipOf(state), `C10,6 13,9 16,11 ${DENT} C32,19.4 33.6,20.6 35,22`),
+          line(`M16,11 ${DENT}`, 2.6),
+          line('M14.5,21 L9,23 M17.5,25 L14,30.5 M22.5,26 L23.5,32.5 M26.5,23.5 L30.5,27.5', 1.8),
+        ],
+  rash: (state) =>
+    onSkin(
+      state,
+      spots([13, 23, 2], [19.5, 21, 1.5], [25.5, 24, 2.1], [30.5, 28.5, 1.5], [10, 29.5, 1.4], [18, 28, 2.3]),
+      spots([24.5, 30.5, 1.5], [14.5, 34.5, 1.8], [21, 36, 1.4], [28, 35, 1.7]),
+    ),
+  shape: (state) =>
+    state === 'flat'
+      ? [
+          skin('M12,2 C15,14 16,30 13,46 L2,46 L2,2 Z'),
+          edge('M12,2 C15,14 16,30 13,46'),
+          { ...line('M18,5 C22,11 37,13 37,25 C37,36 23,38 18,44'), dash: '3 4' },
+          line('M20,25 H31 M27.5,21.5 L31,25 L27.5,28.5'),
+        ]
+      : [
+          skin('M9,2 C10,12 23,18 25,26 C25,34 16,37 10,35 L10,46 L2,46 L2,2 Z'),
+          edge('M9,2 C10,12 23,18 25,26 C25,34 16,37 10,35 L10,46'),
+          { ...line('M15,5 C23,12 43,16 44,28 C44,42 27,47 15,42'), dash: '3 4' },
+          line('M29,28 H39 M35.5,24.5 L39,28 L35.5,31.5'),
+        ],
   nipple_in: () => [
-    ...profile('C33,23 32,24 29,24.5 C25,25 25,29.5 29,30 C32,30.5 33,31 32.5,33'),
-    line('M32,21 C33,23 32,24 29,24.5 C25,25 25,29.5 29,30 C32,30.5 33,31 32.5,33', 2.4),
-    line('M46,27.3 H36 M39.5,23.8 L36,27.3 L39.5,30.8'),
+    ...breast(TURNED_IN),
+    line(`M35,22 ${TURNED_IN}`, 2.2),
+    line('M47,27.5 H38.5 M42,24 L38.5,27.5 L42,31'),
   ],
   fluid: (state) =>
     state === 'flat'
-      ? [...FRONTS.flat, drop(24, 32)]
-      : [...profile('C33,22 33.5,23 34,24 C40,22.5 40,30 34,29 C33.8,30.5 33.3,32 32.5,33'), drop(40, 31.5)],
-  heat: (state) => [
-    ...FRONTS[state],
-    solid('M10,25 C10,19 17,18 24,18 C31,18 38,19 38,25 C38,34 33,40 24,40 C15,40 10,34 10,25 Z', 0.4),
-    line([17, 24, 31].map((x) => `M${x},22 c-4,-5 4,-7 0,-12 c-1.6,-2 -1.4,-4 0,-6`).join(' ')),
-  ],
+      ? [...CHEST_WALL, ...transformed('translate(0 -20)', [SCAR]), drop(24, 23)]
+      : [...breast(tipOf(state)), drop(42, 32.5)],
+  heat: (state) =>
+    state === 'flat'
+      ? [
+          ...CHEST_WALL,
+          solid('M9,32 a15,9 0 1 0 30,0 a15,9 0 1 0 -30,0 Z', 0.5),
+          SCAR,
+          heatWaves([17, 22], [24, 22], [31, 22]),
+        ]
+      : [
+          ...breast(tipOf(state)),
+          solid(
+            'M25,16 C29,18 32,19.8 34.5,22.5 C37,25 37.4,29.6 36,32.7 C33,39 28,42 22,42.2 C13,37 13,21 25,16 Z',
+            0.55,
+          ),
+          heatWaves([30, 15.5], [37, 17.5], [44, 20]),
+        ],
   fever: () => [
     skin(THERMOMETER),
     edge(THERMOMETER),

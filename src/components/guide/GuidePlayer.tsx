@@ -1,5 +1,5 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,104 +7,79 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { t } from '@/i18n';
-import type { mediaSource } from '@/platform/offlineMedia';
-import type { Side } from '@/rules';
-import { useGuideChoices } from '@/store/guideChoices';
-import { fonts, radius, useColors } from '@/theme';
+import { CONTENT_WIDTH, fonts, radius, space, typeScale, useColors } from '@/theme';
 
-import { PlayerControls } from './PlayerControls';
-import { usePlayback } from './usePlayback';
-import { VideoSurface } from './VideoSurface';
+import { PlayerControls, VoiceQuestion } from './PlayerControls';
+import type { Player } from './usePlayback';
 import { stepHeading, type Step } from './wording';
 
-/** The height that the check's bars, the controls and a caption need beside the picture. */
-const HEIGHT_AROUND = 480;
-const SMALLEST_PICTURE = 220;
-const AFTER_FIRST_PAINT_MS = 120;
+/** The height that the check's bars and the player's controls take. */
+const HEIGHT_AROUND = 290;
+const SMALLEST_STAGE = 160;
 
-type Source = ReturnType<typeof mediaSource>;
+const asClock = (seconds: number): string => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
 interface GuidePlayerProps {
-  side: Side;
+  player: Player;
   steps: Step[];
-  source: Source;
-  /** Shown until the video has a picture. */
-  poster?: Source;
-  onFailure: () => void;
-  /** She has gone past the first step. */
-  onUnderWay?: () => void;
+  /** In seconds, where it is known. */
+  length?: number;
+  /** What the stage shows, for a screen reader. */
+  label: string;
+  mirrored: boolean;
+  /** Fills a square of this size. */
+  stage: (size: number) => ReactNode;
 }
 
-export function GuidePlayer({ side, steps, source, poster, onFailure, onUnderWay }: GuidePlayerProps): ReactElement {
+/** The caption comes first and the stage takes the room that is left, so that large text stays on the screen. */
+export function GuidePlayer({ player, steps, length, label, mirrored, stage }: GuidePlayerProps): ReactElement {
+  const { playback, voiceOn, voiceFailed } = player;
   const colors = useColors();
-  const { top, bottom } = useSafeAreaInsets();
-  const maxWidth = Math.max(SMALLEST_PICTURE, useWindowDimensions().height - top - bottom - HEIGHT_AROUND);
-  const voiceOn = useGuideChoices((choices) => choices.voiceOn);
-  const { playback, send, moving, voiceFailed } = usePlayback(steps, voiceOn);
-  // The first source stays: a copy that arrives later must not restart the video.
-  const [shownSource, setShownSource] = useState<Source | null>(null);
-  const pause = useCallback(() => send({ type: 'pause' }), [send]);
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const [wordsHeight, setWordsHeight] = useState(0);
 
-  const heading = stepHeading(steps, playback.step);
   const caption = steps[playback.step]?.caption;
   useAnnouncement(voiceOn ? null : caption);
 
-  // A player is slow to create, and the step must show at once.
-  useEffect(() => {
-    if (shownSource) return undefined;
-    const timer = setTimeout(() => setShownSource(source), AFTER_FIRST_PAINT_MS);
-    return () => clearTimeout(timer);
-  }, [shownSource, source]);
-
-  useEffect(() => {
-    if (playback.step > 0) onUnderWay?.();
-  }, [playback.step, onUnderWay]);
+  const room = window.height - insets.top - insets.bottom - HEIGHT_AROUND - wordsHeight;
+  const size = Math.min(Math.max(SMALLEST_STAGE, room), Math.min(window.width, CONTENT_WIDTH) - 2 * space.md);
 
   return (
     <Column>
+      <Column onLayout={({ nativeEvent }) => setWordsHeight(nativeEvent.layout.height)}>
+        <Column testID="guide-caption" gap="xs" aria-live={voiceOn ? 'off' : 'polite'}>
+          <AppText variant="secondary" bold color="primary" level={2}>
+            {stepHeading(steps, playback.step)}
+          </AppText>
+          <AppText variant="subheading" style={styles.caption}>
+            {caption}
+          </AppText>
+        </Column>
+        <VoiceQuestion />
+      </Column>
       <View
         accessible
         role="img"
-        aria-label={t('guide.videoLabel', { side: t(`guide.sides.${side}`) })}
-        style={[styles.stage, { maxWidth, backgroundColor: colors.field, borderColor: colors.border }]}
+        aria-label={label}
+        style={[styles.stage, { width: size, height: size, backgroundColor: colors.field }]}
       >
-        {poster && <Image source={poster} style={styles.poster} />}
-        {shownSource && (
-          <VideoSurface
-            source={shownSource}
-            moving={moving}
-            jump={playback.jump}
-            onPosition={(seconds) => send({ type: 'reached', seconds, voiceOn })}
-            onEnd={() => send({ type: 'videoEnded' })}
-            onFailure={onFailure}
-            onRefused={pause}
-          />
-        )}
+        {stage(size)}
       </View>
-      <PlayerControls playback={playback} send={send} />
-      <Column gap="xs" aria-live={voiceOn ? 'off' : 'polite'}>
-        <AppText bold color="primary" level={2}>
-          {heading}
-        </AppText>
-        <AppText variant="heading" style={styles.caption}>
-          {caption}
-        </AppText>
-      </Column>
+      <AppText variant="caption" color="muted" centered style={styles.remarks}>
+        {[mirrored && t('guide.mirrored'), length && asClock(Math.max(0, length - playback.seconds))]
+          .filter(Boolean)
+          .join(' · ')}
+      </AppText>
+      <PlayerControls {...player} />
       {voiceFailed && <Notice tone="warning" text={t('guide.voiceFailed')} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: {
-    width: '100%',
-    aspectRatio: 1,
-    alignSelf: 'center',
-    borderRadius: radius.md,
-    borderWidth: 1,
-    overflow: 'hidden',
-  },
-  poster: { position: 'absolute', width: '100%', height: '100%' },
-  // Four lines' room, so that what follows holds still as captions change.
-  caption: { fontFamily: fonts.regular, minHeight: 104 },
+  stage: { alignSelf: 'center', borderRadius: radius.md, overflow: 'hidden', direction: 'ltr' },
+  remarks: { fontVariant: ['tabular-nums'] },
+  // Three lines' room, so that the stage holds still as captions change.
+  caption: { fontFamily: fonts.regular, minHeight: 3 * typeScale.subheading.lineHeight },
 });

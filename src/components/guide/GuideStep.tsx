@@ -1,33 +1,33 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
-import { Chip } from '@/components/ui/Chip';
 import { ChoiceChips } from '@/components/ui/ChoiceGroup';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { t } from '@/i18n';
 import { keepScreenAwake } from '@/platform/keepAwake';
 import type { Side } from '@/rules';
-import { chooseGuide, useGuideChoices, type GuideChoices } from '@/store/guideChoices';
+import { chooseGuide, closeVoiceQuestion, useGuideChoices, type GuideChoices } from '@/store/guideChoices';
 import { useProfile } from '@/store/member';
 
 import { GuideVideo } from './GuideVideo';
 import { IllustratedSteps } from './IllustratedSteps';
+import { PacedGuide } from './PacedGuide';
 import { useInFront } from './useInFront';
 import { guideNotes } from './wording';
 
-const FORMATS = ['video', 'text'] as const;
+const FORMATS = ['paced', 'video', 'text'] as const;
 
 /** Teaches the check of one side. It goes inside a scrolling screen, and never holds her back from going on. */
 export function GuideStep({ side }: { side: Side }): ReactElement {
   const profile = useProfile();
-  const { format: chosenFormat, voiceOn } = useGuideChoices();
+  const chosenFormat = useGuideChoices((choices) => choices.format);
   const [videoFailed, setVideoFailed] = useState(false);
   const showText = useCallback(() => setVideoFailed(true), []);
   const inFront = useInFront();
 
   // A browser drops the lock when its tab is hidden, so it is taken again on each return.
   useEffect(() => (inFront ? keepScreenAwake() : undefined), [inFront]);
+  useEffect(() => closeVoiceQuestion, []);
 
   function chooseFormat(next: GuideChoices['format']): void {
     setVideoFailed(false);
@@ -40,28 +40,16 @@ export function GuideStep({ side }: { side: Side }): ReactElement {
 
   return (
     <Column gap="md">
-      <Row wrap spread>
-        <ChoiceChips
-          label={t('guide.format.label')}
-          choices={FORMATS.map((value) => ({ value, label: t(`guide.format.${value}`) }))}
-          value={format}
-          onChange={chooseFormat}
-        />
-        {format === 'video' && (
-          <Chip
-            role="switch"
-            label={t('guide.readAloud')}
-            selected={voiceOn}
-            onPress={() => chooseGuide({ voiceOn: !voiceOn })}
-          />
-        )}
-      </Row>
-      {videoFailed && <Notice alert tone="warning" text={t('guide.videoFailed')} />}
+      {format === 'paced' && <PacedGuide key={side} side={side} state={state} />}
       {format === 'video' && <GuideVideo key={side} side={side} state={state} onFailure={showText} />}
+      <ChoiceChips
+        label={t('guide.format.label')}
+        choices={FORMATS.map((value) => ({ value, label: t(`guide.format.${value}`) }))}
+        value={format}
+        onChange={chooseFormat}
+      />
+      {videoFailed && <Notice alert tone="warning" text={t('guide.videoFailed')} />}
       {notes}
-      <AppText variant="secondary" color="muted">
-        {t('guide.hint')}
-      </AppText>
       {format === 'text' && <IllustratedSteps side={side} state={state} />}
     </Column>
   );

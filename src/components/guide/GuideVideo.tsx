@@ -1,12 +1,19 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 
+import { useReducedMotion } from '@/components/ui/useReducedMotion';
+import { t } from '@/i18n';
 import { mediaSource } from '@/platform/offlineMedia';
-import type { Side, SideState } from '@/rules';
+import type { Side, SideState, Video } from '@/rules';
 
 import { BUNDLED_MEDIA } from './bundledMedia';
 import { GuidePlayer } from './GuidePlayer';
+import { StepPicture } from './StepPicture';
+import { usePlayback } from './usePlayback';
 import { usePublishedVideo } from './usePublishedVideo';
-import { guideSteps } from './wording';
+import { VideoSurface } from './VideoSurface';
+import { guideSteps, publishedSteps } from './wording';
+
+const AFTER_FIRST_PAINT_MS = 120;
 
 interface GuideVideoProps {
   side: Side;
@@ -15,27 +22,69 @@ interface GuideVideoProps {
   onFailure: () => void;
 }
 
-/** Plays the server's video for this side if there is one, and otherwise the bundled one. */
+/** Plays the bundled video at once. The server's takes over if it is ready within the first step, until it stalls. */
 export function GuideVideo({ side, state, onFailure }: GuideVideoProps): ReactElement {
-  const published = usePublishedVideo(side);
-  // Set when the server's video fails, or when she is too far into the bundled one to be restarted.
+  const offered = usePublishedVideo(side);
+  const [published, setPublished] = useState<Video | null>(null);
   const [bundledOnly, setBundledOnly] = useState(false);
-  const keepBundled = useCallback(() => setBundledOnly(true), []);
+  // The first source stays: a copy that arrives later must not restart the video.
+  const [bundled, setBundled] = useState<ReturnType<typeof mediaSource> | null>(null);
 
-  if (published && !bundledOnly) {
-    const { id, title, url, chapters } = published;
-    const inOrder = [...chapters].sort((a, b) => a.startSeconds - b.startSeconds);
-    const steps = inOrder.length > 0 ? inOrder : [{ startSeconds: 0, title, caption: '' }];
-    return <GuidePlayer key={id} side={side} steps={steps} source={{ uri: url }} onFailure={keepBundled} />;
+  const steps = published ? publishedSteps(published) : guideSteps(side, state);
+  const player = usePlayback(steps, !useReducedMotion());
+  const { playback, send, moving, reach } = player;
+  const pause = useCallback(() => send({ type: 'pause' }), [send]);
+
+  if (!published && !bundledOnly && playback.step > 0) setBundledOnly(true);
+
+  // A player is slow to create, and the step must show at once.
+  useEffect(() => {
+    const timer = setTimeout(() => setBundled(mediaSource(BUNDLED_MEDIA[side].video)), AFTER_FIRST_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [side]);
+
+  function takeOver(video: Video): void {
+    setPublished(video);
+    send({ type: 'restart', steps: publishedSteps(video) });
   }
+
+  const fallBack = useCallback(() => {
+    setBundledOnly(true);
+    setPublished(null);
+    if (published) send({ type: 'restart', steps: guideSteps(side, state) });
+  }, [published, send, side, state]);
+
+  const candidate = bundledOnly ? undefined : (published ?? offered);
+  const controls = {
+    moving,
+    jump: playback.jump,
+    onPosition: reach,
+    onEnd: () => send({ type: 'ended' }),
+    onRefused: pause,
+  };
   return (
     <GuidePlayer
-      side={side}
-      steps={guideSteps(side, state)}
-      source={mediaSource(BUNDLED_MEDIA[side].video)}
-      poster={mediaSource(BUNDLED_MEDIA[side].lookArmsDown)}
-      onFailure={onFailure}
-      onUnderWay={keepBundled}
+      player={player}
+      steps={steps}
+      label={t('guide.videoLabel', { side: t(`guide.sides.${side}`) })}
+      mirrored={!published}
+      stage={() => (
+        <>
+          {!published && <StepPicture side={side} chapter="lookArmsDown" />}
+          {!published && bundled && <VideoSurface source={bundled} onFailure={onFailure} {...controls} />}
+          {candidate && bundled && (
+            <VideoSurface
+              key={candidate.id}
+              source={{ uri: candidate.url }}
+              standingBy={!published}
+              onReady={() => takeOver(candidate)}
+              onFailure={fallBack}
+              onStall={fallBack}
+              {...controls}
+            />
+          )}
+        </>
+      )}
     />
   );
 }

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { mediaSource } from '@/platform/offlineMedia';
 import type { Side, SideState } from '@/rules';
 import { radius } from '@/theme';
 
-import { BUNDLED_MEDIA } from './bundledMedia';
+import { StepPicture } from './StepPicture';
 import { guideSteps, stepHeading } from './wording';
 
 export function IllustratedSteps({ side, state }: { side: Side; state: SideState }): ReactElement[] {
@@ -20,7 +19,7 @@ export function IllustratedSteps({ side, state }: { side: Side; state: SideState
       <AppText>{caption}</AppText>
       {/* The picture says nothing that the text does not. */}
       <View aria-hidden style={styles.frame}>
-        <Image source={mediaSource(BUNDLED_MEDIA[side][id])} style={styles.picture} />
+        <StepPicture side={side} chapter={id} />
       </View>
     </Card>
   ));
@@ -35,5 +34,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     overflow: 'hidden',
   },
-  picture: { width: '100%', height: '100%' },
 });

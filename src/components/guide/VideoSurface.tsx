@@ -5,11 +5,17 @@ import { StyleSheet } from 'react-native';
 import type { Playback } from './playback';
 
 const LOAD_LIMIT_MS = 8000;
+const STALL_LIMIT_MS = 3000;
 
 interface VideoSurfaceProps {
   source: AVPlaybackSource;
   moving: boolean;
   jump: Playback['jump'];
+  /** It loads unseen and unheard from, and says when it could take over. */
+  standingBy?: boolean;
+  onReady?: () => void;
+  /** It should be moving and has stopped. Keep this function the same between renders. */
+  onStall?: () => void;
   onPosition: (seconds: number) => void;
   onEnd: () => void;
   /** It failed, or did not load in time. Keep this function the same between renders. */
@@ -20,10 +26,12 @@ interface VideoSurfaceProps {
 
 /** The app's only use of expo-av. It fills its parent, and stays clear until it has a picture. */
 export function VideoSurface(props: VideoSurfaceProps): ReactElement {
-  const { source, moving, jump, onPosition, onEnd, onFailure, onRefused } = props;
+  const { source, moving, jump, standingBy, onReady, onStall, onPosition, onEnd, onFailure, onRefused } = props;
   const video = useRef<Video>(null);
   const landedAt = useRef<Playback['jump']>(null);
   const [loaded, setLoaded] = useState(false);
+  const [second, setSecond] = useState(0);
+  const shown = loaded && !standingBy;
 
   useEffect(() => {
     if (loaded) return undefined;
@@ -31,9 +39,15 @@ export function VideoSurface(props: VideoSurfaceProps): ReactElement {
     return () => clearTimeout(timer);
   }, [loaded, onFailure]);
 
+  useEffect(() => {
+    if (!shown || !moving || !onStall) return undefined;
+    const timer = setTimeout(onStall, STALL_LIMIT_MS);
+    return () => clearTimeout(timer);
+  }, [shown, moving, second, jump, onStall]);
+
   // expo-av's `shouldPlay` property only sets autoplay in a browser, so the player is driven by calls.
   useEffect(() => {
-    if (!loaded) return undefined;
+    if (!shown) return undefined;
     let current = true;
     const seek = landedAt.current !== jump && {
       positionMillis: jump.seconds * 1000,
@@ -50,11 +64,17 @@ export function VideoSurface(props: VideoSurfaceProps): ReactElement {
     return () => {
       current = false;
     };
-  }, [loaded, jump, moving, onRefused]);
+  }, [shown, jump, moving, onRefused]);
+
+  function noteLoaded(): void {
+    setLoaded(true);
+    if (standingBy) onReady?.();
+  }
 
   function report(status: AVPlaybackStatus): void {
     // Until a jump lands, the player still reports where it was before.
     if (!status.isLoaded || landedAt.current !== jump) return;
+    setSecond(Math.floor(status.positionMillis / 1000));
     if (status.didJustFinish) onEnd();
     else onPosition(status.positionMillis / 1000);
   }
@@ -66,10 +86,10 @@ export function VideoSurface(props: VideoSurfaceProps): ReactElement {
       isMuted
       resizeMode={ResizeMode.CONTAIN}
       progressUpdateIntervalMillis={200}
-      onLoad={() => setLoaded(true)}
+      onLoad={noteLoaded}
       onError={onFailure}
       onPlaybackStatusUpdate={report}
-      style={[StyleSheet.absoluteFill, !loaded && styles.clear]}
+      style={[StyleSheet.absoluteFill, !shown && styles.clear]}
       videoStyle={styles.video}
     />
   );

@@ -14,10 +14,11 @@ const SECONDS = {
 
 export type ChapterId = keyof typeof SECONDS;
 
-const lengths: number[] = Object.values(SECONDS);
+/** Gives each step its start, when they follow one another. */
+export const inSequence = <Step extends { seconds: number }>(steps: Step[]): (Step & { startSeconds: number })[] =>
+  steps.map((step, index) => ({
+    ...step,
+    startSeconds: steps.slice(0, index).reduce((sum, { seconds }) => sum + seconds, 0),
+  }));
 
-export const CHAPTERS = (Object.keys(SECONDS) as ChapterId[]).map((id, index) => ({
-  id,
-  seconds: SECONDS[id],
-  startSeconds: lengths.slice(0, index).reduce((sum, seconds) => sum + seconds, 0),
-}));
+export const CHAPTERS = inSequence((Object.keys(SECONDS) as ChapterId[]).map((id) => ({ id, seconds: SECONDS[id] })));

@@ -1,33 +1,39 @@
-/** Keeps the video, its caption and the voice on the same step. */
+/** Keeps a guide's picture, its caption and the voice on the same step. */
 export interface Playback {
-  /** When each step starts in the video, in seconds. */
+  /** When each step starts, in seconds. */
   starts: number[];
   step: number;
+  /** Whole seconds from the start. */
+  seconds: number;
   status: 'playing' | 'paused' | 'finished';
   /** The step's sentence is to be read now, was cut short by a pause, or needs no more reading. */
   sentence: 'due' | 'interrupted' | 'done';
-  /** The video has reached the end of the step, and waits there while the sentence is due. */
+  /** The guide has reached the end of the step, and waits there while the sentence is due. */
   atStepEnd: boolean;
-  /** Where the video was last sent. A new object is a new jump, even to the same place. */
-  jump: { seconds: number };
+  /** Where the guide was last sent. Each jump is counted, even one to the same place. */
+  jump: { seconds: number; count: number };
 }
 
+type Steps = { startSeconds: number }[];
+
 export type PlaybackEvent =
-  | { type: 'play' | 'pause' | 'videoEnded' | 'sentenceEnded' }
+  | { type: 'play' | 'pause' | 'ended' | 'sentenceEnded' }
+  | { type: 'restart'; steps: Steps }
   | { type: 'goTo'; step: number }
   | { type: 'reached'; seconds: number; voiceOn: boolean };
 
 // A browser reports the position four times a second, so the wait has to begin a little early.
 const WAIT_AHEAD_SECONDS = 0.4;
 
-export function startPlayback(starts: number[], playing: boolean): Playback {
+export function startPlayback(steps: Steps, playing: boolean): Playback {
   const paused: Playback = {
-    starts,
+    starts: steps.map(({ startSeconds }) => startSeconds),
     step: 0,
+    seconds: 0,
     status: 'paused',
     sentence: 'interrupted',
     atStepEnd: false,
-    jump: { seconds: 0 },
+    jump: { seconds: 0, count: 0 },
   };
   return playing ? advancePlayback(paused, { type: 'play' }) : paused;
 }
@@ -36,7 +42,8 @@ function goTo(playback: Playback, step: number): Playback {
   const seconds = playback.starts[step];
   if (seconds === undefined) return playback;
   const status = playback.status === 'finished' ? 'paused' : playback.status;
-  return { ...playback, step, status, sentence: 'due', atStepEnd: false, jump: { seconds } };
+  const jump = { seconds, count: playback.jump.count + 1 };
+  return { ...playback, step, seconds, status, sentence: 'due', atStepEnd: false, jump };
 }
 
 function reached(playback: Playback, seconds: number, voiceOn: boolean): Playback {
@@ -66,9 +73,13 @@ export function advancePlayback(playback: Playback, event: PlaybackEvent): Playb
       };
     case 'goTo':
       return goTo(playback, event.step);
-    case 'reached':
-      return reached(playback, event.seconds, event.voiceOn);
-    case 'videoEnded':
+    case 'restart':
+      return startPlayback(event.steps, status === 'playing');
+    case 'reached': {
+      const seconds = Math.floor(event.seconds);
+      return reached(seconds === playback.seconds ? playback : { ...playback, seconds }, event.seconds, event.voiceOn);
+    }
+    case 'ended':
       return status === 'playing' ? { ...playback, status: 'finished' } : playback;
     case 'sentenceEnded':
       return { ...playback, sentence: 'done' };

@@ -1,35 +1,34 @@
-import { useEffect, useReducer, useState, type Dispatch } from 'react';
+import { useCallback, useEffect, useReducer, useState, type Dispatch } from 'react';
 
-import { useReducedMotion } from '@/components/ui/useReducedMotion';
 import { t } from '@/i18n';
 import { speak } from '@/platform/speech';
+import { useGuideChoices } from '@/store/guideChoices';
 
 import { advancePlayback, startPlayback, type Playback, type PlaybackEvent } from './playback';
 import { useInFront } from './useInFront';
 import type { Step } from './wording';
 
-interface PlaybackControl {
+export interface Player {
   playback: Playback;
   send: Dispatch<PlaybackEvent>;
+  /** For the video, or the clock, to say how far it has come. */
+  reach: (seconds: number) => void;
   /** Playing, and not waiting for the voice. */
   moving: boolean;
+  voiceOn: boolean;
   voiceFailed: boolean;
 }
 
-export function usePlayback(steps: Step[], voiceOn: boolean): PlaybackControl {
-  const reducedMotion = useReducedMotion();
-  const [playback, send] = useReducer(advancePlayback, steps, (all) =>
-    startPlayback(
-      all.map(({ startSeconds }) => startSeconds),
-      !reducedMotion,
-    ),
-  );
+export function usePlayback(steps: Step[], playsByItself: boolean): Player {
+  const voiceOn = useGuideChoices((choices) => choices.voiceOn === true);
+  const [playback, send] = useReducer(advancePlayback, steps, (all) => startPlayback(all, playsByItself));
+  const reach = useCallback((seconds: number) => send({ type: 'reached', seconds, voiceOn }), [voiceOn]);
   const [voiceFailed, setVoiceFailed] = useState(false);
   const inFront = useInFront();
 
   useEffect(() => {
-    if (reducedMotion) send({ type: 'pause' });
-  }, [reducedMotion]);
+    if (!playsByItself) send({ type: 'pause' });
+  }, [playsByItself]);
   useEffect(() => {
     if (!inFront) send({ type: 'pause' });
   }, [inFront]);
@@ -48,6 +47,8 @@ export function usePlayback(steps: Step[], voiceOn: boolean): PlaybackControl {
   return {
     playback,
     send,
+    reach,
+    voiceOn,
     moving: playback.status === 'playing' && !(reading && playback.atStepEnd),
     voiceFailed: voiceOn && voiceFailed,
   };
