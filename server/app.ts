@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { object, string } from 'yup';
 
+import { accountLogOf, appendEvents } from './account/log';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { requireAdmin, requireMember } from './auth/guards';
@@ -11,6 +11,7 @@ import { contentAdminRoutes, contentRoutes } from './content/routes';
 import { retireSamples, seedContent } from './content/seed';
 import type { Context } from './context';
 import { openDatabase } from './db/open';
+import { healthRoute } from './health';
 import { answerErrors, answerNotFound } from './http/errors';
 import { BODY_BYTES, limitRates, readJsonBodies } from './http/limits';
 import { JSON_SCHEMA_OPTIONS, validateWithYup, type Api } from './http/validation';
@@ -34,16 +35,6 @@ const MEMBER_FEATURES = [
 ];
 
 function addRoutes(api: Api, context: Context, adminToken: string | undefined): void {
-  api.get(
-    '/health',
-    {
-      schema: { summary: 'Whether the server is ready', answer: object({ status: string().required() }), security: [] },
-    },
-    async () => {
-      await context.db.selectFrom('migrations').select('format').execute();
-      return { status: 'ok' };
-    },
-  );
   authRoutes(api, context);
 
   api.register(async (members: Api) => {
@@ -69,6 +60,11 @@ function addRoutes(api: Api, context: Context, adminToken: string | undefined): 
 export async function buildServer(options: ServerOptions = {}): Promise<FastifyInstance> {
   const { production = false, log = () => {} } = options;
   if (production && !options.smtpUrl) throw new Error('SMTP_URL is required when NODE_ENV is production.');
+  if (production && !options.mailFrom) throw new Error('MAIL_FROM is required when NODE_ENV is production.');
+  const accountLog = accountLogOf(options);
+  await appendEvents(accountLog, []).catch(({ code }) => {
+    throw new Error(`${accountLog} cannot be written (${code}). Set ACCOUNT_LOG to a file that can.`);
+  });
 
   const switches = options.standIn ? createSwitches() : null;
   const db = await openDatabase(options, (trx) => seedContent(trx, !production));
@@ -79,6 +75,8 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
     now: () => new Date(Date.now() + (switches?.clockShiftMs ?? 0)),
     stockZero: () => switches?.stockZero ?? false,
     rateLimits: options.rateLimits ?? true,
+    accountLog,
+    log,
   };
 
   const app = Fastify({
@@ -93,10 +91,14 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
   readJsonBodies(app);
   validateWithYup(app);
   await options.beforeRoutes?.(app);
-  await sweepHourly(app, context, log);
+  await sweepHourly(app, context);
 
   // Tokens travel in a header and never in a cookie, so another origin gains nothing by calling.
-  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: 'retry-after',
+    maxAge: 7200,
+  });
   await app.register(
     async (api: Api) => {
       api.addHook('onRequest', (_request, reply, done) => {
@@ -106,6 +108,7 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
       if (switches) switchRoutes(api, switches);
       if (context.rateLimits) await limitRates(api);
       api.setNotFoundHandler(answerNotFound);
+      healthRoute(api, context, options);
       addRoutes(api, context, options.adminToken);
     },
     { prefix: '/api' },

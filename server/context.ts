@@ -9,4 +9,6 @@ export interface Context {
   now(): Date;
   stockZero(): boolean;
   rateLimits: boolean;
+  accountLog: string | undefined;
+  log(line: string): void;
 }

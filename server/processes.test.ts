@@ -150,6 +150,8 @@ test('the real server keeps its file private, has no stand-in or admin routes un
 
 test.each([
   [{ NODE_ENV: 'production' }, 'SMTP_URL is required'],
+  [{ NODE_ENV: 'production', SMTP_URL: 'smtp://mail.test' }, 'MAIL_FROM is required'],
+  [{ ACCOUNT_LOG: __dirname }, 'Set ACCOUNT_LOG'],
   [{ PORT: 'eighty' }, 'PORT must be a number'],
   [{ DATABASE_URL: 'mysql://db' }, 'DATABASE_URL must begin with postgres://'],
 ])('with %j the server does not start, and says why', async (settings, cause) => {

@@ -4,6 +4,12 @@ export interface ServerOptions {
   /** PostgreSQL. Without it the database is SQLite: a file in `dataDir`, or memory when that is absent too. */
   databaseUrl?: string;
   dataDir?: string;
+  /** The file of account events that a restore needs. By default it lies in `dataDir`. */
+  accountLog?: string;
+  /** How long PostgreSQL gets for a statement; 0 is no limit. */
+  statementMs?: number;
+  /** How long a request waits for its mail to be sent. */
+  mailWaitMs?: number;
   smtpUrl?: string;
   mailFrom?: string;
   /** Without it the admin routes are off. */
@@ -41,11 +47,13 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
 
   const port = Number(read('PORT') ?? 3000);
   if (!Number.isInteger(port) || port < 0 || port > 65_535) throw new Error('PORT must be a number from 0 to 65535.');
+  if (read('MAIL_FROM')?.includes('@') === false) throw new Error('MAIL_FROM must be an e-mail address.');
   return {
     host: read('HOST') ?? '127.0.0.1',
     port,
     databaseUrl: readUrl('DATABASE_URL', 'postgres://', 'postgresql://'),
     dataDir: read('DATA_DIR') ?? 'data',
+    accountLog: read('ACCOUNT_LOG'),
     smtpUrl: readUrl('SMTP_URL', 'smtp://', 'smtps://'),
     mailFrom: read('MAIL_FROM'),
     adminToken: read('ADMIN_TOKEN'),

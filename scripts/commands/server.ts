@@ -1,5 +1,5 @@
 import { runServer } from '../lib/serverBuild';
 
-export async function main(): Promise<void> {
-  await runServer('main');
+export async function main(args?: string[]): Promise<void> {
+  await runServer('main', args);
 }

@@ -23,8 +23,9 @@ async function bundleInto(outdir: string, entries: Entry[]): Promise<void> {
 export const buildServer = (): Promise<void> => bundleInto(SERVER_DIR, ['main', 'standIn']);
 
 /** Runs a fresh bundle in this process, so that a signal meant for it reaches it. Tests may be using the usual one. */
-export async function runServer(entry: Entry): Promise<void> {
+export async function runServer(entry: Entry, args: string[] = []): Promise<void> {
   const folder = path.join(DIST, 'running');
   await bundleInto(folder, [entry]);
+  process.argv.splice(2, Infinity, ...args);
   createRequire(__filename)(path.join(folder, `${entry}.js`));
 }

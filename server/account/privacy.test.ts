@@ -35,7 +35,7 @@ describeEngines((engine) => {
 
   test('deleting an account leaves no row of hers in any table, and signs out her other phone', async () => {
     const bystander = await busyMember();
-    const { rewards: _stock, ...before } = await server.database.dump();
+    const { rewards: _stock, former_members: _digests, ...before } = await server.database.dump();
     const member = await busyMember();
     const signIn = () => server.call('POST /auth/signin', { email: member.email, password: PASSWORD });
     const otherPhone = clientOf(server.app, (await signIn()).body.token);

@@ -1,21 +1,44 @@
-import { sql } from 'kysely';
+import { object } from 'yup';
 
-import { clearThrottle } from '../auth/throttle';
+import { idSchema, passwordChangeSchema } from '../../src/rules/schemas';
+import { changePassword } from '../auth/passwords';
+import { bearerToken } from '../auth/secrets';
 import type { Context } from '../context';
-import { isPostgres } from '../db/engine';
+import { emptyWriteAheadLog } from '../db/engine';
 import type { Api } from '../http/validation';
+import { deleteMember, inherit } from './formerMembers';
+import { changeAccount, noteEvent } from './log';
 
-export function accountRoutes(api: Api, { db }: Context): void {
+export function accountRoutes(api: Api, context: Context): void {
+  api.put(
+    '/password',
+    { schema: { summary: 'Change the password and end every other session', body: passwordChangeSchema } },
+    async (request, reply) => {
+      await changePassword(context, request.member.id, bearerToken(request), request.body);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/account/inherit',
+    {
+      schema: {
+        summary: 'Date this account from one that a restore lost',
+        body: object({ userId: idSchema.required() }),
+      },
+    },
+    async ({ member, body }, reply) => {
+      await changeAccount(context, (trx) => inherit(trx, member.id, body.userId));
+      return reply.code(204).send();
+    },
+  );
+
   api.delete('/account', { schema: { summary: 'Delete the account and every record' } }, async ({ member }, reply) => {
-    await db.transaction().execute(async (trx) => {
-      // Every table with a member's id cascades from this row. The other two know her by address.
-      const deleted = await trx.deleteFrom('members').where('id', '=', member.id).returning('email').executeTakeFirst();
-      if (!deleted) return;
-      await trx.deleteFrom('challenges').where('email', '=', deleted.email).execute();
-      await clearThrottle(trx, deleted.email);
+    await changeAccount(context, async (trx) => {
+      await deleteMember(trx, member.id);
+      await noteEvent(trx, { member_id: member.id, event: 'deleted', at: context.now().toISOString() });
     });
-    // Her rows would otherwise stay readable in the write-ahead log.
-    if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+    await emptyWriteAheadLog(context.db);
     return reply.code(204).send();
   });
 }

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_PROFILE, type AuthAnswer } from '../../src/rules';
+import { changeAccount, noteEvent } from '../account/log';
 import type { Context } from '../context';
 import type { Database } from '../db/tables';
 import { Refusal, signedOut } from '../http/errors';
 import { NO_STREAK } from '../points/checks';
 import { generatedUsername, usernameKey } from '../profile/usernames';
 import { finishChallenge, recentSignups, resumeChallenge, type Challenge } from './challenges';
+import { concludePasswordChange } from './passwords';
 import { hashPassword, passwordMatches } from './secrets';
 import { startSession } from './sessions';
 import { clearThrottle, throttle } from './throttle';
@@ -31,13 +33,16 @@ async function createMember(trx: Database, email: string, passwordHash: string, 
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (created) return created.id;
+    if (!created) continue;
+    await noteEvent(trx, { member_id: created.id, event: 'joined', at: now.toISOString() });
+    return created.id;
   }
   return null;
 }
 
-export function completeSignup({ db, now }: Context, challenge: Challenge): Promise<AuthAnswer> {
-  return db.transaction().execute(async (trx) => {
+export function completeSignup(context: Context, challenge: Challenge): Promise<AuthAnswer> {
+  const { now } = context;
+  return changeAccount(context, async (trx) => {
     await finishChallenge(trx, challenge);
     const memberId =
       challenge.password_hash && (await createMember(trx, challenge.email, challenge.password_hash, now()));
@@ -47,9 +52,10 @@ export function completeSignup({ db, now }: Context, challenge: Challenge): Prom
 }
 
 /** The code proves the address, so a reset also completes a sign-up that was never verified. */
-export async function completeReset({ db, now }: Context, challenge: Challenge, password: string): Promise<void> {
+export async function completeReset(context: Context, challenge: Challenge, password: string): Promise<void> {
+  const { now } = context;
   const passwordHash = await hashPassword(password);
-  await db.transaction().execute(async (trx) => {
+  await changeAccount(context, async (trx) => {
     const member = await trx
       .updateTable('members')
       .set({ password_hash: passwordHash })
@@ -57,7 +63,7 @@ export async function completeReset({ db, now }: Context, challenge: Challenge, 
       .returning('id')
       .executeTakeFirst();
     await finishChallenge(trx, challenge);
-    if (member) await trx.deleteFrom('sessions').where('member_id', '=', member.id).execute();
+    if (member) await concludePasswordChange(trx, member.id, now());
     else await createMember(trx, challenge.email, passwordHash, now());
     await clearThrottle(trx, challenge.email, 'signin');
   });
@@ -102,7 +108,7 @@ async function tryPassword(context: Context, email: string, password: string): P
 }
 
 export async function signIn(context: Context, email: string, password: string): Promise<AuthAnswer> {
-  await throttle(context, email, 'signin');
+  await throttle(context, email, ['signin']);
   const answer = await tryPassword(context, email, password);
   if (!answer) throw new Refusal('wrong_credentials', 'The e-mail address or the password is wrong.');
   return answer;

@@ -1,5 +1,5 @@
 import { clientOf } from '../testing/client';
-import { newEmail, PASSWORD, readCode } from '../testing/members';
+import { makeMember, newEmail, PASSWORD, readCode } from '../testing/members';
 import { describeEngines, useServer } from '../testing/suites';
 
 const MINUTE = 60_000;
@@ -32,6 +32,29 @@ describeEngines((engine) => {
     const { email, call, code } = await begin('signup', undefined, 'caf\u00e9 au lait');
     await call('POST /auth/verify', { code });
     expect((await signIn(` ${email.toUpperCase()} `, 'cafe\u0301 au lait')).body.verified).toBe(true);
+  });
+
+  test('an international domain is one account, in either spelling', async () => {
+    const { userId } = await makeMember(server.app, 'ana@bücher.example', () =>
+      readCode(server.app, 'ana@xn--bcher-kva.example'),
+    );
+    for (const email of ['\u200eAna@BÜCHER.example', 'ana@xn--bcher-kva.example']) {
+      expect((await signIn(email)).body.userId).toBe(userId);
+    }
+  });
+
+  test('changing her password needs the current one, ends her other sessions, and may be repeated', async () => {
+    const { call, email } = await server.member();
+    const otherPhone = clientOf(server.app, (await signIn(email)).body.token);
+    const change = (currentPassword, password = 'a new password') =>
+      call('PUT /password', { currentPassword, password });
+    expect((await change('a guess')).body.error).toBe('wrong_password');
+    expect((await change(PASSWORD, 'short')).body.error).toBe('invalid_input');
+    expect((await otherPhone('GET /profile')).status).toBe(200);
+
+    expect([(await change(PASSWORD)).status, (await change(PASSWORD)).status]).toEqual([204, 204]);
+    expect([(await call('GET /profile')).status, (await otherPhone('GET /profile')).status]).toEqual([200, 401]);
+    expect([(await signIn(email)).status, (await signIn(email, 'a new password')).status]).toEqual([401, 200]);
   });
 
   test('bad sign-up fields are named, and their values are not', async () => {

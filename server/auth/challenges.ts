@@ -11,9 +11,10 @@ import { Refusal, signedOut } from '../http/errors';
 import type { Mail } from '../mail/mailer';
 import { alreadyMemberMail, CODE_MINUTES, codeMail } from '../mail/messages';
 import { digest, newCode, newToken } from './secrets';
-import { throttle } from './throttle';
+import { giveBack, throttle } from './throttle';
 
 const MOST_TRIES = 5;
+const MAIL_LIMITS = ['mailsPerHour', 'mailsPerDay'] as const;
 
 export type Challenge = Tables['challenges'];
 
@@ -33,10 +34,11 @@ async function sendCode(
   context: Context,
   challenge: Pick<Challenge, 'id' | 'email' | 'purpose'>,
 ): Promise<Pick<Challenge, 'code_hash' | 'tries' | 'sent_at'>> {
-  await throttle(context, challenge.email, 'mailsPerHour');
-  await throttle(context, challenge.email, 'mailsPerDay');
+  await throttle(context, challenge.email, MAIL_LIMITS);
   const mail = await mailFor(context.db, challenge);
-  await (mail && challenge.purpose === 'signup' ? context.mailer.send(mail) : context.mailer.sendUnseen(mail));
+  const onFailure = (): Promise<void> => giveBack(context.db, challenge.email, MAIL_LIMITS);
+  if (mail && challenge.purpose === 'signup') await context.mailer.send(mail, onFailure);
+  else await context.mailer.sendUnseen(mail, onFailure);
   const hash = mail?.code ? codeHash(challenge.id, mail.code) : null;
   return { code_hash: hash, tries: 0, sent_at: context.now().toISOString() };
 }

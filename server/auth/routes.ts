@@ -1,9 +1,10 @@
 import { domainToASCII } from 'node:url';
 
-import { object } from 'yup';
+import { boolean, object } from 'yup';
 
 import type { AuthAnswer } from '../../src/rules';
-import { codeSchema, emailSchema, passwordSchema, presentPasswordSchema } from '../../src/rules/schemas';
+import { codeSchema, emailSchema, idSchema, passwordSchema, presentPasswordSchema } from '../../src/rules/schemas';
+import { wasDeleted } from '../account/formerMembers';
 import type { Context } from '../context';
 import { ANSWERS } from '../http/answers';
 import { PER_MINUTE } from '../http/limits';
@@ -80,6 +81,21 @@ export function authRoutes(api: Api, context: Context): void {
       // The flow's next step is a sign-in, so this token is stored nowhere and opens nothing.
       return { token: newToken(), verified: false };
     },
+  );
+
+  // Her sessions went with the account, and only her own phones know its id.
+  api.post(
+    '/auth/deleted',
+    {
+      config,
+      schema: {
+        summary: 'Whether the member deleted this account',
+        body: object({ userId: idSchema.required() }),
+        answer: object({ deleted: boolean().required() }),
+        security: [],
+      },
+    },
+    async ({ body }) => ({ deleted: await wasDeleted(db, body.userId) }),
   );
 
   api.post('/auth/signout', { schema: { summary: 'Revoke this token' } }, async (request, reply) => {

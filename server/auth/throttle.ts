@@ -14,8 +14,8 @@ const ADDRESS_LIMITS = {
 };
 type Action = keyof typeof ADDRESS_LIMITS;
 
-export async function throttle({ db, now, rateLimits }: Context, email: string, action: Action): Promise<void> {
-  if (!rateLimits) return;
+/** Counts a try. Resolves to 0 if it is allowed, and otherwise to the seconds until one will be. */
+async function count({ db, now }: Context, email: string, action: Action): Promise<number> {
   const { most, minutes } = ADDRESS_LIMITS[action];
   const over = sql`throttles.ends_at <= ${now().toISOString()}`;
   const window = await db
@@ -29,10 +29,27 @@ export async function throttle({ db, now, rateLimits }: Context, email: string, 
     )
     .returning(['count', 'ends_at'])
     .executeTakeFirstOrThrow();
-  if (window.count <= most) return;
+  return window.count <= most ? 0 : Math.max(1, Math.ceil((Date.parse(window.ends_at) - now().getTime()) / 1000));
+}
 
-  const seconds = Math.ceil((Date.parse(window.ends_at) - now().getTime()) / 1000);
-  throw new Refusal('rate_limited', `Too many tries. Wait ${Math.ceil(seconds / 60)} minutes.`, seconds);
+/** Takes a try from each of the limits, or refuses and takes none. The wait is until all of them would allow one. */
+export async function throttle(context: Context, email: string, actions: readonly Action[]): Promise<void> {
+  if (!context.rateLimits) return;
+  await context.db.transaction().execute(async (db) => {
+    let wait = 0;
+    for (const action of actions) wait = Math.max(wait, await count({ ...context, db }, email, action));
+    if (wait > 0) throw new Refusal('rate_limited', `Too many tries. Wait ${Math.ceil(wait / 60)} minutes.`, wait);
+  });
+}
+
+export async function giveBack(db: Database, email: string, actions: readonly Action[]): Promise<void> {
+  await db
+    .updateTable('throttles')
+    .set((row) => ({ count: row('count', '-', 1) }))
+    .where('address_hash', '=', digest(email))
+    .where('action', 'in', actions)
+    .where('count', '>', 0)
+    .execute();
 }
 
 /** Forgets one action's count for the address, or all of them. */

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { buildServer } from '../app';
 import { clientOf } from '../testing/client';
-import { scratchDatabase } from '../testing/databases';
+import { formatOneSample, scratchDatabase } from '../testing/databases';
 import { PASSWORD, pullAll } from '../testing/members';
 import { checkWithPoints } from '../testing/records';
 import { describeEngines } from '../testing/suites';
@@ -13,8 +13,7 @@ describeEngines((engine) => {
   let database;
   beforeEach(async () => {
     database = await scratchDatabase(engine);
-    const sample = readFileSync(join(__dirname, 'format1.sample.sql'), 'utf8');
-    await database.run(engine === 'SQLite' ? sample : sample.replace(' blob ', ' bytea ').replace(" x'", " '\\x"));
+    await database.run(formatOneSample(engine));
   });
   afterEach(() => database.drop());
 
@@ -64,7 +63,12 @@ describeEngines((engine) => {
   });
 
   test('sample rewards are retired when the database goes into production', async () => {
-    const app = await buildServer({ ...database.options, production: true, smtpUrl: 'smtp://mail.test' });
+    const app = await buildServer({
+      ...database.options,
+      production: true,
+      smtpUrl: 'smtp://mail.test',
+      mailFrom: 'a@mail.test',
+    });
     await app.close();
     expect(await database.query('select id from rewards')).toEqual([{ id: 'sample-bookmark' }]);
     expect(await database.query('select id from rewards where retired_at is null')).toEqual([]);

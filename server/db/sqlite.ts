@@ -21,8 +21,10 @@ function privateFile(dataDir: string): string {
   return file;
 }
 
-export function sqliteDialect(dataDir: string | undefined): Dialect {
-  const database = new Sqlite(dataDir ? privateFile(dataDir) : ':memory:');
+export function sqliteDialect(database: Sqlite.Database): Dialect {
   for (const setting of ['synchronous = full', 'foreign_keys = on', 'secure_delete = on']) database.pragma(setting);
   return Object.assign(new SqliteDialect({ database }), { createDriver: () => new ImmediateDriver({ database }) });
 }
+
+export const dataDirDialect = (dataDir: string | undefined): Dialect =>
+  sqliteDialect(new Sqlite(dataDir ? privateFile(dataDir) : ':memory:'));

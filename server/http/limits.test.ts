@@ -106,6 +106,30 @@ describeEngines((engine) => {
       expect(sent).toEqual([10, 10, 0]);
     });
   });
+
+  describe('waits by address', () => {
+    const server = useServer(engine, { rateLimits: true });
+
+    test('the wait that she is told is that of the longest limit, and is enough', async () => {
+      const email = newEmail();
+      const recover = () => server.call('POST /auth/recover', { email });
+      await server.setNow('2030-01-01T00:00Z');
+      await times(10, recover);
+      await server.setNow('2030-01-01T02:00Z');
+      await times(10, recover);
+      const seconds = Number((await recover()).headers['retry-after']);
+      expect(Math.round(seconds / 3600)).toBe(22);
+      await server.setNow(Date.parse((await server.call('PUT /stand-in', {})).body.now) + seconds * 1000);
+      expect((await recover()).status).toBe(200);
+    });
+
+    test('tries at changing her password are limited like sign-ins', async () => {
+      await server.setNow('2031-01-01T00:00Z');
+      const { call } = await server.member();
+      const guess = () => call('PUT /password', { currentPassword: 'a guess', password: 'another guess' });
+      expect(countOf(429, await times(11, guess))).toBe(1);
+    });
+  });
 });
 
 describe('rates by network address', () => {

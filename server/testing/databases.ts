@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -12,7 +12,7 @@ export type Engine = 'SQLite' | 'PostgreSQL';
 
 /** An empty database for one test or benchmark. */
 export interface ScratchDatabase {
-  options: { dataDir?: string; databaseUrl?: string };
+  options: { dataDir: string; databaseUrl?: string };
   /** The same as the settings of a process. */
   env: Record<string, string>;
   query(sql: string): Promise<Record<string, unknown>[]>;
@@ -22,6 +22,8 @@ export interface ScratchDatabase {
   dump(): Promise<Record<string, Record<string, unknown>[]>>;
   drop(): Promise<void>;
 }
+
+const scratchFolder = (): string => mkdtempSync(join(tmpdir(), 'breast-health-'));
 
 async function queryPostgres(url: string, sql: string): Promise<Record<string, unknown>[]> {
   const client = new Client(url);
@@ -42,18 +44,22 @@ async function scratchPostgres(superuserUrl: string): Promise<ScratchDatabase> {
   await queryPostgres(superuserUrl, `create database ${name} template template0 encoding 'UTF8'`);
   const databaseUrl = Object.assign(new URL(superuserUrl), { pathname: name }).href;
   const query: ScratchDatabase['query'] = (sql) => queryPostgres(databaseUrl, sql);
+  const dataDir = scratchFolder();
   return {
-    options: { databaseUrl },
-    env: { DATABASE_URL: databaseUrl },
+    options: { databaseUrl, dataDir },
+    env: { DATABASE_URL: databaseUrl, DATA_DIR: dataDir },
     query,
     run: async (script) => void (await query(script)),
     dump: () => dump(query, `select tablename as name from pg_tables where schemaname = 'public'`),
-    drop: async () => void (await queryPostgres(superuserUrl, `drop database ${name} with (force)`)),
+    async drop() {
+      rmSync(dataDir, { recursive: true, force: true });
+      await queryPostgres(superuserUrl, `drop database ${name} with (force)`);
+    },
   };
 }
 
 function scratchSqlite(): ScratchDatabase {
-  const dataDir = mkdtempSync(join(tmpdir(), 'breast-health-'));
+  const dataDir = scratchFolder();
   async function withFile<Result>(work: (file: Sqlite.Database) => Result): Promise<Result> {
     const file = new Sqlite(join(dataDir, SQLITE_FILE));
     try {
@@ -76,4 +82,10 @@ function scratchSqlite(): ScratchDatabase {
 
 export async function scratchDatabase(engine: Engine): Promise<ScratchDatabase> {
   return engine === 'SQLite' ? scratchSqlite() : scratchPostgres(process.env.TEST_DATABASE_URL ?? '');
+}
+
+/** A script that makes a database as version 0.1 left it. */
+export function formatOneSample(engine: Engine): string {
+  const sample = readFileSync(join(__dirname, '../db/format1.sample.sql'), 'utf8');
+  return engine === 'SQLite' ? sample : sample.replace(' blob ', ' bytea ').replace(" x'", " '\\x");
 }

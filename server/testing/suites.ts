@@ -13,6 +13,18 @@ export function describeEngines(suite: (engine: Engine) => void): void {
   else test.todo('on PostgreSQL, which is absent: TEST_DATABASE_URL is not set');
 }
 
+/** For what the server does after it has answered. */
+export async function eventually(expectation: () => unknown): Promise<void> {
+  for (let tries = 500; ; tries--) {
+    try {
+      return void (await expectation());
+    } catch (error) {
+      if (tries === 0) throw error;
+      await new Promise((resolve) => setTimeout(resolve, 10));
+    }
+  }
+}
+
 interface TestServer {
   app: FastifyInstance;
   database: ScratchDatabase;

@@ -30,6 +30,8 @@ export const passwordSchema = presentPasswordSchema.test({
   test: (text) => !text || countCharacters(text) >= LIMITS.password.min,
 });
 
+export const passwordChangeSchema = object({ currentPassword: presentPasswordSchema, password: passwordSchema });
+
 /** A pasted code may bring spaces or a dash with it. */
 export const codeSchema = tidied((text) => asciiDigits(text).replace(/[\s\u2010-\u2015-]/g, ''))
   .required()

@@ -2,6 +2,7 @@
 export {
   codeSchema,
   emailSchema,
+  passwordChangeSchema,
   passwordSchema,
   presentPasswordSchema,
   profileSchema,
