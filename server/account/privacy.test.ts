@@ -5,6 +5,7 @@ import sharp from 'sharp';
 
 import { aCheck, aLog, nextId } from '../../testing/builders';
 import { digest } from '../auth/secrets';
+import { utcDateOf } from '../dates';
 import { clientOf, uploadAvatar } from '../testing/client';
 import { newEmail, PASSWORD, pullAll } from '../testing/members';
 import { ROUTES } from '../testing/routes';
@@ -18,7 +19,7 @@ describeEngines((engine) => {
     const member = await server.member();
     const { call, email } = member;
     const note = `planted-${nextId()}`;
-    const check = aCheck('2027-03-08', { right: { textureNote: note } });
+    const check = aCheck(utcDateOf(Date.now()), { right: { textureNote: note } });
     const quizAttempts = [{ id: nextId(), quizId: 'starter-cycle', answers: [2], completedAt: check.completedAt }];
     await call('PUT /profile', { birthYear: 1971 });
     await call('POST /sync', { checks: [check], cycleLogs: [aLog('2027-03-08', { note })], quizAttempts });
