@@ -1,28 +1,56 @@
-import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { SaveFailure } from '@/components/check/SaveFailure';
+import { adviceSoFar } from '@/components/check/advice';
+import { SaveFailure } from '@/components/check/FlowBar';
+import { IntroStep } from '@/components/check/IntroStep';
+import { MapStep } from '@/components/check/MapStep';
+import { QuestionsStep } from '@/components/check/QuestionsStep';
+import { ReviewStep } from '@/components/check/ReviewStep';
 import { StaleDraft, useStaleSince } from '@/components/check/StaleDraft';
 import { StepBar } from '@/components/check/StepBar';
-import { StepContent } from '@/components/check/StepContent';
 import { StepProgress } from '@/components/check/StepProgress';
-import { useCheckEndings } from '@/components/check/useCheckEndings';
+import { useEndings, type LeavingWords } from '@/components/check/useEndings';
+import { useTopOfEach } from '@/components/check/useTopOfEach';
+import { confirmClosedFlags as confirmLostAdvice } from '@/components/findings/confirmClosedFlags';
+import { GuideStep } from '@/components/guide/GuideStep';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
-import type { CheckStep } from '@/rules';
-import { editDraft, startDraft, useDraft } from '@/store/draft';
+import { finishCheck } from '@/replica/edits';
+import { correctsNothing, sideOfStep, type CheckStep, type Draft } from '@/rules';
+import { discardDraft, editDraft, finishDraft, startDraft, useDraft } from '@/store/draft';
+import { useMember } from '@/store/member';
+
+function StepContent({ step, onEdit }: { step: CheckStep; onEdit: (step: CheckStep) => void }): ReactElement {
+  const side = sideOfStep(step);
+  if (!side) return step === 'intro' ? <IntroStep /> : <ReviewStep onEdit={onEdit} />;
+  if (step === `${side}-video`) return <GuideStep side={side} />;
+  return step === `${side}-map` ? <MapStep side={side} /> : <QuestionsStep side={side} />;
+}
+
+function leavingWords(): LeavingWords | null {
+  const { draft } = useDraft.getState();
+  if (!draft || correctsNothing(draft, useMember.getState().history)) return null;
+  const advice = adviceSoFar();
+  return draft.corrects
+    ? { title: t('check.correct.leave'), discard: t('check.correct.discard'), advice }
+    : { title: t('check.leave.title'), discard: t('check.leave.discard'), advice };
+}
+
+function openReport({ id, corrects }: Draft): void {
+  // The report that she came from gives way to the corrected one.
+  if (corrects) router.dismissTo({ pathname: '/report/[id]', params: { id } });
+  else router.replace({ pathname: '/report/[id]', params: { id, fresh: '1' } });
+}
 
 export default function SelfCheckScreen(): ReactElement {
   const draftStep = useDraft((state) => state.draft?.step);
+  const correcting = useDraft((state) => Boolean(state.draft?.corrects));
   const staleSince = useStaleSince();
-  const { ending, failure, clearFailure, finish, restart } = useCheckEndings();
+  const { ending, failure, clearFailure, end } = useEndings('draft', leavingWords);
   const [fromReview, setFromReview] = useState(false);
-  const scroller = useRef<ScrollView>(null);
-
-  useLayoutEffect(() => {
-    scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [draftStep, staleSince]);
+  const scroller = useTopOfEach(staleSince ?? draftStep);
 
   // A draft exists from Begin on, so a look at the introduction leaves nothing to resume.
   function goTo(next: CheckStep): void {
@@ -37,27 +65,37 @@ export default function SelfCheckScreen(): ReactElement {
     goTo(next);
   }
 
+  async function finish(): Promise<void> {
+    const { draft } = useDraft.getState();
+    if (!draft || (draft.corrects && !(await confirmLostAdvice(finishCheck(draft))))) return;
+    end(
+      'finish',
+      () => finishDraft(draft),
+      () => openReport(draft),
+    );
+  }
+
   if (ending && !draftStep) return <Screen>{null}</Screen>;
 
   const step = draftStep ?? 'intro';
-  const footer = (failure || !staleSince) && (
-    <>
-      {failure && <SaveFailure {...failure} />}
-      {!staleSince && (
-        <StepBar fromReview={fromReview} showsStatus={!failure} finishing={ending} onGo={goTo} onFinish={finish} />
-      )}
-    </>
+  const footer = staleSince ? (
+    failure && <SaveFailure {...failure} />
+  ) : (
+    <StepBar
+      fromReview={fromReview || correcting}
+      failure={failure}
+      finishing={ending}
+      onGo={goTo}
+      onEdit={edit}
+      onFinish={() => void finish()}
+    />
   );
+  const title = t(correcting && step === 'review' ? 'check.correct.title' : `check.steps.${step}`);
   return (
     <GestureHandlerRootView>
-      <Screen
-        header={{ title: t(`check.steps.${step}`), modal: true }}
-        top={<StepProgress step={step} />}
-        footer={footer}
-        scrollRef={scroller}
-      >
+      <Screen header={{ title, modal: true }} top={<StepProgress step={step} />} footer={footer} scrollRef={scroller}>
         {staleSince ? (
-          <StaleDraft since={staleSince} onRestart={restart} />
+          <StaleDraft since={staleSince} onRestart={() => end('discard', discardDraft)} />
         ) : (
           <StepContent key={step} step={step} onEdit={edit} />
         )}

@@ -1,19 +1,27 @@
 /** Valid records for tests and benchmarks. The server accepts each of them as it is. */
 import {
   addDaysTo,
+  agendaFor,
   answerQuestion,
   completeDraft,
+  countLumps,
   DEFAULT_PROFILE,
-  earlierMarks,
+  denySigns,
+  fieldOfSign,
   landmarkPoint,
+  marksOn,
   newDraft,
   noRecords,
   openFlags,
+  pickSign,
   placeMark,
   recommend,
   remainingMarks,
-  reviewEarlierMark,
+  reportedSigns,
+  reviewEarlierLump,
+  reviewEarlierSign,
   SIDES,
+  SIGNS,
   type ClinicianContact,
   type CycleLog,
   type Draft,
@@ -26,8 +34,8 @@ import {
   type RedFlag,
   type SelfCheck,
   type Side,
-  type SideAnswers,
   type SideFinding,
+  type Sign,
 } from '../src/rules';
 
 let idsMade = 0;
@@ -109,15 +117,48 @@ export function aCheck(
   };
 }
 
-/** What she says in a check. Anything left out is "no", and earlier marks are still there. */
-export type CheckAnswers = BySide<SideAnswers> & { earlier?: MarkOutcome };
+/** What she says of one side. `lesionsReported` counts earlier lumps too. */
+export type SideReport = Partial<Omit<SideFinding, 'side' | 'state' | 'furtherLump'>>;
+
+/** What she says in a check. Anything left out is "no": earlier lumps have not changed, and earlier signs have gone. */
+export type CheckAnswers = BySide<SideReport> & { earlier?: MarkOutcome };
+
+/** A yes to one of the stored fields stands for its first sign. */
+export function signsMeantBy(report: SideReport): Sign[] {
+  return reportedSigns(report).flatMap((yes) => SIGNS.find((sign) => sign === yes || fieldOfSign(sign) === yes) ?? []);
+}
 
 /** A draft with every question answered and every mark placed. */
 export function aDraft(date: LocalDate, answers: CheckAnswers = {}, history = aHistory()): Draft {
   let draft = newDraft(nextId(), noonOf(date), date);
-  for (const mark of earlierMarks(history)) draft = reviewEarlierMark(draft, mark, answers.earlier ?? 'same', nextId());
+  const agenda = agendaFor(draft, history);
   for (const side of SIDES) {
-    draft = answerQuestion(draft, side, { ...NOTHING_FOUND, hotOrFever: false, ...answers.both, ...answers[side] });
+    const report = { ...NOTHING_FOUND, ...answers.both, ...answers[side] };
+    const { tenderness, swelling, pain, textureNote, fluid, signOutcomes } = report;
+    const { lumps, earlierSigns } = agenda[side];
+    const signs = signsMeantBy(report);
+    draft = answerQuestion(denySigns(draft, side, []), side, {
+      tenderness,
+      swelling,
+      pain,
+      textureNote,
+      ...(fluid && { fluid }),
+    });
+    for (const sign of signs) draft = pickSign(draft, side, sign, true);
+    for (const sign of earlierSigns) {
+      draft = reviewEarlierSign(
+        draft,
+        side,
+        sign,
+        signOutcomes?.[sign] ?? (draft.answers[side].signs[sign] ? 'same' : 'gone'),
+      );
+    }
+    for (const lump of lumps) draft = reviewEarlierLump(draft, lump, answers.earlier ?? 'same', nextId());
+    draft = countLumps(
+      draft,
+      side,
+      Math.max(report.lesionsReported - marksOn(draft, side).length, Number(signs.includes('lump'))),
+    );
     while (remainingMarks(draft, side) > 0) draft = placeMark(draft, aLesion(side));
   }
   return { ...draft, step: 'review' };

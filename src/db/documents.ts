@@ -1,5 +1,15 @@
 import type { FailureCode } from '@/api/client';
-import type { Draft, EducationItem, Instant, MemberProfile, Profile, Quiz, Redemption, Reward } from '@/rules';
+import type {
+  Draft,
+  EducationItem,
+  Instant,
+  MemberProfile,
+  Profile,
+  Quiz,
+  Redemption,
+  Reward,
+  SightingDraft,
+} from '@/rules';
 
 import type { Sql } from './sql';
 
@@ -38,6 +48,7 @@ export interface InterruptedForm {
 /** What a member has one of. */
 export interface Documents extends SavedLists {
   draft: Draft | null;
+  sightingDraft: SightingDraft | null;
   /** As the server last gave it. */
   member: MemberProfile | null;
   /** Changes that the server has not taken yet. */
@@ -73,6 +84,7 @@ export const NO_DOCUMENTS: Documents = {
   rewards: null,
   redemptions: null,
   draft: null,
+  sightingDraft: null,
   member: null,
   profileEdits: {},
   refusedEdits: {},

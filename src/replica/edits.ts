@@ -4,10 +4,12 @@ import {
   quizAward,
   scoreQuiz,
   sectionAwards,
+  sightingSoFar,
   type Draft,
   type LocalDate,
   type Profile,
   type Quiz,
+  type SightingDraft,
 } from '@/rules';
 
 import { claimAwards, claimCheck } from './awards';
@@ -24,6 +26,10 @@ export const finishCheck =
     const { write, remove } = claimCheck(snapshot, stamps, check);
     return { write: [rowOf('checks', check, 'pending'), ...write], remove, documents: { draft: null } };
   };
+
+export const recordSighting =
+  (draft: SightingDraft): Edit =>
+  () => ({ write: [rowOf('sightings', sightingSoFar(draft), 'pending')], documents: { sightingDraft: null } });
 
 export const editProfile =
   (fields: Partial<Profile>): Edit =>

@@ -5,6 +5,7 @@ import {
   HEALTH_KINDS,
   inForce,
   noRecords,
+  readStoredDraft,
   RECORD_KINDS,
   type HealthHistory,
   type Profile,
@@ -62,8 +63,9 @@ function historyOf(records: RecordLists, documents: Documents, before?: Snapshot
   return before && parts.every((part) => history[part] === before.history[part]) ? before.history : history;
 }
 
-export function makeSnapshot(stored: Partial<RecordLists>, pendingRows: PendingRow[], documents: Documents): Snapshot {
+export function makeSnapshot(stored: Partial<RecordLists>, pendingRows: PendingRow[], saved: Documents): Snapshot {
   const records = { ...noRecords(), ...stored };
+  const documents = { ...saved, draft: saved.draft && readStoredDraft(saved.draft, records.checks) };
   for (const kind of RECORD_KINDS) sortRecords(kind, records[kind]);
   const pending = new Map(pendingRows.map((row) => [addressText(row), row]));
   return { records, pending, documents, history: historyOf(records, documents) };

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import { concernsWithDraft, type Concern } from '@/rules';
+import { concernsWithDraft, withSighting, type Concern } from '@/rules';
 
 import { useDraft } from './draft';
 import { useHistory } from './member';
@@ -11,6 +11,10 @@ export function useConcerns(): Concern[] {
   const history = useHistory();
   // The screens that show these lie behind the check while the draft changes, so its steps are drawn first.
   const draft = useDeferredValue(useDraft((state) => state.draft));
+  const noticed = useDeferredValue(useDraft((state) => state.sightingDraft));
   const today = useToday();
-  return useMemo(() => concernsWithDraft(history, draft, today), [history, draft, today]);
+  return useMemo(
+    () => concernsWithDraft(withSighting(history, noticed), draft, today),
+    [history, noticed, draft, today],
+  );
 }

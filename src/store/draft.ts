@@ -1,19 +1,21 @@
 import { create } from 'zustand';
 
+import type { Documents } from '@/db/documents';
 import { newId, now, today } from '@/platform/stamps';
-import { carryDraftTo, newDraft, type Draft } from '@/rules';
-import { finishCheck } from '@/replica/edits';
+import { finishCheck, recordSighting } from '@/replica/edits';
+import type { Edit } from '@/replica/replica';
+import { carryDraftTo, correctionOf, newDraft, type Draft, type SelfCheck, type SightingDraft } from '@/rules';
 
 import { memberLink } from './member';
 import { saveEdit } from './saving';
 
-interface DraftState {
-  /** Runs ahead of the disk, so that an answer shows at once and outlives a failed save. */
-  draft: Draft | null;
-  saveFailed: boolean;
-}
+/** What she has begun and not finished: a check, and something that she noticed. */
+export type Drafts = Pick<Documents, 'draft' | 'sightingDraft'>;
 
-export const useDraft = create<DraftState>(() => ({ draft: null, saveFailed: false }));
+export const NO_DRAFTS: Drafts = { draft: null, sightingDraft: null };
+
+/** Runs ahead of the disk, so that an answer shows at once and outlives a failed save. */
+export const useDraft = create<Drafts & { saveFailed: boolean }>(() => ({ ...NO_DRAFTS, saveFailed: false }));
 
 const BLANK = newDraft('', '', '');
 
@@ -24,15 +26,21 @@ export const useDraftPart = <Part>(select: (draft: Draft) => Part): Part =>
 /** While a draft is being finished or discarded, a late edit must not write it back. */
 let closing = false;
 
-export const loadDraft = (draft: Draft | null): void => useDraft.setState({ draft, saveFailed: false });
+export const loadDrafts = ({ draft, sightingDraft }: Drafts): void =>
+  useDraft.setState({ draft, sightingDraft, saveFailed: false });
 
-/** Writes the newest draft, so answers that come faster than the disk share one write. */
+/** Writes the newest drafts, so answers that come faster than the disk share one write. */
 export async function saveDraft(): Promise<void> {
   if (closing) return;
   try {
     await memberLink().replica.apply(({ documents }) => {
-      const { draft } = useDraft.getState();
-      return draft === documents.draft ? {} : { documents: { draft } };
+      const { draft, sightingDraft } = useDraft.getState();
+      return {
+        documents: {
+          ...(draft !== documents.draft && { draft }),
+          ...(sightingDraft !== documents.sightingDraft && { sightingDraft }),
+        },
+      };
     });
     useDraft.setState({ saveFailed: false });
   } catch {
@@ -40,31 +48,53 @@ export async function saveDraft(): Promise<void> {
   }
 }
 
+function keep(drafts: Partial<Drafts>): void {
+  if (closing) return;
+  useDraft.setState(drafts);
+  void saveDraft();
+}
+
 /** Does nothing when there already is a draft. A new one is saved with its first edit. */
 export function startDraft(): void {
-  if (!useDraft.getState().draft) loadDraft(newDraft(newId(), now(), today()));
+  if (!useDraft.getState().draft) useDraft.setState({ draft: newDraft(newId(), now(), today()) });
+}
+
+export function startCorrection(check: SelfCheck): void {
+  if (!useDraft.getState().draft) keep({ draft: correctionOf(check, newId(), now()) });
 }
 
 export function editDraft(edit: (draft: Draft) => Draft): void {
   const { draft } = useDraft.getState();
-  if (!draft || closing) return;
-  useDraft.setState({ draft: { ...edit(carryDraftTo(draft, today())), updatedAt: now() } });
-  void saveDraft();
+  if (draft) keep({ draft: { ...edit(carryDraftTo(draft, today())), updatedAt: now() } });
 }
 
-async function closeDraft(close: () => Promise<unknown>): Promise<void> {
+export const keepSighting = (sightingDraft: SightingDraft): void => keep({ sightingDraft });
+
+export function editSighting(edit: (draft: SightingDraft) => SightingDraft): void {
+  const { sightingDraft } = useDraft.getState();
+  if (sightingDraft) keepSighting(edit(sightingDraft));
+}
+
+/** Ends a draft by an edit that clears it on the disk. If this rejects, the draft is as it was. */
+async function closeDraft(name: keyof Drafts, edit: Edit): Promise<void> {
   closing = true;
   try {
-    await close();
-    loadDraft(null);
+    await saveEdit(edit);
+    useDraft.setState({ [name]: null });
   } finally {
     closing = false;
   }
+  if (useDraft.getState().saveFailed) await saveDraft();
 }
 
-/** The check takes the draft's id. If this rejects, the draft is as it was. */
-export const finishDraft = (draft: Draft): Promise<void> =>
-  closeDraft(() => saveEdit(finishCheck(carryDraftTo(draft, today()))));
+export const discardDraft = (name: keyof Drafts = 'draft'): Promise<void> =>
+  closeDraft(name, () => ({ documents: { [name]: null } }));
 
-export const discardDraft = (): Promise<void> =>
-  closeDraft(() => memberLink().replica.apply(() => ({ documents: { draft: null } })));
+/** The check takes the draft's id. */
+export const finishDraft = (draft: Draft): Promise<void> =>
+  closeDraft('draft', finishCheck(carryDraftTo(draft, today())));
+
+export async function finishSighting(): Promise<void> {
+  const { sightingDraft } = useDraft.getState();
+  if (sightingDraft) await closeDraft('sightingDraft', recordSighting(sightingDraft));
+}

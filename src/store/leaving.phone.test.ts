@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { aCheck, aDraft } from '../../testing/builders';
 import { interceptCalls, launchStores, phone, standIn } from '../../testing/phone';
 import { secureStore } from '../../testing/phone/storage';
-import { answerQuestion } from '../rules';
+import { pickSign } from '../rules';
 
 async function signedIn() {
   const api = await standIn();
@@ -23,7 +23,7 @@ const [NOTHING, DATABASE_AND_KEY] = [
 
 function reportDischarge(app) {
   app.startDraft();
-  app.editDraft((draft) => answerQuestion(draft, 'right', { discharge: true }));
+  app.editDraft((draft) => pickSign(draft, 'right', 'fluid', true));
   return app.saveDraft();
 }
 
@@ -121,7 +121,7 @@ describe.each([
     await expectSignIn(app, notice);
     expect(phone.files.size).toBe(0);
     await app.authenticate('signin', member);
-    expect(app.useDraft.getState().draft.answers.right.discharge).toBe(true);
+    expect(app.useDraft.getState().draft.answers.right.signs.fluid).toBe(true);
   });
 });
 
@@ -131,7 +131,7 @@ test('signing out is refused while her answers cannot be saved', async () => {
   await reportDischarge(app);
   await expect(app.signOut()).rejects.toThrow();
   expect(app.useAccount.getState().stage).toBe('member');
-  expect(app.useDraft.getState().draft.answers.right.discharge).toBe(true);
+  expect(app.useDraft.getState().draft.answers.right.signs.fluid).toBe(true);
 });
 
 test('answers that cannot be saved outlast a 401, for her alone', async () => {
@@ -146,7 +146,7 @@ test('answers that cannot be saved outlast a 401, for her alone', async () => {
   expect(app.useDraft.getState().draft).toBeNull();
   await app.signOut();
   await app.authenticate('signin', member);
-  expect((await launchStores()).useDraft.getState().draft.answers.right.discharge).toBe(true);
+  expect((await launchStores()).useDraft.getState().draft.answers.right.signs.fluid).toBe(true);
 });
 
 test('the next account gets none of her draft, her unsent check or a reply that was still on its way', async () => {
@@ -178,5 +178,5 @@ test('the next account gets none of her draft, her unsent check or a reply that 
   await app.authenticate('signin', member);
   await app.syncNow();
   expect((await api.pull(app.useAccount.getState().session)).checks).toHaveLength(3);
-  expect(app.useDraft.getState().draft.answers.right.discharge).toBe(true);
+  expect(app.useDraft.getState().draft.answers.right.signs.fluid).toBe(true);
 });

@@ -2,11 +2,10 @@ import { queryClient, serverClient } from '@/api/connection';
 import { eraseMemberDatabase, openMemberDatabase } from '@/platform/memberDatabase';
 import { newId, now, today } from '@/platform/stamps';
 import { removeTemporaryFiles } from '@/platform/temporaryFiles';
-import type { Draft } from '@/rules';
 import { openReplica } from '@/replica/replica';
 import { EMPTY_SNAPSHOT, type Snapshot } from '@/replica/snapshot';
 
-import { loadDraft, saveDraft, useDraft } from './draft';
+import { loadDrafts, NO_DRAFTS, saveDraft, useDraft, type Drafts } from './draft';
 import { currentLink, setMemberLink, useMember } from './member';
 import { forgetOutbox, noteOutbox, noteStreak } from './outbox';
 import { keepInSync, requestSync, syncNow, useSyncStatus } from './syncing';
@@ -14,7 +13,7 @@ import { keepInSync, requestSync, syncNow, useSyncStatus } from './syncing';
 let stopSyncing: (() => void) | undefined;
 
 /** By account, answers that a full disk still refused when her session ended. They wait for her next sign-in. */
-const unsavedDrafts = new Map<string, Draft>();
+const unsavedDrafts = new Map<string, Drafts>();
 
 /** The database is the truth, so a note that cannot be written loses nothing. */
 function noteProgress(userId: string, snapshot: Snapshot, before: Snapshot): void {
@@ -36,7 +35,7 @@ export async function openMember(userId: string, token: string, onUnauthorized: 
   const api = serverClient(token, () => currentLink()?.replica === replica && onUnauthorized());
   const snapshot = replica.snapshot();
   setMemberLink({ userId, replica, api });
-  loadDraft(unsavedDrafts.get(userId) ?? snapshot.documents.draft);
+  loadDrafts(unsavedDrafts.get(userId) ?? snapshot.documents);
   if (unsavedDrafts.delete(userId)) await saveDraft();
   noteProgress(userId, snapshot, EMPTY_SNAPSHOT);
   stopSyncing = keepInSync();
@@ -51,11 +50,11 @@ export async function closeMember(): Promise<void> {
   if (!link) return;
   stopSyncing?.();
   if (useDraft.getState().saveFailed) await saveDraft();
-  const { draft, saveFailed } = useDraft.getState();
-  if (draft && saveFailed) unsavedDrafts.set(link.userId, draft);
+  const { saveFailed, ...drafts } = useDraft.getState();
+  if (saveFailed) unsavedDrafts.set(link.userId, drafts);
   setMemberLink(null);
   await link.replica.close();
-  loadDraft(null);
+  loadDrafts(NO_DRAFTS);
   queryClient.clear();
   removeTemporaryFiles();
   await noteStreak(EMPTY_SNAPSHOT, today()).catch(() => undefined);

@@ -41,6 +41,7 @@ export function unsentWork({ pending, documents, records }: Snapshot): Partial<R
   const counts: Partial<Record<UnsentKind, number>> = {};
   for (const { kind } of pending.values()) if (kind !== 'pointEntries') counts[kind] = (counts[kind] ?? 0) + 1;
   if (documents.draft) counts.draft = 1;
+  if (documents.sightingDraft) counts.sightings = (counts.sightings ?? 0) + 1;
   // Erasing a quiz that she has begun would let her start again, knowing its answers.
   const begun = (documents.quizzes ?? []).filter(
     ({ id }) => id in documents.quizAnswers && !records.quizAttempts.some(({ quizId }) => quizId === id),

@@ -1,64 +1,73 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { markInWords } from '@/components/bodyMap/markWords';
+import { placeInWords } from '@/components/bodyMap/markWords';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
-import { Tag } from '@/components/ui/Tag';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { t } from '@/i18n';
-import { removeMark, reviewEarlierMark } from '@/rules';
+import type { FollowedLump, LocalDate } from '@/rules';
 
-import { giveAnswer } from './corrections';
-import { FirstNoticedField, SizeField, type MarkProps } from './MarkFields';
-import { MarkPast } from './MarkPast';
-import { useEarlierMarks, useSideState } from './sideMarks';
+import { useSideState } from './agenda';
+import { lumpPast } from './lumpPast';
+import { FeelField, FirstNoticedField, SizeField, type MarkProps } from './MarkFields';
 
-export function MarkCard({ mark, number, onMove }: MarkProps & { onMove: () => void }): ReactElement {
-  const position = markInWords(mark, useSideState(mark.side));
-  const earlier = useEarlierMarks(mark.side).find(({ id }) => id === mark.continues);
-  useAnnouncement(t('bodyMap.markAt', { number, position }));
+interface MarkCardProps extends MarkProps {
+  /** The lump that the mark continues. Such a mark goes only when she says that the lump has. */
+  lump?: FollowedLump;
+  day: LocalDate;
+  onMove: () => void;
+  onRemove: () => void;
+}
 
-  // A known lump leaves the map only when she says that it is gone.
-  const remove = (): void =>
-    void giveAnswer((draft) =>
-      earlier ? reviewEarlierMark(draft, earlier, 'gone', mark.id) : removeMark(draft, mark.id),
-    );
+export function MarkCard({ lump, day, onMove, onRemove, ...field }: MarkCardProps): ReactElement {
+  const { number, feel, firstNoticed = day, outcome, side } = field.mark;
+  const place = placeInWords(field.mark, useSideState(side));
+  const [asksFeel, setAsksFeel] = useState(Boolean(feel));
+  const [asksDate, setAsksDate] = useState(firstNoticed !== day);
+  useAnnouncement(t('check.lumpAt', { number, place }));
 
+  const offersDate = !lump && !asksDate;
   return (
-    <Card gap="md" testID={`mark-card-${number}`}>
-      <Column gap="xs">
-        <Row wrap spread>
+    <Card testID={`mark-card-${number}`}>
+      <Row gap="xs">
+        <View style={styles.words}>
           <AppText variant="subheading" level={2}>
-            {t('bodyMap.mark', { number })}
+            {t('check.lump', { number })}
           </AppText>
-          {mark.outcome && <Tag label={t(`check.earlier.outcomes.${mark.outcome}`)} />}
-        </Row>
-        <AppText variant="secondary" aria-live="polite">
-          {position}
-        </AppText>
-        {mark.continues ? <MarkPast mark={mark} /> : null}
-      </Column>
-      <SizeField mark={mark} number={number} />
-      {!mark.continues && <FirstNoticedField mark={mark} number={number} />}
-      <Row wrap spread>
-        <Button
-          variant="plain"
-          icon="move"
-          label={t('check.map.move')}
-          spokenLabel={t('bodyMap.picker.move', { number })}
-          onPress={onMove}
-        />
-        <Button
-          variant="plain"
-          tone="danger"
-          icon="trash-outline"
-          label={t(earlier ? 'check.earlier.outcomes.gone' : 'check.map.remove')}
-          spokenLabel={t(earlier ? 'check.map.markGone' : 'check.map.removeMark', { number })}
-          onPress={remove}
-        />
+          <AppText variant="secondary" aria-live="polite">
+            {place}
+          </AppText>
+        </View>
+        <IconButton icon="move" label={t('check.map.move', { number })} onPress={onMove} />
+        {!lump && (
+          <IconButton icon="trash-outline" color="muted" label={t('check.map.remove', { number })} onPress={onRemove} />
+        )}
       </Row>
+      {lump && outcome && (
+        <AppText variant="caption" color="muted">
+          {[
+            ...lumpPast(lump),
+            t('check.earlier.now', { outcome: t(`check.earlier.outcomes.${outcome}`).toLowerCase() }),
+          ].join('\n')}
+        </AppText>
+      )}
+      <SizeField {...field} />
+      {asksFeel && <FeelField {...field} />}
+      {!lump && asksDate && <FirstNoticedField {...field} day={day} />}
+      {(!asksFeel || offersDate) && (
+        <Row wrap spread gap="xs">
+          {!asksFeel && <Button variant="plain" label={t('check.feel.open')} onPress={() => setAsksFeel(true)} />}
+          {offersDate && (
+            <Button variant="plain" label={t('check.map.noticed.open')} onPress={() => setAsksDate(true)} />
+          )}
+        </Row>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ words: { flex: 1 } });

@@ -1,68 +1,138 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { BelowTheFold } from '@/components/ui/BelowTheFold';
-import { Card } from '@/components/ui/Card';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { t } from '@/i18n';
-import { answerQuestion, findingOf, LIMITS, SCALE_SYMPTOMS, SCALES, type Side } from '@/rules';
+import {
+  answerQuestion,
+  countCharacters,
+  denyOtherSigns,
+  denySigns,
+  findingOf,
+  firstCharacters,
+  historyBefore,
+  LIMITS,
+  pickSign,
+  SIGNS,
+  unnamedSigns,
+  type Side,
+} from '@/rules';
 import { editDraft, useDraftPart } from '@/store/draft';
 import { useHistory } from '@/store/member';
+import { space } from '@/theme';
 
-import { SIGNS } from './answerWords';
+import { DraftAdvice, giveAnswer } from './advice';
+import { useAgenda, useSideState } from './agenda';
 import { CountQuestion } from './CountQuestion';
-import { DraftAdvice } from './DraftAdvice';
-import { EarlierMarks } from './EarlierMarks';
-import { QuestionCard } from './QuestionCard';
+import { EarlierQuestions } from './EarlierQuestions';
+import { FluidQuestions } from './FluidQuestions';
+import { ScaleHelp, ScaleQuestions } from './ScaleQuestions';
+import { SignGrid } from './SignGrid';
+import { signName } from './signWords';
+import { Tile } from './Tile';
 
-const NO_OR_YES = [false, true];
+function SignQuestions({ side }: { side: Side }): ReactElement {
+  const state = useSideState(side);
+  const answers = useDraftPart((draft) => draft.answers[side]);
+  const { lumps, unmarkedLump, earlierSigns, otherSigns } = useAgenda()[side];
+
+  const picked = SIGNS.filter(
+    (sign) => !earlierSigns.includes(sign) && (answers.signs[sign] || (sign === 'lump' && answers.newLumps > 0)),
+  );
+  const unnamed = unnamedSigns(answers);
+  const open = otherSigns.some((sign) => answers.signs[sign] === undefined);
+  const partly = open && picked.length > 0;
+  return (
+    <>
+      {unnamed.map((yes) => (
+        <Notice key={yes} text={t('check.signs.which', { name: signName(yes, state) })} />
+      ))}
+      {unmarkedLump && <Notice text={t('check.signs.unmarked')} />}
+      <SignGrid
+        title={t(lumps.length + earlierSigns.length > 0 ? 'check.signs.titleBesides' : 'check.signs.title')}
+        state={state}
+        signs={SIGNS.filter((sign) => otherSigns.includes(sign) || picked.includes(sign))}
+        picked={picked}
+        besidesLumps={lumps.length > 0}
+        onPick={(sign, present) => void giveAnswer((draft) => pickSign(draft, side, sign, present))}
+        moreHelp={<ScaleHelp state={state} />}
+      >
+        <Tile
+          label={t(partly ? 'check.signs.noOthers' : 'check.signs.none')}
+          selected={!open && picked.length + unnamed.length === 0}
+          onPress={() =>
+            void giveAnswer((draft) => (partly ? denyOtherSigns(draft, side) : denySigns(draft, side, earlierSigns)))
+          }
+        />
+      </SignGrid>
+      {picked.includes('lump') && <CountQuestion side={side} />}
+      <DraftAdvice beside={{ side, question: 'signs' }} />
+      {answers.signs.fluid && (
+        <FluidQuestions
+          fluid={answers.fluid}
+          onChange={(fluid) => editDraft((draft) => answerQuestion(draft, side, { fluid }))}
+        />
+      )}
+    </>
+  );
+}
 
 function TextureNote({ side }: { side: Side }): ReactElement {
   const note = useDraftPart((draft) => draft.answers[side].textureNote);
-  const previous = useHistory().checks.at(-1);
+  const corrects = useDraftPart((draft) => draft.corrects);
+  const previous = historyBefore({ corrects }, useHistory()).checks.at(-1);
   const lastNote = previous && findingOf(previous, side).textureNote;
+  const [shown, setShown] = useState<'no' | 'kept' | 'asked'>(note ? 'kept' : 'no');
+
+  const write = (text: string): void =>
+    editDraft((draft) => answerQuestion(draft, side, { textureNote: firstCharacters(text, LIMITS.textureNote) }));
+
+  if (shown === 'no') {
+    return (
+      <Row>
+        <Button variant="plain" icon="add" label={t('check.note.open')} onPress={() => setShown('asked')} />
+      </Row>
+    );
+  }
   return (
-    <Card>
-      <TextField
-        label={t('check.note.label')}
-        hint={t('check.note.hint')}
-        placeholder={t('check.note.placeholder')}
-        multiline
-        maxLength={LIMITS.textureNote}
-        value={note}
-        onChangeText={(textureNote) => editDraft((draft) => answerQuestion(draft, side, { textureNote }))}
-      >
+    <TextField
+      label={t('check.note.label')}
+      hint={t('check.note.hint')}
+      placeholder={t('check.note.placeholder')}
+      multiline
+      autoFocus={shown === 'asked'}
+      value={note}
+      onChangeText={write}
+    >
+      <AppText variant="caption" color="muted">
+        {t('check.note.length', { length: countCharacters(note), limit: LIMITS.textureNote })}
+      </AppText>
+      {lastNote ? (
         <AppText variant="caption" color="muted">
-          {t('check.note.length', { length: note.length, limit: LIMITS.textureNote })}
+          {t('check.earlierAnswers.previous', { answer: lastNote })}
         </AppText>
-        {lastNote ? (
-          <AppText variant="caption" color="muted">
-            {t('check.earlierAnswers.previous', { answer: lastNote })}
-          </AppText>
-        ) : null}
-      </TextField>
-    </Card>
+      ) : null}
+    </TextField>
   );
 }
 
 export function QuestionsStep({ side }: { side: Side }): ReactElement {
   return (
-    <>
-      <AppText variant="secondary" color="muted">
-        {t('check.scaleKey')}
-      </AppText>
-      {SCALE_SYMPTOMS.map((symptom) => (
-        <QuestionCard key={symptom} side={side} question={symptom} options={SCALES} />
-      ))}
-      <BelowTheFold>
-        <DraftAdvice beside={{ side, place: 'scales' }} />
+    <Column gap="md" style={styles.page}>
+      <EarlierQuestions side={side} />
+      <SignQuestions side={side} />
+      <Column>
+        <ScaleQuestions side={side} />
+        <DraftAdvice beside={{ side, question: 'scales' }} />
         <TextureNote side={side} />
-        {SIGNS.map((sign) => (
-          <QuestionCard key={sign} side={side} question={sign} options={NO_OR_YES} />
-        ))}
-        <EarlierMarks side={side} />
-        <CountQuestion side={side} />
-      </BelowTheFold>
-    </>
+      </Column>
+    </Column>
   );
 }
+
+// Its first and last rows are plain buttons with room of their own, and it has to fit one screen.
+const styles = StyleSheet.create({ page: { marginTop: -space.sm, marginBottom: -space.lg } });

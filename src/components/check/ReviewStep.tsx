@@ -1,122 +1,146 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { markInWords } from '@/components/bodyMap/markWords';
+import { MapThumbnail } from '@/components/bodyMap/BodyMap';
+import { placeInWords } from '@/components/bodyMap/markWords';
 import { AppText } from '@/components/ui/AppText';
-import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
-import { StatBlock } from '@/components/ui/StatBlock';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import { SCALE_SYMPTOMS, type CheckStep, type Lesion, type Side, type SideState } from '@/rules';
+import {
+  hasFurtherLump,
+  marksOn,
+  outcomeOfLump,
+  REPORTED_SIGNS,
+  SCALE_SYMPTOMS,
+  SIDES,
+  type CheckStep,
+  type Draft,
+  type Lesion,
+  type Side,
+  type SideAgenda,
+  type SideState,
+} from '@/rules';
 import { useDraftPart } from '@/store/draft';
 
-import { answerInWords, SIGNS } from './answerWords';
-import { CycleToday, useCycleToday } from './CycleToday';
-import { DraftAdvice } from './DraftAdvice';
-import { useEarlierMarks, useMarks, useSideState } from './sideMarks';
+import { DraftAdvice } from './advice';
+import { useAgenda, useSideState } from './agenda';
+import { feelInWords, fluidInWords, signName, sizeInWords } from './signWords';
+import { missingInWords } from './StepBar';
 
 interface Editable {
   onEdit: (step: CheckStep) => void;
 }
 
-function Heading({
-  title,
-  spokenEdit,
-  onEdit,
-}: {
-  title: string;
-  spokenEdit: string;
-  onEdit: () => void;
-}): ReactElement {
+/** What she reported, then its details. */
+type Line = [name: string, ...details: (string | false | undefined)[]];
+
+function answerLines(draft: Draft, side: Side, state: SideState, { lumps }: SideAgenda): Line[] {
+  const answers = draft.answers[side];
+  const lines: Line[] = [];
+  for (const sign of REPORTED_SIGNS) {
+    const outcome = answers.signOutcomes[sign];
+    if (!answers.signs[sign] && !outcome) continue;
+    const fluid = sign === 'fluid' && outcome !== 'gone' && fluidInWords(answers.fluid);
+    lines.push([signName(sign, state), outcome && t(`check.earlier.signOutcomes.${outcome}`), fluid]);
+  }
+  if (hasFurtherLump(draft, side)) lines.push([t('check.review.further')]);
+  for (const { number } of lumps.filter((lump) => outcomeOfLump(draft, lump) === 'gone')) {
+    lines.push([t('check.lump', { number }), t('check.earlier.outcomes.gone')]);
+  }
+  for (const symptom of SCALE_SYMPTOMS) {
+    const level = answers[symptom];
+    if (level) lines.push([t(`common.symptoms.${symptom}`), t(`common.scale.${level}`)]);
+  }
+  if (answers.textureNote.trim()) lines.push([t('check.note.open'), answers.textureNote.trim()]);
+  return lines;
+}
+
+function markLine(mark: Lesion & { number: number }, state: SideState): Line {
+  return [
+    t('check.lump', { number: mark.number }),
+    placeInWords(mark, state),
+    mark.outcome && t(`check.earlier.outcomes.${mark.outcome}`),
+    sizeInWords(mark),
+    feelInWords(mark.feel),
+    mark.firstNoticed && t('check.map.noticed.on', { date: formatDate(mark.firstNoticed, 'short') }),
+  ];
+}
+
+function Lines({ lines }: { lines: Line[] }): ReactElement {
+  return (
+    <Column style={styles.lines}>
+      {lines.map(([name, ...details]) => (
+        <View key={name} accessible>
+          <AppText bold>{name}</AppText>
+          {details.some(Boolean) && (
+            <AppText variant="secondary" color="muted">
+              {details.filter(Boolean).join(' · ')}
+            </AppText>
+          )}
+        </View>
+      ))}
+    </Column>
+  );
+}
+
+function Heading({ title, step, onEdit }: Editable & { title: string; step: CheckStep }): ReactElement {
+  const spokenLabel = t('check.review.editStep', { step: t(`check.steps.${step}`) });
   return (
     <Row wrap spread>
       <AppText variant="subheading" level={2}>
         {title}
       </AppText>
-      <Button variant="plain" label={t('check.review.edit')} spokenLabel={spokenEdit} onPress={onEdit} />
+      <Button variant="plain" label={t('check.review.edit')} spokenLabel={spokenLabel} onPress={() => onEdit(step)} />
     </Row>
   );
 }
 
-function markLine(mark: Lesion, number: number, state: SideState): string {
-  return [
-    t('bodyMap.markAt', { number, position: markInWords(mark, state) }),
-    mark.outcome && t(`check.earlier.outcomes.${mark.outcome}`),
-    mark.sizeMm && t('bodyMap.millimetres', { size: mark.sizeMm }),
-    mark.firstNoticed && t('bodyMap.firstNoticed', { date: formatDate(mark.firstNoticed) }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
-
 function SideReview({ side, onEdit }: Editable & { side: Side }): ReactElement {
-  const answers = useDraftPart((draft) => draft.answers[side]);
-  const outcomes = useDraftPart((draft) => draft.markOutcomes);
+  const draft = useDraftPart((whole) => whole);
+  const agenda = useAgenda();
   const state = useSideState(side);
-  const marks = useMarks(side);
-  const gone = useEarlierMarks(side).filter(({ id }) => outcomes[id] === 'gone');
-
-  const markLines = [
-    ...marks.map((mark, index) => markLine(mark, index + 1, state)),
-    ...gone.map((mark) => t('check.review.gone', { position: markInWords(mark, state) })),
-  ];
-  const heading = (title: string, step: CheckStep): ReactElement => (
-    <Heading
-      title={title}
-      spokenEdit={t('check.review.editStep', { step: t(`check.steps.${step}`) })}
-      onEdit={() => onEdit(step)}
-    />
-  );
+  const lines = answerLines(draft, side, state, agenda[side]);
+  const missing = missingInWords(draft, side, agenda);
+  const marks = marksOn(draft, side)
+    .map((mark) => ({ ...mark, number: agenda[side].numberOf(mark) }))
+    .sort((a, b) => a.number - b.number);
 
   return (
     <Card testID={`review-${side}`}>
-      {heading(t(`bodyMap.side.${side}`), `${side}-questions`)}
-      {[...SCALE_SYMPTOMS, ...SIGNS, 'lesionsReported' as const].map((question) => {
-        const answer = answers[question];
-        return (
-          <Row key={question} accessible wrap spread>
-            <AppText color="muted">{t(`check.questions.${question}.name`)}</AppText>
-            <AppText bold={answer !== 0 && answer !== false}>
-              {answer === null ? t('check.review.unanswered') : answerInWords(question, answer)}
-            </AppText>
+      <Heading title={t(`bodyMap.side.${side}`)} step={`${side}-questions`} onEdit={onEdit} />
+      {missing ? <AppText color="warning">{missing}</AppText> : null}
+      {lines.length > 0 && <Lines lines={lines} />}
+      {!missing && lines.length === 0 && (
+        <AppText color="muted">{t(marks.length > 0 ? 'check.review.nothingElse' : 'check.review.nothing')}</AppText>
+      )}
+      {marks.length > 0 && (
+        <>
+          <Heading title={t('check.review.map')} step={`${side}-map`} onEdit={onEdit} />
+          <Row gap="md" style={styles.marks}>
+            <MapThumbnail side={side} state={state} marks={marks} size={80} />
+            <Lines lines={marks.map((mark) => markLine(mark, state))} />
           </Row>
-        );
-      })}
-      {answers.textureNote.trim() ? (
-        <StatBlock label={t('check.note.name')} value={answers.textureNote.trim()} />
-      ) : null}
-      {(markLines.length > 0 || Boolean(answers.lesionsReported)) && heading(t('check.review.map'), `${side}-map`)}
-      {markLines.map((line, index) => (
-        <AppText key={index} variant="secondary">
-          {line}
-        </AppText>
-      ))}
+        </>
+      )}
     </Card>
   );
 }
 
 export function ReviewStep({ onEdit }: Editable): ReactElement {
-  const cycle = useCycleToday();
+  const corrected = useDraftPart((draft) => draft.corrects && draft.localDate);
   return (
     <>
+      {corrected ? <Notice text={t('check.correct.lead', { date: formatDate(corrected, 'dayMonth') })} /> : null}
       <DraftAdvice />
-      <AppText color="muted">{t('check.review.lead')}</AppText>
-      <SideReview side="right" onEdit={onEdit} />
-      <BelowTheFold>
-        <SideReview side="left" onEdit={onEdit} />
-      </BelowTheFold>
-      {cycle?.estimated && (
-        <Card>
-          <Heading
-            title={t('check.cycle.title')}
-            spokenEdit={t('check.review.editCycle')}
-            onEdit={() => onEdit('intro')}
-          />
-          <CycleToday cycle={cycle} />
-        </Card>
-      )}
+      {SIDES.map((side) => (
+        <SideReview key={side} side={side} onEdit={onEdit} />
+      ))}
     </>
   );
 }
+
+const styles = StyleSheet.create({ lines: { flexShrink: 1 }, marks: { alignItems: 'flex-start' } });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ask } from '@/components/ui/ask';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { t } from '@/i18n';
@@ -9,7 +10,8 @@ import { isStaleDraft, type LocalDate } from '@/rules';
 import { editDraft, useDraft } from '@/store/draft';
 import { useToday } from '@/store/today';
 
-import { DraftAdvice } from './DraftAdvice';
+import { adviceSoFar, DraftAdvice } from './advice';
+import { standingAdvice } from './useEndings';
 
 /** The day of her last answer, once that is 48 hours ago. */
 export function useStaleSince(): LocalDate | null {
@@ -19,6 +21,15 @@ export function useStaleSince(): LocalDate | null {
 }
 
 export function StaleDraft({ since, onRestart }: { since: LocalDate; onRestart: () => void }): ReactElement {
+  async function restart(): Promise<void> {
+    const confirmed = await ask({
+      title: t('check.stale.confirm'),
+      children: standingAdvice(adviceSoFar()),
+      answers: [{ value: 'restart', label: t('check.stale.confirmRestart'), tone: 'danger' }],
+    });
+    if (confirmed) onRestart();
+  }
+
   return (
     <>
       <DraftAdvice />
@@ -33,7 +44,7 @@ export function StaleDraft({ since, onRestart }: { since: LocalDate; onRestart: 
         label={t('check.stale.continue')}
         onPress={() => editDraft((draft) => draft)}
       />
-      <Button variant="outlined" icon="refresh" label={t('check.stale.restart')} onPress={onRestart} />
+      <Button variant="outlined" icon="refresh" label={t('check.stale.restart')} onPress={() => void restart()} />
     </>
   );
 }

@@ -1,98 +1,96 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Layout';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { ButtonProps } from '@/components/ui/Button';
 import { t } from '@/i18n';
-import { earlierMarks, stepIsComplete, type CheckStep } from '@/rules';
+import {
+  correctsNothing,
+  firstUnfinishedStep,
+  marksOn,
+  remainingMarks,
+  SCALE_SYMPTOMS,
+  sideOfStep,
+  stepAfter,
+  stepBefore,
+  stepIsComplete,
+  unansweredQuestions,
+  type Agenda,
+  type CheckStep,
+  type Draft,
+  type RequiredQuestion,
+  type ScaleSymptom,
+  type Side,
+} from '@/rules';
 import { useDraftPart } from '@/store/draft';
 import { useHistory } from '@/store/member';
 
-import { useFirstHold } from './hold';
-import { isMapStep, stepAfter, stepBefore, stepStatus } from './steps';
+import { useAgenda } from './agenda';
+import { FlowBar } from './FlowBar';
+import type { Failure } from './useEndings';
 
-const DOUBLE_TAP_MS = 400;
-
-interface FinishProps {
+interface StepBarProps {
+  fromReview: boolean;
+  failure: Failure | null;
   finishing: boolean;
+  onGo: (step: CheckStep) => void;
+  onEdit: (step: CheckStep) => void;
   onFinish: () => void;
 }
 
-interface StepBarProps extends FinishProps {
-  fromReview: boolean;
-  /** A failed save takes the status line's place: with large text, both would leave no room for the step. */
-  showsStatus: boolean;
-  onGo: (step: CheckStep) => void;
+const isScale = (question: RequiredQuestion): question is ScaleSymptom =>
+  SCALE_SYMPTOMS.some((symptom) => symptom === question);
+
+export function missingInWords(draft: Draft, side: Side, agenda: Agenda): string | null {
+  const open = unansweredQuestions(draft, side, agenda);
+  const everyScale = SCALE_SYMPTOMS.every((symptom) => open.includes(symptom));
+  const names = open.map((question) => {
+    if (!isScale(question)) return t(`check.missing.names.${question}`);
+    return t(everyScale ? 'check.scales.title' : `common.symptoms.${question}`).toLowerCase();
+  });
+  return open.length > 0 ? t('check.missing.some', { names: [...new Set(names)].join(', ') }) : null;
 }
 
-/** It appears where Next was, so it waits out a double tap that would skip the review for good. */
-function FinishButton({ ready, finishing, onFinish }: FinishProps & { ready: boolean }): ReactElement {
-  const [settled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+function statusOf(draft: Draft, agenda: Agenda): string | null {
+  const side = sideOfStep(draft.step);
+  if (!side || draft.step === `${side}-video`) return null;
+  if (draft.step === `${side}-questions`) return missingInWords(draft, side, agenda);
+  const marked = marksOn(draft, side).length;
+  const remaining = remainingMarks(draft, side);
+  return t('check.map.counter', { marked, total: marked + remaining, remaining });
+}
+
+export function StepBar({ fromReview, failure, finishing, onGo, onEdit, onFinish }: StepBarProps): ReactElement {
+  const draft = useDraftPart((whole) => whole);
+  const agenda = useAgenda();
+  const history = useHistory();
+  const { step, corrects } = draft;
+  const unchanged = step === 'review' && correctsNothing(draft, history);
+
+  function onward(): ButtonProps {
+    if (step !== 'review') {
+      const next = stepAfter(draft, agenda, fromReview);
+      const usual = step === 'intro' ? 'check.begin' : 'common.next';
+      const label = t(fromReview && next === 'review' ? 'check.backToReview' : usual);
+      return {
+        icon: 'arrow-forward',
+        label,
+        disabled: !stepIsComplete(draft, step, agenda),
+        onPress: () => onGo(next),
+      };
+    }
+    const unfinished = firstUnfinishedStep(draft, agenda);
+    if (unfinished && !finishing) return { label: t('check.review.answer'), onPress: () => onEdit(unfinished) };
+    const label = t(corrects ? 'check.correct.save' : 'check.finish');
+    return { icon: 'checkmark', label, disabled: unchanged, busy: finishing, onPress: onFinish };
+  }
+
+  const previous = stepBefore(draft);
   return (
-    <Button
-      icon="checkmark"
-      label={t('check.finish')}
-      disabled={!ready || !settled}
-      busy={finishing}
-      onPress={onFinish}
+    <FlowBar
+      status={unchanged ? t('check.correct.unchanged') : statusOf(draft, agenda)}
+      live={step.endsWith('-map')}
+      failure={failure}
+      onBack={previous && (() => onGo(previous))}
+      onward={onward()}
     />
   );
 }
-
-export function StepBar({ fromReview, showsStatus, onGo, ...finish }: StepBarProps): ReactElement {
-  const earlier = earlierMarks(useHistory());
-  const step = useDraftPart((draft) => draft.step);
-  const complete = useDraftPart((draft) => stepIsComplete(draft, draft.step, earlier));
-  const next = useDraftPart((draft) => stepAfter(draft, earlier, fromReview));
-  const missing = useDraftPart((draft) => stepStatus(draft, earlier));
-  const hold = useFirstHold();
-
-  const status = hold ?? missing;
-  // The counter is read out as it changes. The list of open questions would talk over every answer.
-  const onMap = isMapStep(step);
-  useAnnouncement(onMap ? status : null);
-
-  const previous = stepBefore(step);
-  const onward = previous ? 'common.next' : 'check.begin';
-  const ready = complete && !hold;
-  return (
-    <>
-      {showsStatus && status ? (
-        <AppText
-          testID="check-status"
-          variant="secondary"
-          color={onMap ? 'text' : 'muted'}
-          bold={onMap}
-          centered
-          aria-live={onMap ? 'polite' : 'off'}
-        >
-          {status}
-        </AppText>
-      ) : null}
-      <Row>
-        {previous && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => onGo(previous)} />}
-        <View style={styles.main}>
-          {step === 'review' ? (
-            <FinishButton ready={ready} {...finish} />
-          ) : (
-            <Button
-              icon="arrow-forward"
-              label={t(fromReview && next === 'review' ? 'check.backToReview' : onward)}
-              disabled={!ready}
-              onPress={() => onGo(next)}
-            />
-          )}
-        </View>
-      </Row>
-    </>
-  );
-}
-
-const styles = StyleSheet.create({ main: { flex: 1 } });

@@ -1,12 +1,10 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { t } from '@/i18n';
 import { moveFocusTo } from '@/platform/readerFocus';
 import { CHECK_STEPS, type CheckStep } from '@/rules';
-import { space } from '@/theme';
 
 /** Takes the focus at each step, so that the step is read out and the keyboard starts from its top. */
 export function StepProgress({ step }: { step: CheckStep }): ReactElement {
@@ -20,17 +18,9 @@ export function StepProgress({ step }: { step: CheckStep }): ReactElement {
   const label = `${progress}. ${t(`check.steps.${step}`)}`;
   return (
     <View ref={view} accessible role="group" aria-label={label} tabIndex={-1} style={styles.row}>
-      <View style={styles.bar}>
-        <ProgressBar label={progress} value={number} total={CHECK_STEPS.length} />
-      </View>
-      <AppText variant="caption" color="muted">
-        {progress}
-      </AppText>
+      <ProgressBar label={progress} value={number} total={CHECK_STEPS.length} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, outlineStyle: 'solid', outlineWidth: 0 },
-  bar: { flex: 1 },
-});
+const styles = StyleSheet.create({ row: { outlineStyle: 'solid', outlineWidth: 0 } });

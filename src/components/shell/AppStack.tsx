@@ -43,6 +43,7 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="edit-username" options={MODAL} />
           <Stack.Screen name="edit-picture" options={MODAL} />
           <Stack.Screen name="self-check" options={MODAL} />
+          <Stack.Screen name="noticed" options={MODAL} />
           <Stack.Screen name="day/[date]" options={MODAL} />
           <Stack.Screen name="points" />
           <Stack.Screen name="rewards" />

@@ -15,10 +15,20 @@ interface ChipProps {
   spokenLabel?: string;
   /** Shares the row's spare width with its neighbours. */
   grow?: boolean;
+  /** Less padding, for a row that also holds its label. */
+  tight?: boolean;
   disabled?: boolean;
 }
 
-export function Chip({ label, selected, role = 'checkbox', spokenLabel, grow, ...props }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  selected,
+  role = 'checkbox',
+  spokenLabel,
+  grow,
+  tight,
+  ...props
+}: ChipProps): ReactElement {
   const colors = useColors();
   return (
     <Touchable
@@ -29,6 +39,7 @@ export function Chip({ label, selected, role = 'checkbox', spokenLabel, grow, ..
       style={[
         styles.chip,
         grow && styles.grow,
+        tight && styles.tight,
         {
           backgroundColor: colors[selected ? 'primaryTint' : 'card'],
           borderColor: colors[selected ? 'primary' : 'outline'],
@@ -56,4 +67,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   grow: { flexGrow: 1 },
+  tight: { paddingHorizontal: 6 },
 });

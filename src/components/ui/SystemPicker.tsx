@@ -16,7 +16,15 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** The phone's own picker: a dialog on Android, and wheels under the field on iOS. */
-export function SystemPicker({ mode = 'date', label, error, value, onChange, latest }: DateFieldProps): ReactElement {
+export function SystemPicker({
+  mode = 'date',
+  label,
+  error,
+  value,
+  onChange,
+  earliest,
+  latest,
+}: DateFieldProps): ReactElement {
   const [open, setOpen] = useState(false);
   const box = useFieldStyle(Boolean(error));
   const isDate = mode === 'date';
@@ -50,6 +58,7 @@ export function SystemPicker({ mode = 'date', label, error, value, onChange, lat
           mode={mode}
           display={Platform.OS === 'ios' ? 'spinner' : 'default'}
           value={moment}
+          minimumDate={earliest ? noonOf(earliest) : undefined}
           maximumDate={latest ? noonOf(latest) : undefined}
           onChange={handlePicker}
         />

@@ -3,7 +3,15 @@ import type { ReactElement } from 'react';
 import type { DateFieldProps } from './DateField';
 import { useFieldStyle } from './fieldStyle';
 
-export function SystemPicker({ mode = 'date', label, error, value, onChange, latest }: DateFieldProps): ReactElement {
+export function SystemPicker({
+  mode = 'date',
+  label,
+  error,
+  value,
+  onChange,
+  earliest,
+  latest,
+}: DateFieldProps): ReactElement {
   const box = useFieldStyle(Boolean(error));
   return (
     <input
@@ -11,6 +19,7 @@ export function SystemPicker({ mode = 'date', label, error, value, onChange, lat
       aria-label={label}
       aria-invalid={Boolean(error)}
       value={value ?? ''}
+      min={earliest}
       max={latest}
       onChange={(event) => onChange(event.target.value || null)}
       style={{ ...box, boxSizing: 'border-box', width: '100%', borderStyle: 'solid', colorScheme: 'light dark' }}

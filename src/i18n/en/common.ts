@@ -14,6 +14,8 @@ export const common = {
   synced: 'Synced',
   opensBrowser: '{{title}}, opens in your browser',
   choose: 'Choose',
+  clear: 'Clear',
+  clearField: 'Clear: {{label}}',
   done: 'Done',
   notDiagnosis:
     'This app does not diagnose. It supports professional care and does not replace it. Talk to a clinician before any medical decision.',

@@ -1,24 +1,14 @@
-/** Pure edits of a check under way. The caller stamps `updatedAt` and `localDate` when it saves one. */
+/** Pure edits of her answers in a check under way. The caller stamps `updatedAt` when it saves one. */
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { LIMITS } from '../limits';
-import type { Draft, SideAnswers } from './types';
-import type { Lesion, MarkOutcome } from './types';
-import type { Instant, LocalDate, Side } from '../types';
+import { SIDES, type Instant, type LocalDate, type Side } from '../types';
+import { fieldOfSign, isSign, REPORTED_SIGNS, SIGNS, type ReportedSign, type Sign } from './questions';
+import type { Draft, DraftMark, MarkOutcome, SideAnswers } from './types';
 
 const STALE_AFTER_HOURS = 48;
 
-const UNANSWERED: SideAnswers = {
-  tenderness: null,
-  swelling: null,
-  pain: null,
-  textureNote: '',
-  discharge: null,
-  skinChange: null,
-  newLump: null,
-  hotOrFever: null,
-  lesionsReported: null,
-};
+export const bySide = <Value>(valueOf: (side: Side) => Value): Record<Side, Value> =>
+  Object.fromEntries(SIDES.map((side) => [side, valueOf(side)])) as Record<Side, Value>;
 
 export function newDraft(id: string, now: Instant, today: LocalDate): Draft {
   return {
@@ -27,106 +17,95 @@ export function newDraft(id: string, now: Instant, today: LocalDate): Draft {
     updatedAt: now,
     localDate: today,
     step: 'intro',
-    answers: { right: { ...UNANSWERED }, left: { ...UNANSWERED } },
+    answers: bySide(() => ({
+      tenderness: null,
+      swelling: null,
+      pain: null,
+      textureNote: '',
+      signs: {},
+      signOutcomes: {},
+      newLumps: 0,
+    })),
     lesions: [],
-    markOutcomes: {},
+    goneIds: [],
   };
 }
 
-export function isStaleDraft(draft: Draft, now: Instant): boolean {
-  return Date.parse(now) - Date.parse(draft.updatedAt) >= STALE_AFTER_HOURS * millisecondsInHour;
+/** A correction is about a day that has passed, so time does not spoil it. */
+export function isStaleDraft({ corrects, updatedAt }: Draft, now: Instant): boolean {
+  return !corrects && Date.parse(now) - Date.parse(updatedAt) >= STALE_AFTER_HOURS * millisecondsInHour;
 }
 
-export function marksOn(draft: Draft, side: Side): Lesion[] {
-  return draft.lesions.filter((lesion) => lesion.side === side);
-}
-
-export function remainingMarks(draft: Draft, side: Side): number {
-  return (draft.answers[side].lesionsReported ?? 0) - marksOn(draft, side).length;
-}
-
-/** The count never falls below the marks placed, and a new lump is one more than those carried over. */
-export function answerQuestion(draft: Draft, side: Side, patch: Partial<SideAnswers>): Draft {
-  const answers = { ...draft.answers[side], ...patch };
-  const marks = marksOn(draft, side);
-  const carried = marks.filter((mark) => mark.continues).length;
-  // The count that a new lump alone had raised is asked again when she takes the lump back.
-  const onlyForLump = marks.length === carried && answers.lesionsReported === carried + 1;
-  if (draft.answers[side].newLump && !answers.newLump && onlyForLump && !('lesionsReported' in patch)) {
-    answers.lesionsReported = null;
-  }
-  const least = Math.max(marks.length, answers.newLump ? carried + 1 : 0);
-  if (answers.lesionsReported !== null || least > 0) {
-    answers.lesionsReported = Math.min(Math.max(answers.lesionsReported ?? 0, least), LIMITS.lesionsPerSide);
-  }
-  return { ...draft, answers: { ...draft.answers, [side]: answers } };
-}
-
-function withCountMoved(draft: Draft, side: Side, by: number): Draft {
-  return answerQuestion(draft, side, { lesionsReported: (draft.answers[side].lesionsReported ?? 0) + by });
-}
-
-/** A tap just off the figure lands on its edge. A size that the server would refuse is never saved. */
-function checked(lesion: Lesion): Lesion {
-  const { min, max } = LIMITS.sizeMm;
-  const { sizeMm } = lesion;
-  if (sizeMm !== null && !(Number.isInteger(sizeMm) && sizeMm >= min && sizeMm <= max)) {
-    throw new RangeError(`A mark's size is a whole number from ${min} to ${max} mm`);
-  }
-  if (Number.isNaN(lesion.x + lesion.y)) throw new RangeError("A mark's x and y are numbers");
-  const onMap = (value: number): number => Math.min(Math.max(value, 0), 1);
-  return { ...lesion, x: onMap(lesion.x), y: onMap(lesion.y) };
-}
-
-/** A mark beyond the count is refused: the same draft comes back. */
-export function placeMark(draft: Draft, lesion: Lesion): Draft {
-  if (remainingMarks(draft, lesion.side) <= 0) return draft;
-  return { ...draft, lesions: [...draft.lesions, checked(lesion)] };
-}
-
-export function editMark(draft: Draft, id: string, patch: Partial<Omit<Lesion, 'id' | 'side' | 'continues'>>): Draft {
-  const lesions = draft.lesions.map((lesion) => (lesion.id === id ? checked({ ...lesion, ...patch }) : lesion));
-  return { ...draft, lesions };
-}
-
-/** Removing a carried mark takes back what she said of it, so she is asked again: only "gone" ends a lump. */
-export function removeMark(draft: Draft, id: string): Draft {
-  const mark = draft.lesions.find((lesion) => lesion.id === id);
-  const without = { ...draft, lesions: draft.lesions.filter((lesion) => lesion !== mark) };
-  if (!mark?.continues) return without;
-  const outcomes = Object.entries(draft.markOutcomes).filter(([earlierId]) => earlierId !== mark.continues);
-  return withCountMoved({ ...without, markOutcomes: Object.fromEntries(outcomes) }, mark.side, -1);
-}
-
-export function carriedMark(draft: Draft, earlier: Lesion): Lesion | undefined {
-  return draft.lesions.find((lesion) => lesion.continues === earlier.id);
-}
-
-export function hasRoomForMark(draft: Draft, side: Side): boolean {
-  return marksOn(draft, side).length < LIMITS.lesionsPerSide;
-}
-
-function withMarkFollowed(draft: Draft, earlier: Lesion, outcome: MarkOutcome, newId: string): Draft {
-  const carried = carriedMark(draft, earlier);
-  if (outcome === 'gone') return carried ? removeMark(draft, carried.id) : draft;
-  // Last time's size is not passed off as today's for a lump that has changed.
-  const sizeMm = outcome === 'same' ? earlier.sizeMm : null;
-  if (carried) return carried.outcome === outcome ? draft : editMark(draft, carried.id, { outcome, sizeMm });
-  // A mark that a full side cannot hold stays unresolved, and the next check asks about it again.
-  if (!hasRoomForMark(draft, earlier.side)) return draft;
-  const lesions = [...draft.lesions, { ...earlier, id: newId, continues: earlier.id, outcome, sizeMm }];
-  return withCountMoved({ ...draft, lesions }, earlier.side, 1);
-}
-
-/** Records what she says of one of `earlierMarks`. One that remains is marked in this check as `newId`. */
-export function reviewEarlierMark(draft: Draft, mark: Lesion, outcome: MarkOutcome, newId: string): Draft {
-  const followed = withMarkFollowed(draft, mark, outcome, newId);
-  return { ...followed, markOutcomes: { ...followed.markOutcomes, [mark.id]: outcome } };
-}
-
-/** Brings a draft to a later day. An undated mark keeps the day on which she placed it. */
+/** Brings a draft to another day. An undated mark keeps the day on which she placed it, and a correction its date. */
 export function carryDraftTo(draft: Draft, today: LocalDate): Draft {
-  if (today <= draft.localDate) return today === draft.localDate ? draft : { ...draft, localDate: today };
+  if (draft.corrects || today === draft.localDate) return draft;
+  if (today < draft.localDate) return { ...draft, localDate: today };
   const lesions = draft.lesions.map((mark) => ({ ...mark, firstNoticed: mark.firstNoticed ?? draft.localDate }));
   return { ...draft, localDate: today, lesions };
+}
+
+/** For the answers that bear on no other: the scales, the note and the details of fluid. */
+export function answerQuestion(draft: Draft, side: Side, patch: Partial<SideAnswers>): Draft {
+  return { ...draft, answers: { ...draft.answers, [side]: { ...draft.answers[side], ...patch } } };
+}
+
+export const signsPresent = ({ signs }: SideAnswers): ReportedSign[] => REPORTED_SIGNS.filter((sign) => signs[sign]);
+
+/** Each yes that covers several signs, until she says which it was. */
+export function unnamedSigns(answers: SideAnswers): ReportedSign[] {
+  return signsPresent(answers).filter((sign) => !isSign(sign) && !answers.signOutcomes[sign]);
+}
+
+export const newMarksOn = (draft: Draft, side: Side): DraftMark[] =>
+  draft.lesions.filter((mark) => mark.side === side && !mark.continues);
+
+/** The count never falls below the marks placed. Lowering it closes any gap in their numbers. */
+export function countLumps(draft: Draft, side: Side, count: number): Draft {
+  const placed = newMarksOn(draft, side);
+  const newLumps = Math.max(count, placed.length);
+  const closeGap = (mark: DraftMark): DraftMark =>
+    placed.includes(mark) ? { ...mark, slot: placed.indexOf(mark) } : mark;
+  const lesions = newLumps < draft.answers[side].newLumps ? draft.lesions.map(closeGap) : draft.lesions;
+  return answerQuestion({ ...draft, lesions }, side, { newLumps });
+}
+
+function withoutNewLumps(draft: Draft, side: Side): Draft {
+  const lesions = draft.lesions.filter((mark) => mark.side !== side || mark.continues);
+  return answerQuestion({ ...draft, lesions }, side, { newLumps: 0 });
+}
+
+const allNo = (signs: readonly ReportedSign[]): SideAnswers['signs'] =>
+  Object.fromEntries(signs.map((sign) => [sign, false]));
+
+/** Picking one sign says no to those that she left. Taking back her last one leaves the question open. */
+export function pickSign(draft: Draft, side: Side, sign: Sign, present: boolean): Draft {
+  const answers = draft.answers[side];
+  const named = present ? unnamedSigns(answers).filter((yes) => yes === fieldOfSign(sign)) : [];
+  const signOutcomes = { ...answers.signOutcomes };
+  delete signOutcomes[sign];
+  const signs = { ...allNo(SIGNS), ...answers.signs, ...allNo(named), [sign]: present };
+  if (!SIGNS.some((other) => signs[other] && !signOutcomes[other])) delete signs[sign];
+  const picked = answerQuestion(draft, side, { signs, signOutcomes });
+  return sign === 'lump' && !present ? withoutNewLumps(picked, side) : picked;
+}
+
+/** "None of these". What she said of earlier lumps and signs stands. */
+export function denySigns(draft: Draft, side: Side, earlierSigns: readonly ReportedSign[]): Draft {
+  const answers = draft.answers[side];
+  const signs = { ...answers.signs, ...allNo(REPORTED_SIGNS.filter((sign) => !earlierSigns.includes(sign))) };
+  const outcomes = Object.entries(answers.signOutcomes).filter(([name]) => earlierSigns.some((sign) => sign === name));
+  return answerQuestion(withoutNewLumps(draft, side), side, { signs, signOutcomes: Object.fromEntries(outcomes) });
+}
+
+/** "Nothing else": no to each sign that she has not answered. */
+export function denyOtherSigns(draft: Draft, side: Side): Draft {
+  return answerQuestion(draft, side, { signs: { ...allNo(SIGNS), ...draft.answers[side].signs } });
+}
+
+export function reviewEarlierSign(draft: Draft, side: Side, sign: ReportedSign, outcome: MarkOutcome): Draft {
+  const { signs, signOutcomes } = draft.answers[side];
+  return answerQuestion(draft, side, {
+    signs: { ...signs, [sign]: outcome !== 'gone' },
+    signOutcomes: { ...signOutcomes, [sign]: outcome },
+  });
 }

@@ -58,9 +58,18 @@ export function fieldsFromSigns(signs: readonly ReportedSign[]): Record<SignFiel
   return Object.fromEntries(SIGN_FIELDS.map((field) => [field, raised.includes(field)])) as Record<SignField, boolean>;
 }
 
-/** Everything that one side of a check, or a sighting, says is there. `lump` means a new one. */
-export function reportedSigns(answers: Partial<Record<SignField, boolean>> & { signs?: Sign[] }): ReportedSign[] {
-  const named = answers.signs ?? [];
-  const bare = SIGN_FIELDS.filter((field) => answers[field] && !named.some((sign) => fieldOfSign(sign) === field));
-  return [...named, ...bare.map((field) => BARE_YES[field])];
+interface SignAnswers extends Partial<Record<SignField, boolean | null>> {
+  signs?: Sign[];
+  signOutcomes?: Partial<Record<ReportedSign, string>>;
+}
+
+/** Everything that one side of a check, or a sighting, says is there. In a check, `lump` means a new one. */
+export function reportedSigns(answers: SignAnswers): ReportedSign[] {
+  const { signs = [], signOutcomes } = answers;
+  const isBare = (field: SignField): boolean => {
+    const yes = BARE_YES[field];
+    const stillThere = !isSign(yes) && (signOutcomes?.[yes] ?? 'gone') !== 'gone';
+    return stillThere || !signs.some((sign) => fieldOfSign(sign) === field);
+  };
+  return [...signs, ...SIGN_FIELDS.filter((field) => answers[field] && isBare(field)).map((field) => BARE_YES[field])];
 }

@@ -1,7 +1,7 @@
 import type { Advisory, ConcernThen, Reason } from '../concerns/types';
 import type { CycleProfile, Phase } from '../cycle/types';
 import type { Instant, LocalDate, Side, SideState } from '../types';
-import type { ReportedSign, Scale, Sign } from './questions';
+import type { ReportedSign, Scale, ScaleSymptom, Sign } from './questions';
 
 export * from './questions';
 
@@ -16,11 +16,8 @@ export interface Fluid {
   byItself?: boolean;
 }
 
-export interface SideFinding {
+export interface SideFinding extends Record<ScaleSymptom, Scale> {
   side: Side;
-  tenderness: Scale;
-  swelling: Scale;
-  pain: Scale;
   textureNote: string;
   discharge: boolean;
   skinChange: boolean;
@@ -41,6 +38,8 @@ export interface SideFinding {
 /** `changed` is larger or different. */
 export const MARK_OUTCOMES = ['same', 'changed', 'smaller', 'gone'] as const;
 export type MarkOutcome = (typeof MARK_OUTCOMES)[number];
+
+export const SIGN_OUTCOMES = ['same', 'changed', 'gone'] as const;
 
 /** Each comparison with its millimetres. */
 export const SIZE_COMPARISONS = { pea: 10, grape: 30, walnut: 40 } as const;
@@ -109,7 +108,7 @@ export interface SelfCheck {
   concerns?: ConcernThen[];
 }
 
-/** What she noticed on one side, outside a check. */
+/** What she noticed on one side, outside a check. Its `lump` is one that she follows if its mark continues another. */
 export interface Sighting extends Pick<SideFinding, 'side' | 'fluid'> {
   id: string;
   localDate: LocalDate;
@@ -136,17 +135,19 @@ export const CHECK_STEPS = [
 ] as const;
 export type CheckStep = (typeof CHECK_STEPS)[number];
 
-/** One side's answers so far; null is unanswered. */
-export interface SideAnswers {
-  tenderness: Scale | null;
-  swelling: Scale | null;
-  pain: Scale | null;
+/** One side's answers so far. A scale that is null, or a sign that is absent, is unanswered. */
+export interface SideAnswers extends Record<ScaleSymptom, Scale | null> {
   textureNote: string;
-  discharge: boolean | null;
-  skinChange: boolean | null;
-  newLump: boolean | null;
-  hotOrFever: boolean | null;
-  lesionsReported: number | null;
+  signs: Partial<Record<ReportedSign, boolean>>;
+  signOutcomes: NonNullable<SideFinding['signOutcomes']>;
+  fluid?: Fluid;
+  /** How many lumps she counts besides those that she follows; 0 until she says. */
+  newLumps: number;
+}
+
+export interface DraftMark extends Lesion {
+  /** A new mark's place among those of its side, from 0. */
+  slot?: number;
 }
 
 /** A check under way. The completed check keeps its id. */
@@ -154,11 +155,22 @@ export interface Draft {
   id: string;
   startedAt: Instant;
   updatedAt: Instant;
-  /** The day of her latest answer. */
+  /** The day of her latest answer, or of the check that she is correcting. */
   localDate: LocalDate;
   step: CheckStep;
   answers: Record<Side, SideAnswers>;
-  lesions: Lesion[];
-  /** What she said of each earlier mark, by its id. */
-  markOutcomes: Record<string, MarkOutcome>;
+  lesions: DraftMark[];
+  /** Earlier marks that she says are gone. */
+  goneIds: string[];
+  /** The day on which she said that a late period had not started. */
+  noPeriodOn?: LocalDate;
+  corrects?: string;
+}
+
+/** A sighting under way. */
+export interface SightingDraft extends Sighting {
+  step: 'signs' | 'map';
+  lesions: DraftMark[];
+  /** She has said that the lump is none of those that she follows. */
+  lumpIsNew?: boolean;
 }

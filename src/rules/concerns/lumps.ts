@@ -48,6 +48,12 @@ export function nextLumpNumber({ checks, sightings }: MarkHistory, side: Side): 
   return registerOf(checks)(sightings).numbered[side].size + 1;
 }
 
+/** The number of the lump that a mark belongs to, or 0 for a new one that is not saved yet. */
+export function lumpNumberOf(mark: Lesion, { checks, sightings }: MarkHistory): number {
+  const { numbered, lumpOf } = registerOf(checks)(sightings);
+  return [...numbered[mark.side]].indexOf(lumpOf(mark)) + 1;
+}
+
 /**
  * A step may have been recorded in a draft before the lump was marked. The first release's steps name "a new lump"
  * and a side's count of marks, not each lump.

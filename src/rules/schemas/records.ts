@@ -47,7 +47,9 @@ const findings = array(
     lesionsReported: wholeNumber({ min: 0, max: LIMITS.lesionsPerSide }).required(),
     hotOrFever: boolean(),
     signs,
-    signOutcomes: object(Object.fromEntries(SIGNS.map((sign) => [sign, choice(MARK_OUTCOMES)]))).default(undefined),
+    signOutcomes: object(Object.fromEntries(REPORTED_SIGNS.map((sign) => [sign, choice(MARK_OUTCOMES)]))).default(
+      undefined,
+    ),
     fluid,
     furtherLump: boolean(),
     state: choice(SIDE_STATES),

@@ -1,0 +1,102 @@
+/** What a check or a sighting has to ask about, given what she has reported before. */
+import { stillPresent } from '../concerns/concerns';
+import { lumpNumberOf, nextLumpNumber } from '../concerns/lumps';
+import type { LumpSize } from '../concerns/types';
+import { asRecorded, inForce } from '../inForce';
+import { cachedOn } from '../lookup';
+import type { HealthHistory, Side } from '../types';
+import { bySide } from './draft';
+import { freeSlot } from './draftMarks';
+import { checkById } from './order';
+import { isSign, REPORTED_SIGNS, signsAskedOn, type ReportedSign, type Sign } from './questions';
+import { findingOf } from './recommendation';
+import type { Draft, DraftMark, Lesion, SelfCheck } from './types';
+
+export interface FollowedLump {
+  number: number;
+  /** Its latest mark. */
+  mark: Lesion;
+  markIds: string[];
+  size?: LumpSize;
+}
+
+export interface SideAgenda {
+  lumps: FollowedLump[];
+  /** Her latest check reported a lump that its map could not hold. */
+  unmarkedLump: boolean;
+  /** Last seen present, and so asked about one by one. */
+  earlierSigns: ReportedSign[];
+  otherSigns: Sign[];
+  /** The number that a mark of this draft has, or will have once saved. With no mark, the next one's. */
+  numberOf: (mark?: DraftMark) => number;
+}
+
+export type Agenda = Record<Side, SideAgenda>;
+
+const withoutCheck = cachedOn((history: HealthHistory) =>
+  cachedOn(({ id, completedAt }: SelfCheck) =>
+    inForce({
+      ...history,
+      sightings: asRecorded(history.sightings).filter(({ createdAt }) => createdAt < completedAt),
+      withdrawals: [...history.withdrawals, { id, recordId: id, createdAt: completedAt }],
+    }),
+  ),
+);
+
+export function checkCorrectedBy({ corrects }: Pick<Draft, 'corrects'>, history: HealthHistory): SelfCheck | null {
+  return corrects ? checkById(inForce(history).checks, corrects) : null;
+}
+
+/** For a correction, her history as it was before that check. */
+export function historyBefore(draft: Pick<Draft, 'corrects'>, history: HealthHistory): HealthHistory {
+  const corrected = checkCorrectedBy(draft, history);
+  return corrected ? withoutCheck(history)(corrected) : history;
+}
+
+function lumpsOn(side: Side, marks: DraftMark[], before: HealthHistory, history: HealthHistory): FollowedLump[] {
+  const lumps = new Map<number, FollowedLump>();
+  for (const { mark, firstNoticed, sightings, size } of stillPresent(before)) {
+    if (mark?.side !== side) continue;
+    const number = lumpNumberOf(mark, history);
+    const markIds = sightings.flatMap((sighting) => sighting.mark?.id ?? []);
+    lumps.set(number, { number, mark: { ...mark, firstNoticed }, markIds, size });
+  }
+  // What she has said of a lump stands, and can be changed, even if its mark has since been withdrawn or called gone.
+  for (const { continues, ...mark } of marks) {
+    if (!continues) continue;
+    const number = lumpNumberOf({ ...mark, continues }, history);
+    const lump = lumps.get(number) ?? { number, mark: { ...mark, id: continues }, markIds: [] };
+    lumps.set(number, { ...lump, markIds: [...lump.markIds, continues] });
+  }
+  return [...lumps.values()].sort((a, b) => a.number - b.number);
+}
+
+export function agendaFor(draft: Pick<Draft, 'corrects' | 'lesions'>, history: HealthHistory): Agenda {
+  const before = historyBefore(draft, history);
+  const latest = before.checks.at(-1);
+  return bySide((side) => {
+    const marks = draft.lesions.filter((mark) => mark.side === side);
+    const asked = signsAskedOn(history.profile[`${side}SideState`]);
+    const earlierSigns = REPORTED_SIGNS.filter(
+      (sign) =>
+        sign !== 'lump' &&
+        (!isSign(sign) || asked.includes(sign)) &&
+        stillPresent(before).some((concern) => concern.kind === sign && concern.side === side),
+    );
+    const numberAt = (slot: number): number => {
+      // The marks of a check that she is correcting hold slots, but have their numbers already.
+      const numbered = marks.filter((mark) => (mark.slot ?? slot) < slot && lumpNumberOf(mark, history));
+      return nextLumpNumber(history, side) + slot - numbered.length;
+    };
+    return {
+      lumps: lumpsOn(side, marks, before, history),
+      unmarkedLump: Boolean(latest && findingOf(latest, side).furtherLump),
+      earlierSigns,
+      otherSigns: asked.filter((sign) => !earlierSigns.includes(sign)),
+      numberOf: (mark) => (mark && lumpNumberOf(mark, history)) || numberAt(mark?.slot ?? freeSlot(marks)),
+    };
+  });
+}
+
+export const lumpContinuedBy = ({ continues }: Lesion, { lumps }: SideAgenda): FollowedLump | undefined =>
+  lumps.find(({ markIds }) => continues && markIds.includes(continues));
