@@ -52,7 +52,7 @@ const CHESTS: Record<SideState, Stroke[]> = {
   ],
   // It may have no nipple, so only the place of one is shown.
   reconstructed: [outline(BREAST), { ...detail(aroundNipple(48)), dash: '1 19' }],
-  flat: [{ d: SCAR, stroke: 'figureShade', width: 26 }, detail(SCAR)],
+  flat: [{ d: SCAR, stroke: 'figureLine', width: 26, opacity: 0.12 }, detail(SCAR)],
 };
 
 const half = (state: SideState, onSkin: Stroke[] = []): Stroke[] => [
@@ -61,7 +61,7 @@ const half = (state: SideState, onSkin: Stroke[] = []): Stroke[] => [
   shade(`${ARMPIT_HOLLOW} ${UNDER_JAW} ${state === 'flat' ? '' : UNDER_BREAST}`),
   ...onSkin,
   // Trims what was laid on the skin.
-  { d: `M${flankOf(state)} L-20,1020 Z`, fill: 'figureGround' },
+  { d: `M${flankOf(state)} L-20,1020 Z M${NECK_TO_ELBOW} L-20,-200 Z`, fill: 'figureGround' },
   detail(`${THROAT} ${COLLARBONE} ${SHOULDER_CREASE} ${CHEST_FOLD}`),
   ...CHESTS[state],
   outline(`M${NECK_TO_ELBOW} M${flankOf(state)}`),

@@ -23,17 +23,18 @@ function breast(tip: string, slope = SLOPE): Stroke[] {
   return [skin(`${d} L2,46 L2,2 Z`), edge(d)];
 }
 
-const PATCH = 'M12,4 H36 a8,8 0 0 1 8,8 V36 a8,8 0 0 1 -8,8 H12 a8,8 0 0 1 -8,-8 V12 a8,8 0 0 1 8,-8 Z';
-const CHEST_WALL = [skin(PATCH), edge(PATCH)];
-const SCAR = edge('M11,35 L37,39 M16.3,33.8 l-0.6,4 M24.3,35 l-0.6,4 M32.3,36.2 l-0.6,4');
+/** A flat chest from the side. A sign may change the outline of its middle. */
+function chestWall(middle = 'C33.4,22 33.4,29 32.4,35'): Stroke[] {
+  const d = `M22,2 C25,8 30,11 32,17 ${middle} C31.6,39 31,42 31,46`;
+  return [skin(`${d} L4,46 L4,2 Z`), edge(d)];
+}
+
+const CHEST_DENT = 'C33,22 26,22 26,26 C26,30 33,30 32.4,35';
 
 const tipOf = (state: SideState): string => (state === 'natural' ? NIPPLE : ROUND_TIP);
 
-/** A sign drawn for the middle of a breast. On a flat side it moves above the scar. */
 const onSkin = (state: SideState, ...sign: Stroke[]): Stroke[] =>
-  state === 'flat'
-    ? [...CHEST_WALL, SCAR, ...transformed('translate(4 -9)', sign)]
-    : [...breast(tipOf(state)), ...sign];
+  state === 'flat' ? [...chestWall(), ...transformed('translate(-1.5 -3)', sign)] : [...breast(tipOf(state)), ...sign];
 
 const heatWaves = (...feet: [number, number][]): Stroke =>
   line(feet.map(([x, y]) => `M${x},${y} c-4,-4 4,-6 0,-10 c-1.2,-1.2 -1.2,-2.4 0,-4`).join(' '));
@@ -44,13 +45,11 @@ const SIGN_STROKES: Record<Sign, (state: SideState) => Stroke[]> = {
   lump: (state) => onSkin(state, solid(circle(20, 28.5, 9.5), 0.3), solid(circle(20, 28.5, 6))),
   dimpling: (state) =>
     state === 'flat'
-      ? onSkin(
-          state,
-          solid(circle(20, 28, 2)),
-          line(
-            'M20,23 q1,-3 0,-6 M24.5,25.5 q3,-1 5,-4 M24.5,30.5 q2,2 6,3 M20,33 q-1,2 0,5 M15.5,30.5 q-3,1 -5,4 M15.5,25.5 q-2,-2 -6,-3',
-          ),
-        )
+      ? [
+          ...chestWall(CHEST_DENT),
+          line(`M32,17 ${CHEST_DENT}`, 2.6),
+          line('M24,20.5 L20.5,15.5 M21.5,24 L15,21.5 M21.5,28 L15,30.5 M24,31.5 L20.5,36.5', 1.8),
+        ]
       : [
           ...breast(tipOf(state), `C10,6 13,9 16,11 ${DENT} C32,19.4 33.6,20.6 35,22`),
           line(`M16,11 ${DENT}`, 2.6),
@@ -65,10 +64,9 @@ const SIGN_STROKES: Record<Sign, (state: SideState) => Stroke[]> = {
   shape: (state) =>
     state === 'flat'
       ? [
-          skin('M12,2 C15,14 16,30 13,46 L2,46 L2,2 Z'),
-          edge('M12,2 C15,14 16,30 13,46'),
-          { ...line('M18,5 C22,11 37,13 37,25 C37,36 23,38 18,44'), dash: '3 4' },
-          line('M20,25 H31 M27.5,21.5 L31,25 L27.5,28.5'),
+          ...chestWall(),
+          { ...line('M33,11 C40,14 46,18 46,26 C46,34 40,38 35,41'), dash: '3 4' },
+          line('M27,26 H41 M37.5,22.5 L41,26 L37.5,29.5'),
         ]
       : [
           skin('M9,2 C10,12 23,18 25,26 C25,34 16,37 10,35 L10,46 L2,46 L2,2 Z'),
@@ -83,15 +81,14 @@ const SIGN_STROKES: Record<Sign, (state: SideState) => Stroke[]> = {
   ],
   fluid: (state) =>
     state === 'flat'
-      ? [...CHEST_WALL, ...transformed('translate(0 -20)', [SCAR]), drop(24, 23)]
+      ? [...chestWall(), edge('M12,20 C18,23 26,24 33,23.5'), drop(40, 24)]
       : [...breast(tipOf(state)), drop(42, 32.5)],
   heat: (state) =>
     state === 'flat'
       ? [
-          ...CHEST_WALL,
-          solid('M9,32 a15,9 0 1 0 30,0 a15,9 0 1 0 -30,0 Z', 0.5),
-          SCAR,
-          heatWaves([17, 22], [24, 22], [31, 22]),
+          ...chestWall(),
+          solid('M31,16 C33,22 33,30 31,39 C10,39 10,16 31,16 Z', 0.55),
+          heatWaves([38.5, 33], [44.5, 31]),
         ]
       : [
           ...breast(tipOf(state)),

@@ -5,12 +5,13 @@ import { AccessibilityInfo } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { watchReducedMotion } from '@/components/ui/useReducedMotion';
-import type { Profile, Side } from '@/rules';
+import type { Profile, Side, Video } from '@/rules';
 import { loadGuideChoices, useGuideChoices } from '@/store/guideChoices';
 import { useMember } from '@/store/member';
 
 import { phone, setAppState } from '../../../testing/phone';
 import { GuideStep } from './GuideStep';
+import { PUBLISHED_VIDEOS } from './usePublishedVideo';
 
 const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 const video = () => screen.getByTestId('video', { includeHiddenElements: true });
@@ -27,13 +28,15 @@ async function press(name: string) {
   await wait();
 }
 
-async function open(side: Side = 'right', profile: Partial<Profile> = {}) {
+async function open(side: Side = 'right', profile: Partial<Profile> = {}, published: Video[] = []) {
+  const client = new QueryClient({ defaultOptions: { queries: { enabled: false } } });
+  client.setQueryData(PUBLISHED_VIDEOS.queryKey, published);
   watchReducedMotion();
   await wait();
   const { history } = useMember.getInitialState();
   useMember.setState({ history: { ...history, profile: { ...history.profile, ...profile } } });
   render(
-    <QueryClientProvider client={new QueryClient({ defaultOptions: { queries: { enabled: false } } })}>
+    <QueryClientProvider client={client}>
       <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
         <GuideStep side={side} />
       </SafeAreaInsetsContext>
@@ -41,14 +44,15 @@ async function open(side: Side = 'right', profile: Partial<Profile> = {}) {
   );
   await wait(200);
   await wait();
-  setStatus = jest.spyOn(screen.UNSAFE_getByType(require('expo-av').Video).instance, 'setStatusAsync');
+  const [player] = screen.UNSAFE_queryAllByType(require('expo-av').Video);
+  if (player) setStatus = jest.spyOn(player.instance, 'setStatusAsync');
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
   speak = jest.spyOn(require('expo-speech'), 'speak');
   jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(false);
-  useGuideChoices.setState(useGuideChoices.getInitialState());
+  useGuideChoices.setState({ format: 'video', voiceOn: false });
 });
 
 afterEach(() => jest.useRealTimers());
@@ -127,7 +131,7 @@ test('Pause and leaving stop the voice; Play and Repeat read the step again', as
 test('a position from before a jump does not undo it, and the end offers Play again', async () => {
   await open();
   reach(8.1);
-  fireEvent.press(screen.getByLabelText('Previous chapter'));
+  fireEvent.press(screen.getByLabelText('Previous step'));
   reach(9);
   await wait();
   expect(screen.getByText('1 of 10 · Look, arms down')).toBeOnTheScreen();
@@ -175,4 +179,91 @@ test.each<[Partial<Profile>, RegExp]>([
 ])('the guide has words for %j', async (profile, words) => {
   await open('right', profile);
   expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
+test('a published video that stalls gives way to the bundled one', async () => {
+  const chapters = [{ startSeconds: 0, title: 'Look', caption: 'Look with care.' }];
+  await open('right', {}, [{ id: 'v', side: 'right', title: 'Right', url: 'https://example.org/v.mp4', chapters }]);
+  for (const second of [1, 2, 3, 4]) {
+    await wait(1000);
+    reach(second);
+  }
+  expect(screen.getByText('Look with care.')).toBeOnTheScreen();
+  await wait(3000);
+  expect(screen.getByText('1 of 10 · Look, arms down')).toBeOnTheScreen();
+});
+
+describe('the paced guide', () => {
+  async function pass(seconds: number) {
+    for (let second = 0; second < seconds; second++) await wait(1000);
+  }
+
+  beforeEach(() => useGuideChoices.setState(useGuideChoices.getInitialState()));
+
+  test('takes her over a whole side untouched, with a cue and a vibration at each change', async () => {
+    speak.mockImplementation((text, { onDone }) => {
+      phone.spoken.push(text);
+      setTimeout(onDone, 4000);
+    });
+    await open('left');
+    await press('Yes, read it aloud');
+    await pass(204);
+    expect(screen.getByText('10 of 11 · Lower your arm')).toBeOnTheScreen();
+    await pass(1);
+    expect(phone.spoken.map((cue) => cue.split('.')[0])).toEqual([
+      'Lie down',
+      'Three finger pads',
+      'Collarbone',
+      'Upper inner part',
+      'Lower inner part',
+      'Lower outer part',
+      'Around the nipple',
+      'Upper outer part',
+      'Armpit',
+      'Lower your arm',
+      'This side is done',
+    ]);
+    expect(phone.spoken[0]).toContain('left arm behind your head. Feel with your right hand.');
+    expect(phone.vibrations).toBe(10);
+    expect(phone.awakeTags.size).toBe(1);
+    speak.mockRestore();
+
+    await press('Play again');
+    expect(screen.getByText('1 of 11 · Lie down')).toBeOnTheScreen();
+  });
+
+  test('asks about the voice once, and runs in silence without an answer', async () => {
+    await open();
+    await pass(15);
+    expect(screen.getByText('Read it aloud?')).toBeOnTheScreen();
+    expect(screen.getByText('2 of 13 · Raise both arms')).toBeOnTheScreen();
+    expect(phone).toMatchObject({ spoken: [], vibrations: 1 });
+
+    screen.unmount();
+    useGuideChoices.setState(useGuideChoices.getInitialState());
+    await loadGuideChoices();
+    await open('left');
+    expect(screen.queryByText('Read it aloud?')).toBeNull();
+  });
+
+  test('skips no region while she is away, and Repeat gives a region its whole time again', async () => {
+    await open('left');
+    await pass(10);
+    await act(async () => setAppState('background'));
+    await wait(60_000);
+    await act(async () => setAppState('active'));
+    await press('Play');
+    expect(screen.getByText(/3:15/)).toBeOnTheScreen();
+    await press('Repeat');
+    expect(screen.getByText(/3:25/)).toBeOnTheScreen();
+  });
+
+  test.each([false, true])('keeps its pace with reduced motion %s, which only stills the fingers', async (reduced) => {
+    jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(reduced);
+    await open('left');
+    await press('Following step');
+    await pass(10);
+    expect(screen.getByText('3 of 11 · Collarbone')).toBeOnTheScreen();
+    expect(screen.queryAllByTestId('finger-pads', { includeHiddenElements: true })).toHaveLength(reduced ? 0 : 1);
+  });
 });

@@ -13,15 +13,15 @@ interface CuePlan {
   seconds: number;
   /** Lit while she feels it. */
   region?: FeltRegion;
-  /** The video's picture of how to stand or lie. */
+  /** The video's picture of a pose that the figure cannot take. */
   still?: ChapterId;
   /** It covers both sides, so the second side leaves it out. */
   once?: boolean;
 }
 
 const ARMPIT: FeltRegion = {
-  area: 'M20,330 C50,210 130,160 220,160 C320,160 392,236 392,330 C392,440 330,530 200,540 Z',
-  route: 'M160,250 L300,250 L210,340 L320,350 L260,450',
+  area: 'M60,330 C70,230 130,180 210,180 C300,180 362,246 362,330 C362,430 310,520 200,540 Z',
+  route: 'M160,260 C210,210 300,240 310,320 C315,370 290,420 262,440 L220,315',
 };
 
 /** Three minutes of feeling, which is our choice: no source gives a figure. */
@@ -33,29 +33,29 @@ const PLAN = {
   collarbone: {
     seconds: 20,
     region: {
-      area: 'M920,56 L612,56 L512,72 L462,54 C410,100 380,180 372,260 L920,260 Z',
+      area: 'M884,90 C800,80 720,60 660,30 L480,60 C430,110 400,180 392,250 C560,236 720,250 884,276 Z',
       route: 'M840,110 L490,125 L460,210 L850,215',
     },
   },
   upperInner: {
     seconds: 25,
     region: {
-      area: 'M550,260 L920,260 L920,620 L660,620 C660,559 611,510 550,510 Z',
-      route: 'M620,460 L620,320 L740,320 L740,560 L860,560 L860,320',
+      area: 'M550,244 C660,246 770,258 884,276 L884,620 L690,620 C690,543 627,480 550,480 Z',
+      route: 'M610,440 L610,340 C610,270 730,270 730,340 L730,530 C730,600 845,600 845,530 L845,320',
     },
   },
   lowerInner: {
     seconds: 25,
     region: {
-      area: 'M660,620 L920,620 L920,960 L550,960 L550,730 C611,730 660,681 660,620 Z',
-      route: 'M860,680 L860,900 L740,900 L740,690 L620,780 L620,900',
+      area: 'M690,620 L884,620 L884,850 C790,910 670,940 550,940 L550,760 C627,760 690,697 690,620 Z',
+      route: 'M845,660 L845,800 C845,870 750,880 750,810 L750,720 C750,680 690,720 660,790 L610,890',
     },
   },
   lowerOuter: {
     seconds: 25,
     region: {
-      area: 'M440,620 C440,681 489,730 550,730 L550,960 L240,960 L240,620 Z',
-      route: 'M495,780 L495,900 L405,900 L400,730 L340,670',
+      area: 'M410,620 C410,697 473,760 550,760 L550,940 C440,940 340,910 240,850 L240,620 Z',
+      route: 'M505,800 L505,860 C505,920 415,910 415,850 L400,760 L335,665',
     },
   },
   centre: {
@@ -68,12 +68,12 @@ const PLAN = {
   upperOuter: {
     seconds: 35,
     region: {
-      area: 'M550,260 L550,510 C489,510 440,559 440,620 L200,620 L200,540 C270,480 300,340 372,260 Z',
-      route: 'M495,455 L495,320 L405,320 L390,560 L320,560 L335,440',
+      area: 'M550,244 L550,480 C473,480 410,543 410,620 L200,620 L200,540 C290,480 310,330 392,250 Z',
+      route: 'M505,440 L505,330 C505,270 420,280 415,340 L385,540 C375,600 310,590 315,530 L340,420',
     },
   },
   armpit: { seconds: 15, region: ARMPIT },
-  armpitLowered: { seconds: 15, region: ARMPIT },
+  armpitLowered: { seconds: 15, region: ARMPIT, still: 'armpit' },
   done: { seconds: 0 },
 } as const satisfies Record<string, CuePlan>;
 
