@@ -1,8 +1,52 @@
 import { t } from '@/i18n';
-import type { CycleReading } from '@/rules';
+import { formatDate } from '@/i18n/dates';
+import {
+  cycleOfCheck,
+  followUpOf,
+  nextDueDate,
+  type CyclePattern,
+  type CycleReading,
+  type HealthHistory,
+  type LocalDate,
+  type PatternSymptom,
+  type SelfCheck,
+} from '@/rules';
 
-/** "Day 14, ovulatory". An estimate says so, with the days since the last known start. */
-export function cycleInWords({ cycleDay, phase, estimated, daysSinceStart }: CycleReading): string {
-  const position = t('calendar.position', { cycleDay, phase: t(`common.phases.${phase}`).toLowerCase() });
-  return estimated ? t('calendar.estimatedPosition', { position, count: daysSinceStart }) : position;
+export const positionInWords = ({ cycleDay, phase }: CycleReading): string =>
+  t('cycle.position', { cycleDay, phase: t(`common.phases.${phase}`).toLowerCase() });
+
+/** "Day 14, ovulatory". Once the formula has wrapped, only what she has told us: the days since her last period. */
+export function cycleInWords(cycle: CycleReading): string {
+  return cycle.estimated ? t('cycle.sinceStart', { count: cycle.daysSinceStart }) : positionInWords(cycle);
+}
+
+/** "2 April", "Due today" or "Due since 2 April". */
+export function dueInWords(history: HealthHistory, today: LocalDate): string {
+  if (history.checks.length === 0) return t('home.due.now');
+  const due = nextDueDate(history, today);
+  if (due === today) return t('home.due.today');
+  if (due > today) return formatDate(due, 'dayMonth');
+  return t('home.due.since', { date: formatDate(due, due.startsWith(today.slice(0, 4)) ? 'dayMonth' : 'short') });
+}
+
+export function symptomsInWords([first, second]: PatternSymptom[] = []): string {
+  return t(`cycle.symptoms.${first && !second ? first : 'both'}`);
+}
+
+export const patternTitle = ({ symptom, pattern }: CyclePattern): string =>
+  t(`cycle.patterns.${pattern}.title`, { symptom: symptomsInWords([symptom]) });
+
+/** For a report's "Since then": whether it settled, and a period that has moved the check in its cycle. */
+export function cycleSinceThen(check: SelfCheck, history: HealthHistory, today: LocalDate): string[] {
+  const lines: string[] = [];
+  const cycle = cycleOfCheck(check, history, today);
+  if (check.cycleProfile && cycle && !cycle.estimated && (cycle.cycleDay !== check.cycleDay || cycle.phase !== check.phase)) {
+    lines.push(t('cycle.moved', { position: positionInWords(cycle).toLowerCase() }));
+  }
+  const followUp = followUpOf(check, history);
+  if (followUp) {
+    const words = { date: formatDate(followUp.date, 'dayMonth'), symptom: symptomsInWords(followUp.symptoms) };
+    lines.push(t(`cycle.followUp.sinceThen.${followUp.answer}`, words));
+  }
+  return lines;
 }

@@ -1,59 +1,60 @@
 /** The "likely cyclical" label. Wherever its conditions are in doubt, there is no label. */
-import { cycleOfCheck, phaseBands } from './cycle';
-import { addDaysTo, daysBetween, localDateOf, YEAR_DAYS } from '../dates';
-import { countWhile } from '../lookup';
-import type { CycleReading, CyclicalHint } from './types';
-import { findingOf, type Answered } from '../check/recommendation';
+import { judgementOf } from '../check/judgement';
+import { checkById } from '../check/order';
+import { findingOf } from '../check/recommendation';
 import type { SelfCheck } from '../check/types';
+import { addDaysTo, daysBetween, localDateOf, YEAR_DAYS } from '../dates';
 import type { HealthHistory, LocalDate } from '../types';
+import { cycleOfCheck, isLate, phaseOf, profileHeldAt } from './cycle';
+import type { CycleReading, CyclicalHint, Phase } from './types';
 
 const CYCLICAL_SYMPTOMS = ['tenderness', 'swelling'] as const;
 
-/** Later checks count too: the one after her period confirms the label or withdraws it. */
-function checksAround(check: SelfCheck, { checks }: HealthHistory, today: LocalDate): SelfCheck[] {
-  const first = addDaysTo(check.localDate, -YEAR_DAYS);
-  const yearOn = addDaysTo(check.localDate, YEAR_DAYS);
-  const last = today < check.localDate ? check.localDate : today;
-  return checks.slice(
-    countWhile(checks, (other) => other.localDate < first),
-    countWhile(checks, (other) => other.localDate <= last && other.localDate <= yearOn),
-  );
+/**
+ * The one phase in which all of a check's answers were given, or null: a draft can stay open from one into the next.
+ * The luteal phase lasts until a late period comes.
+ */
+function phaseThroughout({ startedAt, completedAt }: SelfCheck, cycle: CycleReading): Phase | null {
+  const daysOpen = Math.max(0, daysBetween(localDateOf(new Date(startedAt)), localDateOf(new Date(completedAt))));
+  const lastDay = isLate(cycle) ? cycle.daysSinceStart + 1 : cycle.cycleDay;
+  const phaseOn = (day: number): Phase => phaseOf(day, cycle.cycleLength, cycle.periodLength);
+  return lastDay > daysOpen && phaseOn(lastDay - daysOpen) === phaseOn(lastDay) ? phaseOn(lastDay) : null;
 }
 
-/** A check carries the phase in which she finished it, but a draft's answers may date from an earlier one. */
-function begunInAnotherPhase({ startedAt, completedAt }: SelfCheck, cycle: CycleReading): boolean {
-  const daysOpen = daysBetween(localDateOf(new Date(startedAt)), localDateOf(new Date(completedAt)));
-  if (daysOpen <= 0) return false;
-  const band = phaseBands(cycle.cycleLength, cycle.periodLength).find(({ phase }) => phase === cycle.phase);
-  return !band || cycle.cycleDay - daysOpen < band.firstDay;
+/** Her baseline however old, and a year either way: the check after her period confirms the label or withdraws it. */
+function checksToCompare(check: SelfCheck, baselineId: string, { checks }: HealthHistory, today: LocalDate): SelfCheck[] {
+  const [first, last] = [addDaysTo(check.localDate, -YEAR_DAYS), addDaysTo(check.localDate, YEAR_DAYS)];
+  const baseline = checkById(checks, baselineId);
+  const isNear = (date: LocalDate): boolean => date >= first && date <= last && (date <= today || date <= check.localDate);
+  return checks.filter((other) => other === baseline || isNear(other.localDate));
 }
 
-export function cyclicalHints(
-  check: SelfCheck,
-  baseline: Answered | null,
-  history: HealthHistory,
-  today: LocalDate,
-): CyclicalHint[] {
-  const cycle = cycleOfCheck(check, history);
-  if (!baseline || cycle?.phase !== 'luteal') return [];
+export function cyclicalHints(check: SelfCheck, history: HealthHistory, today: LocalDate): CyclicalHint[] {
+  const { baseline } = judgementOf(check, history);
+  const cycle = cycleOfCheck(check, history, today);
+  if (!baseline || !cycle) return [];
+  const isLuteal = cycle.phase === 'luteal' || isLate(cycle);
+  const expectedLength = profileHeldAt(check, history.profile).cycleLength;
+  if (!isLuteal && phaseOf(cycle.cycleDay, expectedLength, cycle.periodLength) !== 'luteal') return [];
 
   return CYCLICAL_SYMPTOMS.flatMap((symptom): CyclicalHint[] => {
     if (check.findings.some((finding) => finding[symptom] === 0)) return [];
     if (check.findings.some((finding) => finding[symptom] > findingOf(baseline, finding.side)[symptom])) {
       return [{ symptom, kind: 'recheck' }];
     }
-    if (cycle.estimated || begunInAnotherPhase(check, cycle)) return [];
+    if (!isLuteal) return [{ symptom, kind: 'period_late' }];
+    if ((cycle.estimated && !isLate(cycle)) || !phaseThroughout(check, cycle)) return [];
 
     // A check whose phase is in doubt can withdraw the label, but cannot confirm it.
     let confirmed = false;
-    for (const other of checksAround(check, history, today)) {
+    for (const other of checksToCompare(check, baseline.id, history, today)) {
       const shows = other.findings.some((finding) => finding[symptom] > 0);
-      const otherCycle: CycleReading | null = shows || !confirmed ? cycleOfCheck(other, history) : null;
+      const otherCycle: CycleReading | null = shows || !confirmed ? cycleOfCheck(other, history, today) : null;
       if (!otherCycle) continue;
-      const spansPhases = begunInAnotherPhase(other, otherCycle);
-      if (otherCycle.phase === 'luteal' && !spansPhases) continue;
-      if (shows) return [];
-      confirmed = !otherCycle.estimated && !spansPhases;
+      const phase = phaseThroughout(other, otherCycle);
+      if (phase === 'luteal') continue;
+      if (shows) return [{ symptom, kind: 'other_phase', date: other.localDate }];
+      confirmed = !otherCycle.estimated && phase !== null;
     }
     return [{ symptom, kind: confirmed ? 'likely' : 'unconfirmed' }];
   });

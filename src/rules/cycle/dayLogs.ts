@@ -1,7 +1,18 @@
+import { countWhile } from '../lookup';
+import type { LocalDate } from '../types';
 import { DAY_SYMPTOMS, FLOWS, type CycleLog } from './types';
 
+export function logOn(cycleLogs: readonly CycleLog[], date: LocalDate): CycleLog | null {
+  const log = cycleLogs[countWhile(cycleLogs, (earlier) => earlier.date < date)];
+  return log?.date === date ? log : null;
+}
+
+export function isEmptyLog({ flow, symptoms, note }: Pick<CycleLog, 'flow' | 'symptoms' | 'note'>): boolean {
+  return flow === 'none' && symptoms.length === 0 && note === '';
+}
+
 /** Flow that counts toward a period. */
-export function isPeriodFlow(log: CycleLog): boolean {
+export function isPeriodFlow(log: Pick<CycleLog, 'flow' | 'spotting'>): boolean {
   return log.flow !== 'none' && !log.spotting;
 }
 
@@ -50,7 +61,11 @@ export function mergeDayLog(stored: CycleLog | null, incoming: CycleLog, newRevi
   if (sameContent(stored, incoming)) return stored;
 
   const sameLog = stored.id === incoming.id;
-  if (stored.deleted) return sameLog ? stored : replacement;
+  if (stored.deleted) {
+    if (!sameLog) return replacement;
+    // An edit outlives a deletion that it had not seen, under an id which that deletion cannot name. A mere copy does not.
+    return editedFrom?.length ? { ...replacement, id: newRevision } : stored;
+  }
   // Naming nothing seen, it is the latest word of a client that tracks no revisions, or a deletion that was
   // settled before the server went back to a backup.
   if (sameLog && editedFrom === undefined && (incoming.revision === undefined || incoming.deleted)) return replacement;

@@ -1,36 +1,40 @@
-import { readCycle } from './cycle';
-import { addDaysTo, addMonthsTo, monthOf } from '../dates';
-import { cachedOn } from '../lookup';
-import type { SelfCheck } from '../check/types';
-import type { HealthHistory, LocalDate } from '../types';
+/** The one date on which her next check is due. */
+import { latestCheckDate } from '../check/order';
+import { addMonthsTo, dateOfDay, dayNumber, monthOf } from '../dates';
+import { inForce } from '../inForce';
+import { LIMITS } from '../limits';
+import type { HealthHistory, LocalDate, LocalMonth } from '../types';
+import { cycleOnDay } from './cycle';
+import { hasFlowOn } from './loggedDays';
+import { knownOn } from './periods';
 
-const SUGGESTED_CHECK_DAYS = 5;
+const CHECK_DAYS = { first: 7, last: 12 };
+const DAYS_BETWEEN_CHECKS = 14;
 
-const checkedMonths = cachedOn((checks: SelfCheck[]) => new Set(checks.map((check) => monthOf(check.localDate))));
+function checkDayIn(month: LocalMonth, history: HealthHistory, today: LocalDate, latest: LocalDate | null): LocalDate {
+  const { profile, cycleLogs } = knownOn(history, today);
+  const first = dayNumber(`${month}-01`);
+  const fixedDay = dateOfDay(first + profile.reminderDay - 1);
+  if (profile.checkTiming !== 'cycle') return fixedDay;
 
-/** A date before today means that this month's check is overdue. */
-export function nextDueDate(
-  { checks, profile }: Pick<HealthHistory, 'checks' | 'profile'>,
-  today: LocalDate,
-): LocalDate {
-  if (checks.length === 0) return today;
-  let month = monthOf(today);
-  while (checkedMonths(checks).has(month)) month = addMonthsTo(month, 1);
-  return `${month}-${String(profile.reminderDay).padStart(2, '0')}`;
+  const last = first + LIMITS.reminderDay.max - 1;
+  for (let day = latest ? Math.max(first, dayNumber(latest) + DAYS_BETWEEN_CHECKS) : first; day < last; day++) {
+    const cycle = cycleOnDay(day, profile, cycleLogs);
+    if (!cycle || (cycle.estimated && day <= dayNumber(today)) || hasFlowOn(day, cycleLogs)) continue;
+    if (cycle.cycleDay >= CHECK_DAYS.first && cycle.cycleDay <= CHECK_DAYS.last) return dateOfDay(day);
+  }
+  return cycleOnDay(last, profile, cycleLogs) ? dateOfDay(last) : fixedDay;
 }
 
-/**
- * The first days after a period, when breasts are least tender. A check that is due is never put off to the next cycle,
- * and a late period gives no dates to go by.
- */
-export function suggestedCheckDays(
-  history: HealthHistory,
-  today: LocalDate,
-): { from: LocalDate; to: LocalDate } | null {
-  const cycle = readCycle(today, history.profile, history.cycleLogs);
-  if (!cycle || cycle.estimated) return null;
-  const isDue = nextDueDate(history, today) <= today;
-  const from = addDaysTo(cycle.start, cycle.periodLength + (isDue ? 0 : cycle.cycleLength));
-  const to = addDaysTo(from, SUGGESTED_CHECK_DAYS - 1);
-  return to < today ? null : { from, to };
+/** In the month after her latest check. A date that has passed stays due until she checks, and her first is due now. */
+export function nextDueDate(history: HealthHistory, today: LocalDate): LocalDate {
+  const latest = latestCheckDate(inForce(history).checks, today);
+  return latest ? checkDayIn(addMonthsTo(monthOf(latest), 1), history, today, latest) : today;
+}
+
+/** Her day in each of so many months, should she not check meanwhile: from the due month, or this one if that has passed. */
+export function checkDaysAhead(history: HealthHistory, today: LocalDate, months: number): LocalDate[] {
+  const latest = latestCheckDate(inForce(history).checks, today);
+  const first = latest && monthOf(latest) >= monthOf(today) ? addMonthsTo(monthOf(latest), 1) : monthOf(today);
+  return Array.from({ length: months }, (_, ahead) => checkDayIn(addMonthsTo(first, ahead), history, today, latest));
 }

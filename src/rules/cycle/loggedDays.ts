@@ -7,6 +7,8 @@ import type { CycleLog } from './types';
 /** Bleeding that resumes after fewer clear days than this is the same bleed. */
 export const CLEAR_DAYS = 3;
 
+export const LONGEST_USUAL_PERIOD = 7;
+
 export type Run = [first: number, ...rest: number[]];
 
 function daysWhere(matches: (log: CycleLog) => boolean): (logs: readonly CycleLog[]) => number[] {
@@ -29,6 +31,9 @@ export function daysWithin(days: readonly number[], first: number, last: number)
     countWhile(days, (day) => day <= last),
   );
 }
+
+export const hasFlowOn = (day: number, logs: readonly CycleLog[]): boolean =>
+  daysWithin(flowDays(logs), day, day).length > 0;
 
 /** Groups days that lie at most `step` apart; a step of 1 gives days running. */
 export function runsOf(days: readonly number[], step: number): Run[] {

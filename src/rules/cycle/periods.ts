@@ -1,54 +1,71 @@
 /** Which days start a period. */
 import { dateOfDay, dayNumber } from '../dates';
 import { LIMITS } from '../limits';
-import { CLEAR_DAYS, flowDays, runsOf } from './loggedDays';
 import { cachedOn, countWhile } from '../lookup';
 import { hasPeriods } from '../profile';
-import type { CycleLog, CycleProfile } from './types';
-import type { LocalDate } from '../types';
+import type { LocalDate, Profile } from '../types';
+import { CLEAR_DAYS, flowDays, runsOf } from './loggedDays';
+import { spanOn } from './status';
+import type { CycleHistory, CycleLog, CycleProfile } from './types';
 
 /** Two starts this close or closer are taken for one period. */
-const SAME_CYCLE_DAYS = 14;
+export const SAME_CYCLE_DAYS = 14;
 const CYCLES_BEFORE_LEARNING = 3;
 const CYCLES_LEARNED_FROM = 6;
 
-function onsetsOf(days: readonly number[]): number[] {
-  return runsOf(days, CLEAR_DAYS).map(([first]) => first);
+function samePeriod(a: number, b: number, { statedStarts = [] }: CycleProfile): boolean {
+  const [first, second] = a < b ? [a, b] : [b, a];
+  return (
+    second - first <= SAME_CYCLE_DAYS &&
+    !statedStarts.some(({ date, follows }) => follows && first <= dayNumber(follows) && second >= dayNumber(date))
+  );
 }
 
-function startsFrom(onsets: readonly number[], { lastPeriodStart, periodLength }: CycleProfile): number[] {
-  const stated = lastPeriodStart ? dayNumber(lastPeriodStart) : null;
+const onsetsOf = cachedOn((logs: readonly CycleLog[]) => runsOf(flowDays(logs), CLEAR_DAYS).map(([first]) => first));
+
+function startsFrom(logs: readonly CycleLog[], profile: CycleProfile): number[] {
   const starts: number[] = [];
-  for (const onset of onsets) {
-    const previous = starts.at(-1) ?? -Infinity;
-    // Flow early in the stated period confirms that date rather than moving it.
-    const confirms =
-      stated !== null && onset >= stated && onset < stated + periodLength && stated - previous > SAME_CYCLE_DAYS;
-    if (onset - previous > SAME_CYCLE_DAYS) starts.push(confirms ? stated : onset);
+  for (const onset of onsetsOf(logs)) {
+    if (hasPeriods(spanOn(onset, profile)) && !samePeriod(starts.at(-1) ?? -Infinity, onset, profile)) starts.push(onset);
   }
-  if (stated === null || starts.some((start) => Math.abs(start - stated) <= SAME_CYCLE_DAYS)) return starts;
-  return [...starts, stated].sort((a, b) => a - b);
+  const earlier = (profile.statedStarts ?? []).flatMap(({ date, mistaken }) => (mistaken ? [] : date));
+  for (const stated of [profile.lastPeriodStart ?? [], earlier].flat().map(dayNumber)) {
+    if (!starts.some((start) => samePeriod(start, stated, profile))) starts.push(stated);
+  }
+  return starts.sort((a, b) => a - b);
 }
 
-// Each check carries the profile of its day, so one list of logs is read against many profiles.
-const startsCache = cachedOn((logs: readonly CycleLog[]) => ({
-  onsets: onsetsOf(flowDays(logs)),
-  byProfile: new Map<string, number[]>(),
-}));
+const startsCache = cachedOn((logs: readonly CycleLog[]) =>
+  cachedOn((profile: CycleProfile) => startsFrom(logs, profile)),
+);
 
-/** Every known start as a day number, oldest first. */
+/** Every known start as a day number, oldest first. A logged one overrides a stated one for the same period. */
 export function startDays(profile: CycleProfile, cycleLogs: readonly CycleLog[]): readonly number[] {
-  const { onsets, byProfile } = startsCache(cycleLogs);
-  const key = `${profile.lastPeriodStart}/${profile.periodLength}`;
-  const starts = byProfile.get(key) ?? startsFrom(onsets, profile);
-  byProfile.set(key, starts);
-  return starts;
+  return startsCache(cycleLogs)(profile);
 }
 
 /** The latest start on or before the day, and the one after it. */
 export function startsAround(starts: readonly number[], day: number): { start?: number; next?: number } {
   const count = countWhile(starts, (start) => start <= day);
   return { start: starts[count - 1], next: starts[count] };
+}
+
+/** The same with the start that a check has kept in `held`, of which her profile may have no trace. */
+export function startsAroundAsHeld(
+  day: number,
+  profile: CycleProfile,
+  cycleLogs: readonly CycleLog[],
+  held: CycleProfile,
+): { start?: number; next?: number } {
+  const around = startsAround(startDays(profile, cycleLogs), day);
+  if (held === profile || !held.lastPeriodStart) return around;
+
+  const own = dayNumber(held.lastPeriodStart);
+  const { start = -Infinity, next = Infinity } = around;
+  const replaced =
+    [start, next].some((known) => samePeriod(known, own, profile)) ||
+    profile.statedStarts?.some(({ date, mistaken }) => mistaken && date === held.lastPeriodStart);
+  return start < own && own <= day && !replaced ? { ...around, start: own } : around;
 }
 
 /** Null while the cycle is under way, and for a gap so long that a period probably went unlogged. */
@@ -60,16 +77,29 @@ export function periodStarts(profile: CycleProfile, cycleLogs: readonly CycleLog
   return startDays(profile, cycleLogs).map(dateOfDay);
 }
 
-/** Whether flow on that date would be a new start under 21 days from a known one: then ask if it is a period. */
-export function wouldStartShortCycle(date: LocalDate, profile: CycleProfile, cycleLogs: readonly CycleLog[]): boolean {
-  const day = dayNumber(date);
-  const { start = -Infinity, next = Infinity } = startsAround(startDays(profile, cycleLogs), day);
-  if (!hasPeriods(profile) || start === day) return false;
+const shortened = cachedOn((_logs: CycleLog[]) => new Map<number, CycleLog[]>());
 
-  const withFlow = [...flowDays(cycleLogs), day].sort((a, b) => a - b);
-  if (!startsFrom(onsetsOf(withFlow), profile).includes(day)) return false;
-  const joinsNextPeriod = next - day <= CLEAR_DAYS;
-  return day - start < LIMITS.cycleLength.min || (!joinsNextPeriod && next - day < LIMITS.cycleLength.min);
+/** Without the logs and starts dated after that day, such as those made while the clock was ahead. */
+export function knownOn<History extends CycleHistory>(history: History, date: LocalDate): History {
+  let { profile, cycleLogs } = history;
+  const count = countWhile(cycleLogs, (log) => log.date <= date);
+  if (count < cycleLogs.length) {
+    const lists = shortened(cycleLogs);
+    cycleLogs = lists.get(count) ?? cycleLogs.slice(0, count);
+    lists.set(count, cycleLogs);
+  }
+  if (profile.lastPeriodStart && profile.lastPeriodStart > date) {
+    const statedStarts = profile.statedStarts?.filter((start) => start.date <= date);
+    profile = { ...profile, lastPeriodStart: null, statedStarts };
+  }
+  return { ...history, profile, cycleLogs };
+}
+
+/** Her profile as the screens show it: `lastPeriodStart` is her latest known start, stated or logged. */
+export function knownProfile(history: CycleHistory, today: LocalDate): Profile {
+  const { profile, cycleLogs } = knownOn(history, today);
+  const latest = startDays(profile, cycleLogs).at(-1);
+  return { ...history.profile, lastPeriodStart: latest === undefined ? null : dateOfDay(latest) };
 }
 
 /** The median of her last six finished cycles, to offer once there are three. Null when it is hers already. */

@@ -1,4 +1,4 @@
-import type { Instant, LocalDate, Profile } from '../types';
+import type { HealthHistory, Instant, LocalDate, Profile } from '../types';
 
 export const PHASES = ['menstrual', 'follicular', 'ovulatory', 'luteal'] as const;
 export type Phase = (typeof PHASES)[number];
@@ -9,9 +9,26 @@ export type PeriodStatus = (typeof PERIOD_STATUSES)[number];
 export const PAUSE_REASONS = ['pregnancy', 'breastfeeding', 'contraception', 'other'] as const;
 export type PauseReason = (typeof PAUSE_REASONS)[number];
 
+/** A period status from its first day until the next span's. */
+export interface StatusSpan {
+  date: LocalDate;
+  periodStatus: PeriodStatus;
+  pauseReason: PauseReason | null;
+  /** She has corrected it. It stays listed, so that another phone cannot bring it back. */
+  mistaken?: boolean;
+}
+
+/** A date that she once gave as her last period start. */
+export interface StatedStart extends Pick<StatusSpan, 'date' | 'mistaken'> {
+  /** An earlier start so close that the two would pass for one period, had she not called this a new one. */
+  follows?: LocalDate;
+}
+
 /** The part of a profile that the cycle rules read. Without a status, she has periods. */
 export type CycleProfile = Pick<Profile, 'cycleLength' | 'periodLength' | 'lastPeriodStart'> &
-  Partial<Pick<Profile, 'periodStatus'>>;
+  Partial<Pick<Profile, 'periodStatus' | 'pauseReason' | 'periodStatusSince' | 'statusSpans' | 'statedStarts'>>;
+
+export type CycleHistory = Pick<HealthHistory, 'profile' | 'cycleLogs'>;
 
 export interface CyclePosition {
   cycleDay: number;
@@ -53,8 +70,13 @@ export interface CycleReading extends CyclePosition {
 
 export interface CyclicalHint {
   symptom: 'tenderness' | 'swelling';
-  /** `unconfirmed` is likely cyclical with no check in another phase yet; `recheck` is above the baseline and has no label. */
-  kind: 'likely' | 'unconfirmed' | 'recheck';
+  /**
+   * `likely` and `unconfirmed` (no check in another phase yet) carry the label. The rest say why it is withheld: it is
+   * above the baseline, a check in another phase showed it, or her period came so late that this check was not luteal.
+   */
+  kind: 'likely' | 'unconfirmed' | 'recheck' | 'other_phase' | 'period_late';
+  /** For `other_phase`, that check's day. */
+  date?: LocalDate;
 }
 
 /** Her day logs in brief, over the `days` up to a check. */
@@ -74,15 +96,29 @@ export interface PhaseBand {
   lastDay: number;
 }
 
+export const PATTERN_SYMPTOMS = ['soreness', 'swelling'] as const;
+export type PatternSymptom = (typeof PATTERN_SYMPTOMS)[number];
+
+export interface CyclePattern {
+  symptom: PatternSymptom;
+  pattern: 'one_sided' | 'other_times_too' | 'follows_cycle' | 'too_early';
+}
+
+/** Where a day lies beside her periods. */
+export type Timing = 'before' | 'after' | 'neither';
+
 export const FOLLOW_UP_ANSWERS = ['gone', 'usual', 'still_there'] as const;
 export type FollowUpAnswer = (typeof FOLLOW_UP_ANSWERS)[number];
 
 /** Her answer to "Has it settled?". */
 export interface FollowUp {
   id: string;
+  /** The day that the answer is about, which is before `createdAt` when she is asked to look back. */
   date: LocalDate;
   createdAt: Instant;
   /** The check that it follows; absent when day logs prompted it. */
   checkId?: string;
+  /** What she was asked about; both, when absent. */
+  symptoms?: PatternSymptom[];
   answer: FollowUpAnswer;
 }

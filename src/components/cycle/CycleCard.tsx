@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { StatBlock } from '@/components/ui/StatBlock';
+import { Tag } from '@/components/ui/Tag';
+import { t } from '@/i18n';
+import { formatDate } from '@/i18n/dates';
+import {
+  cycleOfCheck,
+  cyclicalHints,
+  hadPeriodsOn,
+  patternStories,
+  tellingDay,
+  type CyclicalHint,
+  type LocalDate,
+  type PatternStory,
+  type SelfCheck,
+} from '@/rules';
+import { useHistory } from '@/store/member';
+import { useToday } from '@/store/today';
+
+import { CycleStrip } from './CycleStrip';
+import { cycleInWords, patternTitle } from './cycleWords';
+import { PatternPicture } from './PatternPicture';
+
+const DATES_NAMED = 5;
+
+function datesInWords(dates: LocalDate[]): string {
+  const named = dates.slice(-DATES_NAMED).map((date) => formatDate(date, 'dayMonth'));
+  if (dates.length > DATES_NAMED) return t('cycle.patterns.andEarlier', { dates: named.join(', ') });
+  const last = named.pop() ?? '';
+  return named.length > 0 ? t('cycle.patterns.and', { most: named.join(', '), last }) : last;
+}
+
+function storyInWords({ pattern, dates }: PatternStory, tellsOn: LocalDate | null): string {
+  const words = { dates: datesInWords(dates) };
+  const sentences: string[] = [t(`cycle.patterns.${pattern}.text`, words)];
+  if (pattern === 'too_early' && dates.length > 0) sentences.push(t('cycle.patterns.once', words));
+  if (pattern === 'too_early' && tellsOn) {
+    sentences.push(t('cycle.patterns.tellingDay', { date: formatDate(tellsOn, 'dayMonth') }));
+  }
+  return sentences.join(' ');
+}
+
+const isLabelled = ({ kind }: CyclicalHint): boolean => kind === 'likely' || kind === 'unconfirmed';
+
+function Hint({ hint }: { hint: CyclicalHint }): ReactElement {
+  const words = { symptom: t(`common.symptoms.${hint.symptom}`), date: hint.date && formatDate(hint.date) };
+  return (
+    <Column gap="xs" testID="cyclical-hints">
+      {isLabelled(hint) && <Tag tone="luteal" icon="sync" label={t('cycle.hints.label', words)} />}
+      <AppText variant="secondary">{t(`cycle.hints.${hint.kind}`, words)}</AppText>
+    </Column>
+  );
+}
+
+/** Where a check fell in her cycle, and whether her soreness and swelling had followed it up to that day. */
+export function CycleCard({ check }: { check: SelfCheck }): ReactElement {
+  const history = useHistory();
+  const today = useToday();
+  const cycle = cycleOfCheck(check, history, today);
+  if (!cycle) {
+    return (
+      <AppText variant="secondary" color="muted" testID="cycle">
+        {t(hadPeriodsOn(check.localDate, history.profile, check.cycleProfile) ? 'cycle.unknown' : 'cycle.noPeriods')}
+      </AppText>
+    );
+  }
+
+  const stories = patternStories(history, today, check.localDate);
+  const hints = cyclicalHints(check, history, today);
+  return (
+    <Card gap="md" testID="cycle">
+      <Column gap="xs">
+        <StatBlock label={t('cycle.title')} value={cycleInWords(cycle)} />
+        {stories.length === 0 && <CycleStrip cycle={cycle} />}
+      </Column>
+      {stories.map((story) => (
+        <Column key={story.symptom} testID={`cycle-pattern-${story.symptom}`}>
+          <AppText bold level={2}>
+            {patternTitle(story)}
+          </AppText>
+          <AppText variant="secondary" color="muted">
+            {storyInWords(story, tellingDay(story, history, today, check.localDate))}
+          </AppText>
+          <PatternPicture story={story} />
+        </Column>
+      ))}
+      {hints.map((hint) => (
+        <Hint key={hint.symptom} hint={hint} />
+      ))}
+      {(hints.some(isLabelled) || stories.some(({ pattern }) => pattern === 'follows_cycle')) && (
+        <AppText variant="caption" color="muted">
+          {t('cycle.hints.limit')}
+        </AppText>
+      )}
+      {history.profile.hormones === 'combined_pill' && (
+        <AppText variant="caption" color="muted">
+          {t('cycle.onPill')}
+        </AppText>
+      )}
+    </Card>
+  );
+}

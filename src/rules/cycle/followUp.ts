@@ -1,0 +1,113 @@
+/** When to ask "Has it settled?", and about what. */
+import { judgementOf } from '../check/judgement';
+import { originalId } from '../check/order';
+import type { SelfCheck } from '../check/types';
+import { addDaysTo, dateOfDay, dayNumber } from '../dates';
+import { inForce } from '../inForce';
+import { LIMITS } from '../limits';
+import type { HealthHistory, LocalDate } from '../types';
+import { cycleOnDay, timingOn } from './cycle';
+import { hasFlowOn } from './loggedDays';
+import { isThere, patternStories, type Observation, type PatternStory } from './patterns';
+import { knownOn, startDays, startsAround } from './periods';
+import { PATTERN_SYMPTOMS, type CycleHistory, type FollowUp, type PatternSymptom } from './types';
+
+const DAYS_TO_SETTLE = 14;
+
+export interface OpenFollowUp extends Pick<FollowUp, 'checkId'> {
+  symptoms: PatternSymptom[];
+  reportedOn: LocalDate;
+  /** A scale was well above her baseline, so her answer bears on the advice. */
+  raised: boolean;
+  askOn: LocalDate;
+  /**
+   * `no_period`: her period should be over by now, but none is logged. `missed`: the days just after her period have
+   * passed, so she is asked about those.
+   */
+  stage: 'early' | 'no_period' | 'due' | 'missed';
+}
+
+/** Where two phones answered differently, "still there" stands. */
+export function followUpOf({ id }: SelfCheck, history: HealthHistory): FollowUp | null {
+  const { checks, followUps } = inForce(history);
+  const answers = followUps.filter(({ checkId }) => checkId && originalId(checks, checkId) === originalId(checks, id));
+  return answers.find(({ answer }) => answer === 'still_there') ?? answers[0] ?? null;
+}
+
+type Moment = Pick<OpenFollowUp, 'askOn' | 'stage'>;
+
+const onDate = (askOn: LocalDate, today: LocalDate): Moment => ({ askOn, stage: askOn <= today ? 'due' : 'early' });
+
+/** The first day after the period that follows `date`. Null once there is no period to wait for. */
+function afterNextPeriod(date: LocalDate, history: CycleHistory, today: LocalDate): Moment | null {
+  const known = knownOn(history, today);
+  const { profile, cycleLogs } = known;
+  const now = dayNumber(today);
+  const { start, next } = startsAround(startDays(profile, cycleLogs), dayNumber(date));
+  if (next !== undefined) {
+    let day = next + profile.periodLength;
+    while (hasFlowOn(day, cycleLogs)) day++;
+    const moment = onDate(dateOfDay(day), today);
+    return day < now && timingOn(now, known) !== 'after' ? { ...moment, stage: 'missed' } : moment;
+  }
+  if (start === undefined || !cycleOnDay(now, profile, cycleLogs) || now - start > LIMITS.cycleLength.max) return null;
+
+  const expected = start + profile.cycleLength;
+  return {
+    askOn: dateOfDay(Math.max(expected, now) + profile.periodLength),
+    stage: now >= expected + profile.periodLength ? 'no_period' : 'early',
+  };
+}
+
+/** Her latest report before a period, in this cycle or the last, if nothing has yet said what became of it. */
+function awaitingAnswer({ cycles }: PatternStory): Observation | undefined {
+  const seen = cycles.slice(-2).flatMap(({ observations }) => observations);
+  const latest = seen.filter((one) => one.timing === 'after' || isThere('before')(one)).at(-1);
+  return latest?.timing === 'before' ? latest : undefined;
+}
+
+/** The day on which an answer would add to a pattern that it was too early to tell on `until`. */
+export function tellingDay(story: PatternStory, history: CycleHistory, today: LocalDate, until = today): LocalDate | null {
+  const awaited = awaitingAnswer(story);
+  const days = [awaited?.date ?? until, until].flatMap((date) => afterNextPeriod(date, history, today)?.askOn ?? []);
+  return days.find((day) => day > until) ?? null;
+}
+
+function afterRaisedScale(history: HealthHistory, today: LocalDate): OpenFollowUp | null {
+  const check = history.checks.at(-1);
+  if (!check || followUpOf(check, history)) return null;
+  const raised = judgementOf(check, history).reasons.filter(({ code }) => code === 'above_baseline');
+  const symptoms = PATTERN_SYMPTOMS.filter((name) =>
+    raised.some(({ symptom }) => (symptom === 'swelling') === (name === 'swelling')),
+  );
+  if (symptoms.length === 0) return null;
+
+  const { id: checkId, localDate: reportedOn } = check;
+  const beforePeriod = timingOn(dayNumber(reportedOn), knownOn(history, today)) === 'before';
+  const moment =
+    (beforePeriod && afterNextPeriod(reportedOn, history, today)) || onDate(addDaysTo(reportedOn, DAYS_TO_SETTLE), today);
+  return { checkId, symptoms, reportedOn, raised: true, ...moment };
+}
+
+function forPattern(history: HealthHistory, today: LocalDate): OpenFollowUp | null {
+  const awaited = patternStories(history, today).flatMap((story) => {
+    const report = story.pattern === 'too_early' && awaitingAnswer(story);
+    if (!report || history.followUps.some(({ date }) => date > report.date && date <= today)) return [];
+    const sameCycle = story.cycles.find(({ observations }) => observations.includes(report))?.observations ?? [];
+    const checkId = sameCycle.filter(isThere('before')).flatMap((seen) => seen.checkId ?? []).at(-1);
+    const moment = afterNextPeriod(report.date, history, today);
+    return moment ? { symptom: story.symptom, reportedOn: report.date, checkId, ...moment } : [];
+  });
+  const [first] = awaited.sort((a, b) => dayNumber(a.askOn) - dayNumber(b.askOn));
+  if (!first) return null;
+  const together = awaited.filter(({ askOn }) => askOn === first.askOn);
+  const { reportedOn, askOn, stage } = first;
+  const checkId = together.find((one) => one.checkId)?.checkId;
+  return { checkId, symptoms: together.map(({ symptom }) => symptom), reportedOn, raised: false, askOn, stage };
+}
+
+/** The one question that is waiting, whether or not its day has come. */
+export function openFollowUp(recorded: HealthHistory, today: LocalDate): OpenFollowUp | null {
+  const history = inForce(recorded);
+  return afterRaisedScale(history, today) ?? forPattern(history, today);
+}
