@@ -1,12 +1,12 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { CalendarKey } from '@/components/calendar/CalendarKey';
-import { monthAdvisories } from '@/components/calendar/monthAdvisories';
+import { LearnedCycleOffer } from '@/components/calendar/LearnedCycleOffer';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { openDayLog } from '@/components/calendar/openDayLog';
 import { cycleInWords } from '@/components/cycle/cycleWords';
 import { AdvisoryList } from '@/components/findings/AdvisoryList';
-import { LearnedCycleOffer } from '@/components/findings/LearnedCycleOffer';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -15,7 +15,7 @@ import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
 import { formatMonth } from '@/i18n/dates';
-import { addMonthsTo, hasPeriods, monthOf, readCycle } from '@/rules';
+import { addMonthsTo, cycleToday, hasPeriods, monthAdvisories, monthOf } from '@/rules';
 import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
 
@@ -25,7 +25,7 @@ export default function CalendarScreen(): ReactElement {
   const [monthsAhead, setMonthsAhead] = useState(0);
 
   const month = addMonthsTo(monthOf(today), monthsAhead);
-  const cycle = readCycle(today, history.profile, history.cycleLogs);
+  const cycle = cycleToday(history, today);
 
   return (
     <Screen>
@@ -43,10 +43,12 @@ export default function CalendarScreen(): ReactElement {
         </AppText>
       </Pager>
       <MonthGrid month={month} />
+      {monthsAhead !== 0 && <Button variant="plain" icon="today-outline" label={t('calendar.backToToday')} onPress={() => setMonthsAhead(0)} />}
       <Button icon="add-circle-outline" label={t('calendar.logToday')} onPress={() => openDayLog(today)} />
+      <Button variant="outlined" icon="water-outline" label={t('cycle.period.log')} onPress={() => router.push('/log-period')} />
       <AdvisoryList advisories={monthAdvisories(history, month, today)} silent />
       <LearnedCycleOffer />
-      <CalendarKey />
+      <CalendarKey month={month} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { t } from '@/i18n';
-import { hasPeriods, PHASES } from '@/rules';
+import { addDaysTo, addMonthsTo, datesFrom, hadPeriodsOn, PHASES, type LocalMonth } from '@/rules';
 import { useProfile } from '@/store/member';
 import { radius, tintOf, useColors } from '@/theme';
 
@@ -21,9 +21,17 @@ function KeyEntry({ label, look, children }: { label: string; look?: ViewStyle; 
   );
 }
 
-export function CalendarKey(): ReactElement {
+export function CalendarKey({ month }: { month: LocalMonth }): ReactElement {
   const colors = useColors();
-  const showsPhases = hasPeriods(useProfile());
+  const profile = useProfile();
+  const days = datesFrom(`${month}-01`, addDaysTo(`${addMonthsTo(month, 1)}-01`, -1));
+  const withPeriods = days.filter((date) => hadPeriodsOn(date, profile)).length;
+  const showsPhases = withPeriods > 0;
+  const captions = [
+    withPeriods < days.length && t('calendar.noPeriods'),
+    showsPhases && t('calendar.caption'),
+    showsPhases && profile.hormones === 'combined_pill' && t('cycle.onPill'),
+  ];
   return (
     <Card gap="md">
       <Row wrap>
@@ -43,6 +51,9 @@ export function CalendarKey(): ReactElement {
         <KeyEntry label={t('calendar.legend.flow')}>
           <Icon name="water" size={14} />
         </KeyEntry>
+        <KeyEntry label={t('calendar.legend.spotting')}>
+          <Icon name="water-outline" size={14} />
+        </KeyEntry>
         <KeyEntry label={t('calendar.legend.symptoms')}>
           <Icon name="ellipse" size={8} />
         </KeyEntry>
@@ -58,7 +69,7 @@ export function CalendarKey(): ReactElement {
         )}
       </Row>
       <AppText variant="secondary" color="muted">
-        {t(showsPhases ? 'calendar.caption' : 'calendar.noPeriods')}
+        {captions.filter(Boolean).join(' ')}
       </AppText>
     </Card>
   );

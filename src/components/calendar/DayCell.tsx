@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { cycleInWords } from '@/components/cycle/cycleWords';
+import { cycleInWords, positionInWords } from '@/components/cycle/cycleWords';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -37,7 +37,7 @@ export function DayCell({ date, today, cycle, log }: DayCellProps): ReactElement
   const label = [
     formatDate(date, 'weekday'),
     isToday && t('calendar.today'),
-    cycle && cycleInWords(cycle),
+    cycle && (cycle.estimated && date > today ? t('cycle.expected', { position: positionInWords(cycle), count: cycle.daysSinceStart }) : cycleInWords(cycle)),
     ...(log ? logInWords(log) : []),
   ];
   const letter = cycle ? t(`common.phaseLetters.${cycle.phase}`) : '';
@@ -60,7 +60,7 @@ export function DayCell({ date, today, cycle, log }: DayCellProps): ReactElement
           </AppText>
         </View>
         <View style={styles.logged}>
-          {log && log.flow !== 'none' && <Icon name="water" size={12} />}
+          {log && log.flow !== 'none' && <Icon name={log.spotting ? 'water-outline' : 'water'} size={12} />}
           {log && (log.symptoms.length > 0 || log.note !== '') && <Icon name="ellipse" size={8} />}
         </View>
         {cycle && (

@@ -2,63 +2,46 @@ import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { useState, type ReactElement } from 'react';
 
+import { NoticedButton } from '@/components/check/NoticedButton';
 import { cycleInWords } from '@/components/cycle/cycleWords';
-import { AdvisoryList } from '@/components/findings/AdvisoryList';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Dialog } from '@/components/ui/Dialog';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { textFieldProps } from '@/components/ui/form';
 import { useUnsavedGuard } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
-import { showToast } from '@/components/ui/toast';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import { LIMITS, readCycle, type Advisory, type LocalDate } from '@/rules';
+import { countCharacters, fitsIn, knownOn, LIMITS, logOn, readCycle, type LocalDate } from '@/rules';
 import { dayLogSchema, mergedDayLogSchema } from '@/rules/schemas';
 import { useHistory } from '@/store/member';
+import { useToday } from '@/store/today';
 import type { DayLogFields } from '@/replica/dayLogEdits';
 
-import { confirmDeletion, submitDayLog } from './dayLogActions';
+import { DeleteLogButton } from './DeleteLogButton';
 import { FlowFields } from './FlowFields';
+import { logDay } from './logFlow';
 import { SymptomChips } from './SymptomChips';
 
-export function DayLogForm({ date }: { date: LocalDate }): ReactElement {
-  const { profile, cycleLogs } = useHistory();
+export function DayLogForm({ date, onOvertaken }: { date: LocalDate; onOvertaken: () => void }): ReactElement {
+  const { profile, cycleLogs } = knownOn(useHistory(), useToday());
   // Held still, so that an edit arriving from another phone is merged with hers and not overwritten.
-  const [shown] = useState(() => cycleLogs.find((log) => log.date === date) ?? null);
+  const [shown] = useState(() => logOn(cycleLogs, date));
   const { flow = 'none', symptoms = [], note = '', spotting = false } = shown ?? {};
-  const holdsMergedNotes = note.length > LIMITS.dayNote;
-  const [raised, setRaised] = useState<Advisory[]>([]);
+  const holdsMergedNotes = !fitsIn(note, LIMITS.dayNote);
 
-  const action = useMutation({ mutationFn: (act: () => Promise<void>) => act() });
+  const save = useMutation({ mutationFn: handleSave });
   const form = useFormik<DayLogFields>({
     initialValues: { date, flow, symptoms, note, spotting },
     validationSchema: (holdsMergedNotes ? mergedDayLogSchema : dayLogSchema).pick(['note']),
-    onSubmit: (fields) => void action.mutate(() => handleSave(fields)),
+    onSubmit: (fields) => void save.mutate(fields),
   });
-  const leave = useUnsavedGuard(form.dirty);
+  const leave = useUnsavedGuard(form);
 
   async function handleSave(fields: DayLogFields): Promise<void> {
-    if (!form.dirty) return leave();
-    const advisories = await submitDayLog(fields, shown);
-    if (!advisories) return;
-    if (advisories.length > 0) return setRaised(advisories);
-    showToast(t('calendar.day.saved'));
-    leave();
-  }
-
-  async function handleDelete(): Promise<void> {
-    if (!shown || !(await confirmDeletion(shown))) return;
-    showToast(t('calendar.day.deleted'));
-    leave();
-  }
-
-  function closeAdvice(): void {
-    setRaised([]);
-    leave();
+    if (!form.dirty || (await logDay(fields, shown))) leave();
   }
 
   const { values } = form;
@@ -69,8 +52,8 @@ export function DayLogForm({ date }: { date: LocalDate }): ReactElement {
       header={{ title: formatDate(date, 'weekday'), modal: true }}
       footer={
         <>
-          <ErrorNotice error={action.error} />
-          <Button icon="checkmark" label={t('common.save')} busy={action.isPending} onPress={form.submitForm} />
+          <ErrorNotice error={save.error} />
+          <Button icon="checkmark" label={t('common.save')} busy={save.isPending} onPress={form.submitForm} />
         </>
       }
     >
@@ -94,26 +77,13 @@ export function DayLogForm({ date }: { date: LocalDate }): ReactElement {
         >
           {!holdsMergedNotes && (
             <AppText variant="caption" color="muted">
-              {t('calendar.day.noteCount', { used: values.note.length, limit: LIMITS.dayNote })}
+              {t('calendar.day.noteCount', { used: countCharacters(values.note), limit: LIMITS.dayNote })}
             </AppText>
           )}
         </TextField>
       </Card>
-      {shown && (
-        <Button
-          variant="plain"
-          tone="danger"
-          icon="trash-outline"
-          label={t('calendar.day.deletion.confirm')}
-          onPress={() => action.mutate(handleDelete)}
-        />
-      )}
-      {raised.length > 0 && (
-        <Dialog title={t('calendar.day.saved')} onDismiss={closeAdvice}>
-          <AdvisoryList advisories={raised} />
-          <Button label={t('common.done')} onPress={closeAdvice} />
-        </Dialog>
-      )}
+      <NoticedButton />
+      {shown && <DeleteLogButton log={shown} onDeleted={leave} onKept={onOvertaken} />}
     </Screen>
   );
 }

@@ -1,41 +1,42 @@
-import { getISODay } from 'date-fns/getISODay';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { t } from '@/i18n';
-import { noonOf } from '@/i18n/dates';
-import { addDaysTo, monthOf, readCycle, type LocalDate, type LocalMonth } from '@/rules';
+import { FIRST_WEEKDAY, noonOf } from '@/i18n/dates';
+import { addDaysTo, knownOn, monthOf, readCycle, type LocalDate, type LocalMonth } from '@/rules';
 import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
 import { space } from '@/theme';
 
 import { DayCell } from './DayCell';
 
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
+const FROM_SUNDAY = [0, 1, 2, 3, 4, 5, 6] as const;
+const WEEKDAYS = [...FROM_SUNDAY.slice(FIRST_WEEKDAY), ...FROM_SUNDAY.slice(0, FIRST_WEEKDAY)];
 
-/** Whole weeks from Monday, so the first and last reach into the months beside. */
+/** Whole weeks, so the first and last reach into the months beside. */
 function weeksOf(month: LocalMonth): LocalDate[][] {
   const first = `${month}-01`;
   const weeks: LocalDate[][] = [];
   for (
-    let monday = addDaysTo(first, 1 - getISODay(noonOf(first)));
-    monthOf(monday) <= month;
-    monday = addDaysTo(monday, 7)
+    let start = addDaysTo(first, -WEEKDAYS.findIndex((weekday) => weekday === noonOf(first).getDay()));
+    monthOf(start) <= month;
+    start = addDaysTo(start, 7)
   ) {
-    weeks.push(WEEKDAYS.map((weekday) => addDaysTo(monday, weekday)));
+    weeks.push(WEEKDAYS.map((_, column) => addDaysTo(start, column)));
   }
   return weeks;
 }
 
 export function MonthGrid({ month }: { month: LocalMonth }): ReactElement {
-  const { profile, cycleLogs } = useHistory();
+  const history = useHistory();
   const today = useToday();
-  const logs = cycleLogs.filter((log) => log.date.startsWith(month));
+  const { profile, cycleLogs } = knownOn(history, today);
+  const logs = history.cycleLogs.filter((log) => log.date.startsWith(month));
 
   return (
     <View style={styles.grid}>
-      <View style={[styles.week, styles.weekdays]} aria-hidden>
+      <View style={[styles.week, styles.weekdays]} testID="weekdays" aria-hidden>
         {WEEKDAYS.map((weekday) => (
           <AppText key={weekday} variant="caption" color="muted" centered style={styles.slot}>
             {t(`calendar.weekdayLetters.${weekday}`)}

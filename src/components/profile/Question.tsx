@@ -6,11 +6,11 @@ import { DateField } from '@/components/ui/DateField';
 import { fieldError, textFieldProps } from '@/components/ui/form';
 import { TextField } from '@/components/ui/TextField';
 import { t } from '@/i18n';
-import { LIMITS, type PeriodStatus } from '@/rules';
+import { LIMITS, type PauseReason, type PeriodStatus } from '@/rules';
 import { useToday } from '@/store/today';
 
 import { choicesFor } from './choices';
-import { withStatus, type FormValues, type NumberField } from './formValues';
+import { withReason, withStatus, type FormValues, type NumberField } from './formValues';
 import type { ProfileField } from './topics';
 
 interface QuestionProps<Field> {
@@ -22,7 +22,7 @@ function NumberQuestion({ formik, field }: QuestionProps<NumberField>): ReactEle
   const input = textFieldProps(formik, field);
   const range = field === 'birthYear' ? { min: LIMITS.adultAge, max: Infinity } : LIMITS[field];
   // Whatever else is wrong with a number, the remedy is to say which ones fit.
-  const remedy = formik.errors[field] === 'not_adult' ? input.error : t(`profile.remedies.${field}`, range);
+  const remedy = ['not_adult', 'before_birth'].includes(formik.errors[field] ?? '') ? input.error : t(`profile.remedies.${field}`, range);
   return (
     <TextField
       {...input}
@@ -42,10 +42,11 @@ export function Question({ formik, field }: QuestionProps<ProfileField>): ReactE
   const today = useToday();
   const { values, initialValues } = formik;
   const words = { label: t(`profile.fields.${field}`), error: fieldError(formik, field) };
-  const answer = (value: unknown): void =>
-    void (field === 'periodStatus'
-      ? formik.setValues(withStatus(values, value as PeriodStatus, initialValues, today))
-      : formik.setFieldValue(field, value));
+  const answer = (value: unknown): void => {
+    if (field === 'periodStatus') void formik.setValues(withStatus(values, value as PeriodStatus, initialValues, today));
+    else if (field === 'pauseReason') void formik.setValues(withReason(values, value as PauseReason, initialValues, today));
+    else void formik.setFieldValue(field, value);
+  };
 
   switch (field) {
     case 'birthYear':

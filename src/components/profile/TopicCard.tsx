@@ -11,10 +11,11 @@ import { Section } from '@/components/ui/Section';
 import { StatBlock } from '@/components/ui/StatBlock';
 import { Tag } from '@/components/ui/Tag';
 import { t } from '@/i18n';
-import { formatDate } from '@/i18n/dates';
-import { isLocalDate, type Profile } from '@/rules';
-import { useMember, useProfile } from '@/store/member';
+import { formatDate, formatTime } from '@/i18n/dates';
+import { isLocalDate, knownProfile, type Profile } from '@/rules';
+import { useHistory, useMember } from '@/store/member';
 import { useSyncStatus } from '@/store/syncing';
+import { useToday } from '@/store/today';
 
 import { choicesFor } from './choices';
 import { fieldsOf, TOPIC_ICONS, type ProfileField, type Topic } from './topics';
@@ -24,6 +25,7 @@ const isBlank = (answer: unknown): boolean => String(answer ?? '').trim() === ''
 function answerInWords(profile: Profile, field: ProfileField): string {
   const answer = profile[field];
   if (isBlank(answer)) return t('profile.notSet');
+  if (field === 'reminderTime') return formatTime(profile[field]);
   if (isLocalDate(answer)) return formatDate(answer, 'short');
   if (field === 'cycleLength' || field === 'periodLength') return t('profile.days', { count: profile[field] });
   return choicesFor(field)?.find(({ value }) => value === answer)?.label ?? String(answer);
@@ -31,14 +33,14 @@ function answerInWords(profile: Profile, field: ProfileField): string {
 
 /** Her answers on one topic. Pressing it opens their form. */
 export function TopicCard({ topic }: { topic: Topic }): ReactElement {
-  const profile = useProfile();
+  const profile = knownProfile(useHistory(), useToday());
   const edits = useMember(({ documents }) => documents.profileEdits);
   const refusedEdits = useMember(({ documents }) => documents.refusedEdits);
   const online = useOnline();
   const failing = useSyncStatus((status) => status.failures > 0);
 
   const title = t(`profile.topics.${topic}`);
-  const answers = fieldsOf(topic, profile.periodStatus).map((field) => ({
+  const answers = fieldsOf(topic, profile.periodStatus, profile.checkTiming).map((field) => ({
     field,
     label: t(`profile.fields.${field}`),
     value: answerInWords(profile, field),

@@ -3,25 +3,23 @@ import { useFormik } from 'formik';
 import { useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
-import { confirmClosedFlags } from '@/components/findings/confirmClosedFlags';
 import { announceAwards } from '@/components/points/announceAwards';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { useUnsavedGuard } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
-import type { Profile } from '@/rules';
-import { useProfile } from '@/store/member';
-import { saveEdit } from '@/store/saving';
+import { knownProfile } from '@/rules';
+import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
-import { editProfile } from '@/replica/edits';
 import { space } from '@/theme';
 
 import { changesOf, errorsOf, valuesOf } from './formValues';
 import { Question } from './Question';
-import { fieldsOf, type ProfileField, type Topic } from './topics';
+import { saveProfile } from './saveProfile';
+import { fieldsOf, type ProfileField, type Questions } from './topics';
 
 interface TopicFormProps extends Pick<ComponentProps<typeof Screen>, 'header' | 'top'> {
-  topic: Topic;
+  topic: Questions;
   action: Pick<ButtonProps, 'label' | 'icon'>;
   /** `leave` closes the screen without asking about unsaved changes. */
   onSaved: (leave: () => void) => void;
@@ -33,13 +31,12 @@ interface TopicFormProps extends Pick<ComponentProps<typeof Screen>, 'header' | 
 /** A screen that edits one topic, for setup and for Profile alike. */
 export function TopicForm({ topic, action, onSaved, heading, aside, ...frame }: TopicFormProps): ReactElement {
   const today = useToday();
-  const profile = useProfile();
-  const [opened] = useState(() => valuesOf(profile));
+  const history = useHistory();
+  const [opened] = useState(() => valuesOf(knownProfile(history, today)));
+  // A start that she has only logged is shown, and saving it completes her profile.
+  const saved = history.profile.lastPeriodStart ? opened : { ...opened, lastPeriodStart: null };
   const save = useMutation({
-    mutationFn: async (changes: Partial<Profile>) => {
-      const edit = editProfile(changes);
-      return (await confirmClosedFlags(edit)) ? saveEdit(edit) : null;
-    },
+    mutationFn: saveProfile,
     onSuccess: (entries) => {
       if (!entries) return;
       onSaved(leave);
@@ -49,12 +46,12 @@ export function TopicForm({ topic, action, onSaved, heading, aside, ...frame }: 
   const formik = useFormik({
     initialValues: opened,
     validate: (values) => errorsOf(topic, values, today),
-    onSubmit: (values) => save.mutate(changesOf(topic, values, opened)),
+    onSubmit: (values) => save.mutate(changesOf(topic, values, saved)),
   });
-  const leave = useUnsavedGuard(formik.dirty);
+  const leave = useUnsavedGuard(formik);
   const scroller = useRef<ScrollView>(null);
   const tops = useRef(new Map<ProfileField, number>());
-  const fields = fieldsOf(topic, formik.values.periodStatus);
+  const fields = fieldsOf(topic, formik.values.periodStatus, formik.values.checkTiming);
 
   // An error out of sight would make the button seem dead.
   const handleSubmit = async (): Promise<void> => {

@@ -1,6 +1,6 @@
 import { yesOrNo, type Choice } from '@/components/ui/ChoiceGroup';
 import { t } from '@/i18n';
-import { HORMONES, PAUSE_REASONS, PERIOD_STATUSES, SIDE_STATES } from '@/rules';
+import { CHECK_TIMINGS, HORMONES, PAUSE_REASONS, PERIOD_STATUSES, SIDE_STATES } from '@/rules';
 
 import type { ProfileField } from './topics';
 
@@ -11,6 +11,8 @@ export function choicesFor(field: ProfileField): Choice<unknown>[] | null {
       return PERIOD_STATUSES.map((value) => ({ value, label: t(`profile.statuses.${value}`) }));
     case 'pauseReason':
       return PAUSE_REASONS.map((value) => ({ value, label: t(`profile.pauseReasons.${value}`) }));
+    case 'checkTiming':
+      return CHECK_TIMINGS.map((value) => ({ value, label: t(`cycle.timing.${value}`) }));
     case 'hormones':
       return HORMONES.map((value) => ({ value, label: t(`profile.hormones.${value}`) }));
     case 'rightSideState':

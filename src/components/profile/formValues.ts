@@ -1,10 +1,10 @@
 /** Between the profile and a form, which holds each number as the text that she typed. */
 import { yupToFormErrors, type FormikErrors } from 'formik';
 
-import type { LocalDate, PeriodStatus, Profile } from '@/rules';
+import { asciiDigits, datesBeforeBirth, STATUS_FIELDS, type LocalDate, type PauseReason, type PeriodStatus, type Profile } from '@/rules';
 import { profileSchema } from '@/rules/schemas';
 
-import { fieldsOf, OPTIONAL_FIELDS, type ProfileField, type Topic } from './topics';
+import { fieldsOf, OPTIONAL_FIELDS, type ProfileField, type Questions } from './topics';
 
 const NUMBER_FIELDS = ['birthYear', 'cycleLength', 'periodLength', 'reminderDay'] as const;
 export type NumberField = (typeof NUMBER_FIELDS)[number];
@@ -16,7 +16,7 @@ const NUMBER_WITH_UNIT = /^(?:day)?(\d+)(?:days?|d|st|nd|rd|th)?\.?$/i;
 
 /** Null for an empty field, and NaN for text that is not one whole number. */
 function readNumber(text: string): number | null {
-  const compact = text.normalize('NFKC').replace(/\s/g, '');
+  const compact = asciiDigits(text).replace(/\s/g, '');
   return compact === '' ? null : Number(NUMBER_WITH_UNIT.exec(compact)?.[1]);
 }
 
@@ -31,32 +31,36 @@ function answersOf(values: FormValues, fields: ProfileField[]): [ProfileField, u
   return fields.map((field) => [field, answers[field]]);
 }
 
+/** The fault is shown on the date or, where the screen asks only for her birth year, on that. */
+function clashWithBirth(values: FormValues, asked: ProfileField[]): FormikErrors<FormValues> {
+  const inUse = fieldsOf('cycle', values.periodStatus);
+  const [date] = datesBeforeBirth({ ...values, birthYear: readNumber(values.birthYear) }).filter((field) => inUse.includes(field));
+  if (date && asked.includes(date)) return { [date]: 'before_birth' };
+  return date && asked.includes('birthYear') ? { birthYear: 'before_birth' } : {};
+}
+
 /** Every question on the screen needs an answer, unless it is optional. */
-export function errorsOf(topic: Topic, values: FormValues, today: LocalDate): FormikErrors<FormValues> {
-  const answers = answersOf(values, fieldsOf(topic, values.periodStatus));
+export function errorsOf(topic: Questions, values: FormValues, today: LocalDate): FormikErrors<FormValues> {
+  const answers = answersOf(values, fieldsOf(topic, values.periodStatus, values.checkTiming));
   const missing = Object.fromEntries(
     answers
       .filter(([field, value]) => value === null && !OPTIONAL_FIELDS.includes(field))
       .map(([field]) => [field, 'required']),
   );
+  const clash = clashWithBirth(values, answers.map(([field]) => field));
   try {
     profileSchema(today).validateSync(Object.fromEntries(answers), { abortEarly: false });
-    return missing;
+    return { ...clash, ...missing };
   } catch (error) {
     return { ...yupToFormErrors(error), ...missing };
   }
 }
 
 /** Only what she changed, so that another phone's edit that arrived while the form was open stands. */
-export function changesOf(topic: Topic, values: FormValues, opened: FormValues): Partial<Profile> {
-  const fields = fieldsOf(topic, values.periodStatus);
-  if (values.periodStatus !== opened.periodStatus) fields.push('pauseReason', 'periodStatusSince');
-  return Object.fromEntries(
-    answersOf(
-      values,
-      fields.filter((field) => values[field] !== opened[field]),
-    ),
-  );
+export function changesOf(topic: Questions, values: FormValues, opened: FormValues): Partial<Profile> {
+  const fields = fieldsOf(topic, values.periodStatus, values.checkTiming);
+  const changed = (field: ProfileField): boolean => values[field] !== opened[field];
+  return Object.fromEntries(answersOf(values, [...fields.filter(changed), ...(STATUS_FIELDS.some(changed) ? STATUS_FIELDS : [])]));
 }
 
 /** Menopause gets no default date: today's would hide recent bleeding that needs a clinician. */
@@ -70,4 +74,10 @@ export function withStatus(
   const begun = { pauseReason: null, periodStatusSince: periodStatus === 'menopause' ? null : today };
   const { pauseReason, periodStatusSince } = periodStatus === opened.periodStatus ? opened : begun;
   return { ...values, periodStatus, pauseReason, periodStatusSince };
+}
+
+/** One reason for a pause that follows another, as breastfeeding follows pregnancy, begins today unless she dates it. */
+export function withReason(values: FormValues, pauseReason: PauseReason, opened: FormValues, today: LocalDate): FormValues {
+  if (opened.periodStatus !== 'paused' || !opened.pauseReason || pauseReason === values.pauseReason) return { ...values, pauseReason };
+  return { ...values, pauseReason, periodStatusSince: pauseReason === opened.pauseReason ? opened.periodStatusSince : today };
 }

@@ -1,10 +1,12 @@
 import type { IconName } from '@/components/ui/Icon';
-import { PROFILE_SECTIONS, type PeriodStatus, type Profile } from '@/rules';
+import { PROFILE_SECTIONS, type AskedField, type CheckTiming, type PeriodStatus } from '@/rules';
 
 /** Each has a card on Profile and a form. The profile's sections are also the steps of setup. */
 export const TOPICS = [...PROFILE_SECTIONS, 'clinician', 'reminder'] as const;
 export type Topic = (typeof TOPICS)[number];
-export type ProfileField = keyof Profile;
+export type ProfileField = AskedField;
+/** A topic, or any other list of fields for her period status. */
+export type Questions = Topic | ((periodStatus: PeriodStatus) => ProfileField[]);
 
 export const TOPIC_ICONS: Record<Topic, IconName> = {
   about: 'person-outline',
@@ -23,13 +25,15 @@ const CYCLE_FIELDS: Record<PeriodStatus, ProfileField[]> = {
 };
 
 /** What a topic asks of her, in order. */
-export function fieldsOf(topic: Topic, periodStatus: PeriodStatus): ProfileField[] {
+export function fieldsOf(topic: Questions, periodStatus: PeriodStatus, timing?: CheckTiming): ProfileField[] {
+  if (typeof topic === 'function') return [...topic(periodStatus)];
+  const day: ProfileField[] = timing === 'cycle' ? ['checkTiming'] : ['checkTiming', 'reminderDay'];
   const fields: Record<Topic, ProfileField[]> = {
     about: ['birthYear'],
     cycle: ['periodStatus', ...CYCLE_FIELDS[periodStatus]],
     history: ['familyHistory', 'priorBreastCondition', 'rightSideState', 'leftSideState'],
     clinician: [...OPTIONAL_FIELDS],
-    reminder: ['reminderDay', 'reminderTime'],
+    reminder: periodStatus === 'periods' ? [...day, 'reminderTime'] : ['reminderDay', 'reminderTime'],
   };
   return fields[topic];
 }

@@ -97,7 +97,17 @@ export const cycle = {
     needsDate: 'Log the day that your period started.',
     notAStart: 'That is too close to bleeding already logged, or before it, to start a new period. Check the date.',
   },
+  returning: {
+    paused: { title: 'Has the pause ended?', message: 'Its months show no phases, unless it was set by mistake.' },
+    menopause: {
+      title: 'Was Menopause set by mistake?',
+      message: 'If your periods had stopped for good and you have bled since, see a clinician. Log it in the Calendar instead.',
+    },
+    ended: 'Yes, it has ended',
+    mistake: 'It was set by mistake',
+  },
   restating: {
+    earlierTitle: 'Correct the date?',
     title: 'A new period, or a correction?',
     message: 'Your last known period began on {{latest}}.',
     new: 'A new period',

@@ -4,7 +4,7 @@ import { addDaysTo, dateOfDay, dayNumber } from '../dates';
 import { LIMITS } from '../limits';
 import { hasPeriods } from '../profile';
 import type { LocalDate } from '../types';
-import { hasFlowOn } from './loggedDays';
+import { hasFlowOn, LONGEST_USUAL_PERIOD } from './loggedDays';
 import { finishedLength, knownOn, startDays, startsAround, startsAroundAsHeld } from './periods';
 import { pauseBegan, spanOn } from './status';
 import type { CycleHistory, CycleLog, CyclePosition, CycleProfile, CycleReading, Phase, PhaseBand, Timing } from './types';
@@ -110,4 +110,12 @@ export function cycleOfCheck(check: Placed, history: CycleHistory, today?: Local
   const cycle = readCycle(check.localDate, profile, cycleLogs, profileHeldAt(check, profile));
   // A check that had no cycle day gains one only from a known start.
   return cycle?.estimated && !check.cycleDay ? null : cycle;
+}
+
+/** The first day of her period, while it may not have ended. */
+export function periodUnderWay(history: CycleHistory, today: LocalDate): LocalDate | null {
+  const cycle = cycleToday(history, today);
+  if (!cycle || cycle.daysSinceStart >= LIMITS.periodLength.max) return null;
+  const mayLast = cycle.daysSinceStart < Math.max(cycle.periodLength, LONGEST_USUAL_PERIOD);
+  return mayLast || hasFlowOn(dayNumber(today) - 1, history.cycleLogs) ? cycle.start : null;
 }

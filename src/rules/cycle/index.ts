@@ -1,4 +1,4 @@
-export { cycleOfCheck, cycleOn, cycleToday, isLate, phaseBands, readCycle } from './cycle';
+export { cycleOfCheck, cycleOn, cycleToday, periodUnderWay, phaseBands, readCycle } from './cycle';
 export { cyclicalHints } from './cyclicalHints';
 export { isEmptyLog, isPeriodFlow, logOn, mergeDayLog } from './dayLogs';
 export { nextDueDate } from './dueDate';

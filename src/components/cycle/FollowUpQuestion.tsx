@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { Notice } from '@/components/ui/Notice';
+import { showToast } from '@/components/ui/toast';
+import { t } from '@/i18n';
+import { formatDate } from '@/i18n/dates';
+import { newId } from '@/platform/stamps';
+import { answerFollowUp } from '@/replica/periodEdits';
+import { FOLLOW_UP_ANSWERS, openFollowUp, type FollowUpAnswer } from '@/rules';
+import { useHistory } from '@/store/member';
+import { saveEdit } from '@/store/saving';
+import { useToday } from '@/store/today';
+
+import { symptomsInWords } from './cycleWords';
+
+/** "Has it settled?", once its day has come. A check asks sooner, where its own advice rests on the answer. */
+export function FollowUpQuestion({ inCheck = false }: { inCheck?: boolean }): ReactElement | null {
+  const today = useToday();
+  const open = openFollowUp(useHistory(), today);
+  const save = useMutation({
+    mutationFn: async (answer: FollowUpAnswer) => {
+      const id = newId();
+      await saveEdit(answerFollowUp(id, answer));
+      showToast(t('cycle.followUp.saved'));
+    },
+  });
+  if (!open) return null;
+
+  const words = { symptom: symptomsInWords(open.symptoms), date: formatDate(open.reportedOn, 'dayMonth') };
+  if (open.stage === 'no_period' && !inCheck) {
+    return <Notice icon="water-outline" title={t('cycle.followUp.noPeriod.title')} text={t('cycle.followUp.noPeriod.text', words)} />;
+  }
+  if (open.askOn > today && !(inCheck && open.raised && open.reportedOn < today)) return null;
+
+  const hint = [t('cycle.followUp.about', words), open.stage === 'missed' && t('cycle.followUp.lookBack')];
+  return (
+    <Card testID="follow-up">
+      <ChoiceGroup
+        label={t('cycle.followUp.title')}
+        hint={hint.filter(Boolean).join(' ')}
+        choices={FOLLOW_UP_ANSWERS.map((value) => ({ value, label: t(`cycle.followUp.answers.${value}`) }))}
+        value={null}
+        onChange={(answer) => save.mutate(answer)}
+      />
+      <ErrorNotice error={save.error} />
+    </Card>
+  );
+}
