@@ -49,7 +49,13 @@ export default function LogPeriodScreen(): ReactElement {
         </>
       }
     >
-      <DateField label={t('cycle.period.first')} error={fieldError(form, 'first')} latest={today} value={values.first || null} onChange={handleFirst} />
+      <DateField
+        label={t('cycle.period.first')}
+        error={fieldError(form, 'first')}
+        latest={today}
+        value={values.first || null}
+        onChange={handleFirst}
+      />
       <DateField
         label={t('cycle.period.last')}
         hint={t('cycle.period.lastHint')}

@@ -43,9 +43,21 @@ export default function CalendarScreen(): ReactElement {
         </AppText>
       </Pager>
       <MonthGrid month={month} />
-      {monthsAhead !== 0 && <Button variant="plain" icon="today-outline" label={t('calendar.backToToday')} onPress={() => setMonthsAhead(0)} />}
+      {monthsAhead !== 0 && (
+        <Button
+          variant="plain"
+          icon="today-outline"
+          label={t('calendar.backToToday')}
+          onPress={() => setMonthsAhead(0)}
+        />
+      )}
       <Button icon="add-circle-outline" label={t('calendar.logToday')} onPress={() => openDayLog(today)} />
-      <Button variant="outlined" icon="water-outline" label={t('cycle.period.log')} onPress={() => router.push('/log-period')} />
+      <Button
+        variant="outlined"
+        icon="water-outline"
+        label={t('cycle.period.log')}
+        onPress={() => router.push('/log-period')}
+      />
       <AdvisoryList advisories={monthAdvisories(history, month, today)} silent />
       <LearnedCycleOffer />
       <CalendarKey month={month} />

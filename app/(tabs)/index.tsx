@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { StartCheckButton } from '@/components/check/StartCheckButton';
+import { NoticedButton } from '@/components/check/NoticedButton';
+import { FollowUpQuestion } from '@/components/cycle/FollowUpQuestion';
 import { SuggestedArticle } from '@/components/education/SuggestedArticle';
 import { RedFlagBanner } from '@/components/findings/RedFlagBanner';
 import { DueCard } from '@/components/home/DueCard';
@@ -22,12 +23,13 @@ export default function HomeScreen(): ReactElement {
     <Screen>
       <HomeHeader />
       <RedFlagBanner />
-      <StartCheckButton />
+      <FollowUpQuestion />
+      <DueCard />
+      <NoticedButton />
       <SyncNotice />
       <RedemptionNotices />
-      <DueCard />
-      <HabitCards />
       <LatestCheck />
+      <HabitCards />
       <BelowTheFold>
         <NewQuizCard />
       </BelowTheFold>

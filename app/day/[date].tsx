@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { goBack } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
-import { dateFault, logOn } from '@/rules';
+import { periodDateFault, logOn } from '@/rules';
 import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
 
@@ -18,7 +18,7 @@ export default function DayLogScreen(): ReactElement {
   const { profile, cycleLogs } = useHistory();
   const [openings, setOpenings] = useState(0);
 
-  const fault = dateFault(date, profile, today);
+  const fault = periodDateFault(date, profile, today);
   if (!fault) return <DayLogForm key={date + openings} date={date} onOvertaken={() => setOpenings(openings + 1)} />;
 
   const log = logOn(cycleLogs, date);

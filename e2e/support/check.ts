@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { check as words } from '../../src/i18n/en/check';
 import { common } from '../../src/i18n/en/common';
+import { cycle } from '../../src/i18n/en/cycle';
 import {
   pointAt,
   SCALE_SYMPTOMS,
@@ -61,7 +62,8 @@ export async function startCheck(page: Page, period: CheckReplies['period'] = 'n
   await expect(begin.or(button(page, words.start)).first()).toBeVisible();
   if (!(await begin.isVisible())) await button(page, words.start).click();
   await expectStep(page, 'intro');
-  if (await page.getByText(words.period.question).isVisible()) await choice(page, words.period.answers[period]).click();
+  if (await page.getByText(cycle.question.title).isVisible())
+    await choice(page, cycle.question.answers[period]).click();
   await begin.click();
   await expectStep(page, 'right-video');
 }

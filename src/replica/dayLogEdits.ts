@@ -27,7 +27,13 @@ export const saveDayLog =
     if (deleted && !live) return {};
 
     const revision = stamps.newId();
-    const edit = { ...fields, ...(deleted && { deleted }), id: live?.id ?? stamps.newId(), revision, editedFrom: revisionsOf(shown) };
+    const edit = {
+      ...fields,
+      ...(deleted && { deleted }),
+      id: live?.id ?? stamps.newId(),
+      revision,
+      editedFrom: revisionsOf(shown),
+    };
     const log = { ...mergeDayLog(live, edit, revision), revision, editedFrom: revisionsSeen(snapshot, stored) };
     return { write: [rowOf('cycleLogs', log, 'pending')] };
   };

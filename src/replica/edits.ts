@@ -1,6 +1,9 @@
 /** What a member can record. Each record is saved together with the points that it claims. */
 import {
   completeDraft,
+  completePatch,
+  mergeProfile,
+  STATUS_FIELDS,
   quizAward,
   scoreQuiz,
   sectionAwards,
@@ -36,10 +39,14 @@ export const editProfile =
   (snapshot, stamps) => {
     const { profile } = snapshot.history;
     // Only what she changed is sent, so that another phone's edits to other fields stand.
-    const changed = Object.entries(fields).filter(([field, value]) => profile[field as keyof Profile] !== value);
+    const completed = completePatch(profile, fields, stamps.today());
+    const differs = (field: string): boolean =>
+      field in completed && profile[field as keyof Profile] !== completed[field as keyof Profile];
+    const status: readonly string[] = STATUS_FIELDS.some(differs) ? STATUS_FIELDS : [];
+    const changed = Object.entries(completed).filter(([field]) => differs(field) || status.includes(field));
     return {
       write: claimAwards(snapshot, stamps, sectionAwards({ ...profile, ...fields })),
-      documents: { profileEdits: { ...snapshot.documents.profileEdits, ...Object.fromEntries(changed) } },
+      documents: { profileEdits: mergeProfile(snapshot.documents.profileEdits, Object.fromEntries(changed)) },
     };
   };
 

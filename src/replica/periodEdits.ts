@@ -1,4 +1,12 @@
-import { logOn, openFollowUp, type CycleLog, type Flow, type FollowUpAnswer, type LocalDate, type PeriodChange } from '@/rules';
+import {
+  logOn,
+  openFollowUp,
+  type CycleLog,
+  type Flow,
+  type FollowUpAnswer,
+  type LocalDate,
+  type PeriodChange,
+} from '@/rules';
 
 import { saveDayLog, type DayLogFields } from './dayLogEdits';
 import { editProfile } from './edits';
@@ -21,14 +29,23 @@ const editBleeding =
   (date: LocalDate, bleeding: (log: CycleLog | null) => Pick<DayLogFields, 'flow' | 'spotting'>): Edit =>
   (snapshot, stamps) => {
     const log = logOn(snapshot.history.cycleLogs, date);
-    return saveDayLog({ date, symptoms: log?.symptoms ?? [], note: log?.note ?? '', ...bleeding(log) }, log)(snapshot, stamps);
+    return saveDayLog({ date, symptoms: log?.symptoms ?? [], note: log?.note ?? '', ...bleeding(log) }, log)(
+      snapshot,
+      stamps,
+    );
   };
 
 /** A day that has a flow already keeps it. */
-export function changePeriod({ patch, flowOn = [], flowOff = [] }: PeriodChange, flow: Flow = 'medium', spotting = false): Edit {
+export function changePeriod(
+  { patch, flowOn = [], flowOff = [] }: PeriodChange,
+  flow: Flow = 'medium',
+  spotting = false,
+): Edit {
   return together([
     ...(patch ? [editProfile(patch)] : []),
-    ...flowOn.map((date) => editBleeding(date, (log) => ({ flow: log && log.flow !== 'none' ? log.flow : flow, spotting }))),
+    ...flowOn.map((date) =>
+      editBleeding(date, (log) => ({ flow: log && log.flow !== 'none' ? log.flow : flow, spotting })),
+    ),
     ...flowOff.map((date) => editBleeding(date, () => ({ flow: 'none' }))),
   ]);
 }

@@ -4,6 +4,7 @@ import {
   DEFAULT_PROFILE,
   HEALTH_KINDS,
   inForce,
+  mergeProfile,
   noRecords,
   readStoredDraft,
   RECORD_KINDS,
@@ -44,7 +45,7 @@ export function pendingRowOf<Kind extends RecordKind>(
 }
 
 function profileOf({ member, profileEdits }: Documents): Profile {
-  return { ...DEFAULT_PROFILE, ...member, ...profileEdits };
+  return mergeProfile({ ...DEFAULT_PROFILE, ...member }, profileEdits);
 }
 
 function historyOf(records: RecordLists, documents: Documents, before?: Snapshot): HealthHistory {

@@ -10,6 +10,8 @@ export const LIMITS = {
   sizeMm: { min: 1, max: 150 },
   cycleLength: { min: 21, max: 45 },
   periodLength: { min: 2, max: 10 },
+  /** Stated starts, and status spans: more than a lifetime's periods. */
+  statements: 1000,
   reminderDay: { min: 1, max: 28 },
   username: { min: 3, max: 20 },
   password: { min: 8, max: 128 },

@@ -1,5 +1,5 @@
 import type { CycleProfile } from './cycle/types';
-import { PROFILE_SECTIONS, type LocalDate, type Profile, type ProfileSection } from './types';
+import { PROFILE_SECTIONS, type AskedField, type LocalDate, type Profile, type ProfileSection } from './types';
 
 export const DEFAULT_PROFILE: Profile = {
   birthYear: null,
@@ -20,9 +20,11 @@ export const DEFAULT_PROFILE: Profile = {
   familyDetails: '',
   priorConditionDetails: '',
   lastMammogram: null,
+  statedStarts: [],
+  statusSpans: [],
 };
 
-const REQUIRED_FIELDS: Record<ProfileSection, (keyof Profile)[]> = {
+const REQUIRED_FIELDS: Record<ProfileSection, AskedField[]> = {
   about: ['birthYear'],
   cycle: ['cycleLength', 'periodLength', 'lastPeriodStart'],
   history: ['familyHistory', 'priorBreastCondition'],
@@ -35,13 +37,13 @@ export function hasPeriods(profile: Pick<CycleProfile, 'periodStatus'>): boolean
 /** The age that she reaches in the year of `date`: her birthday is not known. */
 export const ageReachedIn = (date: LocalDate, birthYear: number): number => Number(date.slice(0, 4)) - birthYear;
 
-function missingIn(section: ProfileSection, profile: Profile): (keyof Profile)[] {
+function missingIn(section: ProfileSection, profile: Profile): AskedField[] {
   if (section === 'cycle' && !hasPeriods(profile)) return [];
   return REQUIRED_FIELDS[section].filter((field) => profile[field] === null || profile[field] === undefined);
 }
 
 /** In the order of the form. The profile is complete when this is empty. */
-export function missingProfileFields(profile: Profile): (keyof Profile)[] {
+export function missingProfileFields(profile: Profile): AskedField[] {
   return PROFILE_SECTIONS.flatMap((section) => missingIn(section, profile));
 }
 

@@ -1,7 +1,7 @@
 /** What every subject shares: dates, sides, the profile and the synced kinds. Optional fields may be absent on the wire. */
 import type { BaselineReset, SelfCheck, Sighting } from './check/types';
 import type { ClinicianContact, Withdrawal } from './concerns/types';
-import type { CycleLog, FollowUp, PauseReason, PeriodStatus } from './cycle/types';
+import type { CycleLog, FollowUp, PauseReason, PeriodStatus, StatedStart, StatusSpan } from './cycle/types';
 import type { PointEntry, QuizAttempt } from './points/types';
 
 /** The member's own calendar day, `YYYY-MM-DD`. No later time zone moves it. */
@@ -46,7 +46,13 @@ export interface Profile {
   /** Her earlier diagnosis, in her words. */
   priorConditionDetails?: string;
   lastMammogram?: LocalDate | null;
+  /** Every `lastPeriodStart` and every dated status that she has given, by date. A patch's entries are merged in. */
+  statedStarts?: StatedStart[];
+  statusSpans?: StatusSpan[];
 }
+
+/** The fields that a form asks for. */
+export type AskedField = Exclude<keyof Profile, 'statedStarts' | 'statusSpans'>;
 
 export const PROFILE_SECTIONS = ['about', 'cycle', 'history'] as const;
 export type ProfileSection = (typeof PROFILE_SECTIONS)[number];

@@ -8,9 +8,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { t } from '@/i18n';
-import type { Profile } from '@/rules';
+import type { AskedField } from '@/rules';
 
-export function ProfileGuide({ missing }: { missing: (keyof Profile)[] }): ReactElement {
+export function ProfileGuide({ missing }: { missing: AskedField[] }): ReactElement {
   return (
     <EmptyState icon="clipboard-outline" title={t('assessment.gate.title')} text={t('assessment.gate.text')}>
       <Card>

@@ -37,7 +37,10 @@ export function DayCell({ date, today, cycle, log }: DayCellProps): ReactElement
   const label = [
     formatDate(date, 'weekday'),
     isToday && t('calendar.today'),
-    cycle && (cycle.estimated && date > today ? t('cycle.expected', { position: positionInWords(cycle), count: cycle.daysSinceStart }) : cycleInWords(cycle)),
+    cycle &&
+      (cycle.estimated && date > today
+        ? t('cycle.expected', { position: positionInWords(cycle), count: cycle.daysSinceStart })
+        : cycleInWords(cycle)),
     ...(log ? logInWords(log) : []),
   ];
   const letter = cycle ? t(`common.phaseLetters.${cycle.phase}`) : '';

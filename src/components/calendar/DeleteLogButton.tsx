@@ -39,7 +39,13 @@ export function DeleteLogButton({ log, onDeleted, onKept }: DeleteLogButtonProps
   return (
     <>
       <ErrorNotice error={deletion.error} />
-      <Button variant="plain" tone="danger" icon="trash-outline" label={t('calendar.day.deletion.confirm')} onPress={deletion.mutate} />
+      <Button
+        variant="plain"
+        tone="danger"
+        icon="trash-outline"
+        label={t('calendar.day.deletion.confirm')}
+        onPress={deletion.mutate}
+      />
     </>
   );
 }

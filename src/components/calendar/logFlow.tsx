@@ -90,7 +90,9 @@ export async function logPeriod(first: LocalDate, last: LocalDate, flow?: Flow):
   const flowOn = [...(meaning.flowOn ?? []), ...datesFrom(first, last)];
   const restore = restoreBleeding(flowOn, useMember.getState().history.cycleLogs);
   const undo = (): void =>
-    void saveEdit(restore).catch((error) => ask({ title: describeError(error), answers: [], cancelLabel: t('common.close') }));
+    void saveEdit(restore).catch((error) =>
+      ask({ title: describeError(error), answers: [], cancelLabel: t('common.close') }),
+    );
 
   return saveAndAdvise(changePeriod({ ...meaning, flowOn }, flow, meaning.spotting), () => {
     const logged = t('cycle.period.logged', { date: formatDate(flowOn[0] ?? first, 'dayMonth') });

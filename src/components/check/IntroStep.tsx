@@ -2,24 +2,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MapThumbnail } from '@/components/bodyMap/BodyMap';
+import { FollowUpQuestion } from '@/components/cycle/FollowUpQuestion';
 import { UnpaidCheckNote } from '@/components/points/UnpaidCheckNote';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { t } from '@/i18n';
-import { SIDES } from '@/rules';
+import { cycleToday, SIDES } from '@/rules';
 import { useHistory } from '@/store/member';
+import { useToday } from '@/store/today';
 
-import { useCycleToday } from './CycleToday';
 import { PeriodQuestion } from './PeriodQuestion';
 
 export function IntroStep(): ReactElement {
-  const cycle = useCycleToday();
-  const { checks, profile } = useHistory();
+  const history = useHistory();
+  const cycle = cycleToday(history, useToday());
+  const { checks, profile } = history;
   return (
     <>
       {cycle && <PeriodQuestion cycle={cycle} />}
+      <FollowUpQuestion inCheck />
       <Card gap="md">
         <AppText variant="heading">{t('check.intro.lead')}</AppText>
         <Row style={styles.sides}>

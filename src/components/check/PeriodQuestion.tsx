@@ -11,7 +11,7 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Tag } from '@/components/ui/Tag';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import { addDaysTo, dateFault, wouldStartPeriod, type CycleReading, type LocalDate } from '@/rules';
+import { addDaysTo, periodDateFault, wouldStartPeriod, type CycleReading, type LocalDate } from '@/rules';
 import { editDraft, useDraftPart } from '@/store/draft';
 import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
@@ -35,7 +35,7 @@ export function PeriodQuestion({ cycle }: { cycle: CycleReading }): ReactElement
   useHold(cycle.estimated && !notYet ? t(dating ? 'cycle.question.needsDate' : 'cycle.question.needsAnswer') : null);
 
   function logStart(date: LocalDate): void {
-    const code = dateFault(date, history.profile, today);
+    const code = periodDateFault(date, history.profile, today);
     if (code) return setFault(t(`validation.${code}`));
     if (date <= cycle.start || !wouldStartPeriod(date, history)) return setFault(t('cycle.question.notAStart'));
     setFault(undefined);

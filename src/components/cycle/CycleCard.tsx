@@ -47,7 +47,7 @@ function storyInWords({ pattern, dates }: PatternStory, tellsOn: LocalDate | nul
 const isLabelled = ({ kind }: CyclicalHint): boolean => kind === 'likely' || kind === 'unconfirmed';
 
 function Hint({ hint }: { hint: CyclicalHint }): ReactElement {
-  const words = { symptom: t(`common.symptoms.${hint.symptom}`), date: hint.date && formatDate(hint.date) };
+  const words = { symptom: t(`common.symptoms.${hint.symptom}`), date: hint.date ? formatDate(hint.date) : '' };
   return (
     <Column gap="xs" testID="cyclical-hints">
       {isLabelled(hint) && <Tag tone="luteal" icon="sync" label={t('cycle.hints.label', words)} />}

@@ -19,7 +19,14 @@ export function CycleStrip({ cycle }: { cycle: CycleReading }): ReactElement {
         const left = `${(100 * (day - firstDay + 0.5)) / days}%` as const;
         return (
           <View key={phase} style={[styles.phase, { flexGrow: days }]}>
-            {firstDay <= day && day <= lastDay && <View style={[styles.pointer, { left, borderTopColor: colors.text, borderLeftColor: colors.card, borderRightColor: colors.card }]} />}
+            {firstDay <= day && day <= lastDay && (
+              <View
+                style={[
+                  styles.pointer,
+                  { left, borderTopColor: colors.text, borderLeftColor: colors.card, borderRightColor: colors.card },
+                ]}
+              />
+            )}
             <View style={[styles.band, { backgroundColor: colors[tintOf(phase)], borderColor: colors[phase] }]}>
               <AppText variant="caption" color={phase} bold>
                 {t(`common.phaseLetters.${phase}`)}

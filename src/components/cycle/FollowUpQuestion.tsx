@@ -32,7 +32,13 @@ export function FollowUpQuestion({ inCheck = false }: { inCheck?: boolean }): Re
 
   const words = { symptom: symptomsInWords(open.symptoms), date: formatDate(open.reportedOn, 'dayMonth') };
   if (open.stage === 'no_period' && !inCheck) {
-    return <Notice icon="water-outline" title={t('cycle.followUp.noPeriod.title')} text={t('cycle.followUp.noPeriod.text', words)} />;
+    return (
+      <Notice
+        icon="water-outline"
+        title={t('cycle.followUp.noPeriod.title')}
+        text={t('cycle.followUp.noPeriod.text', words)}
+      />
+    );
   }
   if (open.askOn > today && !(inCheck && open.raised && open.reportedOn < today)) return null;
 

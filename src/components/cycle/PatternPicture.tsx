@@ -27,7 +27,11 @@ function rowInWords({ start, observations }: ObservedCycle, symptom: PatternSymp
   const sentences = observations.map(({ found, timing }) => {
     const alike = observations.filter((other) => other.found === found && other.timing === timing);
     const dates = [...new Set(alike.map(({ date }) => formatDate(date, 'dayMonth')))].join(', ');
-    return t('cycle.picture.seen', { found: foundInWords(found, symptom), timing: t(`cycle.picture.timings.${timing}`), dates });
+    return t('cycle.picture.seen', {
+      found: foundInWords(found, symptom),
+      timing: t(`cycle.picture.timings.${timing}`),
+      dates,
+    });
   });
   const days = [...new Set(sentences)].join(' ') || t('cycle.picture.nothing');
   return t('cycle.picture.row', { date: formatDate(start, 'dayMonth'), days });
@@ -46,7 +50,16 @@ function stretchesOf(days: Stretch[]): { stretch: Stretch; length: number }[] {
 
 function Mark({ found, style }: { found: Found; style?: ViewStyle }): ReactElement {
   const { text, card } = useColors();
-  return <View style={[styles.mark, styles[found], { borderColor: text, backgroundColor: found === 'absent' ? card : text }, style]} />;
+  return (
+    <View
+      style={[
+        styles.mark,
+        styles[found],
+        { borderColor: text, backgroundColor: found === 'absent' ? card : text },
+        style,
+      ]}
+    />
+  );
 }
 
 function CycleBar({ cycle: { days, observations }, longest }: { cycle: ObservedCycle; longest: number }): ReactElement {
@@ -56,10 +69,19 @@ function CycleBar({ cycle: { days, observations }, longest }: { cycle: ObservedC
     <>
       {stretchesOf(days).map(({ stretch, length }, index) => {
         const [fill, edge] = PAINTS[stretch];
-        return <View key={index} style={[styles.stretch, { width: share(length), backgroundColor: colors[fill], borderColor: colors[edge] }]} />;
+        return (
+          <View
+            key={index}
+            style={[styles.stretch, { width: share(length), backgroundColor: colors[fill], borderColor: colors[edge] }]}
+          />
+        );
       })}
       {observations.map(({ dayOfCycle, found }, index) => (
-        <Mark key={index} found={found} style={{ position: 'absolute', marginLeft: -MARK / 2, left: share(Math.min(dayOfCycle, days.length) - 0.5) }} />
+        <Mark
+          key={index}
+          found={found}
+          style={{ position: 'absolute', marginLeft: -MARK / 2, left: share(Math.min(dayOfCycle, days.length) - 0.5) }}
+        />
       ))}
     </>
   );
@@ -69,7 +91,9 @@ function CycleBar({ cycle: { days, observations }, longest }: { cycle: ObservedC
 export function PatternPicture({ story: { symptom, cycles } }: { story: PatternStory }): ReactElement {
   const shown = cycles.slice(cycles.findIndex(({ observations }) => observations.length > 0));
   const longest = Math.max(...shown.map(({ days }) => days.length));
-  const used = FOUND.filter((found) => shown.some(({ observations }) => observations.some((seen) => seen.found === found)));
+  const used = FOUND.filter((found) =>
+    shown.some(({ observations }) => observations.some((seen) => seen.found === found)),
+  );
   return (
     <Column testID={`pattern-picture-${symptom}`}>
       <Row spread wrap aria-hidden style={styles.heads}>

@@ -40,7 +40,12 @@ export const patternTitle = ({ symptom, pattern }: CyclePattern): string =>
 export function cycleSinceThen(check: SelfCheck, history: HealthHistory, today: LocalDate): string[] {
   const lines: string[] = [];
   const cycle = cycleOfCheck(check, history, today);
-  if (check.cycleProfile && cycle && !cycle.estimated && (cycle.cycleDay !== check.cycleDay || cycle.phase !== check.phase)) {
+  if (
+    check.cycleProfile &&
+    cycle &&
+    !cycle.estimated &&
+    (cycle.cycleDay !== check.cycleDay || cycle.phase !== check.phase)
+  ) {
     lines.push(t('cycle.moved', { position: positionInWords(cycle).toLowerCase() }));
   }
   const followUp = followUpOf(check, history);

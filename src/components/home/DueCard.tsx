@@ -39,7 +39,9 @@ async function askAboutPeriod(began: LocalDate | null, today: LocalDate): Promis
 
 function periodInWords(cycle: CycleReading | null): string {
   if (!cycle) return t('home.noStart');
-  return cycle.estimated ? cycleInWords(cycle) : t('cycle.nextPeriod', { count: cycle.cycleLength - cycle.daysSinceStart });
+  return cycle.estimated
+    ? cycleInWords(cycle)
+    : t('cycle.nextPeriod', { count: cycle.cycleLength - cycle.daysSinceStart });
 }
 
 function Figure({ label, value, spoken = value }: { label: string; value: string; spoken?: string }): ReactElement {
@@ -64,7 +66,13 @@ export function DueCard(): ReactElement {
     <Card testID="due-card">
       <Row spread wrap>
         <Figure label={t('home.due.label')} value={dueInWords(history, today)} />
-        {cycle && <Figure label={t('cycle.title')} value={t('cycle.day', { day: cycle.daysSinceStart + 1 })} spoken={cycleInWords(cycle)} />}
+        {cycle && (
+          <Figure
+            label={t('cycle.title')}
+            value={t('cycle.day', { day: cycle.daysSinceStart + 1 })}
+            spoken={cycleInWords(cycle)}
+          />
+        )}
       </Row>
       <View>
         {cycle && <CycleStrip cycle={cycle} />}

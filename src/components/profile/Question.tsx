@@ -22,7 +22,9 @@ function NumberQuestion({ formik, field }: QuestionProps<NumberField>): ReactEle
   const input = textFieldProps(formik, field);
   const range = field === 'birthYear' ? { min: LIMITS.adultAge, max: Infinity } : LIMITS[field];
   // Whatever else is wrong with a number, the remedy is to say which ones fit.
-  const remedy = ['not_adult', 'before_birth'].includes(formik.errors[field] ?? '') ? input.error : t(`profile.remedies.${field}`, range);
+  const remedy = ['not_adult', 'before_birth'].includes(formik.errors[field] ?? '')
+    ? input.error
+    : t(`profile.remedies.${field}`, range);
   return (
     <TextField
       {...input}
@@ -43,8 +45,10 @@ export function Question({ formik, field }: QuestionProps<ProfileField>): ReactE
   const { values, initialValues } = formik;
   const words = { label: t(`profile.fields.${field}`), error: fieldError(formik, field) };
   const answer = (value: unknown): void => {
-    if (field === 'periodStatus') void formik.setValues(withStatus(values, value as PeriodStatus, initialValues, today));
-    else if (field === 'pauseReason') void formik.setValues(withReason(values, value as PauseReason, initialValues, today));
+    if (field === 'periodStatus')
+      void formik.setValues(withStatus(values, value as PeriodStatus, initialValues, today));
+    else if (field === 'pauseReason')
+      void formik.setValues(withReason(values, value as PauseReason, initialValues, today));
     else void formik.setFieldValue(field, value);
   };
 

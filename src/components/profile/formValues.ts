@@ -1,7 +1,15 @@
 /** Between the profile and a form, which holds each number as the text that she typed. */
 import { yupToFormErrors, type FormikErrors } from 'formik';
 
-import { asciiDigits, datesBeforeBirth, STATUS_FIELDS, type LocalDate, type PauseReason, type PeriodStatus, type Profile } from '@/rules';
+import {
+  asciiDigits,
+  datesBeforeBirth,
+  STATUS_FIELDS,
+  type LocalDate,
+  type PauseReason,
+  type PeriodStatus,
+  type Profile,
+} from '@/rules';
 import { profileSchema } from '@/rules/schemas';
 
 import { fieldsOf, OPTIONAL_FIELDS, type ProfileField, type Questions } from './topics';
@@ -34,7 +42,9 @@ function answersOf(values: FormValues, fields: ProfileField[]): [ProfileField, u
 /** The fault is shown on the date or, where the screen asks only for her birth year, on that. */
 function clashWithBirth(values: FormValues, asked: ProfileField[]): FormikErrors<FormValues> {
   const inUse = fieldsOf('cycle', values.periodStatus);
-  const [date] = datesBeforeBirth({ ...values, birthYear: readNumber(values.birthYear) }).filter((field) => inUse.includes(field));
+  const [date] = datesBeforeBirth({ ...values, birthYear: readNumber(values.birthYear) }).filter((field) =>
+    inUse.includes(field),
+  );
   if (date && asked.includes(date)) return { [date]: 'before_birth' };
   return date && asked.includes('birthYear') ? { birthYear: 'before_birth' } : {};
 }
@@ -47,7 +57,10 @@ export function errorsOf(topic: Questions, values: FormValues, today: LocalDate)
       .filter(([field, value]) => value === null && !OPTIONAL_FIELDS.includes(field))
       .map(([field]) => [field, 'required']),
   );
-  const clash = clashWithBirth(values, answers.map(([field]) => field));
+  const clash = clashWithBirth(
+    values,
+    answers.map(([field]) => field),
+  );
   try {
     profileSchema(today).validateSync(Object.fromEntries(answers), { abortEarly: false });
     return { ...clash, ...missing };
@@ -60,7 +73,9 @@ export function errorsOf(topic: Questions, values: FormValues, today: LocalDate)
 export function changesOf(topic: Questions, values: FormValues, opened: FormValues): Partial<Profile> {
   const fields = fieldsOf(topic, values.periodStatus, values.checkTiming);
   const changed = (field: ProfileField): boolean => values[field] !== opened[field];
-  return Object.fromEntries(answersOf(values, [...fields.filter(changed), ...(STATUS_FIELDS.some(changed) ? STATUS_FIELDS : [])]));
+  return Object.fromEntries(
+    answersOf(values, [...fields.filter(changed), ...(STATUS_FIELDS.some(changed) ? STATUS_FIELDS : [])]),
+  );
 }
 
 /** Menopause gets no default date: today's would hide recent bleeding that needs a clinician. */
@@ -77,7 +92,17 @@ export function withStatus(
 }
 
 /** One reason for a pause that follows another, as breastfeeding follows pregnancy, begins today unless she dates it. */
-export function withReason(values: FormValues, pauseReason: PauseReason, opened: FormValues, today: LocalDate): FormValues {
-  if (opened.periodStatus !== 'paused' || !opened.pauseReason || pauseReason === values.pauseReason) return { ...values, pauseReason };
-  return { ...values, pauseReason, periodStatusSince: pauseReason === opened.pauseReason ? opened.periodStatusSince : today };
+export function withReason(
+  values: FormValues,
+  pauseReason: PauseReason,
+  opened: FormValues,
+  today: LocalDate,
+): FormValues {
+  if (opened.periodStatus !== 'paused' || !opened.pauseReason || pauseReason === values.pauseReason)
+    return { ...values, pauseReason };
+  return {
+    ...values,
+    pauseReason,
+    periodStatusSince: pauseReason === opened.pauseReason ? opened.periodStatusSince : today,
+  };
 }

@@ -45,6 +45,7 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="self-check" options={MODAL} />
           <Stack.Screen name="noticed" options={MODAL} />
           <Stack.Screen name="day/[date]" options={MODAL} />
+          <Stack.Screen name="log-period" options={MODAL} />
           <Stack.Screen name="points" />
           <Stack.Screen name="rewards" />
           <Stack.Screen name="redemption/[id]" />

@@ -31,16 +31,13 @@ const BLEEDING: AdvisoryCode[] = [
 
 const linesOf = (texts: (string | null | false)[]): Cell[] => texts.flatMap((text) => (text ? [{ text }] : []));
 
-export function cycleSection({ cycle, baselineCycle, hints, logSummary }: Report): SummarySection {
+export function cycleSection({ cycle, baselineCycle, logSummary }: Report): SummarySection {
   return {
     title: t('summary.cycle.title'),
     lines: linesOf([
       cycle ? labelled(t('report.cycle.thisCheck'), cycleInWords(cycle)) : t('summary.cycle.none'),
       baselineCycle && labelled(t('report.cycle.baseline'), cycleInWords(baselineCycle)),
       cycle && labelled(t('summary.cycle.lastPeriod'), formatDate(cycle.start, 'short')),
-      ...hints.map(({ kind, symptom }) =>
-        t(`summary.cycle.hints.${kind}`, { symptom: t(`common.symptoms.${symptom}`) }),
-      ),
       labelled(t('summary.cycle.logs', { days: logSummary.days }), logSummaryLines(logSummary).join('. ')),
     ]),
     caption: cycle ? t('summary.cycle.length', { cycleLength: cycle.cycleLength }) : undefined,

@@ -45,7 +45,11 @@ export const calendar = {
       confirm: 'Delete log',
     },
     deleted: 'Day log deleted',
-    kept: { title: 'The log was kept', message: 'This day has just been changed on another phone. Look at it before you delete it.', cancelLabel: 'Show the day' },
+    kept: {
+      title: 'The log was kept',
+      message: 'This day has just been changed on another phone. Look at it before you delete it.',
+      cancelLabel: 'Show the day',
+    },
     ahead: 'This day has not come yet. Its log may have been made while the phone’s date was wrong.',
     stopped: {
       title: 'Have you been through menopause?',

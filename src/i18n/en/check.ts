@@ -21,23 +21,6 @@ export const check = {
     first:
       'This first check becomes your baseline: what is usual for you. Stop whenever you like; each answer is saved.',
   },
-  cycle: {
-    title: 'Your cycle',
-    day: 'Cycle day {{day}} · {{phase}}',
-    estimate: 'An estimate: your last known period began {{count}} days ago.',
-  },
-  period: {
-    question: 'Has your period started?',
-    hint: 'The last one known here began on {{date}}, {{count}} days ago. Without a newer date, your cycle day is an estimate.',
-    answers: { notYet: 'Not yet', today: 'Yes, today', yesterday: 'Yes, yesterday', earlier: 'Yes, earlier' },
-    date: 'First day of bleeding',
-    log: 'Log this date',
-    logged: 'Period logged from {{date}}. You can change its flow in the Calendar.',
-    undo: 'Undo',
-    needsAnswer: 'Say whether your period has started.',
-    needsDate: 'Log the day that your period started.',
-    notAStart: 'That is too close to bleeding already logged, or before it, to start a new period. Check the date.',
-  },
   dates: { unreadable: 'Enter a day, a month and a four-digit year.', future: 'That date is in the future.' },
   signs: {
     title: 'Any of these?',

@@ -101,7 +101,8 @@ export const cycle = {
     paused: { title: 'Has the pause ended?', message: 'Its months show no phases, unless it was set by mistake.' },
     menopause: {
       title: 'Was Menopause set by mistake?',
-      message: 'If your periods had stopped for good and you have bled since, see a clinician. Log it in the Calendar instead.',
+      message:
+        'If your periods had stopped for good and you have bled since, see a clinician. Log it in the Calendar instead.',
     },
     ended: 'Yes, it has ended',
     mistake: 'It was set by mistake',

@@ -4,6 +4,7 @@ import { bodyMap } from './bodyMap';
 import { calendar } from './calendar';
 import { check } from './check';
 import { common } from './common';
+import { cycle } from './cycle';
 import { education } from './education';
 import { errors } from './errors';
 import { findings } from './findings';
@@ -30,6 +31,7 @@ export const en = {
   calendar,
   check,
   common,
+  cycle,
   education,
   errors,
   findings,

@@ -1,4 +1,4 @@
-import type { Profile } from '@/rules';
+import type { AskedField } from '@/rules';
 
 export const profile = {
   fields: {
@@ -20,7 +20,7 @@ export const profile = {
     familyDetails: 'Which relative, and at what age',
     priorConditionDetails: 'Your earlier diagnosis',
     lastMammogram: 'Last mammogram',
-  } satisfies Record<keyof Profile, string>,
+  } satisfies Record<AskedField, string>,
   topics: {
     about: 'About you',
     cycle: 'Cycle',

@@ -18,7 +18,12 @@ export const validation = {
   future_date: 'That date is in the future.',
   not_adult: 'This app is for adults, 18 or older.',
   no_such_option: 'That is not one of the choices.',
+  no_date: 'Choose a date.',
+  before_birth: 'That date is before you were born.',
+  ends_before_start: 'The last day cannot be before the first.',
+  range_too_long: 'Log at most 21 days at once. Check the month.',
 
+  before_birth_birthYear: 'That is after a date under Cycle in your profile. Correct one of them.',
   required_email: 'Enter your e-mail address.',
   required_password: 'Enter your password.',
   required_code: 'Enter the code from the e-mail.',

@@ -66,7 +66,7 @@ export function readReport(check: SelfCheck, history: HealthHistory, flags: RedF
     cycle,
     baselineCycle,
     differentPhases: cycle !== null && baselineCycle !== null && cycle.phase !== baselineCycle.phase,
-    hints: cyclicalHints(check, baseline, history, today),
+    hints: cyclicalHints(check, history, today),
     logSummary: summariseLogs(dayNumber(check.localDate), check.cycleProfile ?? history.profile, history.cycleLogs),
     goneLesions: goneMarks(check, history),
   };

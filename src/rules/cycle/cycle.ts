@@ -7,7 +7,16 @@ import type { LocalDate } from '../types';
 import { hasFlowOn, LONGEST_USUAL_PERIOD } from './loggedDays';
 import { finishedLength, knownOn, startDays, startsAround, startsAroundAsHeld } from './periods';
 import { pauseBegan, spanOn } from './status';
-import type { CycleHistory, CycleLog, CyclePosition, CycleProfile, CycleReading, Phase, PhaseBand, Timing } from './types';
+import type {
+  CycleHistory,
+  CycleLog,
+  CyclePosition,
+  CycleProfile,
+  CycleReading,
+  Phase,
+  PhaseBand,
+  Timing,
+} from './types';
 
 export const LUTEAL_DAYS = 14;
 const LAST_DAY_AFTER_PERIOD = 12;
@@ -96,7 +105,10 @@ export function timingOn(day: number, { profile, cycleLogs }: CycleHistory): Tim
 type Placed = Pick<SelfCheck, 'localDate' | 'cycleDay' | 'cycleEstimated' | 'cycleProfile'>;
 
 /** Her cycle as she described it on the day of a check. For a record with only a cycle day, what that day implies. */
-export function profileHeldAt({ cycleProfile, cycleDay, cycleEstimated, localDate }: Placed, now: CycleProfile): CycleProfile {
+export function profileHeldAt(
+  { cycleProfile, cycleDay, cycleEstimated, localDate }: Placed,
+  now: CycleProfile,
+): CycleProfile {
   if (cycleProfile || !cycleDay) return cycleProfile ?? now;
   const cycleLength = Math.max(now.cycleLength, cycleDay);
   // The record does not say how often its estimate had wrapped; once is the least.

@@ -22,10 +22,16 @@ function phaseThroughout({ startedAt, completedAt }: SelfCheck, cycle: CycleRead
 }
 
 /** Her baseline however old, and a year either way: the check after her period confirms the label or withdraws it. */
-function checksToCompare(check: SelfCheck, baselineId: string, { checks }: HealthHistory, today: LocalDate): SelfCheck[] {
+function checksToCompare(
+  check: SelfCheck,
+  baselineId: string,
+  { checks }: HealthHistory,
+  today: LocalDate,
+): SelfCheck[] {
   const [first, last] = [addDaysTo(check.localDate, -YEAR_DAYS), addDaysTo(check.localDate, YEAR_DAYS)];
   const baseline = checkById(checks, baselineId);
-  const isNear = (date: LocalDate): boolean => date >= first && date <= last && (date <= today || date <= check.localDate);
+  const isNear = (date: LocalDate): boolean =>
+    date >= first && date <= last && (date <= today || date <= check.localDate);
   return checks.filter((other) => other === baseline || isNear(other.localDate));
 }
 

@@ -1,7 +1,7 @@
 /** What to ask before flow is taken for a period, and what her answers change. */
 import { addDaysTo, dateOfDay, dayNumber, daysBetween, YEAR_DAYS } from '../dates';
 import { LIMITS } from '../limits';
-import { ageReachedIn, dateFault, hasPeriods } from '../profile';
+import { ageReachedIn, hasPeriods } from '../profile';
 import type { LocalDate, Profile } from '../types';
 import { CLEAR_DAYS, daysWithin, flowDays, hasFlowOn, LONGEST_USUAL_PERIOD, runsOf } from './loggedDays';
 import { SAME_CYCLE_DAYS, startDays, startsAround } from './periods';
@@ -12,8 +12,6 @@ import type { CycleHistory, CycleLog } from './types';
 const EARLIEST_USUAL_MENOPAUSE = 45;
 /** Flow this soon after a stated start may be a later day of that period, or its true first. */
 const DOUBTFUL_DAYS = 4;
-/** More days than this at once are more likely a slip of the month. */
-const LONGEST_RANGE = 21;
 
 /** Both ends count. */
 export function datesFrom(first: LocalDate, last: LocalDate): LocalDate[] {
@@ -79,7 +77,11 @@ export function newPeriod(date: LocalDate, latest: LocalDate, { profile }: Cycle
 }
 
 /** Replaces her latest known start. Logged flow would override the new date, so it moves too. */
-export function correctedPeriod(date: LocalDate, latest: LocalDate, { profile, cycleLogs }: CycleHistory): PeriodChange {
+export function correctedPeriod(
+  date: LocalDate,
+  latest: LocalDate,
+  { profile, cycleLogs }: CycleHistory,
+): PeriodChange {
   const [day, wrong] = [dayNumber(date), dayNumber(latest)];
   const { start: previous = -Infinity } = startsAround(startDays(profile, cycleLogs), wrong - 1);
   const patch = restateStart(profile, { date }, dateOfDay(Math.max(wrong - SAME_CYCLE_DAYS, previous + 1)));
@@ -92,20 +94,4 @@ export function correctedPeriod(date: LocalDate, latest: LocalDate, { profile, c
     flowOn: keepsLaterDays && date < latest ? datesFrom(date, latest) : [date],
     flowOff: run.filter((logged) => logged < day || !keepsLaterDays).map(dateOfDay),
   };
-}
-
-/** Empty until `first` is a day that she can log. */
-export function likelyLastDay(first: string, profile: Profile, today: LocalDate): LocalDate | '' {
-  if (dateFault(first, profile, today)) return '';
-  const last = addDaysTo(first, profile.periodLength - 1);
-  return last < today ? last : today;
-}
-
-/** What is wrong with a period given as a range, by its end. */
-export function periodFaults(first: string, last: string, profile: Profile, today: LocalDate): { first?: string; last?: string } {
-  const [atFirst, atLast] = [first, last].map((date) => dateFault(date, profile, today));
-  if (atFirst) return { first: atFirst };
-  if (atLast) return { last: atLast };
-  if (last < first) return { last: 'ends_before_start' };
-  return daysBetween(first, last) >= LONGEST_RANGE ? { last: 'range_too_long' } : {};
 }

@@ -67,7 +67,12 @@ function awaitingAnswer({ cycles }: PatternStory): Observation | undefined {
 }
 
 /** The day on which an answer would add to a pattern that it was too early to tell on `until`. */
-export function tellingDay(story: PatternStory, history: CycleHistory, today: LocalDate, until = today): LocalDate | null {
+export function tellingDay(
+  story: PatternStory,
+  history: CycleHistory,
+  today: LocalDate,
+  until = today,
+): LocalDate | null {
   const awaited = awaitingAnswer(story);
   const days = [awaited?.date ?? until, until].flatMap((date) => afterNextPeriod(date, history, today)?.askOn ?? []);
   return days.find((day) => day > until) ?? null;
@@ -85,7 +90,8 @@ function afterRaisedScale(history: HealthHistory, today: LocalDate): OpenFollowU
   const { id: checkId, localDate: reportedOn } = check;
   const beforePeriod = timingOn(dayNumber(reportedOn), knownOn(history, today)) === 'before';
   const moment =
-    (beforePeriod && afterNextPeriod(reportedOn, history, today)) || onDate(addDaysTo(reportedOn, DAYS_TO_SETTLE), today);
+    (beforePeriod && afterNextPeriod(reportedOn, history, today)) ||
+    onDate(addDaysTo(reportedOn, DAYS_TO_SETTLE), today);
   return { checkId, symptoms, reportedOn, raised: true, ...moment };
 }
 
@@ -94,7 +100,10 @@ function forPattern(history: HealthHistory, today: LocalDate): OpenFollowUp | nu
     const report = story.pattern === 'too_early' && awaitingAnswer(story);
     if (!report || history.followUps.some(({ date }) => date > report.date && date <= today)) return [];
     const sameCycle = story.cycles.find(({ observations }) => observations.includes(report))?.observations ?? [];
-    const checkId = sameCycle.filter(isThere('before')).flatMap((seen) => seen.checkId ?? []).at(-1);
+    const checkId = sameCycle
+      .filter(isThere('before'))
+      .flatMap((seen) => seen.checkId ?? [])
+      .at(-1);
     const moment = afterNextPeriod(report.date, history, today);
     return moment ? { symptom: story.symptom, reportedOn: report.date, checkId, ...moment } : [];
   });

@@ -8,6 +8,7 @@ export { advisoriesRaised, logAdvisories } from './logAdvisories';
 export { summariseLogs } from './logSummary';
 export { monthAdvisories } from './monthAdvisories';
 export { cyclePatterns, patternStories, type Observation, type ObservedCycle, type PatternStory } from './patterns';
+export * from './periodDates';
 export { knownOn, knownProfile, learnedCycleLength, periodStarts } from './periods';
 export { completePatch, mergeProfile, STATUS_FIELDS } from './statements';
 export { hadPeriodsOn } from './status';

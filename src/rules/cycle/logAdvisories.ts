@@ -1,6 +1,17 @@
 /** The advisories that come from day logs. */
 import { dateOfDay, dayNumber } from '../dates';
-import { bleedingDays, CLEAR_DAYS, flowDays, daysWithin, heavyDays, LONGEST_USUAL_PERIOD, painDays, runsOf, spottingDays, type Run } from './loggedDays';
+import {
+  bleedingDays,
+  CLEAR_DAYS,
+  flowDays,
+  daysWithin,
+  heavyDays,
+  LONGEST_USUAL_PERIOD,
+  painDays,
+  runsOf,
+  spottingDays,
+  type Run,
+} from './loggedDays';
 import { cachedOn, countWhile } from '../lookup';
 import { cycleOnDay } from './cycle';
 import { startsAroundAsHeld } from './periods';

@@ -49,7 +49,9 @@ function saidSince(first: LocalDate, symptom: PatternSymptom, history: HealthHis
   const baseline = currentBaseline(history);
   // "Back to my usual" does not say that it has gone if her usual is to have it after a period too.
   const usuallyThere =
-    baseline && foundIn(baseline, symptom) !== 'absent' && timingOn(dayNumber(baseline.localDate), history) !== 'before';
+    baseline &&
+    foundIn(baseline, symptom) !== 'absent' &&
+    timingOn(dayNumber(baseline.localDate), history) !== 'before';
   const followUps = history.followUps.filter(
     ({ symptoms, answer }) => (symptoms?.includes(symptom) ?? true) && !(answer === 'usual' && usuallyThere),
   );
@@ -74,11 +76,14 @@ function observedCycles(symptom: PatternSymptom, history: HealthHistory, until: 
   return starts.map((start, index) => {
     const next = starts[index + 1] ?? known[count];
     const end = Math.min(last, (next ?? Infinity) - 1);
-    const length = finishedLength(start, next) ?? Math.min(Math.max(profile.cycleLength, end - start + 1), LONGEST_CYCLE);
+    const length =
+      finishedLength(start, next) ?? Math.min(Math.max(profile.cycleLength, end - start + 1), LONGEST_CYCLE);
     return {
       start: dateOfDay(start),
       days: Array.from({ length }, (_, offset) =>
-        offset < profile.periodLength || hasFlowOn(start + offset, cycleLogs) ? 'period' : timingOn(start + offset, history),
+        offset < profile.periodLength || hasFlowOn(start + offset, cycleLogs)
+          ? 'period'
+          : timingOn(start + offset, history),
       ),
       observations: said.flatMap((saying) => {
         const day = dayNumber(saying.date);

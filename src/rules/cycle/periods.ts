@@ -26,7 +26,8 @@ const onsetsOf = cachedOn((logs: readonly CycleLog[]) => runsOf(flowDays(logs), 
 function startsFrom(logs: readonly CycleLog[], profile: CycleProfile): number[] {
   const starts: number[] = [];
   for (const onset of onsetsOf(logs)) {
-    if (hasPeriods(spanOn(onset, profile)) && !samePeriod(starts.at(-1) ?? -Infinity, onset, profile)) starts.push(onset);
+    if (hasPeriods(spanOn(onset, profile)) && !samePeriod(starts.at(-1) ?? -Infinity, onset, profile))
+      starts.push(onset);
   }
   const earlier = (profile.statedStarts ?? []).flatMap(({ date, mistaken }) => (mistaken ? [] : date));
   for (const stated of [profile.lastPeriodStart ?? [], earlier].flat().map(dayNumber)) {
@@ -88,9 +89,14 @@ export function knownOn<History extends CycleHistory>(history: History, date: Lo
     cycleLogs = lists.get(count) ?? cycleLogs.slice(0, count);
     lists.set(count, cycleLogs);
   }
-  if (profile.lastPeriodStart && profile.lastPeriodStart > date) {
-    const statedStarts = profile.statedStarts?.filter((start) => start.date <= date);
-    profile = { ...profile, lastPeriodStart: null, statedStarts };
+  const { lastPeriodStart, statedStarts = [] } = profile;
+  const isAhead = (stated?: LocalDate | null): boolean => Boolean(stated && stated > date);
+  if (isAhead(lastPeriodStart) || isAhead(statedStarts.at(-1)?.date)) {
+    profile = {
+      ...profile,
+      lastPeriodStart: isAhead(lastPeriodStart) ? null : lastPeriodStart,
+      statedStarts: statedStarts.filter((start) => !isAhead(start.date)),
+    };
   }
   return { ...history, profile, cycleLogs };
 }

@@ -37,7 +37,10 @@ export function spanOn(day: number, profile: CycleProfile, held = profile): DayS
 
 /** The first day of the latest stretch without periods that ended before this day. */
 export function pauseBegan(day: number, profile: CycleProfile): number {
-  return spansOf(profile).reduce((began, span) => (span.last < day && !hasPeriods(span) ? span.first : began), -Infinity);
+  return spansOf(profile).reduce(
+    (began, span) => (span.last < day && !hasPeriods(span) ? span.first : began),
+    -Infinity,
+  );
 }
 
 export const hadPeriodsOn = (date: LocalDate, profile: CycleProfile, held?: CycleProfile): boolean =>

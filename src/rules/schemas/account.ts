@@ -1,4 +1,4 @@
-import { boolean, object, string, type ObjectSchema, type StringSchema } from 'yup';
+import { array, boolean, object, string, type ObjectSchema, type StringSchema } from 'yup';
 
 import { isLocalDate } from '../dates';
 import { LIMITS } from '../limits';
@@ -49,6 +49,7 @@ export function profileSchema(today: LocalDate): ObjectSchema<Partial<Profile>> 
   const pastDate = localDateSchema
     .nullable()
     .test('past', 'future_date', (date) => !isLocalDate(date) || date <= today);
+  const statement = object({ date: localDateSchema.required(), mistaken: boolean() }).required();
   const thisYear = Number(today.slice(0, 4));
   // A later year, such as 2528, belongs to another calendar and not to a child.
   const isChilds = (year: number): boolean => year > thisYear - LIMITS.adultAge && year <= thisYear;
@@ -73,5 +74,12 @@ export function profileSchema(today: LocalDate): ObjectSchema<Partial<Profile>> 
     familyDetails: typedText(LIMITS.historyNote),
     priorConditionDetails: typedText(LIMITS.historyNote),
     lastMammogram: pastDate,
+    statedStarts: array(statement.shape({ follows: localDateSchema })).max(LIMITS.statements),
+    statusSpans: array(
+      statement.shape({
+        periodStatus: choice(PERIOD_STATUSES).required(),
+        pauseReason: choice(PAUSE_REASONS).nullable().defined(),
+      }),
+    ).max(LIMITS.statements),
   });
 }

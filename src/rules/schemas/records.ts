@@ -20,7 +20,7 @@ import {
   STAGES,
   VISIT_RESULTS,
 } from '../concerns/types';
-import { DAY_SYMPTOMS, FLOWS, FOLLOW_UP_ANSWERS, PERIOD_STATUSES, PHASES } from '../cycle/types';
+import { DAY_SYMPTOMS, FLOWS, FOLLOW_UP_ANSWERS, PATTERN_SYMPTOMS, PERIOD_STATUSES, PHASES } from '../cycle/types';
 import { POINT_SOURCES } from '../points/types';
 import { SIDE_STATES, SIDES, type RecordKind } from '../types';
 import { choice, idSchema, instantSchema, localDateSchema, typedText, wholeNumber } from './fields';
@@ -180,6 +180,7 @@ export const RECORD_SCHEMAS: Record<RecordKind, AnyObjectSchema> = {
     date: localDateSchema.required(),
     createdAt: instantSchema.required(),
     checkId: idSchema,
+    symptoms: array(choice(PATTERN_SYMPTOMS).required()).max(PATTERN_SYMPTOMS.length),
     answer: choice(FOLLOW_UP_ANSWERS).required(),
   }),
   withdrawals: object({ id, recordId: id, createdAt: instantSchema.required() }),
