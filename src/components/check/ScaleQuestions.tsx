@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { wordingFor } from '@/components/bodyMap/markWords';
 import { AppText } from '@/components/ui/AppText';
@@ -24,7 +24,6 @@ import { useHistory } from '@/store/member';
 import { giveAnswer } from './advice';
 import { Explained } from './SignGrid';
 
-const NAME_WIDTH = 82;
 const ALL_NONE = Object.fromEntries(SCALE_SYMPTOMS.map((symptom) => [symptom, 0]));
 
 /** Empty while she has had none of it, which is most months. */
@@ -44,12 +43,11 @@ function ScaleRow({ side, symptom }: { side: Side; symptom: ScaleSymptom }): Rea
   const answer = useDraftPart((draft) => draft.answers[side][symptom]);
   const corrects = useDraftPart((draft) => draft.corrects);
   const caption = earlierAnswers(historyBefore({ corrects }, useHistory()), side, symptom);
-  const { fontScale } = useWindowDimensions();
   const name = t(`common.symptoms.${symptom}`);
   return (
     <View testID={`question-${symptom}`}>
       <Row wrap gap="xs">
-        <AppText variant="secondary" bold style={{ minWidth: NAME_WIDTH * fontScale }}>
+        <AppText variant="secondary" bold style={styles.name}>
           {name}
         </AppText>
         <Row wrap gap="xs" role="radiogroup" aria-label={name} style={styles.levels}>
@@ -117,4 +115,9 @@ export function ScaleHelp({ state }: { state: SideState }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: 6 }, levels: { flexGrow: 1 }, caption: { textAlign: 'right' } });
+const styles = StyleSheet.create({
+  rows: { gap: 6 },
+  name: { minWidth: 82 },
+  levels: { flexGrow: 1 },
+  caption: { textAlign: 'right' },
+});

@@ -1,14 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space, useColors } from '@/theme';
 
-const LEAST_WIDTH = 140;
-
 interface TileProps {
+  /** Its longest line sets the tile's least width. */
   label: string;
   hint?: string;
   /** Without one, the tile takes a whole row. */
@@ -22,15 +21,15 @@ interface TileProps {
 /** A pictured answer. Two share a row while her text size leaves room. */
 export function Tile({ hint, picture, role = 'checkbox', selected, ...props }: TileProps): ReactElement {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
   const paint = {
     backgroundColor: colors[selected ? 'primaryTint' : 'card'],
     borderColor: colors[selected ? 'primary' : 'outline'],
   };
-  const shape = picture ? [styles.half, { minWidth: LEAST_WIDTH * Math.min(fontScale, 2) }] : styles.whole;
+  const shape = picture ? styles.half : styles.whole;
   return (
     <Touchable
       {...props}
+      label={props.label.replace('\n', ' ')}
       role={role}
       aria-checked={selected}
       accessibilityHint={hint}
@@ -78,7 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  half: { flexBasis: '40%', flexGrow: 1 },
+  half: { minWidth: '48%', maxWidth: '100%', flexGrow: 1 },
   whole: { width: '100%', justifyContent: 'center' },
   tick: { position: 'absolute', top: 2, right: 2 },
 });

@@ -25,7 +25,7 @@ export const check = {
   signs: {
     title: 'Any of these?',
     titleBesides: 'Anything new?',
-    anotherLump: 'Another lump or thickening',
+    anotherLump: 'Another\nlump',
     none: 'None of these',
     noOthers: 'Nothing else',
     unmarked:

@@ -1,85 +1,116 @@
-import fc from 'fast-check';
-
 import {
+  adviceTakenBack,
+  agendaFor,
   answerQuestion,
+  carryDraftTo,
   completeDraft,
-  earlierMarks,
-  editMark,
+  concernsOfDraft,
+  denyOtherSigns,
+  denySigns,
   isStaleDraft,
-  MARK_OUTCOMES,
-  marksOn,
   newDraft,
-  placeMark,
-  remainingMarks,
-  removeMark,
-  reviewEarlierMark,
-  stepIsComplete,
+  pickSign,
+  readConcerns,
+  reportedSigns,
+  reviewEarlierSign,
+  SIGN_FIELDS,
+  stepAfter,
+  stepBefore,
   unansweredQuestions,
 } from '..';
-import {
-  aCompletedCheck,
-  aDraft,
-  aHistory,
-  aLesion,
-  aProfile,
-  nextId,
-  noonOf,
-  withCheck,
-} from '../../../testing/builders';
+import { aCheck, aCompletedCheck, aDraft, aHistory, aProfile, noonOf, withCheck } from '../../../testing/builders';
 
 const TODAY = '2027-03-20';
 const blank = newDraft('draft', noonOf(TODAY), TODAY);
-const count = (draft) => draft.answers.right.lesionsReported;
-const answer = (draft, patch) => answerQuestion(draft, 'right', patch);
+const open = (draft, history = aHistory()) => unansweredQuestions(draft, 'right', agendaFor(draft, history));
+const pick = (draft, sign, present = true) => pickSign(draft, 'right', sign, present);
 const complete = (draft, history = aHistory()) => completeDraft(draft, history, noonOf(TODAY), TODAY);
 
-test('nothing is preselected, and only the note is optional', () => {
-  const draft = answer(blank, { pain: 0, discharge: false });
-  expect(unansweredQuestions(draft, 'right', [])).toEqual([
-    'tenderness',
-    'swelling',
-    'skinChange',
-    'newLump',
-    'hotOrFever',
-    'lesionsReported',
-  ]);
-  expect(unansweredQuestions(draft, 'left', [])).toHaveLength(8);
-  expect(stepIsComplete(draft, 'right-video', [])).toBe(true);
-  expect(stepIsComplete(draft, 'right-questions', [])).toBe(false);
-  expect(() => complete(draft)).toThrow('right-questions');
+test('nothing is preselected, and a count is asked only after a lump', () => {
+  expect(open(blank)).toEqual(['signs', 'tenderness', 'swelling', 'pain']);
+  expect(open(answerQuestion(pick(blank, 'rash'), 'right', { pain: 0 }))).toEqual(['tenderness', 'swelling']);
+  expect(open(pick(aDraft(TODAY), 'lump'))).toEqual(['newLumps']);
+  expect(() => complete(blank)).toThrow('right-questions');
 });
 
-test('a new lump makes the count at least 1', () => {
-  const draft = answer(blank, { newLump: true });
-  expect([count(draft), count(answer(draft, { lesionsReported: 0 }))]).toEqual([1, 1]);
-  expect(count(answer(blank, { newLump: false }))).toBeNull();
+test('taking back her only sign does not answer "none" for her', () => {
+  expect(open(pick(pick(aDraft(TODAY), 'rash'), 'rash', false))).toEqual(['signs']);
 });
 
-test('taking back a new lump reopens the count, unless she has counted more or marked it', () => {
-  const lump = answer(blank, { newLump: true });
-  const drafts = [lump, answer(lump, { lesionsReported: 2 }), placeMark(lump, aLesion('right'))];
-  expect(drafts.map((draft) => count(answer(draft, { newLump: false })))).toEqual([null, 2, 1]);
+test('a sign that a stored draft was never asked is asked, and her yeses stay', () => {
+  const draft = aDraft(TODAY, { right: { signs: ['rash'] } });
+  delete draft.answers.right.signs.fever;
+  expect(open(draft)).toEqual(['signs']);
+  expect(complete(denyOtherSigns(draft, 'right')).findings[0].signs).toEqual(['rash']);
 });
 
-test('the map is complete only when its marks equal its count', () => {
-  const none = answer(aDraft(TODAY), { lesionsReported: 2 });
-  const one = placeMark(none, aLesion('right'));
-  const two = placeMark(one, aLesion('right'));
-  expect([none, one, two].map((draft) => remainingMarks(draft, 'right'))).toEqual([2, 1, 0]);
-  expect([none, one, two].map((draft) => stepIsComplete(draft, 'right-map', []))).toEqual([false, false, true]);
-  expect(stepIsComplete(one, 'left-map', [])).toBe(true);
-  expect(() => complete(one)).toThrow('right-map');
-  expect(placeMark(two, aLesion('right'))).toBe(two);
-  expect(count(answer(two, { lesionsReported: 1 }))).toBe(2);
-  expect(remainingMarks(removeMark(two, two.lesions[0].id), 'right')).toBe(1);
+test.each([
+  ['lump', 'newLump'],
+  ['dimpling', 'skinChange'],
+  ['rash', 'skinChange'],
+  ['shape', 'skinChange'],
+  ['nipple_in', 'skinChange'],
+  ['fluid', 'discharge'],
+  ['heat', 'hotOrFever'],
+  ['fever', 'hotOrFever'],
+])('%s is stored as %s and as itself', (sign, field) => {
+  const [right] = aCompletedCheck(TODAY, { right: { signs: [sign] } }).findings;
+  expect([right.signs, SIGN_FIELDS.filter((name) => right[name])]).toEqual([[sign], [field]]);
 });
 
-test('a mark stays on the map, and its size within the limits', () => {
-  const draft = aDraft(TODAY, { right: { newLump: true } });
-  const edit = (patch) => editMark(draft, draft.lesions[0].id, patch).lesions[0];
-  expect(edit({ x: 1.02, y: -0.1, sizeMm: 150 })).toMatchObject({ x: 1, y: 0, sizeMm: 150 });
-  for (const sizeMm of [0, 151, 2.5, NaN]) expect(() => edit({ sizeMm })).toThrow('from 1 to 150 mm');
-  expect(() => edit({ x: NaN })).toThrow('numbers');
+test('"None of these" takes the marks and the details with it, and the advice that goes is known', () => {
+  const draft = aDraft(TODAY, { right: { signs: ['lump', 'fluid'], fluid: { colour: 'clear' } } });
+  const none = denySigns(draft, 'right', []);
+  expect(complete(none)).toMatchObject({ lesions: [], findings: aCompletedCheck(TODAY).findings });
+  expect(complete(none).findings[0]).not.toHaveProperty('fluid');
+  const lost = adviceTakenBack(concernsOfDraft(draft, aHistory()), concernsOfDraft(none, aHistory()));
+  expect(lost.map(({ kind }) => kind)).toEqual(['lump', 'fluid']);
+});
+
+test('the map is met, either way, only with a lump to place or one that has changed', () => {
+  const history = withCheck(aHistory(), '2027-02-20', { right: { newLump: true } });
+  const route = (answers) => {
+    const draft = aDraft(TODAY, answers, history);
+    const agenda = agendaFor(draft, history);
+    return [
+      stepAfter({ ...draft, step: 'right-questions' }, agenda, false),
+      stepBefore({ ...draft, step: 'left-video' }),
+    ];
+  };
+  for (const earlier of ['gone', 'same']) expect(route({ earlier })).toEqual(['left-video', 'right-questions']);
+  expect(route({ earlier: 'changed' })).toEqual(['right-map', 'right-map']);
+  expect(route({ right: { newLump: true } })).toEqual(['right-map', 'right-map']);
+});
+
+describe('a sign that was last seen present', () => {
+  const history = withCheck(aHistory(), '2027-02-20', { right: { signs: ['nipple_in'] } });
+
+  test('is asked about by itself, and "None of these" does not answer for it', () => {
+    const draft = denySigns(aDraft(TODAY), 'right', ['nipple_in']);
+    expect(open(draft, history)).toEqual(['earlier']);
+    const stillThere = denySigns(reviewEarlierSign(draft, 'right', 'nipple_in', 'same'), 'right', ['nipple_in']);
+    expect(complete(stillThere, history)).toMatchObject({
+      recommendation: 'see_clinician',
+      findings: [{ signs: ['nipple_in'], signOutcomes: { nipple_in: 'same' } }, {}],
+    });
+  });
+
+  test('is not asked about once it has gone, nor a nipple once the side is flat', () => {
+    expect(agendaFor(blank, withCheck(history, TODAY)).right.earlierSigns).toEqual([]);
+    const { earlierSigns, otherSigns } = agendaFor(blank, {
+      ...history,
+      profile: aProfile({ rightSideState: 'flat' }),
+    }).right;
+    expect([...earlierSigns, ...otherSigns]).not.toContain('nipple_in');
+  });
+
+  test('goes on as it was answered when its check named no sign', () => {
+    const old = aHistory({ checks: [aCheck('2027-02-20', { right: { skinChange: true } })] });
+    const check = complete(pick(reviewEarlierSign(aDraft(TODAY), 'right', 'skinChange', 'same'), 'rash'), old);
+    expect(reportedSigns(check.findings[0])).toEqual(['rash', 'skinChange']);
+    const concerns = readConcerns({ ...old, checks: [...old.checks, check] }, TODAY);
+    expect(concerns.find(({ kind }) => kind === 'skinChange').sightings).toHaveLength(2);
+  });
 });
 
 test('a draft is stale 48 hours after its latest answer', () => {
@@ -87,80 +118,9 @@ test('a draft is stale 48 hours after its latest answer', () => {
   expect(isStaleDraft(blank, '2027-03-22T12:00:00.000Z')).toBe(true);
 });
 
-describe('an earlier mark', () => {
-  const history = withCheck(aHistory(), '2027-02-20', { right: { newLump: true } });
-  const mark = { ...earlierMarks(history)[0], sizeMm: 8 };
-  const review = (draft, outcome) => reviewEarlierMark(draft, mark, outcome, 'carried');
-
-  test('must be reviewed on its own side', () => {
-    const draft = aDraft(TODAY);
-    expect(unansweredQuestions(draft, 'right', [mark])).toEqual(['earlierMarks']);
-    expect(unansweredQuestions(draft, 'left', [mark])).toEqual([]);
-    expect(() => complete(draft, history)).toThrow('right-questions');
-  });
-
-  test('that remains is marked already, raises the count and keeps its first-noticed date', () => {
-    const check = complete(review(aDraft(TODAY), 'same'), history);
-    expect(check.lesions).toEqual([
-      { ...mark, id: 'carried', continues: mark.id, outcome: 'same', firstNoticed: '2027-02-20' },
-    ]);
-    expect(check).toMatchObject({ recommendation: 'see_clinician', reasons: [{ code: 'lesions', side: 'right' }] });
-  });
-
-  test('does not stand in for a new lump, whichever she answers first', () => {
-    expect(count(answer(review(blank, 'same'), { newLump: true }))).toBe(2);
-    expect(count(review(answer(blank, { newLump: true }), 'same'))).toBe(2);
-  });
-
-  test('lets her change her mind', () => {
-    const changed = review(review(aDraft(TODAY), 'same'), 'changed');
-    expect(changed.lesions).toMatchObject([{ outcome: 'changed', sizeMm: null }]);
-    expect(count(changed)).toBe(1);
-    const check = complete(review(changed, 'gone'), history);
-    expect(check).toMatchObject({ lesions: [], goneLesionIds: [mark.id], recommendation: 'routine' });
-  });
-
-  test('is asked about again when she removes it from the map', () => {
-    const draft = removeMark(review(aDraft(TODAY), 'same'), 'carried');
-    expect([count(draft), unansweredQuestions(draft, 'right', [mark])]).toEqual([0, ['earlierMarks']]);
-  });
-
-  test('that a full side cannot hold waits for the next check', () => {
-    const check = complete(review(aDraft(TODAY, { right: { lesionsReported: 5 } }), 'same'), history);
-    expect(check.lesions).toHaveLength(5);
-    expect(earlierMarks({ checks: [...history.checks, check] }).map(({ id }) => id)).toContain(mark.id);
-  });
-});
-
-test('no run of edits breaks the count or loses a known lump', () => {
-  const history = withCheck(aHistory(), '2027-02-20', { right: { lesionsReported: 3 } });
-  const earlier = earlierMarks(history);
-  const edits = fc.oneof(
-    fc.boolean().map((newLump) => (draft) => answer(draft, { newLump })),
-    fc.nat(7).map((lesionsReported) => (draft) => answer(draft, { lesionsReported })),
-    fc.constant((draft) => placeMark(draft, aLesion('right'))),
-    fc.nat(4).map((index) => (draft) => removeMark(draft, draft.lesions[index]?.id)),
-    fc.tuple(fc.constantFrom(...earlier), fc.constantFrom(...MARK_OUTCOMES)).map(
-      ([mark, outcome]) =>
-        (draft) =>
-          reviewEarlierMark(draft, mark, outcome, nextId()),
-    ),
-  );
-  fc.assert(
-    fc.property(fc.array(edits, { maxLength: 40, size: 'max' }), (run) => {
-      const draft = run.reduce((current, edit) => edit(current), aDraft(TODAY, {}, history));
-      expect(count(draft) ?? 0).toBeGreaterThanOrEqual(
-        Math.max(marksOn(draft, 'right').length, +draft.answers.right.newLump),
-      );
-      expect(count(draft) ?? 0).toBeLessThanOrEqual(5);
-      if (!stepIsComplete(draft, 'review', earlier)) return;
-      const next = earlierMarks({ checks: [...history.checks, complete(draft, history)] });
-      for (const { id } of earlier) {
-        expect(next.some((mark) => mark.id === id || mark.continues === id)).toBe(draft.markOutcomes[id] !== 'gone');
-      }
-    }),
-    { seed: 5, numRuns: 500 },
-  );
+test('a lump in a draft that is finished weeks later keeps the day on which she marked it', () => {
+  const draft = carryDraftTo(aDraft('2027-03-08', { right: { newLump: true } }), TODAY);
+  expect(complete(draft)).toMatchObject({ localDate: TODAY, lesions: [{ firstNoticed: '2027-03-08' }] });
 });
 
 test('a completed check records all that its report rests on', () => {

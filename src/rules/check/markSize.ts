@@ -37,8 +37,8 @@ function amountOf(text: string): { amount: number; unit: string } | null {
 
 /** A lump's size as she types it. A whole number alone is millimetres; empty text is no size. */
 export function readSize(typed: string): SizeReading {
+  if (!typed.trim()) return { sizeMm: null };
   const text = tidied(typed);
-  if (!text) return { sizeMm: null };
   const thing = SIZE_NAMES.find((name) => name === text);
   if (thing) return sizeOfA(thing);
 

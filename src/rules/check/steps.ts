@@ -44,10 +44,12 @@ export function firstUnfinishedStep(draft: Draft, agenda: Agenda): CheckStep | u
   return CHECK_STEPS.find((step) => step !== 'review' && !stepIsComplete(draft, step, agenda));
 }
 
-/** A map is skipped when there is nothing to mark, and a correction has no introduction or guide. */
+/** A map is skipped when there is nothing to mark or size again, and a correction has no introduction or guide. */
 function isMet(draft: Draft, step: CheckStep): boolean {
   const side = sideOfStep(step);
-  if (side && step === `${side}-map`) return marksOn(draft, side).length + remainingMarks(draft, side) > 0;
+  if (side && step === `${side}-map`) {
+    return remainingMarks(draft, side) > 0 || marksOn(draft, side).some(({ outcome }) => outcome !== 'same');
+  }
   return !draft.corrects || step === 'review' || step === `${side}-questions`;
 }
 
