@@ -106,7 +106,7 @@ test('she can stay, keep the draft or discard it, and the advice is repeated', a
   await expect(page).toHaveURL('/');
   await expect(page.getByTestId('red-flag-banner')).toBeVisible();
 
-  await button(page, 'Resume check, Left side: video').click();
+  await button(page, 'Resume check, Left side: guide').click();
   await button(page, 'Close').click();
   await doubleTap(button(page, 'Discard check'));
   await expect(button(page, 'Start self-check')).toBeVisible();

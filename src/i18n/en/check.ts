@@ -7,10 +7,10 @@ export const check = {
   progress: 'Step {{number}} of {{total}}',
   steps: {
     intro: 'Before you start',
-    'right-video': 'Right side: video',
+    'right-video': 'Right side: guide',
     'right-questions': 'Right side: questions',
     'right-map': 'Right side: body map',
-    'left-video': 'Left side: video',
+    'left-video': 'Left side: guide',
     'left-questions': 'Left side: questions',
     'left-map': 'Left side: body map',
     review: 'Review your answers',
