@@ -31,9 +31,13 @@ export const findings = {
       title: 'Contact a clinician today',
       text: 'Heat, a change of colour or fever should not wait, even without a lump.',
     },
+    bleeding_in_pregnancy: {
+      title: 'Contact a midwife or clinician today',
+      text: 'Report any bleeding in pregnancy at once. Heavy bleeding, clots or sharp pain that does not stop is an emergency: call your emergency number.',
+    },
     book: {
-      title: 'Book an appointment',
-      text: 'Contact a clinician as soon as you can. Do not wait for your next check or mammogram.',
+      title: 'Contact a clinician',
+      text: 'Book an appointment as soon as you can. Do not wait for your next check or mammogram.',
     },
     alsoMention: 'Tell them about this too:',
   },

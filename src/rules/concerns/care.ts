@@ -1,7 +1,8 @@
 /** What she can do next about a concern, and when to remind her. */
 import { compareText } from '../check/order';
+import { isSign, type Sighting } from '../check/types';
 import { addDaysTo } from '../dates';
-import type { HealthHistory, LocalDate } from '../types';
+import type { HealthHistory, Instant, LocalDate } from '../types';
 import { readConcerns } from './concerns';
 import { changeIn, isLumpOrSign, needsAction, stageOf } from './state';
 import type { ClinicianContact, Concern } from './types';
@@ -44,4 +45,11 @@ export function careNotices(history: HealthHistory, today: LocalDate): CareNotic
   });
   const distinct = new Map(notices.map((notice) => [notice.kind + notice.date, notice]));
   return [...distinct.values()].filter(({ date }) => date >= today).sort((a, b) => compareText(a.date, b.date));
+}
+
+/** Her saying, between checks, that a lump or sign is larger or different. A lump keeps its place. */
+export function sightingOfChange({ kind, side, mark }: Concern, id: string, now: Instant, today: LocalDate): Sighting | null {
+  if (!side || !isSign(kind)) return null;
+  const lesions = mark ? [{ id, side, x: mark.x, y: mark.y, sizeMm: null, continues: mark.id, outcome: 'changed' as const }] : [];
+  return { id, localDate: today, createdAt: now, side, signs: [kind], lesions };
 }

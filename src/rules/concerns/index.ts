@@ -1,11 +1,13 @@
 export { idsToFollow, latestCheckDate, originalId } from '../check/order';
 export { verdictOf, withVerdict, type Verdict } from '../check/verdict';
 export { inForce } from '../inForce';
-export { careNotices, repeatOfLastStep, type CareNotice, type StepFields } from './care';
+export { careNotices, repeatOfLastStep, sightingOfChange, type CareNotice, type StepFields } from './care';
 export { earlierMarks, readConcerns, stillPresent } from './concerns';
 export { draftFlags, flagsClosedOn, openFlags } from './flags';
 export { nextLumpNumber } from './lumps';
 export { markHistory } from './marks';
 export { awaitsMore, changeIn, isLumpOrSign, levelOf, needsAction, sizeBefore, stageOf } from './state';
+export { likelyDateOf, noticedAfter, readStep, takesNextDate, type StepEntry } from './stepEntry';
+export { timelineOf, type TimelineEntry } from './timeline';
 export * from './types';
 export { adviceLost, concernsWithDraft } from './withDraft';

@@ -1,6 +1,6 @@
 /** Follows each lump from mark to mark. */
 import { everyVersion, parentsFirst, rootOf } from '../check/order';
-import { reportedSigns, type Lesion, type SelfCheck, type Sighting } from '../check/types';
+import type { Lesion, SelfCheck, Sighting } from '../check/types';
 import { asRecorded, oldestFirst } from '../inForce';
 import { LIMITS } from '../limits';
 import { cachedOn } from '../lookup';
@@ -16,7 +16,7 @@ const unmarkedId = (keyId: string, side: Side, nth: number): string => `${keyId}
 /** How many lumps she reported on a side beyond those that she marked. */
 function unmarkedCount(answers: Answers, marks: Lesion[]): number {
   const toMark = Math.max((answers.lesionsReported ?? 0) - marks.length, 0) + Number(answers.furtherLump ?? false);
-  return toMark || Number(reportedSigns(answers).includes('lump') && marks.every((mark) => mark.continues));
+  return toMark || Number(answers.newLump ? marks.every((mark) => mark.continues) : marks.length === 0 && mentionsLump(answers));
 }
 
 const mentionsLump = (answers: Answers): boolean =>

@@ -33,6 +33,7 @@ export function signTrails(occasions: Occasion[]): Trail[] {
           ...traceOn(occasion, `${sign}:${side}`),
           aliases: [[`${occasion.keyId}:${FIRST_RELEASE_NAMES[fieldOfSign(sign)]}:${side}`]],
           ...(outcome && outcome !== 'gone' && { outcome }),
+          ...(trail.gone && { wasGone: trail.gone }),
           ...(sign === 'fluid' && fluid && { fluid }),
         });
         trail.gone = null;

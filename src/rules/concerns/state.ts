@@ -65,7 +65,7 @@ export function sizeBefore(sighting: ConcernSighting, sightings: ConcernSighting
 export function changeIn(sighting: ConcernSighting, sightings: ConcernSighting[]): Change {
   const { outcome, size } = sighting;
   if (sighting === sightings[0] && !outcome) return 'new';
-  const before = sizeBefore(sighting, sightings);
+  const before = size && sizeBefore(sighting, sightings);
   const growth = size && before ? size.mm - before.mm : 0;
   return growth >= (outcome === 'changed' ? 1 : GROWTH_MM) ? 'larger' : (outcome ?? 'again');
 }
@@ -85,6 +85,10 @@ const stepsByKey = cachedOn((steps: ClinicianContact[]) => {
   return byKey;
 });
 
+export function isRepeatOf(step: ClinicianContact, earlier: ClinicianContact | undefined): boolean {
+  return (['date', 'step', 'result', 'nextDate', 'note'] as const).every((field) => step[field] === earlier?.[field]);
+}
+
 const keyGroups = ({ key, aliases = [] }: Trace): string[][] => [[key], ...aliases];
 
 /** `allSteps` run oldest first. A trail with no sighting is no concern. */
@@ -101,7 +105,9 @@ export function concernFrom(
     for (const key of listed.flat()) for (const step of byKey.get(key) ?? []) own.add(step);
     return { ...sighting, covered: listed.length > 0, quiet: false };
   });
-  const steps = allSteps.filter((step) => own.has(step));
+  const recorded = allSteps.filter((step) => own.has(step));
+  const repeats = recorded.filter((step, index) => isRepeatOf(step, recorded[index - 1]));
+  const steps = recorded.filter((step) => !repeats.includes(step));
   const step = steps.at(-1);
   const sightings = trail.kind === 'lump' && step ? withQuietOnes(read, step) : read;
   const latest = sightings.at(-1);
@@ -126,6 +132,7 @@ export function concernFrom(
       sightings,
       latest,
       steps,
+      repeats,
       present,
       mark: latest.mark,
       size: sightings.findLast(({ size }) => size)?.size,

@@ -111,6 +111,12 @@ export interface LumpSize {
   date: LocalDate;
 }
 
+/** The check in which she said that a lump or sign had gone. */
+export interface Gone {
+  date: LocalDate;
+  checkId: string;
+}
+
 /** One report of a concern. */
 export interface ConcernSighting {
   /** The same on every phone. A step covers the sightings whose keys it lists. */
@@ -127,6 +133,8 @@ export interface ConcernSighting {
   /** For a scale: its reading, and why that calls for a clinician. */
   value?: Scale;
   why?: ScaleCause[];
+  /** A sign that has come back. */
+  wasGone?: Gone;
   covered: boolean;
   quiet: boolean;
 }
@@ -147,10 +155,12 @@ export interface Concern extends ConcernName {
   latest: ConcernSighting;
   /** Oldest first. */
   steps: ClinicianContact[];
+  /** Steps that only say an earlier one again, to cover later sightings. */
+  repeats: ClinicianContact[];
   /** A lump or sign that was there when she last said. */
   present: boolean;
-  /** The check in which she last said that it had gone, unless it has come back. */
-  gone: { date: LocalDate; checkId: string } | null;
+  /** Null again if it has come back. */
+  gone: Gone | null;
   /** The latest of each that she gave. A lump has no mark until she places it, or when its side was full. */
   mark?: Lesion;
   size?: LumpSize;
