@@ -1,20 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { StandingAdvice } from '@/components/concerns/ConcernAdvice';
 import { ArticleSection } from '@/components/education/ArticleSection';
 import { useRankedArticles } from '@/components/education/useRankedArticles';
-import { FlagAdvice } from '@/components/findings/FlagAdvice';
 import { AppText } from '@/components/ui/AppText';
 import { DownloadStatus } from '@/components/ui/DownloadStatus';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
-import { useOpenFlags } from '@/store/flags';
 
 export default function EducationScreen(): ReactElement {
   const subject = useLocalSearchParams<{ topic?: string }>().topic;
   const { ranked, download } = useRankedArticles();
-  const flags = useOpenFlags();
   const header = { title: t('education.title') };
 
   if (!ranked?.length) {
@@ -31,7 +29,7 @@ export default function EducationScreen(): ReactElement {
   const rest = ranked.filter((entry) => !related.includes(entry));
   return (
     <Screen header={header}>
-      <FlagAdvice flags={flags} silent />
+      <StandingAdvice />
       <ArticleSection icon="bookmark-outline" title={t('education.related')} articles={related} />
       <ArticleSection
         icon="person-outline"

@@ -125,6 +125,8 @@ export const EDUCATION_TOPICS = [
   'skin_change',
   'heavy_flow',
   'missed_periods',
+  'breast_clinic',
+  'waiting_for_result',
 ] as const;
 export type EducationTopic = (typeof EDUCATION_TOPICS)[number];
 

@@ -19,7 +19,10 @@ interface AdviceCardProps {
 /** The card that opens a report or a concern's page. */
 export function AdviceCard({ title, icon, tone, testID, children }: AdviceCardProps): ReactElement {
   const colors = useColors();
-  const paint = { borderColor: colors[tone ?? 'outline'], backgroundColor: colors[tone === 'danger' ? 'dangerTint' : 'card'] };
+  const paint = {
+    borderColor: colors[tone ?? 'outline'],
+    backgroundColor: colors[tone === 'danger' ? 'dangerTint' : 'card'],
+  };
   return (
     <Card testID={testID} style={[styles.card, paint]}>
       <Row>

@@ -63,7 +63,8 @@ export function CareStepForm({ about, step }: { about: string[]; step: CareStep 
   const profile = useProfile();
   // Fixed on opening, so that a sighting arriving from her other phone is not covered unseen.
   const [offered] = useState(useConcerns().filter(({ id, state }) => state !== 'closed' || about.includes(id)));
-  const pickedIn = (values: Pick<Values, 'about'>): Concern[] => offered.filter(({ id }) => offered.length === 1 || values.about.includes(id));
+  const pickedIn = (values: Pick<Values, 'about'>): Concern[] =>
+    offered.filter(({ id }) => offered.length === 1 || values.about.includes(id));
 
   const save = useMutation({
     mutationFn: async (values: Values): Promise<void> => {
@@ -75,7 +76,14 @@ export function CareStepForm({ about, step }: { about: string[]; step: CareStep 
     },
   });
   const form = useFormik<Values>({
-    initialValues: { about, step, result: null, date: likelyDateOf(step, pickedIn({ about }), today), nextDate: null, note: '' },
+    initialValues: {
+      about,
+      step,
+      result: null,
+      date: likelyDateOf(step, pickedIn({ about }), today),
+      nextDate: null,
+      note: '',
+    },
     validate: (values) => readStep(values, pickedIn(values), today).faults,
     onSubmit: (values) => save.mutate(values),
   });
@@ -98,21 +106,39 @@ export function CareStepForm({ about, step }: { about: string[]; step: CareStep 
   const chooseStep = (chosen: CareStep): void =>
     set({ step: chosen, ...(values.date === dateFor(values.step) && { date: dateFor(chosen) }) });
   const faults = form.submitCount > 0 ? readStep(values, pickedIn(values), today).faults : {};
-  const earliest = pickedIn(values).map(({ firstNoticed }) => firstNoticed).sort().at(-1) ?? today;
+  const earliest =
+    pickedIn(values)
+      .map(({ firstNoticed }) => firstNoticed)
+      .sort()
+      .at(-1) ?? today;
   // Two runs of logged days have the same name.
   const labelOf = (concern: Concern): string =>
     [concernName(concern, profile), ...(concern.side ? [] : [dayInWords(concern.firstNoticed, today)])].join(', ');
 
   return (
-    <Screen header={header} footer={<Button icon="checkmark" label={t('common.save')} busy={save.isPending} onPress={form.submitForm} />}>
+    <Screen
+      header={header}
+      footer={<Button icon="checkmark" label={t('common.save')} busy={save.isPending} onPress={form.submitForm} />}
+    >
       <ErrorNotice error={save.error} onRetry={form.submitForm} />
       {offered.length === 1 ? (
-        <AppText variant="heading" level={2}>{labelOf(offered[0])}</AppText>
+        <AppText variant="heading" level={2}>
+          {labelOf(offered[0])}
+        </AppText>
       ) : (
-        <FieldFrame label={t('concerns.step.concerns')} error={faults.concerns && t('concerns.step.faults.concerns.required')}>
+        <FieldFrame
+          label={t('concerns.step.concerns')}
+          error={faults.concerns && t('concerns.step.faults.concerns.required')}
+        >
           <Row wrap role="group" aria-label={t('concerns.step.concerns')}>
             {offered.map((concern) => (
-              <Chip key={concern.id} grow label={labelOf(concern)} selected={values.about.includes(concern.id)} onPress={() => toggle(concern.id)} />
+              <Chip
+                key={concern.id}
+                grow
+                label={labelOf(concern)}
+                selected={values.about.includes(concern.id)}
+                onPress={() => toggle(concern.id)}
+              />
             ))}
           </Row>
         </FieldFrame>
@@ -138,13 +164,15 @@ export function CareStepForm({ about, step }: { about: string[]; step: CareStep 
           label={t(`concerns.step.date.${values.step}`)}
           value={values.date}
           latest={today}
-          error={faults.date && t(`concerns.step.faults.date.${faults.date}`, { date: formatDate(earliest < today ? earliest : today) })}
+          error={
+            faults.date &&
+            t(`concerns.step.faults.date.${faults.date}`, { date: formatDate(earliest < today ? earliest : today) })
+          }
           onChange={(date) => set({ date })}
         />
       )}
       {takesNextDate(values) && (
         <DateField
-          clearable
           label={t(values.step === 'seen' ? 'concerns.step.nextVisit' : 'concerns.step.appointment')}
           hint={t('concerns.step.reminder')}
           value={values.nextDate}

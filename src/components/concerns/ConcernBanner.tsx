@@ -32,7 +32,11 @@ export function ConcernBanner(): ReactElement | null {
           <KnowsButton concern={concern} />
         </Fragment>
       ))}
-      {hidden > 0 && <AppText variant="secondary" bold>{t('concerns.banner.more', { count: hidden })}</AppText>}
+      {hidden > 0 && (
+        <AppText variant="secondary" bold>
+          {t('concerns.banner.more', { count: hidden })}
+        </AppText>
+      )}
       <AppText variant="secondary">{text}</AppText>
       <Button
         variant="outlined"

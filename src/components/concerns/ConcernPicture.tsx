@@ -28,10 +28,16 @@ export function ConcernPicture({ concern, size }: ConcernPictureProps): ReactEle
       {isSign(kind) ? (
         <SignPicture sign={kind} state={state} size={size * 0.85} />
       ) : (
-        <Icon name={kind === 'lasting_pain' ? 'calendar-outline' : 'water-outline'} size={size / 2} color="figureLine" />
+        <Icon
+          name={kind === 'lasting_pain' ? 'calendar-outline' : 'water-outline'}
+          size={size / 2}
+          color="figureLine"
+        />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.md } });
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
+});

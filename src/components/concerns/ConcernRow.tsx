@@ -36,7 +36,11 @@ interface NamedRowProps {
 export function NamedRow({ concern, line, detail, ink = 'text', icon }: NamedRowProps): ReactElement {
   const name = concernName(concern, useProfile());
   return (
-    <Touchable label={[name, line, detail].filter(Boolean).join('. ')} onPress={() => openConcern(concern.id)} style={styles.row}>
+    <Touchable
+      label={[name, line, detail].filter(Boolean).join('. ')}
+      onPress={() => openConcern(concern.id)}
+      style={styles.row}
+    >
       <ConcernPicture concern={concern} size={PICTURE_SIZE} />
       <View style={styles.words}>
         <AppText bold>{name}</AppText>

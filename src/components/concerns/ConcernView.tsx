@@ -47,7 +47,11 @@ function Place({ concern }: { concern: Concern }): ReactElement | null {
   const { side, mark, size, feel, fluid, firstNoticed } = concern;
   if (!side) return null;
   const details = [
-    size && t('concerns.news.on', { change: sizeInWords({ sizeMm: size.mm, sizeLike: size.like }), date: dayInWords(size.date, today) }),
+    size &&
+      t('concerns.news.on', {
+        change: sizeInWords({ sizeMm: size.mm, sizeLike: size.like }),
+        date: dayInWords(size.date, today),
+      }),
     feelInWords(feel),
     fluidInWords(fluid),
     t('concerns.news.first', { date: dayInWords(firstNoticed, today) }),
@@ -77,14 +81,35 @@ export function ConcernView({ concern }: { concern: Concern }): ReactElement {
   const change = useMutation({
     mutationFn: async () => {
       const answers = [{ value: 'record', label: t('concerns.actions.changedConfirm') }];
-      if (await ask({ title: t('concerns.actions.changedQuestion'), message: name, answers })) await saveEdit(recordChange(concern));
+      if (await ask({ title: t('concerns.actions.changedQuestion'), message: name, answers }))
+        await saveEdit(recordChange(concern));
     },
   });
-  const another: ButtonProps = { variant: 'outlined', icon: 'add', label: t('concerns.actions.other'), onPress: () => openCareStep([concern]) };
+  const another: ButtonProps = {
+    variant: 'outlined',
+    icon: 'add',
+    label: t('concerns.actions.other'),
+    onPress: () => openCareStep([concern]),
+  };
   const actions: Record<Concern['state'], ButtonProps> = {
-    act: { icon: 'call-outline', label: t('concerns.actions.contacted'), onPress: () => openCareStep([concern], 'contacted') },
-    waiting: { icon: 'medkit-outline', label: t('concerns.actions.seen'), onPress: () => openCareStep([concern], 'seen') },
-    examined: isSign(concern.kind) ? { variant: 'outlined', icon: 'eye-outline', label: t('concerns.actions.changed'), onPress: () => change.mutate() } : another,
+    act: {
+      icon: 'call-outline',
+      label: t('concerns.actions.contacted'),
+      onPress: () => openCareStep([concern], 'contacted'),
+    },
+    waiting: {
+      icon: 'medkit-outline',
+      label: t('concerns.actions.seen'),
+      onPress: () => openCareStep([concern], 'seen'),
+    },
+    examined: isSign(concern.kind)
+      ? {
+          variant: 'outlined',
+          icon: 'eye-outline',
+          label: t('concerns.actions.changed'),
+          onPress: () => change.mutate(),
+        }
+      : another,
     closed: another,
   };
   const action = actions[concern.state];

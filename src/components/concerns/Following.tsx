@@ -13,7 +13,9 @@ import { openCareStep } from './routes';
 
 /** Every open concern that the banner does not show, and the way to the summary, which needs none. */
 export function Following(): ReactElement {
-  const followed = useConcerns().filter(({ state }, index) => (state === 'act' ? index >= BANNER_ROWS : state !== 'closed'));
+  const followed = useConcerns().filter(({ state }, index) =>
+    state === 'act' ? index >= BANNER_ROWS : state !== 'closed',
+  );
   if (followed.length === 0) return <SummaryButton variant="plain" />;
 
   // One answer is about one visit, so it takes only the concerns that share a step.
@@ -26,7 +28,12 @@ export function Following(): ReactElement {
           <ConcernRow key={concern.id} concern={concern} />
         ))}
         {asked.length > 0 && (
-          <Button variant="outlined" tone="warning" label={t('concerns.status.ask')} onPress={() => openCareStep(asked)} />
+          <Button
+            variant="outlined"
+            tone="warning"
+            label={t('concerns.status.ask')}
+            onPress={() => openCareStep(asked)}
+          />
         )}
         {followed
           .filter((concern) => !asked.includes(concern))

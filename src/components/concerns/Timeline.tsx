@@ -12,7 +12,16 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 import { t } from '@/i18n';
-import { needsAction, stageOf, timelineOf, type Change, type ClinicianContact, type Concern, type LocalDate, type TimelineEntry } from '@/rules';
+import {
+  needsAction,
+  stageOf,
+  timelineOf,
+  type Change,
+  type ClinicianContact,
+  type Concern,
+  type LocalDate,
+  type TimelineEntry,
+} from '@/rules';
 import { useToday } from '@/store/today';
 import { space, type ColorName } from '@/theme';
 
@@ -46,7 +55,11 @@ function stepLine(step: ClinicianContact, today: LocalDate): Omit<Line, 'ink'> {
   const note = step.note && t('concerns.timeline.note', { note: step.note });
   if (stage === 'declined') return { icon: 'close-circle-outline', what: t('concerns.timeline.declined'), note };
   if (stage === 'contacted') {
-    return { icon: 'call-outline', what: date ? t('concerns.timeline.booked', { date }) : t('concerns.timeline.contacted'), note };
+    return {
+      icon: 'call-outline',
+      what: date ? t('concerns.timeline.booked', { date }) : t('concerns.timeline.contacted'),
+      note,
+    };
   }
   const result = t(`concerns.results.${stage}`);
   const what = date ? t('concerns.timeline.nextDate', { result, date }) : result;
@@ -59,7 +72,10 @@ function lineOf(entry: TimelineEntry, concern: Concern, today: LocalDate): Line 
     return { icon: 'ellipse-outline', ink: 'muted', source, what: t('concerns.timeline.gone'), checkId: entry.checkId };
   }
   if (entry.kind !== 'sighted') {
-    const words = entry.kind === 'step' ? stepLine(entry.step, today) : ({ icon: 'checkmark', what: t('concerns.timeline.repeat') } as const);
+    const words =
+      entry.kind === 'step'
+        ? stepLine(entry.step, today)
+        : ({ icon: 'checkmark', what: t('concerns.timeline.repeat') } as const);
     return { ...words, ink: 'primary', withdrawing: { what: 'step', ids: entry.ids } };
   }
   const { sighting, change, count } = entry;
@@ -72,7 +88,8 @@ function lineOf(entry: TimelineEntry, concern: Concern, today: LocalDate): Line 
     source: t(`concerns.timeline.sources.${source}`, { count }),
     what: [words, size && sizeInSentence(size), fluidInWords(fluid).toLowerCase()].filter(Boolean).join(', '),
     ...(source === 'check' && { checkId: recordId }),
-    ...(recordId && (source === 'noticed' || source === 'follow_up') && { withdrawing: { what: 'sighting', ids: [recordId] } }),
+    ...(recordId &&
+      (source === 'noticed' || source === 'follow_up') && { withdrawing: { what: 'sighting', ids: [recordId] } }),
   };
 }
 
@@ -111,7 +128,11 @@ function Entry({ when, line, onWithdraw }: EntryProps): ReactElement {
     <View style={styles.entry}>
       {content}
       {withdrawing && (
-        <Touchable label={t('concerns.withdraw.action', { entry: `${what}, ${when}` })} onPress={() => onWithdraw(withdrawing)} style={styles.withdraw}>
+        <Touchable
+          label={t('concerns.withdraw.action', { entry: `${what}, ${when}` })}
+          onPress={() => onWithdraw(withdrawing)}
+          style={styles.withdraw}
+        >
           <Icon name="trash-outline" size={20} color="muted" />
         </Touchable>
       )}
@@ -136,9 +157,16 @@ export function Timeline({ concern }: { concern: Concern }): ReactElement {
       <ErrorNotice error={withdrawal.error} />
       <Card gap="md" testID="timeline">
         {entries.slice(0, shown).map((entry, index) => (
-          <Entry key={entries.length - index} when={whenOf(entry)} line={lineOf(entry, concern, today)} onWithdraw={withdrawal.mutate} />
+          <Entry
+            key={entries.length - index}
+            when={whenOf(entry)}
+            line={lineOf(entry, concern, today)}
+            onWithdraw={withdrawal.mutate}
+          />
         ))}
-        {entries.length > shown && <Button variant="plain" label={t('concerns.timeline.earlier')} onPress={() => setShown(shown + PAGE)} />}
+        {entries.length > shown && (
+          <Button variant="plain" label={t('concerns.timeline.earlier')} onPress={() => setShown(shown + PAGE)} />
+        )}
       </Card>
     </Section>
   );

@@ -35,7 +35,8 @@ export function adviceFor(concerns: readonly ConcernName[]): { title: string; te
 
 /** The same for concerns that call for action, some of which a clinician may know of. */
 export function callToAct(concerns: readonly Concern[]): { title: string; text: string } {
-  const isKnown = ({ level, steps }: Concern): boolean => level === 'book' && steps.some(({ step }) => step !== 'declined');
+  const isKnown = ({ level, steps }: Concern): boolean =>
+    level === 'book' && steps.some(({ step }) => step !== 'declined');
   return { ...adviceFor(concerns), ...(concerns.every(isKnown) && { title: t('concerns.banner.again') }) };
 }
 
@@ -83,10 +84,14 @@ function newsOf(concern: Concern, today: LocalDate): string {
 
   if (step.nextDate && !isDifferent) {
     if (step.nextDate >= today) return t('concerns.news.booked', { change: words, date: day(step.nextDate) });
-    if (step.nextDate < sighting.date && !sighting.wasGone) return t('concerns.news.pastAppointment', { date: day(step.nextDate) });
+    if (step.nextDate < sighting.date && !sighting.wasGone)
+      return t('concerns.news.pastAppointment', { date: day(step.nextDate) });
   }
   const since = step.step === 'seen' ? 'examined' : (step.step ?? 'contacted');
-  const news = t(`concerns.since.${since}.${change === 'larger' ? 'than' : 'after'}`, { change: words, date: day(step.date) });
+  const news = t(`concerns.since.${since}.${change === 'larger' ? 'than' : 'after'}`, {
+    change: words,
+    date: day(step.date),
+  });
   return isDifferent && sighting.size ? `${news}: ${growthInWords(sighting, concern)}` : news;
 }
 

@@ -8,7 +8,8 @@ import { useMember } from '@/store/member';
 
 import { ConcernAdvice } from './ConcernAdvice';
 
-const concernsIn = ({ history, documents }: Snapshot): Concern[] => concernsWithDraft(history, documents.draft, today());
+const concernsIn = ({ history, documents }: Snapshot): Concern[] =>
+  concernsWithDraft(history, documents.draft, today());
 
 export function adviceLostBy(edit: Edit): Concern[] {
   const before = useMember.getState();

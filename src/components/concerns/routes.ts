@@ -6,5 +6,8 @@ export const openConcern = (id: string): void => router.push({ pathname: '/conce
 
 /** Opens the form with those concerns, and that step, already chosen. */
 export function openCareStep(concerns: readonly { id: string }[], step?: CareStep): void {
-  router.push({ pathname: '/care-step', params: { about: concerns.map(({ id }) => id).join(), ...(step && { step }) } });
+  router.push({
+    pathname: '/care-step',
+    params: { about: concerns.map(({ id }) => id).join(), ...(step && { step }) },
+  });
 }

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { t } from '@/i18n';
+import type { EducationTopic } from '@/rules';
 
 import { useRankedArticles } from './useRankedArticles';
 
-/** The article that heads her list, which is where the card leads. */
-export function SuggestedArticle(): ReactElement | null {
-  const [first] = useRankedArticles().ranked ?? [];
+/** The article that heads her list, or the first on a topic. The card leads to it. */
+export function SuggestedArticle({ topic }: { topic?: EducationTopic }): ReactElement | null {
+  const first = useRankedArticles().ranked?.find(({ article }) => !topic || article.topics.includes(topic));
   if (!first) return null;
 
   return (
@@ -17,8 +18,8 @@ export function SuggestedArticle(): ReactElement | null {
       <ListRow
         icon="reader-outline"
         title={first.article.title}
-        detail={t(`education.reasons.${first.topic ?? 'everyone'}`)}
-        onPress={() => router.push('/education')}
+        detail={t(`education.reasons.${topic ?? first.topic ?? 'everyone'}`)}
+        onPress={() => router.push({ pathname: '/education', params: topic && { topic } })}
       />
     </Card>
   );

@@ -1,7 +1,15 @@
 export const concerns = {
   following: 'Following',
-  past: { title: 'No longer followed', count_one: '1 change', count_other: '{{count}} changes', none: 'A change comes here once a clinician has seen it and it has gone, or you have decided not to go.' },
-  missing: { text: 'This is no longer in your records. What it came from was corrected or withdrawn.', action: 'Go to Home' },
+  past: {
+    title: 'No longer followed',
+    count_one: '1 change',
+    count_other: '{{count}} changes',
+    none: 'A change comes here once a clinician has seen it and it has gone, or you have decided not to go.',
+  },
+  missing: {
+    text: 'This is no longer in your records. What it came from was corrected or withdrawn.',
+    action: 'Go to Home',
+  },
   banner: {
     again: 'Contact your clinician again',
     contacted: 'I have contacted a clinician',
@@ -21,8 +29,14 @@ export const concerns = {
     worse: 'Worse or different',
   },
   since: {
-    examined: { than: '{{change}} than when it was examined on {{date}}', after: '{{change}} since it was examined on {{date}}' },
-    contacted: { than: '{{change}} than when you made contact on {{date}}', after: '{{change}} since you made contact on {{date}}' },
+    examined: {
+      than: '{{change}} than when it was examined on {{date}}',
+      after: '{{change}} since it was examined on {{date}}',
+    },
+    contacted: {
+      than: '{{change}} than when you made contact on {{date}}',
+      after: '{{change}} since you made contact on {{date}}',
+    },
     declined: { than: '{{change}} than when you decided not to go', after: '{{change}} since you decided not to go' },
   },
   news: {
@@ -126,13 +140,21 @@ export const concerns = {
         future: 'That date is in the future. Enter the day that it happened.',
         early: 'That is before you noticed it. Enter {{date}} or later.',
       },
-      nextDate: { early: 'That is before the date above.', distant: 'That is more than five years away. Check the year.' },
+      nextDate: {
+        early: 'That is before the date above.',
+        distant: 'That is more than five years away. Check the year.',
+      },
       note: { long: 'A note holds at most {{most}} characters. Shorten it to save.' },
     },
-    decline: { title: 'Decide not to go?', message: 'The warning leaves Home until you report this again. The advice stays the same.', confirm: 'I have decided not to go' },
+    decline: {
+      title: 'Decide not to go?',
+      message: 'The warning leaves Home until you report this again. The advice stays the same.',
+      confirm: 'I have decided not to go',
+    },
     earlier: {
       title: 'Was this same lump examined then?',
-      message: 'You recorded it after {{date}}. If it is new or different since then, it needs an appointment, even after a recent mammogram.',
+      message:
+        'You recorded it after {{date}}. If it is new or different since then, it needs an appointment, even after a recent mammogram.',
       confirm: 'Yes, the same lump',
     },
   },
@@ -140,10 +162,23 @@ export const concerns = {
     action: 'Withdraw: {{entry}}',
     confirm: 'Withdraw it',
     done: 'Withdrawn',
-    check: { title: 'Withdraw this check?', message: 'It leaves your history, trends and summary for good. Your points stay.' },
-    baseline: { title: 'Withdraw your baseline?', message: 'It leaves your history, trends and summary for good, and another check becomes your baseline. Your points stay.' },
-    sighting: { title: 'Withdraw this entry?', message: 'All that you recorded in it leaves your history and summary for good.' },
-    step: { title: 'Withdraw this step?', message: 'It goes for good, from everything that it was about. A warning that it had ended comes back.' },
+    check: {
+      title: 'Withdraw this check?',
+      message: 'It leaves your history, trends and summary for good. Your points stay.',
+    },
+    baseline: {
+      title: 'Withdraw your baseline?',
+      message:
+        'It leaves your history, trends and summary for good, and another check becomes your baseline. Your points stay.',
+    },
+    sighting: {
+      title: 'Withdraw this entry?',
+      message: 'All that you recorded in it leaves your history and summary for good.',
+    },
+    step: {
+      title: 'Withdraw this step?',
+      message: 'It goes for good, from everything that it was about. A warning that it had ended comes back.',
+    },
   },
   lostAdvice: {
     title: 'This removes a warning',

@@ -21,10 +21,12 @@ export const education = {
     prior_condition: 'Because of your earlier diagnosis',
     screening_age: 'Because of your age',
     breast_pain: 'Because you recorded pain, tenderness or heat',
-    lump: 'Because you recorded a lump or marked a spot',
+    lump: 'Because you recorded a lump',
     discharge: 'Because you recorded discharge',
     skin_change: 'Because you recorded a skin change',
     heavy_flow: 'Because you logged a heavy or long period',
     missed_periods: 'Because you have logged no period for some time',
+    breast_clinic: 'In case you are referred to one',
+    waiting_for_result: 'Because you are waiting for tests or a result',
   } satisfies Record<EducationTopic, string>,
 } as const;

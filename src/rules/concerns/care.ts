@@ -48,8 +48,15 @@ export function careNotices(history: HealthHistory, today: LocalDate): CareNotic
 }
 
 /** Her saying, between checks, that a lump or sign is larger or different. A lump keeps its place. */
-export function sightingOfChange({ kind, side, mark }: Concern, id: string, now: Instant, today: LocalDate): Sighting | null {
+export function sightingOfChange(
+  { kind, side, mark }: Concern,
+  id: string,
+  now: Instant,
+  today: LocalDate,
+): Sighting | null {
   if (!side || !isSign(kind)) return null;
-  const lesions = mark ? [{ id, side, x: mark.x, y: mark.y, sizeMm: null, continues: mark.id, outcome: 'changed' as const }] : [];
+  const lesions = mark
+    ? [{ id, side, x: mark.x, y: mark.y, sizeMm: null, continues: mark.id, outcome: 'changed' as const }]
+    : [];
   return { id, localDate: today, createdAt: now, side, signs: [kind], lesions };
 }

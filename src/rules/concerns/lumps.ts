@@ -16,7 +16,10 @@ const unmarkedId = (keyId: string, side: Side, nth: number): string => `${keyId}
 /** How many lumps she reported on a side beyond those that she marked. */
 function unmarkedCount(answers: Answers, marks: Lesion[]): number {
   const toMark = Math.max((answers.lesionsReported ?? 0) - marks.length, 0) + Number(answers.furtherLump ?? false);
-  return toMark || Number(answers.newLump ? marks.every((mark) => mark.continues) : marks.length === 0 && mentionsLump(answers));
+  return (
+    toMark ||
+    Number(answers.newLump ? marks.every((mark) => mark.continues) : marks.length === 0 && mentionsLump(answers))
+  );
 }
 
 const mentionsLump = (answers: Answers): boolean =>

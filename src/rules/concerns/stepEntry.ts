@@ -58,7 +58,9 @@ export function takesNextDate({ step, result }: Pick<StepEntry, 'step' | 'result
 function dateFault({ date, step }: StepEntry, concerns: Concern[], today: LocalDate): StepFaults['date'] {
   if (!isLocalDate(date)) return 'required';
   if (date > today) return 'future';
-  return noticedAfter(date, concerns, today).some(({ kind }) => kind !== 'lump' || step !== 'seen') ? 'early' : undefined;
+  return noticedAfter(date, concerns, today).some(({ kind }) => kind !== 'lump' || step !== 'seen')
+    ? 'early'
+    : undefined;
 }
 
 function nextDateFault({ date, nextDate }: StepEntry, today: LocalDate): StepFaults['nextDate'] {
@@ -68,7 +70,11 @@ function nextDateFault({ date, nextDate }: StepEntry, today: LocalDate): StepFau
 }
 
 /** What she entered about those concerns, as the step to store or as what is wrong with it. */
-export function readStep(entry: StepEntry, concerns: Concern[], today: LocalDate): { fields?: StepFields; faults: StepFaults } {
+export function readStep(
+  entry: StepEntry,
+  concerns: Concern[],
+  today: LocalDate,
+): { fields?: StepFields; faults: StepFaults } {
   const { step, result, date, nextDate } = entry;
   const note = entry.note.trim();
   const found: StepFaults = {

@@ -12,14 +12,22 @@ export type TimelineEntry = { date: LocalDate } & (
 function sightingEntries({ sightings, gone }: Concern): TimelineEntry[] {
   const entries = sightings.flatMap((sighting): TimelineEntry[] => {
     const { date, wasGone } = sighting;
-    const entry = { kind: 'sighted', date, sighting, change: changeIn(sighting, sightings), since: date, count: 1 } as const;
+    const entry = {
+      kind: 'sighted',
+      date,
+      sighting,
+      change: changeIn(sighting, sightings),
+      since: date,
+      count: 1,
+    } as const;
     return wasGone ? [{ kind: 'gone', ...wasGone }, entry] : [entry];
   });
   return gone ? [...entries, { kind: 'gone', ...gone }] : entries;
 }
 
 function stepEntries({ steps, repeats, sightings }: Concern): (TimelineEntry & { step: ClinicianContact })[] {
-  const idsWith = (step: ClinicianContact): string[] => [step, ...repeats.filter((one) => isRepeatOf(one, step))].map(({ id }) => id);
+  const idsWith = (step: ClinicianContact): string[] =>
+    [step, ...repeats.filter((one) => isRepeatOf(one, step))].map(({ id }) => id);
   const lastCovered = ({ flagKeys, date }: ClinicianContact): LocalDate =>
     sightings.findLast(({ key }) => flagKeys.includes(key))?.date ?? date;
   return [
@@ -44,7 +52,10 @@ export function timelineOf(concern: Concern): TimelineEntry[] {
       entry.kind === 'sighted' &&
       later?.kind === 'sighted' &&
       needsAction(entry.sighting) === needsAction(later.sighting) &&
-      [entry, later].every(({ sighting: { source, size }, change }) => source === 'log' || (source === 'check' && change === 'same' && !size));
+      [entry, later].every(
+        ({ sighting: { source, size }, change }) =>
+          source === 'log' || (source === 'check' && change === 'same' && !size),
+      );
     if (joins) folded[folded.length - 1] = { ...later, since: entry.date, count: later.count + 1 };
     else folded.push(entry);
   }
