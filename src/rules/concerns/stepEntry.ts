@@ -1,7 +1,7 @@
 /** Turns what she enters about her care into a step. */
 import { addDaysTo, isLocalDate, YEAR_DAYS } from '../dates';
 import { LIMITS } from '../limits';
-import { fitsIn } from '../typedText';
+import { fitsIn } from '../typing';
 import type { LocalDate } from '../types';
 import type { StepFields } from './care';
 import { awaitsMore, changeIn } from './state';
