@@ -8,5 +8,5 @@ export * from './wire';
 export { LIMITS } from './limits';
 export { addDaysTo, addMonthsTo, dayNumber, daysBetween, isLocalDate, localDateOf, monthOf } from './dates';
 export { completedSections, DEFAULT_PROFILE, hasPeriods, missingProfileFields } from './profile';
-export { careTopics, educationTopics } from './education/education';
+export { educationTopics } from './education/education';
 export { asciiDigits, countCharacters, firstCharacters, fitsIn } from './typing';
