@@ -26,13 +26,14 @@ export function currentBaseline(history: CheckHistory): SelfCheck | null {
   return baselineAt(history);
 }
 
-/** The baseline in force when the check was completed, or now for a draft. Never the check itself. */
+/** The baseline in force when the check was completed, or now, whatever the clock says, if it is not saved yet. Never the check itself. */
 export function baselineFor(
-  check: { id: string; corrects?: string; completedAt?: Instant },
+  check: { id: string; corrects?: string },
   history: CheckHistory,
 ): SelfCheck | null {
-  const baseline = baselineAt(history, check.completedAt);
-  return baseline === checkById(history.checks, check.corrects ?? check.id) ? null : baseline;
+  const saved = checkById(history.checks, check.corrects ?? check.id);
+  const baseline = baselineAt(history, saved?.completedAt);
+  return baseline === saved ? null : baseline;
 }
 
 export function snapshotOf({ id, localDate, cycleDay, phase, findings }: SelfCheck): BaselineSnapshot {

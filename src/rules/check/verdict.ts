@@ -7,6 +7,7 @@ import { asRecorded, inForce } from '../inForce';
 import type { HealthHistory } from '../types';
 import { judge, judgementOf, type Judgement } from './judgement';
 import { checkById, idsToFollow } from './order';
+import { advisoryLevel, needsClinician } from './recommendation';
 import type { SelfCheck } from './types';
 
 export interface Verdict extends Judgement {
@@ -29,20 +30,27 @@ export function withVerdict(answers: Unjudged, recorded: HealthHistory): SelfChe
     ...judged,
     baseline: baseline && { ...baseline, cycleDay: cycle?.cycleDay ?? null, phase: cycle?.phase ?? null },
     isBaseline: baseline === null,
-    follows: corrected ? (corrected.follows ?? []) : idsToFollow(history.checks),
+    follows: corrected ? corrected.follows : idsToFollow(history.checks),
   };
   const withCheck = inForce({ ...history, checks: [...asRecorded(history.checks), check] });
   return { ...check, concerns: concernsOnItsDay(check, withCheck, !corrected) };
 }
 
-function standingFrom({ recommendation }: Judgement, concerns: ConcernThen[]): Standing {
+function standingFrom({ recommendation, reasons, advisories }: Judgement, concerns: ConcernThen[]): Standing {
   const pressing = concerns.filter(({ act }) => act);
-  if (pressing.some(({ kind }) => levelOf(kind) === 'urgent')) return 'urgent';
   const reported = concerns.filter(({ change }) => change);
-  const onlyQuietLumps = reported.length > 0 && reported.every(({ act }) => !act);
+  const levels = advisories.map(advisoryLevel);
+  if (levels.includes('urgent') || pressing.some(({ kind }) => levelOf(kind) === 'urgent')) return 'urgent';
+
+  const onlyQuietLumps =
+    reported.length > 0 &&
+    reported.every(({ act, kind }) => !act || kind !== 'lump') &&
+    reasons.filter(needsClinician).every(({ code }) => code === 'lesions');
   if (recommendation === 'see_clinician' && !onlyQuietLumps) return recommendation;
-  if (pressing.length > 0) return pressing.some(({ change }) => change) ? 'book' : 'still_open';
-  return recommendation === 'see_clinician' || concerns.length > 0 ? 'following' : 'calm';
+  if (levels.includes('book') || reported.some(({ act }) => act)) return 'book';
+  if (pressing.length > 0) return 'still_open';
+  if (recommendation === 'monitor' || !reasons.every(needsClinician)) return 'monitor';
+  return concerns.length > 0 ? 'following' : 'calm';
 }
 
 const rank = ({ act, kind, change }: ConcernThen): number[] => [
@@ -65,10 +73,5 @@ export function verdictOf(check: SelfCheck, history: HealthHistory): Verdict {
   const then = check.concerns ? history : historyAt(check, history);
   const judgement = judgementOf(check, then);
   const concerns = [...(check.concerns ?? concernsOnItsDay(check, then, false))].sort(newestNewsFirst);
-  const standing = standingFrom(judgement, concerns);
-  // A raised scale still has to be watched when a known lump, or nothing else, decides the rest.
-  const toWatch =
-    (standing === 'following' || standing === 'calm') &&
-    (judgement.recommendation === 'monitor' || judgement.reasons.some(({ code }) => code === 'above_baseline'));
-  return { ...judgement, concerns, standing: toWatch ? 'monitor' : standing };
+  return { ...judgement, concerns, standing: standingFrom(judgement, concerns) };
 }

@@ -120,8 +120,10 @@ export function concernFrom(
       ? addDaysTo(step.nextDate ?? step.date, step.nextDate ? 1 : ASK_AFTER_DAYS)
       : null;
   const [first = latest] = sightings;
-  // The day of a later check is left out, since its clock may have been behind.
-  const noticed = sightings.flatMap(({ mark }) => mark?.firstNoticed ?? []);
+  // A lump may have been examined before she recorded it. The days of later checks, whose clock may be behind, are left out.
+  const noticed = [
+...sightings.flatMap(({ mark }) => mark?.firstNoticed ?? []),
+...steps.filter((one) => trail.kind === 'lump' && one.step === 'seen').map(({ date }) => date)];
   return [
     {
       ...trail,
