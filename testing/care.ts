@@ -1,5 +1,15 @@
 /** Adds what she does between checks to a history. The server accepts each record as it is. */
-import { completeDraft, readConcerns, type ClinicianContact, type Concern, type HealthHistory, type LocalDate, type MarkOutcome, type Side, type Sign } from '../src/rules';
+import {
+  completeDraft,
+  readConcerns,
+  type ClinicianContact,
+  type Concern,
+  type HealthHistory,
+  type LocalDate,
+  type MarkOutcome,
+  type Side,
+  type Sign,
+} from '../src/rules';
 import { aDraft, aLesion, nextId, noonOf } from './builders';
 
 const afternoonOf = (date: LocalDate) => `${date}T15:00:00.000Z`;
@@ -11,7 +21,9 @@ export function withStep(
   fields: Partial<ClinicianContact> = {},
   isAbout = (concern: Concern): boolean => concern.state !== 'closed',
 ): HealthHistory {
-  const flagKeys = readConcerns(history, date).filter(isAbout).flatMap(({ keys }) => keys);
+  const flagKeys = readConcerns(history, date)
+    .filter(isAbout)
+    .flatMap(({ keys }) => keys);
   const step = { id: nextId(), date, createdAt: afternoonOf(date), flagKeys, ...fields };
   return { ...history, clinicianContacts: [...history.clinicianContacts, step] };
 }
@@ -28,7 +40,12 @@ export function withWithdrawn(history: HealthHistory, date: LocalDate, { id }: {
 }
 
 /** A check in which she finds one lump on the right, or says how that lump is. */
-export function withLump(history: HealthHistory, date: LocalDate, how: MarkOutcome | 'new', sizeMm: number | null = null): HealthHistory {
+export function withLump(
+  history: HealthHistory,
+  date: LocalDate,
+  how: MarkOutcome | 'new',
+  sizeMm: number | null = null,
+): HealthHistory {
   const draft = aDraft(date, how === 'new' ? { right: { newLump: true } } : { earlier: how }, history);
   const sized = { ...draft, lesions: draft.lesions.map((mark) => ({ ...mark, sizeMm })) };
   return { ...history, checks: [...history.checks, completeDraft(sized, history, noonOf(date), date)] };

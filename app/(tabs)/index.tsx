@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import { NoticedButton } from '@/components/check/NoticedButton';
 import { FollowUpQuestion } from '@/components/cycle/FollowUpQuestion';
+import { ConcernBanner } from '@/components/concerns/ConcernBanner';
+import { Following } from '@/components/concerns/Following';
 import { SuggestedArticle } from '@/components/education/SuggestedArticle';
-import { RedFlagBanner } from '@/components/findings/RedFlagBanner';
 import { DueCard } from '@/components/home/DueCard';
 import { HabitCards } from '@/components/home/HabitCards';
 import { HomeHeader } from '@/components/home/HomeHeader';
@@ -22,12 +23,13 @@ export default function HomeScreen(): ReactElement {
   return (
     <Screen>
       <HomeHeader />
-      <RedFlagBanner />
+      <ConcernBanner />
       <FollowUpQuestion />
       <DueCard />
       <NoticedButton />
       <SyncNotice />
       <RedemptionNotices />
+      <Following />
       <LatestCheck />
       <HabitCards />
       <BelowTheFold>

@@ -1,6 +1,7 @@
 /** The advice that her answers call for while she is still giving them. */
 import type { ReactElement, ReactNode } from 'react';
 
+import { ConcernAdvice } from '@/components/concerns/ConcernAdvice';
 import { ask } from '@/components/ui/ask';
 import { Notice } from '@/components/ui/Notice';
 import { t } from '@/i18n';
@@ -18,11 +19,6 @@ import { editDraft, useDraft, useDraftPart } from '@/store/draft';
 import { useHistory, useMember } from '@/store/member';
 
 type DraftEdit = (draft: Draft) => Draft;
-
-function ConcernAdvice({ concerns }: { concerns: Concern[] }): ReactElement {
-  const level = concerns[0]?.level ?? 'book';
-  return <Notice alert tone="danger" testID="flag-advice" title={t(`findings.advice.${level}.title`)} />;
-}
 
 interface Beside {
   side: Side;

@@ -176,6 +176,8 @@ export function CareStepForm({ about, step }: { about: string[]; step: CareStep 
           label={t(values.step === 'seen' ? 'concerns.step.nextVisit' : 'concerns.step.appointment')}
           hint={t('concerns.step.reminder')}
           value={values.nextDate}
+          earliest={values.date ?? today}
+          optional
           error={faults.nextDate && t(`concerns.step.faults.nextDate.${faults.nextDate}`)}
           onChange={(nextDate) => set({ nextDate })}
         />

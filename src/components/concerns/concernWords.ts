@@ -25,11 +25,10 @@ export function dayInWords(date: LocalDate, near: LocalDate, style: 'dayMonth' |
 /** The firmest advice that these concerns call for. */
 export function adviceFor(concerns: readonly ConcernName[]): { title: string; text: string } {
   const urgent = concerns.filter(({ kind }) => levelOf(kind) === 'urgent');
-  const kinds = [...new Set(urgent.map(({ kind }) => (kind === 'bleeding_in_pregnancy' ? kind : 'urgent')))];
-  const [first = 'book' as const, ...others] = kinds;
+  const kinds = [...new Set(urgent.map(({ kind }) => (kind === 'bleeding_in_pregnancy' ? kind : ('urgent' as const))))];
   return {
-    title: t(`findings.advice.${first}.title`),
-    text: [first, ...others].map((kind) => t(`findings.advice.${kind}.text`)).join(' '),
+    title: t(`findings.advice.${kinds[0] ?? 'book'}.title`),
+    text: kinds.map((kind) => t(`findings.advice.${kind}.text`)).join(' ') || t('findings.advice.book.text'),
   };
 }
 

@@ -4,6 +4,7 @@ import { bodyMap } from './bodyMap';
 import { calendar } from './calendar';
 import { check } from './check';
 import { common } from './common';
+import { concerns } from './concerns';
 import { cycle } from './cycle';
 import { education } from './education';
 import { errors } from './errors';
@@ -31,6 +32,7 @@ export const en = {
   calendar,
   check,
   common,
+  concerns,
   cycle,
   education,
   errors,

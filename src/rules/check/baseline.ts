@@ -27,10 +27,7 @@ export function currentBaseline(history: CheckHistory): SelfCheck | null {
 }
 
 /** The baseline in force when the check was completed, or now, whatever the clock says, if it is not saved yet. Never the check itself. */
-export function baselineFor(
-  check: { id: string; corrects?: string },
-  history: CheckHistory,
-): SelfCheck | null {
+export function baselineFor(check: { id: string; corrects?: string }, history: CheckHistory): SelfCheck | null {
   const saved = checkById(history.checks, check.corrects ?? check.id);
   const baseline = baselineAt(history, saved?.completedAt);
   return baseline === saved ? null : baseline;

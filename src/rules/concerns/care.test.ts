@@ -1,4 +1,18 @@
-import { adviceLost, answerQuestion, completeDraft, concernsWithDraft, countLumps, likelyDateOf, newDraft, pickSign, placeMark, readConcerns, readStep, repeatOfLastStep, timelineOf } from '..';
+import {
+  adviceLost,
+  answerQuestion,
+  completeDraft,
+  concernsWithDraft,
+  countLumps,
+  likelyDateOf,
+  newDraft,
+  pickSign,
+  placeMark,
+  readConcerns,
+  readStep,
+  repeatOfLastStep,
+  timelineOf,
+} from '..';
 import { aDraft, aHistory, aLesion, aLog, aProfile, noonOf, withCheck } from '../../../testing/builders';
 import { withLump, withNoticed, withStep } from '../../../testing/care';
 
@@ -9,7 +23,8 @@ const states = (history, draft) => read(history, draft).map(({ kind, state }) =>
 
 describe('a check under way', () => {
   const blank = newDraft('draft', noonOf(TODAY), TODAY);
-  const contactedDuring = (draft, history = aHistory()) => withStep(history, TODAY, { flagKeys: read(history, draft).flatMap(({ keys }) => keys) });
+  const contactedDuring = (draft, history = aHistory()) =>
+    withStep(history, TODAY, { flagKeys: read(history, draft).flatMap(({ keys }) => keys) });
 
   test('raises a concern with one answer, which goes when she takes the answer back', () => {
     const draft = pickSign(blank, 'right', 'fluid', true);
@@ -26,8 +41,16 @@ describe('a check under way', () => {
   test('stays covered when it is finished, and is not doubled by the finished check', () => {
     const past = withCheck(aHistory(), '2027-02-08', { left: { pain: 2 } });
     const draft = aDraft(TODAY, { right: { signs: ['lump', 'heat'] }, left: { pain: 3, swelling: 1 } }, past);
-    const finished = { ...contactedDuring(draft, past), checks: [...past.checks, completeDraft(draft, past, noonOf(TODAY), TODAY)] };
-    expect(states(finished, draft).sort()).toEqual(['heat waiting', 'lump waiting', 'pain waiting', 'swelling waiting']);
+    const finished = {
+      ...contactedDuring(draft, past),
+      checks: [...past.checks, completeDraft(draft, past, noonOf(TODAY), TODAY)],
+    };
+    expect(states(finished, draft).sort()).toEqual([
+      'heat waiting',
+      'lump waiting',
+      'pain waiting',
+      'swelling waiting',
+    ]);
   });
 
   test('keeps a lump covered when she marks it, but not a further one', () => {
@@ -62,7 +85,9 @@ describe('"My clinician knows"', () => {
     const repeated = withStep(history, TODAY, repeatOfLastStep(read(history)[0], TODAY));
     const [concern] = read(repeated);
     expect(concern).toMatchObject({ state: 'examined', steps: [{ date: '2027-02-03' }] });
-    expect(timelineOf(concern).find(({ kind }) => kind === 'step').ids).toEqual(repeated.clinicianContacts.map(({ id }) => id));
+    expect(timelineOf(concern).find(({ kind }) => kind === 'step').ids).toEqual(
+      repeated.clinicianContacts.map(({ id }) => id),
+    );
   });
 });
 
@@ -70,7 +95,11 @@ describe('entering a step', () => {
   const lump = withLump(aHistory(), '2027-02-08', 'new', 12);
   const rash = withNoticed(aHistory(), '2027-02-08', 'left', ['rash']);
   const enter = (history, entry, today = TODAY) =>
-    readStep({ step: 'contacted', result: null, date: today, nextDate: null, note: '', ...entry }, readConcerns(history, today), today);
+    readStep(
+      { step: 'contacted', result: null, date: today, nextDate: null, note: '', ...entry },
+      readConcerns(history, today),
+      today,
+    );
 
   test.each([
     [{ step: null }, { step: 'required' }],
@@ -84,8 +113,12 @@ describe('entering a step', () => {
   ])('%j is refused', (entry, faults) => expect(enter(rash, entry)).toEqual({ faults }));
 
   test('keeps only the fields that belong to the step', () => {
-    expect(enter(rash, { step: 'declined', result: 'tests', nextDate: '2027-04-01', date: '2027-02-08', note: ' ' }).fields).toEqual({
-      step: 'declined', date: '2027-02-08', flagKeys: read(rash)[0].keys,
+    expect(
+      enter(rash, { step: 'declined', result: 'tests', nextDate: '2027-04-01', date: '2027-02-08', note: ' ' }).fields,
+    ).toEqual({
+      step: 'declined',
+      date: '2027-02-08',
+      flagKeys: read(rash)[0].keys,
     });
   });
 
@@ -106,13 +139,17 @@ describe('entering a step', () => {
 
   test('suggests the day of her appointment for the visit, once it has come', () => {
     const booked = read(withStep(lump, '2027-02-09', { nextDate: '2027-03-16' }));
-    expect([TODAY, '2027-03-10'].map((today) => likelyDateOf('seen', booked, today))).toEqual(['2027-03-16', '2027-03-10']);
+    expect([TODAY, '2027-03-10'].map((today) => likelyDateOf('seen', booked, today))).toEqual([
+      '2027-03-16',
+      '2027-03-10',
+    ]);
   });
 });
 
 describe('the advice that an edit takes away', () => {
   const profile = aProfile({ periodStatus: 'menopause', periodStatusSince: '2025-01-01' });
-  const bleedingOn = (days, rest = {}) => aHistory({ profile, cycleLogs: days.map((day) => aLog(`2027-03-0${day}`, { flow: 'light' })), ...rest });
+  const bleedingOn = (days, rest = {}) =>
+    aHistory({ profile, cycleLogs: days.map((day) => aLog(`2027-03-0${day}`, { flow: 'light' })), ...rest });
   const datesLost = (before, after) => adviceLost(read(before), read(after)).map(({ firstNoticed }) => firstNoticed);
 
   test.each([
@@ -126,6 +163,8 @@ describe('the advice that an edit takes away', () => {
 
   test('joining an open bleed to one that an old contact covers', () => {
     const clinicianContacts = [{ id: 'c', date: '2027-03-02', flagKeys: ['log:bleeding_after_menopause:2027-03-01'] }];
-    expect(datesLost(bleedingOn([1, 7], { clinicianContacts }), bleedingOn([1, 4, 7], { clinicianContacts }))).toEqual(['2027-03-07']);
+    expect(datesLost(bleedingOn([1, 7], { clinicianContacts }), bleedingOn([1, 4, 7], { clinicianContacts }))).toEqual([
+      '2027-03-07',
+    ]);
   });
 });

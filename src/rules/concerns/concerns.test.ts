@@ -1,5 +1,17 @@
 import { careNotices, changeIn, earlierMarks, readConcerns, stillPresent, timelineOf, verdictOf } from '..';
-import { aCheck, aCompletedCheck, aHistory, aLesion, aLog, aProfile, logsFrom, nextId, noonOf, withCheck, yearsOfHistory } from '../../../testing/builders';
+import {
+  aCheck,
+  aCompletedCheck,
+  aHistory,
+  aLesion,
+  aLog,
+  aProfile,
+  logsFrom,
+  nextId,
+  noonOf,
+  withCheck,
+  yearsOfHistory,
+} from '../../../testing/builders';
 import { withLump, withNoticed, withStep, withWithdrawn } from '../../../testing/care';
 
 const TODAY = '2027-08-01';
@@ -30,7 +42,11 @@ describe('the story of one lump', () => {
   });
 
   test('seen with nothing needed, then unchanged for three months: examined', () => {
-    expect([states(quiet), standing(quiet), quiet.checks.at(-1).recommendation]).toEqual([['lump examined'], 'following', 'see_clinician']);
+    expect([states(quiet), standing(quiet), quiet.checks.at(-1).recommendation]).toEqual([
+      ['lump examined'],
+      'following',
+      'see_clinician',
+    ]);
   });
 
   test('then larger: act, with the quiet months as one entry of its history', () => {
@@ -79,7 +95,10 @@ describe('a lump that a step covers', () => {
   });
 
   test('does not cover a new lump beside it', () => {
-    expect(read(withLump(examined, '2027-04-08', 'new'))).toMatchObject([{ number: 2, state: 'act' }, { number: 1, state: 'examined' }]);
+    expect(read(withLump(examined, '2027-04-08', 'new'))).toMatchObject([
+      { number: 2, state: 'act' },
+      { number: 1, state: 'examined' },
+    ]);
   });
 });
 
@@ -92,7 +111,9 @@ describe('time', () => {
   });
 
   test('gives one reminder and one question for an appointment, however many concerns it is about', () => {
-    const both = withStep(withNoticed(marked, '2027-02-09', 'left', ['rash']), '2027-02-09', { nextDate: '2027-03-16' });
+    const both = withStep(withNoticed(marked, '2027-02-09', 'left', ['rash']), '2027-02-09', {
+      nextDate: '2027-03-16',
+    });
     const after = { kind: 'how_did_it_go', date: '2027-03-17' };
     expect(careNotices(both, '2027-02-09')).toEqual([{ kind: 'appointment', date: '2027-03-15' }, after]);
     expect(careNotices(both, '2027-03-16')).toEqual([after]);
@@ -103,7 +124,9 @@ describe('time', () => {
 describe('a lump', () => {
   test('noticed between checks is asked about, and continued, by the next', () => {
     const history = withLump(withNoticed(aHistory(), '2027-02-01', 'right', ['lump']), '2027-02-08', 'same');
-    expect(read(history)).toMatchObject([{ firstNoticed: '2027-02-01', sightings: [{ source: 'noticed' }, { source: 'check' }] }]);
+    expect(read(history)).toMatchObject([
+      { firstNoticed: '2027-02-01', sightings: [{ source: 'noticed' }, { source: 'check' }] },
+    ]);
   });
 
   test('keeps its number when an earlier one has gone or is withdrawn', () => {
@@ -137,7 +160,9 @@ describe('a sign', () => {
 
   test('is one concern for each side and kind, urgent first and then newest', () => {
     const hot = withNoticed(aHistory(), '2027-02-01', 'left', ['heat', 'rash']);
-    expect(read(withNoticed(withNoticed(hot, '2027-02-02', 'left', ['rash']), '2027-02-03', 'right', ['rash']))).toMatchObject([
+    expect(
+      read(withNoticed(withNoticed(hot, '2027-02-02', 'left', ['rash']), '2027-02-03', 'right', ['rash'])),
+    ).toMatchObject([
       { kind: 'heat', level: 'urgent' },
       { kind: 'rash', side: 'right', level: 'book' },
       { kind: 'rash', side: 'left', firstNoticed: '2027-02-01' },
@@ -147,7 +172,12 @@ describe('a sign', () => {
   test('is never quiet, closes once cleared and gone, and opens again when it comes back', () => {
     const gone = withCheck(cleared, '2027-03-08');
     const histories = [cleared, withCheck(cleared, '2027-03-08', fluid), gone, withCheck(gone, '2027-04-08', fluid)];
-    expect(histories.flatMap((history) => states(history))).toEqual(['fluid examined', 'fluid act', 'fluid closed', 'fluid act']);
+    expect(histories.flatMap((history) => states(history))).toEqual([
+      'fluid examined',
+      'fluid act',
+      'fluid closed',
+      'fluid act',
+    ]);
   });
 
   test('outlasts a routine check, a baseline reset and the years', () => {
@@ -157,7 +187,9 @@ describe('a sign', () => {
   });
 
   test('has not gone because a phone that never knew of it made a check', () => {
-    expect(states({ ...cleared, checks: [...cleared.checks, aCompletedCheck('2027-03-08')] })).toEqual(['fluid examined']);
+    expect(states({ ...cleared, checks: [...cleared.checks, aCompletedCheck('2027-03-08')] })).toEqual([
+      'fluid examined',
+    ]);
   });
 });
 
@@ -166,12 +198,18 @@ describe('a scale', () => {
   const watched = withCheck(withCheck(aHistory(), '2027-03-08'), '2027-04-08', sore);
   const answering = (answer) => ({
     ...watched,
-    followUps: [{ id: nextId(), date: '2027-04-22', createdAt: noonOf('2027-04-22'), checkId: watched.checks[1].id, answer }],
+    followUps: [
+      { id: nextId(), date: '2027-04-22', createdAt: noonOf('2027-04-22'), checkId: watched.checks[1].id, answer },
+    ],
   });
 
   test('is one concern however many rules its reading meets, and closes when cleared', () => {
-    const twice = withCheck(withCheck(aHistory(), '2027-03-08', { left: { pain: 3 } }), '2027-04-08', { left: { pain: 3 } });
-    expect(read(twice)).toMatchObject([{ kind: 'pain', side: 'left', latest: { why: ['repeated_pain', 'severe_symptom'] } }]);
+    const twice = withCheck(withCheck(aHistory(), '2027-03-08', { left: { pain: 3 } }), '2027-04-08', {
+      left: { pain: 3 },
+    });
+    expect(read(twice)).toMatchObject([
+      { kind: 'pain', side: 'left', latest: { why: ['repeated_pain', 'severe_symptom'] } },
+    ]);
     expect(states(withStep(twice, '2027-04-10', CLEARED))).toEqual(['pain closed']);
   });
 
@@ -191,7 +229,10 @@ describe('logged days', () => {
     expect(read({ ...run, cycleLogs: pain('2027-03-05', 13) })).toEqual([]);
     expect(read(run)).toMatchObject([{ kind: 'lasting_pain', side: null, state: 'act', firstNoticed: '2027-03-05' }]);
     const cycleLogs = [...run.cycleLogs, ...pain('2027-05-01', 14)];
-    expect(states({ ...withStep(run, '2027-03-19', CLEARED), cycleLogs })).toEqual(['lasting_pain act', 'lasting_pain closed']);
+    expect(states({ ...withStep(run, '2027-03-19', CLEARED), cycleLogs })).toEqual([
+      'lasting_pain act',
+      'lasting_pain closed',
+    ]);
   });
 
   test('raise the banner again when she logs a day that her step did not cover', () => {
@@ -201,13 +242,17 @@ describe('logged days', () => {
   test('are one concern for each bleed after menopause', () => {
     const profile = aProfile({ periodStatus: 'menopause', periodStatusSince: '2026-01-01' });
     const cycleLogs = ['04-01', '04-02', '05-01'].map((day) => aLog(`2027-${day}`, { flow: 'light', spotting: true }));
-    expect(read(aHistory({ profile, cycleLogs })).map(({ firstNoticed }) => firstNoticed)).toEqual(['2027-05-01', '2027-04-01']);
+    expect(read(aHistory({ profile, cycleLogs })).map(({ firstNoticed }) => firstNoticed)).toEqual([
+      '2027-05-01',
+      '2027-04-01',
+    ]);
   });
 });
 
 describe('once two phones have synced', () => {
   const shared = withCheck(aHistory(), '2027-03-08');
-  const apart = (answers, past = shared) => ['2027-04-08', '2027-05-08'].map((date) => aCompletedCheck(date, answers, past));
+  const apart = (answers, past = shared) =>
+    ['2027-04-08', '2027-05-08'].map((date) => aCompletedCheck(date, answers, past));
   const together = (checks, past = shared) => aHistory({ checks: [...past.checks, ...checks] });
 
   test('pain in consecutive checks, and monitor twice, are found although neither phone saw them', () => {
@@ -229,7 +274,11 @@ describe('once two phones have synced', () => {
   });
 
   test('"still there" on one outlives "gone" on the other, and a check that never saw the lump', () => {
-    const checks = [aCompletedCheck('2027-03-08', {}, marked), aCompletedCheck('2027-03-09', { earlier: 'gone' }, marked), aCompletedCheck('2027-03-10')];
+    const checks = [
+      aCompletedCheck('2027-03-08', {}, marked),
+      aCompletedCheck('2027-03-09', { earlier: 'gone' }, marked),
+      aCompletedCheck('2027-03-10'),
+    ];
     expect(earlierMarks(together(checks, marked))).toMatchObject([{ id: checks[0].lesions[0].id }]);
   });
 });

@@ -17,7 +17,11 @@ test.each([
   [{ swelling: 3 }, ['severe_symptom:right:swelling', 'one_sided_swelling:right'], 'swelling'],
 ])('%j waits once contacts have closed all of %j, and not before', (right, flags, kind) => {
   const check = aCheck('2027-02-08', { right });
-  const closing = (names) => aHistory({ checks: [first, check], clinicianContacts: names.map((name) => contact('2027-02-09', [`${check.id}:${name}`])) });
+  const closing = (names) =>
+    aHistory({
+      checks: [first, check],
+      clinicianContacts: names.map((name) => contact('2027-02-09', [`${check.id}:${name}`])),
+    });
   expect(states(closing(flags))).toEqual([`${kind} waiting`]);
   for (const open of flags) expect(states(closing(flags.filter((name) => name !== open)))).toEqual([`${kind} act`]);
 });
@@ -27,14 +31,20 @@ test.each([
   ['tenderness', 'monitor', 'monitor_twice'],
 ])('%s twice running keeps its flag and its contact', (symptom, recommendation, flag) => {
   const left = { [symptom]: 2 };
-  const checks = [first, aCheck('2027-02-08', { left, recommendation: 'monitor' }), aCheck('2027-03-08', { left, recommendation })];
+  const checks = [
+    first,
+    aCheck('2027-02-08', { left, recommendation: 'monitor' }),
+    aCheck('2027-03-08', { left, recommendation }),
+  ];
   const clinicianContacts = [contact('2027-03-09', [`${checks[2].id}:${flag}`])];
   expect(states(aHistory({ checks }))).toEqual([`${symptom} act`]);
   expect(states(aHistory({ checks, clinicianContacts }))).toEqual([`${symptom} waiting`]);
 });
 
 test('a record that says see_clinician for pain is a concern without the check before it', () => {
-  expect(states(aHistory({ checks: [aCheck('2027-03-08', { left: { pain: 2 }, recommendation: 'see_clinician' })] }))).toEqual(['pain act']);
+  expect(
+    states(aHistory({ checks: [aCheck('2027-03-08', { left: { pain: 2 }, recommendation: 'see_clinician' })] })),
+  ).toEqual(['pain act']);
 });
 
 test('a second lump, marked after a contact made during the check, is still open', () => {
@@ -51,18 +61,32 @@ test('a contact about a run of pain still covers all of that run', () => {
 
 describe('a carried mark', () => {
   const mark = aLesion('right', { sizeMm: 12 });
-  const found = aHistory({ checks: [aCheck('2027-02-08', { right: { newLump: true, lesionsReported: 1 }, lesions: [mark] })] });
-  const carried = aCheck('2027-03-08', { right: { lesionsReported: 1 }, lesions: [aLesion('right', { sizeMm: 12, continues: mark.id, outcome: 'same' })] });
+  const found = aHistory({
+    checks: [aCheck('2027-02-08', { right: { newLump: true, lesionsReported: 1 }, lesions: [mark] })],
+  });
+  const carried = aCheck('2027-03-08', {
+    right: { lesionsReported: 1 },
+    lesions: [aLesion('right', { sizeMm: 12, continues: mark.id, outcome: 'same' })],
+  });
 
   test('is the same lump, and its copied size is no new measurement', () => {
-    const history = { ...withStep(found, '2027-02-10', { step: 'seen', result: 'nothing_needed' }), checks: [carried, ...found.checks] };
-    expect(readConcerns(history, '2027-08-01')).toMatchObject([{ state: 'examined', size: { mm: 12, date: '2027-02-08' } }]);
+    const history = {
+      ...withStep(found, '2027-02-10', { step: 'seen', result: 'nothing_needed' }),
+      checks: [carried, ...found.checks],
+    };
+    expect(readConcerns(history, '2027-08-01')).toMatchObject([
+      { state: 'examined', size: { mm: 12, date: '2027-02-08' } },
+    ]);
     expect(history.checks.map((check) => verdictOf(check, history).standing)).toEqual(['following', 'see_clinician']);
   });
 
   test('that no contact named is open, unless it came within 28 days of one', () => {
     const flags = ['new_lump:right', 'lesions:right:1'].map((name) => `${found.checks[0].id}:${name}`);
-    const on = (localDate) => aHistory({ checks: [...found.checks, { ...carried, localDate }], clinicianContacts: [contact('2027-02-08', flags)] });
+    const on = (localDate) =>
+      aHistory({
+        checks: [...found.checks, { ...carried, localDate }],
+        clinicianContacts: [contact('2027-02-08', flags)],
+      });
     expect([...states(on('2027-03-08')), ...states(on('2027-03-09'))]).toEqual(['lump waiting', 'lump act']);
   });
 });

@@ -1,7 +1,19 @@
 /** Random lives on two phones that sync now and then, each of whose clocks is sometimes a year out. */
 import fc from 'fast-check';
 
-import { addDaysTo, checkById, completeDraft, currentBaseline, HEALTH_KINDS, inForce, nextDueDate, readConcerns, SIDES, SIGNS, verdictOf } from '..';
+import {
+  addDaysTo,
+  checkById,
+  completeDraft,
+  currentBaseline,
+  HEALTH_KINDS,
+  inForce,
+  nextDueDate,
+  readConcerns,
+  SIDES,
+  SIGNS,
+  verdictOf,
+} from '..';
 import { aDraft, aHistory, logsFrom, noonOf, withCheck } from '../../../testing/builders';
 import { withNoticed, withStep, withWithdrawn } from '../../../testing/care';
 
@@ -10,10 +22,20 @@ const SETTINGS = { seed: 20270106, numRuns: 200 };
 
 const mostly = (usual, other) => fc.oneof({ arbitrary: fc.constant(usual), weight: 3 }, other);
 const scale = mostly(0, fc.constantFrom(1, 2, 3));
-const side = fc.record({ signs: mostly([], fc.subarray([...SIGNS], { maxLength: 2 })), newLump: mostly(false, fc.constant(true)), pain: fc.constantFrom(0, 2), tenderness: scale, swelling: scale });
+const side = fc.record({
+  signs: mostly([], fc.subarray([...SIGNS], { maxLength: 2 })),
+  newLump: mostly(false, fc.constant(true)),
+  pain: fc.constantFrom(0, 2),
+  tenderness: scale,
+  swelling: scale,
+});
 const checking = fc.record({
   kind: fc.constant('check'),
-  answers: fc.record({ right: side, left: mostly({}, side), earlier: mostly('same', fc.constantFrom('changed', 'smaller', 'gone')) }),
+  answers: fc.record({
+    right: side,
+    left: mostly({}, side),
+    earlier: mostly('same', fc.constantFrom('changed', 'smaller', 'gone')),
+  }),
   sizeMm: fc.constantFrom(null, 10, 14, 15),
   skew: fc.constantFrom(0, 0, 0, 0, 0, 0, 365, -365),
 });
@@ -30,7 +52,11 @@ const action = fc.oneof(
   fc.record({ kind: fc.constant('withdraw'), nth: fc.nat(20) }),
   fc.constantFrom({ kind: 'logPain' }, { kind: 'reset' }),
 );
-const lives = fc.array(fc.record({ action, phone: fc.nat(1), days: fc.integer({ min: 1, max: 20 }) }), { minLength: 4, maxLength: 16, size: 'max' });
+const lives = fc.array(fc.record({ action, phone: fc.nat(1), days: fc.integer({ min: 1, max: 20 }) }), {
+  minLength: 4,
+  maxLength: 16,
+  size: 'max',
+});
 
 function merged(a, b) {
   const union = (kind, key) => [...new Map([...a[kind], ...b[kind]].map((record) => [record[key], record])).values()];
@@ -54,10 +80,14 @@ const ACTIONS = {
     const records = [...history.checks.slice(1), ...history.sightings, ...history.clinicianContacts];
     return records.length > 0 ? withWithdrawn(history, today, records[nth % records.length]) : history;
   },
-  logPain: (history, today) => merged(history, aHistory({ cycleLogs: logsFrom(addDaysTo(today, -30), 15, { symptoms: ['breast_pain'] }) })),
+  logPain: (history, today) =>
+    merged(history, aHistory({ cycleLogs: logsFrom(addDaysTo(today, -30), 15, { symptoms: ['breast_pain'] }) })),
   reset: (history, today) => ({
     ...history,
-    baselineResets: [...history.baselineResets, { id: today, checkId: history.checks.at(-1).id, createdAt: noonOf(today) }],
+    baselineResets: [
+      ...history.baselineResets,
+      { id: today, checkId: history.checks.at(-1).id, createdAt: noonOf(today) },
+    ],
   }),
 };
 
@@ -75,30 +105,49 @@ function live(life) {
   });
 }
 
-const holds = (property) => fc.assert(fc.property(lives, (life) => void property(live(life))), SETTINGS);
+const holds = (property) =>
+  fc.assert(
+    fc.property(lives, (life) => void property(live(life))),
+    SETTINGS,
+  );
 
 /** The lumps and signs that must give the banner, worked out from the stored records alone. */
 function loudSightings({ checks, sightings, clinicianContacts, withdrawals }) {
   const stands = ({ id }) => !withdrawals.some(({ recordId }) => recordId === id);
   const marks = [...checks, ...sightings].flatMap((record) => record.lesions.map((mark) => ({ ...mark, record })));
   const lumpOf = (mark) => (mark.continues ? lumpOf(marks.find(({ id }) => id === mark.continues)) : mark.id);
-  const naming = (part) => clinicianContacts.filter((step) => stands(step) && step.flagKeys.some((key) => key.includes(part)));
+  const naming = (part) =>
+    clinicianContacts.filter((step) => stands(step) && step.flagKeys.some((key) => key.includes(part)));
 
   const isLoud = (mark) => {
     if (naming(mark.id).length > 0) return false;
-    const covered = marks.filter((other) => stands(other.record) && lumpOf(other) === lumpOf(mark) && naming(other.id).length > 0);
-    const step = covered.flatMap(({ id }) => naming(id)).sort((a, b) => a.date.localeCompare(b.date)).at(-1);
+    const covered = marks.filter(
+      (other) => stands(other.record) && lumpOf(other) === lumpOf(mark) && naming(other.id).length > 0,
+    );
+    const step = covered
+      .flatMap(({ id }) => naming(id))
+      .sort((a, b) => a.date.localeCompare(b.date))
+      .at(-1);
     if (!step || step.step === 'declined' || !['same', 'smaller'].includes(mark.outcome)) return true;
     const sizes = covered.flatMap(({ sizeMm }) => sizeMm ?? []);
     if (sizes.length > 0 && mark.sizeMm >= Math.max(...sizes) + 5) return true;
-    return !['nothing_needed', 'treatment'].includes(step.result) && mark.record.localDate > (step.nextDate ?? addDaysTo(step.date, 28));
+    return (
+      !['nothing_needed', 'treatment'].includes(step.result) &&
+      mark.record.localDate > (step.nextDate ?? addDaysTo(step.date, 28))
+    );
   };
-  const signs = [...checks, ...sightings].filter(stands).flatMap((record) =>
-    (record.findings ?? [record]).flatMap((answers) => answers.signs.map((kind) => ({ kind, side: answers.side, id: record.id }))),
-  );
+  const signs = [...checks, ...sightings]
+    .filter(stands)
+    .flatMap((record) =>
+      (record.findings ?? [record]).flatMap((answers) =>
+        answers.signs.map((kind) => ({ kind, side: answers.side, id: record.id })),
+      ),
+    );
   return [
     ...marks.filter((mark) => stands(mark.record) && isLoud(mark)).map((mark) => ({ id: `lump-${lumpOf(mark)}` })),
-    ...signs.filter((one) => one.kind !== 'lump' && naming(`${one.id}:${one.kind}:${one.side}`).length === 0).map((one) => ({ kind: one.kind, side: one.side })),
+    ...signs
+      .filter((one) => one.kind !== 'lump' && naming(`${one.id}:${one.kind}:${one.side}`).length === 0)
+      .map((one) => ({ kind: one.kind, side: one.side })),
   ];
 }
 
@@ -108,7 +157,8 @@ test('a sighting that is neither covered nor quiet always gives the banner', () 
     for (const { history, today } of moments) {
       const concerns = readConcerns(history, today);
       const pressing = concerns.filter(({ state }) => state === 'act');
-      const isShown = (loud) => pressing.some((concern) => Object.keys(loud).every((field) => concern[field] === loud[field]));
+      const isShown = (loud) =>
+        pressing.some((concern) => Object.keys(loud).every((field) => concern[field] === loud[field]));
       expect(loudSightings(history).filter((loud) => !isShown(loud))).toEqual([]);
       const listed = inForce(history).clinicianContacts.flatMap(({ flagKeys }) => flagKeys);
       const atRest = concerns.filter(({ kind, state }) => kind !== 'lump' && state !== 'act');
@@ -129,9 +179,14 @@ test('time alone changes no state', () =>
 test('the order in which records arrive changes nothing', () =>
   holds((moments) => {
     const { history, today } = moments.at(-1);
-    const shuffle = (list) => fc.sample(fc.shuffledSubarray(list, { minLength: list.length }), { seed: moments.length, numRuns: 1 })[0];
+    const shuffle = (list) =>
+      fc.sample(fc.shuffledSubarray(list, { minLength: list.length }), { seed: moments.length, numRuns: 1 })[0];
     const shuffled = HEALTH_KINDS.map((kind) => [kind, shuffle(history[kind])]);
-    const reading = (one) => [readConcerns(one, today), nextDueDate(one, today), inForce(one).checks.map((check) => [check.id, verdictOf(check, one).standing])];
+    const reading = (one) => [
+      readConcerns(one, today),
+      nextDueDate(one, today),
+      inForce(one).checks.map((check) => [check.id, verdictOf(check, one).standing]),
+    ];
     expect(reading({ ...history, ...Object.fromEntries(shuffled) })).toEqual(reading(history));
   }));
 
@@ -160,7 +215,8 @@ describe('a check made with the clock a year ahead or behind', () => {
         const check = history.checks.at(-1);
         const previous = made.findLast((one) => inForce(before).checks.includes(one));
         const hurt = (one) => one?.findings[0].pain >= 2;
-        if (hurt(check) && hurt(previous)) expect(check.reasons).toContainEqual({ code: 'repeated_pain', side: 'right' });
+        if (hurt(check) && hurt(previous))
+          expect(check.reasons).toContainEqual({ code: 'repeated_pain', side: 'right' });
         expect(inForce(history).checks.at(-1)).toBe(check);
         made.push(check);
       }
@@ -171,7 +227,10 @@ describe('a check made with the clock a year ahead or behind', () => {
       const trueDates = new Map();
       for (const { kind, history, today } of moments) {
         if (kind === 'check') trueDates.set(history.checks.at(-1), today);
-        const latest = inForce(history).checks.map((check) => trueDates.get(check) ?? START).sort().at(-1);
+        const latest = inForce(history)
+          .checks.map((check) => trueDates.get(check) ?? START)
+          .sort()
+          .at(-1);
         expect(nextDueDate(history, today) <= nextDueDate(withCheck(aHistory(), latest), today)).toBe(true);
       }
     }));

@@ -122,8 +122,9 @@ export function concernFrom(
   const [first = latest] = sightings;
   // A lump may have been examined before she recorded it. The days of later checks, whose clock may be behind, are left out.
   const noticed = [
-...sightings.flatMap(({ mark }) => mark?.firstNoticed ?? []),
-...steps.filter((one) => trail.kind === 'lump' && one.step === 'seen').map(({ date }) => date)];
+    ...sightings.flatMap(({ mark }) => mark?.firstNoticed ?? []),
+    ...steps.filter((one) => trail.kind === 'lump' && one.step === 'seen').map(({ date }) => date),
+  ];
   return [
     {
       ...trail,
