@@ -4,30 +4,19 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { adviceSoFar } from '@/components/check/advice';
 import { SaveFailure } from '@/components/check/FlowBar';
-import { IntroStep } from '@/components/check/IntroStep';
-import { MapStep } from '@/components/check/MapStep';
-import { QuestionsStep } from '@/components/check/QuestionsStep';
-import { ReviewStep } from '@/components/check/ReviewStep';
 import { StaleDraft, useStaleSince } from '@/components/check/StaleDraft';
 import { StepBar } from '@/components/check/StepBar';
+import { StepContent } from '@/components/check/StepContent';
 import { StepProgress } from '@/components/check/StepProgress';
 import { useEndings, type LeavingWords } from '@/components/check/useEndings';
 import { useTopOfEach } from '@/components/check/useTopOfEach';
 import { confirmClosedFlags as confirmLostAdvice } from '@/components/findings/confirmClosedFlags';
-import { GuideStep } from '@/components/guide/GuideStep';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
 import { finishCheck } from '@/replica/edits';
-import { correctsNothing, sideOfStep, type CheckStep, type Draft } from '@/rules';
+import { correctsNothing, type CheckStep, type Draft } from '@/rules';
 import { discardDraft, editDraft, finishDraft, startDraft, useDraft } from '@/store/draft';
 import { useMember } from '@/store/member';
-
-function StepContent({ step, onEdit }: { step: CheckStep; onEdit: (step: CheckStep) => void }): ReactElement {
-  const side = sideOfStep(step);
-  if (!side) return step === 'intro' ? <IntroStep /> : <ReviewStep onEdit={onEdit} />;
-  if (step === `${side}-video`) return <GuideStep side={side} />;
-  return step === `${side}-map` ? <MapStep side={side} /> : <QuestionsStep side={side} />;
-}
 
 function leavingWords(): LeavingWords | null {
   const { draft } = useDraft.getState();
