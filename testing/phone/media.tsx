@@ -1,6 +1,7 @@
 import type { AVPlaybackStatusToSet, VideoProps } from 'expo-av';
 import { Component } from 'react';
 import { View } from 'react-native';
+import { CACHE } from './documents';
 import { askPermission, phone } from './state';
 
 /** Loads at once and obeys its controls. To play it on, fire `playbackStatusUpdate` or `error` at test id `video`. */
@@ -45,5 +46,11 @@ export const keepAwake = {
 export const imagePicker = {
   ...jest.requireActual('expo-image-picker/src/ImagePicker.types'),
   requestMediaLibraryPermissionsAsync: jest.fn(async () => askPermission('photos')),
-  launchImageLibraryAsync: jest.fn(async () => ({ canceled: !phone.photo, assets: phone.photo && [phone.photo] })),
+  launchImageLibraryAsync: jest.fn(async () => {
+    if (!phone.photo) return { canceled: true, assets: null };
+    const { bytes = '', ...facts } = phone.photo;
+    const uri = `${CACHE}/ImagePicker/picked`;
+    phone.files.set(uri, bytes);
+    return { canceled: false, assets: [{ ...facts, uri }] };
+  }),
 };

@@ -6,8 +6,8 @@ import { phone } from './state';
 
 let filesMade = 0;
 
-function cacheFile(folder: string, bytes: Buffer): string {
-  const uri = `${CACHE}/${folder}/${filesMade++}.jpg`;
+function cacheFile(bytes: Buffer): string {
+  const uri = `${CACHE}/ImageManipulator/${filesMade++}.jpg`;
   phone.files.set(uri, bytes);
   return uri;
 }
@@ -16,7 +16,7 @@ export const cachedFiles = (): string[] => [...phone.files.keys()];
 
 /** The picker answers with a copy of this in the cache. */
 export function offerPhoto(bytes: Buffer, facts: typeof phone.photo = {}): void {
-  phone.photo = { uri: cacheFile('ImagePicker', bytes), width: 900, height: 1200, mimeType: 'image/jpeg', ...facts };
+  phone.photo = { bytes, width: 900, height: 1200, mimeType: 'image/jpeg', ...facts };
 }
 
 function manipulate(source: string | { bytes: Buffer }) {
@@ -43,7 +43,7 @@ function manipulate(source: string | { bytes: Buffer }) {
         const background = Platform.OS === 'android' ? 'black' : 'white';
         const picture = format === 'jpeg' ? sharp(bytes).flatten({ background }) : sharp(bytes);
         const file = await picture.toFormat(format, { quality: compress * 100 }).toBuffer();
-        return { uri: cacheFile('ImageManipulator', file), base64: file.toString('base64') };
+        return { uri: cacheFile(file), base64: file.toString('base64') };
       }
       return { bytes, width, height, saveAsync, release() {} };
     },

@@ -19,7 +19,7 @@ const factorySettings = () => ({
   answer: 'granted' as Exclude<Permission, 'ask'>,
   permissions: { notifications: 'ask', photos: 'ask' } as Record<'notifications' | 'photos', Permission>,
   /** What she picks from her library; null cancels. */
-  photo: null as Partial<ImagePickerAsset> | null,
+  photo: null as (Partial<ImagePickerAsset> & { bytes?: Buffer }) | null,
   channels: [] as string[],
   scheduled: [] as Scheduled[],
   /** Notifications that had no time to wait for. */
