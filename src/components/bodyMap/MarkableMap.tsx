@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,21 +11,19 @@ import { TOUCH_TARGET } from '@/theme';
 
 import { MapFigure } from './BodyMap';
 import type { MapContent, NumberedMark } from './mapDrawing';
-import { shownAt, storedAt } from './mapViews';
-import { useFigureFit } from './useFigureFit';
-
-export type { MapPoint };
+import { frameOf, shownAt, storedAt } from './mapViews';
 
 /** A swipe across the figure scrolls the page and places nothing. */
 const TAP_SLOP = 10;
 /** Less than a scroll view needs, so that a drag which starts on a mark is never taken for a scroll. */
 const DRAG_AFTER = 7;
 const SLOWEST_TAP_MS = 2000;
+/** Of the screen's height, so that a small phone shows the whole map between its bars. */
+const TALLEST_SHARE = 0.42;
 
 interface MarkableMapProps extends MapContent {
   /** A tap on her body, even on top of a mark: only a drag moves one. */
   onTap: (point: MapPoint) => void;
-  onSelect?: (id: string) => void;
   onMove: (id: string, point: MapPoint) => void;
 }
 
@@ -37,7 +35,8 @@ function dropLateClick(event: GestureResponderEvent): void {
 /** The body map under her finger. It needs a GestureHandlerRootView around its scroll view. */
 export function MarkableMap({ onTap, onMove, marks, selectedId, ...map }: MarkableMapProps): ReactElement {
   const { side, state } = map;
-  const fit = useFigureFit(0.45);
+  const [, , frameWidth, frameHeight] = frameOf(side, 'mirror');
+  const maxWidth = (useWindowDimensions().height * TALLEST_SHARE * frameWidth) / frameHeight;
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [dragged, setDragged] = useState<NumberedMark | null>(null);
   const [missed, setMissed] = useState(false);
@@ -99,7 +98,7 @@ export function MarkableMap({ onTap, onMove, marks, selectedId, ...map }: Markab
         <View
           testID="body-map"
           collapsable={false}
-          style={fit}
+          style={[styles.map, { maxWidth }]}
           onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
           onStartShouldSetResponderCapture={noteTouch}
           onTouchEnd={dropLateClick}
@@ -120,6 +119,8 @@ export function MarkableMap({ onTap, onMove, marks, selectedId, ...map }: Markab
 }
 
 const styles = StyleSheet.create({
+  // Handles are placed from the left, which a right-to-left phone would otherwise swap.
+  map: { width: '100%', alignSelf: 'center', direction: 'ltr' },
   handle: {
     position: 'absolute',
     width: TOUCH_TARGET,

@@ -10,7 +10,7 @@ export type NumberedMark = Mark & { number?: number };
 
 /** Each name lies wholly inside the region that it names. */
 const LABELS = [
-  { name: 'armpit', x: 246, y: 340, turn: 0 },
+  { name: 'armpit', x: 266, y: 340, turn: 0 },
   { name: 'collarbone', x: 650, y: 222, turn: 0 },
   { name: 'breastbone', x: 886, y: 500, turn: -90 },
 ] as const;

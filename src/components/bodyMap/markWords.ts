@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 
 import { t } from '@/i18n';
-import { describeMark, type Lesion, type SideState } from '@/rules';
+import { describeMark, type Landmark, type Lesion, type SideState } from '@/rules';
 
 type Place = Pick<Lesion, 'side' | 'x' | 'y'>;
 
@@ -20,10 +20,18 @@ export function placeInWords(mark: Place, state: SideState = 'natural'): string 
 export const markInWords = (mark: Place, state?: SideState): string =>
   `${t(`bodyMap.side.${mark.side}`)}, ${placeInWords(mark, state).toLowerCase()}`;
 
-/** Such as "Right side, 10 o’clock, upper outer quadrant, midway out". Only the breast itself has a clock. */
+/** These run along the breast's edge, so an hour says where in them. */
+const BY_THE_CLOCK: Landmark[] = ['upper_chest', 'below_breast'];
+
+/** Such as "Right side, 10 o’clock, upper outer quadrant, midway out". Only the breast itself has quadrants. */
 export function markForClinician(mark: Place, state: SideState = 'natural'): string {
   const { side, hour, quadrant, distance, landmark } = describeMark(mark);
-  const bearing = landmark ? [] : [t('bodyMap.clinical.hour', { hour }), t(`bodyMap.clinical.${quadrant}`)];
-  const place = wordingFor(state, `bodyMap.clinical.${landmark ?? distance}`);
-  return [t(`bodyMap.side.${side}`), ...bearing, place].join(', ');
+  return [
+    t(`bodyMap.side.${side}`),
+    (!landmark || BY_THE_CLOCK.includes(landmark)) && t('bodyMap.clinical.hour', { hour }),
+    !landmark && t(`bodyMap.clinical.${quadrant}`),
+    wordingFor(state, `bodyMap.clinical.${landmark ?? distance}`),
+  ]
+    .filter(Boolean)
+    .join(', ');
 }

@@ -49,7 +49,7 @@ export function GuidePlayer({ player, steps, length, label, mirrored, stage }: G
     <Column>
       <Column onLayout={({ nativeEvent }) => setWordsHeight(nativeEvent.layout.height)}>
         <Column testID="guide-caption" gap="xs" aria-live={voiceOn ? 'off' : 'polite'}>
-          <AppText variant="secondary" bold color="primary" level={2}>
+          <AppText variant="subheading" color="primary" level={2}>
             {stepHeading(steps, playback.step)}
           </AppText>
           <AppText variant="subheading" style={styles.caption}>
