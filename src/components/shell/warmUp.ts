@@ -4,7 +4,9 @@ import { prepareGuide } from '@/components/guide/prepareGuide';
 /** In the order in which she is likely to need them. */
 const CHORES = [
   () => require('react-native-gesture-handler'),
-  () => require('@/components/check/StepContent'),
+  () => require('@/components/guide/GuideStep'),
+  () => require('@/components/check/QuestionsStep'),
+  () => require('@/components/check/MapStep'),
   () => require('@shopify/flash-list'),
   () => require('@/components/history/Trends'),
   () => require('@/components/report/ReportView'),
