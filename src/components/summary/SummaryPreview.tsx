@@ -1,32 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BodyMap } from '@/components/bodyMap/BodyMap';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { space, useColors } from '@/theme';
 
-import type { Summary, Table } from './content';
-import { filledSections, rowsInWords } from './summaryText';
+import type { Summary } from './content';
+import { sectionsInWords } from './summaryText';
 
-function TableRows({ table }: { table: Table }): ReactElement {
-  return (
-    <Column>
-      {rowsInWords(table).map(({ name, cells }, index) => (
-        <Row key={index} accessible wrap gap="xs" style={styles.row}>
-          <AppText variant="secondary" color="muted" style={styles.name}>
-            {name}
-          </AppText>
-          <AppText variant="secondary" style={styles.cells}>
-            {cells.join('\n')}
-          </AppText>
-        </Row>
-      ))}
-    </Column>
-  );
-}
-
-/** Every word that she would hand over. */
+/** Everything that she would hand over, fit to be shown on the phone itself. */
 export function SummaryPreview({ summary }: { summary: Summary }): ReactElement {
   const ruled = [styles.ruled, { borderColor: useColors().border }];
   return (
@@ -37,21 +21,23 @@ export function SummaryPreview({ summary }: { summary: Summary }): ReactElement 
         </AppText>
         <AppText variant="secondary">{summary.dates}</AppText>
       </Column>
-      {filledSections(summary).map((section) => (
-        <Column key={section.title} style={ruled}>
+      {sectionsInWords(summary).map(({ title, lines, caption }, position) => (
+        <Column key={title} style={ruled}>
           <AppText bold color="primary" level={3}>
-            {section.title}
+            {title}
           </AppText>
-          {section.table && <TableRows table={section.table} />}
-          {section.lines?.map(({ text, aside, strong }, index) => (
-            <AppText key={index} variant="secondary" bold={strong}>
-              {text}
-              {aside ? <AppText variant="secondary">{` (${aside})`}</AppText> : null}
-            </AppText>
+          {lines.map(({ text, details, strong }, index) => (
+            <Column key={index} gap="xs">
+              <AppText variant="secondary" bold={strong ?? Boolean(details)}>
+                {text}
+              </AppText>
+              {details && <AppText variant="secondary">{details.join('\n')}</AppText>}
+            </Column>
           ))}
-          {section.caption ? (
+          {position === 0 && summary.maps.map((map) => <BodyMap key={map.side} {...map} view="clinician" />)}
+          {caption ? (
             <AppText variant="caption" color="muted">
-              {section.caption}
+              {caption}
             </AppText>
           ) : null}
         </Column>
@@ -63,9 +49,4 @@ export function SummaryPreview({ summary }: { summary: Summary }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({
-  ruled: { paddingTop: space.md, borderTopWidth: 1 },
-  row: { alignItems: 'flex-start' },
-  name: { minWidth: 96 },
-  cells: { flexGrow: 1, flexBasis: 210 },
-});
+const styles = StyleSheet.create({ ruled: { paddingTop: space.md, borderTopWidth: 1 } });

@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -11,7 +12,8 @@ import { t } from '@/i18n';
 import { copyText } from '@/platform/clipboard';
 import { pdfSharing, printPage } from '@/platform/printing';
 import { removeTemporaryFiles } from '@/platform/temporaryFiles';
-import type { Report } from '@/rules';
+import { readHandover } from '@/rules/concerns/handover';
+import { useConcerns } from '@/store/concerns';
 import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
 
@@ -20,10 +22,13 @@ import { summaryHtml } from './summaryHtml';
 import { SummaryPreview } from './SummaryPreview';
 import { summaryText } from './summaryText';
 
-export function SummaryView({ report }: { report: Report }): ReactElement {
+export function SummaryView(): ReactElement {
   const history = useHistory();
   const today = useToday();
-  const summary = useMemo(() => buildSummary(report, history, today), [report, history, today]);
+  const concerns = useConcerns();
+  const [allNotes, setAllNotes] = useState(false);
+  const handover = readHandover(history, concerns, today, allNotes);
+  const summary = buildSummary(handover, history, today);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<'pdfFailed' | 'copyFailed' | null>(null);
   // Not sooner: Android's share sheet can return while the other app is still reading the file.
@@ -78,6 +83,13 @@ export function SummaryView({ report }: { report: Report }): ReactElement {
           <Button variant="outlined" icon="copy-outline" label={t('summary.copy')} onPress={copy} />
         </View>
       </Row>
+      {handover.otherNotes > 0 && (
+        <Chip
+          label={t('summary.otherNotes', { count: handover.otherNotes })}
+          selected={allNotes}
+          onPress={() => setAllNotes(!allNotes)}
+        />
+      )}
       <SummaryPreview summary={summary} />
     </Screen>
   );

@@ -1,43 +1,75 @@
 import { t } from '@/i18n';
-import { formatDate } from '@/i18n/dates';
-import { findingOf, SIDES, standingOf, type HealthHistory, type LocalDate, type Report } from '@/rules';
+import { SIDES, type HealthHistory, type LocalDate, type Profile } from '@/rules';
+import type { Handover } from '@/rules/concerns/handover';
+import { ageReachedIn } from '@/rules/profile';
 
-import { answersSection, findingsSection, marksSection, notesSection, openFlagsSection } from './checkSections';
-import type { Summary } from './content';
-import { cycleSection, historySection, questionsSection, recentSection } from './contextSections';
+import { checksSection, notesSection } from './checkSections';
+import { earlierSection, mapsOf, reasonsSection } from './concernSections';
+import { dated, given, labelled, linesOf, quoted, type Line, type Summary, type SummarySection } from './content';
+import { cycleSection, logsSection } from './cycleSections';
 
-const EARLIER_CHECKS_SHOWN = 4;
+function historySection(profile: Profile, today: LocalDate): SummarySection {
+  const { birthYear, hormones, lastMammogram } = profile;
+  const fact = (label: string, value: string | null | undefined): string =>
+    labelled(label, value || t('summary.history.notGiven'));
+  const answer = (field: 'familyHistory' | 'priorBreastCondition', details?: string): Line => ({
+    text: fact(
+      t(`summary.history.${field}`),
+      given([profile[field] !== null && t(profile[field] ? 'common.yes' : 'common.no'), quoted(details)]).join(', '),
+    ),
+    strong: profile[field] === true,
+  });
+  const born = birthYear ? t('summary.history.born', { year: birthYear, age: ageReachedIn(today, birthYear) }) : null;
+  return {
+    title: t('summary.history.title'),
+    lines: [
+      { text: fact(t('profile.fields.birthYear'), born) },
+      answer('familyHistory', profile.familyDetails),
+      answer('priorBreastCondition', profile.priorConditionDetails),
+      ...linesOf([
+        ...SIDES.map((side) => {
+          const state = profile[`${side}SideState`];
+          return state !== 'natural' && labelled(t(`bodyMap.side.${side}`), t(`summary.history.states.${state}`));
+        }),
+        fact(t('profile.fields.hormones'), hormones && t(`profile.hormones.${hormones}`)),
+        fact(t('profile.fields.lastMammogram'), lastMammogram && dated(lastMammogram)),
+      ]),
+    ],
+    caption: t('summary.history.notRecorded'),
+  };
+}
 
-/** Holds no points, username or e-mail address. */
-export function buildSummary(report: Report, history: HealthHistory, today: LocalDate): Summary {
-  const { check, goneLesions } = report;
-  const { checks, profile } = history;
-  const position = checks.findIndex(({ id }) => id === check.id);
-  const earlier = checks.slice(Math.max(0, position - EARLIER_CHECKS_SHOWN), position).reverse();
-  const later = checks.length - 1 - position;
-  const dates = t('summary.dates', { checked: formatDate(check.localDate), made: formatDate(today) });
+/** In order of importance. */
+function questionsSection({ reasons, bleeding }: Handover, profile: Profile): SummarySection {
+  return {
+    title: t('summary.questions.title'),
+    lines: linesOf([
+      reasons.length > 0 && t('summary.questions.cause'),
+      bleeding.length > 0 && t('summary.questions.bleeding'),
+      t('summary.questions.sooner'),
+      t(profile.familyHistory ? 'summary.questions.family' : 'summary.questions.screening'),
+    ]),
+  };
+}
 
+/** Holds no points, username or e-mail address, and none of the app's advice. */
+export function buildSummary(handover: Handover, history: HealthHistory, today: LocalDate): Summary {
+  const { profile } = history;
   return {
     heading: t('summary.heading'),
-    fileName: t('summary.fileName', { date: check.localDate }),
-    dates: later > 0 ? `${dates} ${t('summary.laterChecks', { count: later })}` : dates,
+    fileName: t('summary.fileName', { date: today }),
+    dates: t('summary.dates', { date: dated(today) }),
     sections: {
-      findings: findingsSection(report, standingOf(check, history, report.openFlags)),
-      marks: marksSection(report, history),
-      openFlags: openFlagsSection(report),
-      answers: answersSection(report),
-      notes: notesSection(report, history),
-      cycle: cycleSection(report),
-      history: historySection(check, profile),
-      recent: recentSection(earlier, history),
-      questions: questionsSection(report, profile),
+      reasons: reasonsSection(handover.reasons, profile),
+      earlier: earlierSection(handover.earlier, profile),
+      cycle: cycleSection(history, today),
+      logs: logsSection(handover),
+      checks: checksSection(handover, history, today),
+      notes: notesSection(handover.checks, handover.notes),
+      history: historySection(profile, today),
+      questions: questionsSection(handover, profile),
     },
-    maps: SIDES.map((side) => ({
-      side,
-      state: findingOf(check, side).state ?? 'natural',
-      marks: check.lesions.filter((lesion) => lesion.side === side),
-      gone: goneLesions.filter((lesion) => lesion.side === side),
-    })),
+    maps: mapsOf(handover.reasons, profile),
     disclaimer: t('summary.disclaimer'),
   };
 }

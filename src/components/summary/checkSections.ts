@@ -1,111 +1,78 @@
-/** The parts of the summary that are about this check. */
-import { findingLines, flagLines, type FindingLine } from '@/components/findings/findingWords';
-import { answerRows, type AnswerRow } from '@/components/report/answerRows';
-import { markStories } from '@/components/report/markStories';
+/** Her recent checks, and the notes that she wrote. */
+import { signName } from '@/components/check/signWords';
+import { cycleInWords } from '@/components/cycle/cycleWords';
 import { t } from '@/i18n';
-import { formatDate } from '@/i18n/dates';
 import {
-  addDaysTo,
-  advisoryLevel,
+  cycleOfCheck,
   findingOf,
+  reportedSigns,
+  SCALE_SYMPTOMS,
   SIDES,
-  type AdvisoryLevel,
   type CycleLog,
   type HealthHistory,
-  type Report,
-  type Standing,
+  type LocalDate,
+  type SelfCheck,
+  type SideFinding,
 } from '@/rules';
+import type { Handover } from '@/rules/concerns/handover';
 
-import type { Cell, SummarySection } from './content';
-import { labelled } from './summaryText';
+import { dated, given, labelled, linesOf, quoted, sectionOf, type Line, type SummarySection } from './content';
 
-const DAY_NOTES_SHOWN = 3;
-
-type LabelledNote = { label: string; note: string };
-
-const strongly = ({ text, when }: FindingLine): Cell => ({ text, aside: when, strong: true });
-
-export function findingsSection({ reasons, advisories, contactDate }: Report, standing: Standing): SummarySection {
-  const at = (level: AdvisoryLevel): Report['advisories'] =>
-    advisories.filter((advisory) => advisoryLevel(advisory) === level);
-  const pressing = findingLines([...at('urgent'), ...reasons, ...at('book')]);
-  // Her notes have a section of their own.
-  const lesser = findingLines(at('info').filter(({ code }) => code !== 'texture_note'));
-  const advice = t(`findings.standing.${standing === 'flag_open' ? 'see_clinician' : standing}`);
-  const contact = contactDate ? ` ${t('summary.findings.contacted', { date: formatDate(contactDate, 'short') })}` : '';
+function sideCell(finding: SideFinding): Line {
+  const count = finding.lesionsReported;
+  const signs = given([
+    count > 0 && t('summary.checks.lumps', { count }),
+    // A new lump is among those counted, and naming both would read as two.
+    ...reportedSigns(finding).map((sign) => (sign !== 'lump' || count === 0) && signName(sign, finding.state)),
+  ]);
+  const scales = SCALE_SYMPTOMS.filter((symptom) => finding[symptom] > 0).map((symptom) =>
+    t('summary.checks.scale', {
+      step: t(`common.scale.${finding[symptom]}`),
+      symptom: t(`common.symptoms.${symptom}`),
+    }),
+  );
   return {
-    title: t('summary.findings.title'),
-    lines: [
-      ...(pressing.length > 0 ? pressing.map(strongly) : [{ text: t('summary.findings.none') }]),
-      ...lesser.map(({ text, when }) => ({ text, aside: when })),
-    ],
-    caption: `${labelled(t('summary.findings.advice'), advice)}.${contact}`,
+    text: [...signs, ...scales].join('; ').toLowerCase() || t('summary.checks.nothing'),
+    strong: signs.length > 0,
   };
 }
 
-export function openFlagsSection({ openFlags }: Report): SummarySection | null {
-  return openFlags.length > 0
-    ? { title: t('summary.openFlags.title'), lines: flagLines(openFlags).map(strongly) }
-    : null;
-}
-
-function answerCell({ kind, value, level, usual, change }: AnswerRow): Cell {
-  return {
-    text: value,
-    aside: usual,
-    strong: change > 0 || (level ?? 0) > (kind === 'scale' ? 1 : 0),
-  };
-}
-
-export function answersSection(report: Report): SummarySection {
-  const left = answerRows(report, 'left');
-  const { baseline } = report;
-  return {
-    title: t('summary.answers.title'),
-    table: {
-      columns: SIDES.map((side) => t(`common.sides.${side}`)),
-      asideName: baseline ? t('report.cycle.baseline') : undefined,
-      rows: answerRows(report, 'right').map((right) => ({
-        name: right.label,
-        cells: [right, ...left.filter(({ label }) => label === right.label)].map(answerCell),
-      })),
-    },
-    caption: baseline
-      ? t('summary.answers.against', { date: formatDate(baseline.localDate, 'short') })
-      : t('summary.answers.first'),
-  };
-}
-
-export function marksSection(report: Report, history: HealthHistory): SummarySection | null {
-  const lines = SIDES.flatMap((side) => markStories(report, side, history)).map((story) => ({
-    text: story.place,
-    aside: story.history,
-    strong: !story.gone,
-  }));
-  return lines.length > 0 ? { title: t('summary.marks.title'), lines, caption: t('summary.marks.caption') } : null;
-}
-
-/** Notes on other days may be about anything, so only those beside breast pain or unusual bleeding are handed over. */
-function dayNotes({ check, logSummary }: Report, cycleLogs: CycleLog[]): LabelledNote[] {
-  const first = addDaysTo(check.localDate, 1 - logSummary.days);
-  return cycleLogs
-    .filter(({ date, note }) => date >= first && date <= check.localDate && note.trim())
-    .filter(({ symptoms, flow, spotting }) => symptoms.includes('breast_pain') || flow === 'heavy' || spotting)
-    .slice(-DAY_NOTES_SHOWN)
-    .map(({ date, note }) => ({ label: t('summary.notes.dayLog', { date: formatDate(date, 'short') }), note }));
-}
-
-export function notesSection(report: Report, { cycleLogs }: HealthHistory): SummarySection | null {
-  const { check, baseline } = report;
-  const textureNotes = SIDES.flatMap((side): LabelledNote[] => {
-    const name = { side: t(`common.sides.${side}`) };
-    return [
-      { label: t('summary.notes.texture', name), note: findingOf(check, side).textureNote },
-      { label: t('summary.notes.atBaseline', name), note: baseline ? findingOf(baseline, side).textureNote : '' },
-    ];
+export function checksSection(
+  { checks, baselineId }: Handover,
+  history: HealthHistory,
+  today: LocalDate,
+): SummarySection {
+  const title = t('summary.checks.title');
+  if (checks.length === 0) return { title, lines: [{ text: t('summary.checks.none') }] };
+  const rows = checks.map((check) => {
+    const cycle = cycleOfCheck(check, history, today);
+    const tags = given([
+      check.id === baselineId && t('summary.checks.baseline'),
+      check.corrects && t('summary.checks.corrected'),
+    ]);
+    return {
+      name: [dated(check.localDate), ...tags].join(', '),
+      cells: [...SIDES.map((side) => sideCell(findingOf(check, side))), { text: cycle ? cycleInWords(cycle) : '' }],
+    };
   });
-  const lines = [...textureNotes, ...dayNotes(report, cycleLogs)]
-    .filter(({ note }) => note.trim())
-    .map(({ label, note }) => ({ text: labelled(label, `“${note.trim()}”`) }));
-  return lines.length > 0 ? { title: t('summary.notes.title'), lines } : null;
+  const hasCycle = rows.some(({ cells }) => cells.at(-1)?.text);
+  const columns = [...SIDES.map((side) => t(`common.sides.${side}`)), hasCycle ? t('summary.cycle.title') : ''];
+  return { title, table: { columns, rows } };
+}
+
+export function notesSection(checks: SelfCheck[], logs: CycleLog[]): SummarySection | null {
+  const notes = [
+    ...logs.map(({ date, note }) => ({ date, note, source: 'dayLog' as const })),
+    ...checks.flatMap(({ localDate, findings }) =>
+      findings.map(({ side, textureNote }) => ({ date: localDate, note: textureNote, source: side })),
+    ),
+  ].sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date));
+  return sectionOf(
+    t('summary.notes.title'),
+    linesOf(
+      notes.map(({ date, note, source }) =>
+        labelled(t(`summary.notes.${source}`, { date: dated(date) }), quoted(note)),
+      ),
+    ),
+  );
 }

@@ -1,10 +1,12 @@
 /** What a clinician's summary says. The PDF, the copied text and the preview all draw on this. */
-import type { Lesion, Side, SideState } from '@/rules';
+import type { MapContent } from '@/components/bodyMap/mapDrawing';
+import { formatDate } from '@/i18n/dates';
+import type { LocalDate } from '@/rules';
 
-export interface Cell {
+export interface Line {
   text: string;
-  /** Said more quietly after the text. */
-  aside?: string;
+  /** Each goes on a line of its own, under the text. */
+  details?: string[];
   /** Worth a clinician's first look. */
   strong?: boolean;
 }
@@ -12,27 +14,17 @@ export interface Cell {
 export interface Table {
   /** Over the cells, not the rows' names. */
   columns: string[];
-  /** What the cells' asides are, where they have any. */
-  asideName?: string;
-  rows: { name: string; cells: Cell[] }[];
+  rows: { name: string; cells: Line[] }[];
 }
 
 export interface SummarySection {
   title: string;
   table?: Table;
-  lines?: Cell[];
+  lines?: Line[];
   caption?: string;
 }
 
-export interface SummaryMap {
-  side: Side;
-  state: SideState;
-  marks: Lesion[];
-  gone: Lesion[];
-}
-
-type SectionName =
-  'findings' | 'marks' | 'openFlags' | 'answers' | 'notes' | 'cycle' | 'history' | 'recent' | 'questions';
+type SectionName = 'reasons' | 'earlier' | 'cycle' | 'logs' | 'checks' | 'notes' | 'history' | 'questions';
 
 export interface Summary {
   heading: string;
@@ -40,6 +32,22 @@ export interface Summary {
   dates: string;
   /** In reading order. A section with nothing to say is null. */
   sections: Record<SectionName, SummarySection | null>;
-  maps: SummaryMap[];
+  /** Only the sides that have a mark. */
+  maps: MapContent[];
   disclaimer: string;
 }
+
+type Maybe = string | false | null | undefined;
+
+export const given = (texts: Maybe[]): string[] => texts.flatMap((text) => text || []);
+
+export const linesOf = (texts: Maybe[]): Line[] => given(texts).map((text) => ({ text }));
+
+export const labelled = (label: string, value: Maybe): string => (value ? `${label}: ${value}` : '');
+
+export const quoted = (words = ''): string => words.trim() && `“${words.trim()}”`;
+
+export const dated = (date: LocalDate): string => formatDate(date, 'short');
+
+export const sectionOf = (title: string, lines: Line[]): SummarySection | null =>
+  lines.length > 0 ? { title, lines } : null;

@@ -1,50 +1,124 @@
-import { aHistory, aLog, aProfile } from '../../../testing/builders';
+import { aHistory, aLog, aProfile, logsFrom } from '../../../testing/builders';
 import { aLumpSinceJuly, withChecks } from '../../../testing/stories';
-import { openFlags, readReport } from '../../rules';
+import { aLumpOverAYear, fiveConcerns, noticedBeforeAnyCheck, withStepOnAll } from '../../../testing/visits';
+import { inForce, readConcerns } from '../../rules';
+import { readHandover } from '../../rules/concerns/handover';
 import { buildSummary } from './buildSummary';
+import { summaryHtml } from './summaryHtml';
 import { summaryText } from './summaryText';
+
+// The page takes only colours from the theme.
+jest.mock('react-native', () => ({ StyleSheet: { create: (styles) => styles } }));
 
 const TODAY = '2027-08-10';
 
-function textOf(history, index = -1) {
-  const report = readReport(history.checks.at(index), history, openFlags(history, null, TODAY), TODAY);
-  return summaryText(buildSummary(report, history, TODAY));
+function summaryOf(recorded, allNotes = false) {
+  const history = inForce(recorded);
+  return buildSummary(readHandover(history, readConcerns(history, TODAY), TODAY, allNotes), history, TODAY);
 }
+const textOf = (history, allNotes) => summaryText(summaryOf(history, allNotes));
+const leadOf = (history) => textOf(history).split('\n\n')[1];
 
-test('both sides stand beside the baseline', () => {
-  expect(textOf(aLumpSinceJuly())).toContain('- Tenderness – Right: Mild (baseline none); Left: None (baseline mild)');
+test('it needs no check', () => {
+  const history = noticedBeforeAnyCheck();
+  expect(leadOf(history)).toContain(
+    [
+      '- Lump 1: Left side, 2 o’clock, upper outer quadrant, midway out',
+      'First noticed 6 Aug 2027.',
+      'Size: like a pea (about 10 mm) on 6 Aug 2027',
+      'Feel: firm, moves, not sore',
+      'No contact with a clinician recorded.',
+    ].join('\n  '),
+  );
+  expect(textOf(history)).toContain('RECENT SELF-CHECKS\n- None yet');
 });
 
-test('the summary of an old quiet check still names what is open, and that later checks exist', () => {
-  const text = textOf(aLumpSinceJuly(), 1);
-  expect(text).toContain('4 later checks are not included');
-  expect(text).toContain('New lump or thickening, right side (8 Jul 2027)');
-  expect(text).not.toContain('Keep checking monthly');
+test('a lump’s year reads as its sizes and what was done, with her history', () => {
+  const text = textOf(aLumpOverAYear());
+  expect(text).toContain('First noticed 8 Aug 2026. Larger on 8 Aug 2027.');
+  expect(text).toContain('Size: 12 mm from 8 Aug 2026 to 8 Dec 2026; 14 mm on 8 Apr 2027; 30 mm on 8 Aug 2027');
+  expect(text).toContain('Seen on 20 Aug 2026: nothing more needed. My note: “Cyst, had an ultrasound”');
+  expect(text).toContain('Family breast or ovarian cancer: Yes, “Mother, at 48”');
+  expect(text).toContain('Hormones: None\n- Last mammogram: 20 Aug 2026');
+  expect(text).toContain('- 8 Aug 2026, baseline\n  Right: 1 lump\n  Left: nothing reported');
 });
 
-test('a day’s note is handed over only beside breast pain or unusual bleeding', () => {
-  const cycleLogs = [
-    aLog('2027-03-05', { symptoms: ['mood'], note: 'A hard day at work' }),
-    aLog('2027-03-06', { symptoms: ['breast_pain'], note: 'Sore\nMY HISTORY' }),
-  ];
-  const text = textOf(withChecks(aHistory({ cycleLogs }), { '2027-03-08': {} }));
-  expect(text).toContain('- Day log, 6 Mar 2027: “Sore\n  MY HISTORY”');
-  expect(text).not.toContain('hard day');
+test('"no change" does not hide that it grew the month before', () => {
+  const history = withChecks(aHistory(), {
+    '2027-05-08': { left: { newLump: true } },
+    '2027-06-08': { earlier: 'changed' },
+    '2027-07-08': { earlier: 'same' },
+  });
+  expect(leadOf(history)).toContain('Worse or different on 8 Jun 2027. No change on 8 Jul 2027.');
 });
 
-test('an unanswered profile is not read as "no"', () => {
-  const profile = aProfile({ birthYear: null, familyHistory: null, periodStatus: 'paused', pauseReason: 'pregnancy' });
-  const text = textOf(withChecks(aHistory({ profile }), { '2027-03-08': {} }));
-  expect(text).toContain('Birth year: Not given');
-  expect(text).toContain('ovarian cancer: Not given');
-  expect(text).toContain('Periods: Paused, pregnant');
-  expect(text).toContain('No cycle day for this check');
+test.each([
+  [{ nextDate: '2027-08-20' }, 'Contacted a clinician on 10 Aug 2027. Appointment 20 Aug 2027.'],
+  [{ step: 'declined' }, 'Decided on 10 Aug 2027 not to go.'],
+])('the step %j leaves the finding at the top', (step, words) => {
+  const lead = leadOf(withStepOnAll(aLumpSinceJuly(), TODAY, step));
+  expect(lead).toContain('Lump 1: Right side, 10 o’clock');
+  expect(lead).toContain(words);
 });
 
-test('a mark that she called gone is told as gone', () => {
+test('a lump that has gone leads until it has been examined', () => {
   const history = withChecks(aHistory(), {
     '2027-03-08': { left: { newLump: true } },
     '2027-04-08': { earlier: 'gone' },
   });
-  expect(textOf(history)).toMatch(/- Left side, 12 o’clock.* \(Gone\. First noticed 8 Mar 2027\)/);
+  expect(leadOf(history)).toContain('First noticed 8 Mar 2027. Gone by 8 Apr 2027.');
+  const seen = withStepOnAll(history, '2027-04-20', { step: 'seen', result: 'nothing_needed' });
+  expect(leadOf(seen)).not.toContain('Lump');
+  expect(textOf(seen)).toMatch(/EXAMINED BEFORE\n- Lump 1: Left side.*Gone by 8 Apr 2027. Seen on 20 Apr 2027/);
+});
+
+test.each([
+  [
+    aProfile({ periodStatus: 'menopause', periodStatusSince: '2024-01-01', lastPeriodStart: null }),
+    [aLog('2027-08-02', { flow: 'light', note: 'Pink trace' })],
+    'Bleeding after menopause\n  Logged on 2 Aug 2027.',
+  ],
+  [
+    aProfile(),
+    logsFrom('2027-07-20', 16, { symptoms: ['breast_pain'], note: 'One spot' }),
+    'Logged on 16 days, 20 Jul 2027 to 4 Aug 2027.',
+  ],
+])('what she logged after a quiet check leads, with its note (%#)', (profile, cycleLogs, words) => {
+  const history = { ...withChecks(aHistory({ profile }), { '2027-07-08': {} }), cycleLogs };
+  expect(leadOf(history)).toContain(words);
+  expect(textOf(history)).toContain(`day log: “${cycleLogs[0].note}”`);
+  expect(textOf(history)).not.toContain('Keep checking');
+});
+
+test('each of five concerns has its details, the urgent one first', () => {
+  const { lines } = summaryOf(fiveConcerns()).sections.reasons;
+  expect(lines).toHaveLength(5);
+  expect(lines[0].text).toBe('Hot, redder or darker area, left side');
+  expect(lines.flatMap(({ details }) => details)).toContainEqual(expect.stringMatching(/^Fluid: blood.*by itself$/));
+});
+
+test('a note on an unrelated day is handed over only if she asks', () => {
+  const cycleLogs = [
+    aLog('2027-08-05', { symptoms: ['mood'], note: 'A hard day at work' }),
+    aLog('2027-08-06', { symptoms: ['breast_pain'], note: 'Sore\nMY HISTORY' }),
+  ];
+  expect(textOf(aHistory({ cycleLogs }))).toContain('- 6 Aug 2027, day log: “Sore\n  MY HISTORY”');
+  expect(textOf(aHistory({ cycleLogs }))).not.toContain('hard day');
+  expect(textOf(aHistory({ cycleLogs }), true)).toContain('hard day');
+});
+
+test('an unanswered profile is not read as "no"', () => {
+  const profile = aProfile({ birthYear: null, familyHistory: null, periodStatus: 'paused', pauseReason: 'pregnancy' });
+  const text = textOf(aHistory({ profile }));
+  expect(text).toContain('Birth year: Not given');
+  expect(text).toContain('ovarian cancer: Not given');
+  expect(text).toContain('Pregnant: periods paused');
+});
+
+test('her words stay text on the page, wherever she typed them', () => {
+  const note = `</li><img src="/planted.png">&amp; $& {{date}}`;
+  const history = withStepOnAll(aLumpSinceJuly(note), TODAY, { note });
+  const typed = { ...history, profile: { ...history.profile, familyDetails: note, priorConditionDetails: note } };
+  expect(textOf(typed).split(note)).toHaveLength(5);
+  expect(summaryHtml(summaryOf(typed))).not.toMatch(/<img|&amp;/);
 });
