@@ -12,9 +12,9 @@ import {
   marksOn,
   newDraft,
   noRecords,
-  openFlags,
   pickSign,
   placeMark,
+  readConcerns,
   recommend,
   remainingMarks,
   reportedSigns,
@@ -22,7 +22,6 @@ import {
   reviewEarlierSign,
   SIDES,
   SIGNS,
-  type ClinicianContact,
   type CycleLog,
   type Draft,
   type HealthHistory,
@@ -31,7 +30,6 @@ import {
   type LocalDate,
   type MarkOutcome,
   type Profile,
-  type RedFlag,
   type SelfCheck,
   type Side,
   type SideFinding,
@@ -70,10 +68,6 @@ export function logsFrom(first: LocalDate, days: number, fields: Partial<CycleLo
 
 export function aLesion(side: Side, fields: Partial<Lesion> = {}): Lesion {
   return { id: nextId(), side, ...landmarkPoint(side, 'nipple'), y: 0.48, sizeMm: null, ...fields };
-}
-
-export function aContact(date: LocalDate, flags: RedFlag[]): ClinicianContact {
-  return { id: nextId(), date, createdAt: noonOf(date), flagKeys: flags.map((flag) => flag.key) };
 }
 
 const NOTHING_FOUND = {
@@ -194,7 +188,7 @@ function dailyLogs(first: LocalDate, days: number): CycleLog[] {
 /**
  * Years of use up to `today`: a log every day, cycles of 26 to 31 days, and evenly spaced checks (monthly unless
  * `checks` says how many) with tenderness before her period. Every 40th finds a lump that is gone by the next,
- * and a contact closes its flags.
+ * and a clinician has seen it.
  */
 export function yearsOfHistory(years: number, today: LocalDate, checks = years * 12): HealthHistory {
   const days = Math.round(years * 365);
@@ -208,10 +202,23 @@ export function yearsOfHistory(years: number, today: LocalDate, checks = years *
     const tenderness = cycleLogs[day]?.symptoms.includes('breast_pain') ? 1 : 0;
     const newLump = index % CHECKS_BETWEEN_LUMPS === CHECKS_BETWEEN_LUMPS / 2;
     // A check reads only the baseline and the one before it, which keeps this loop linear.
-    const seen = { ...history, checks: [...history.checks.slice(0, 1), ...history.checks.slice(1).slice(-1)] };
+    const seen = {
+      ...history,
+      clinicianContacts: [...history.clinicianContacts],
+      checks: [...history.checks.slice(0, 1), ...history.checks.slice(1).slice(-1)],
+    };
     const check = aCompletedCheck(date, { both: { tenderness }, right: { newLump }, earlier: 'gone' }, seen);
-    history.checks.push(check);
-    if (newLump) history.clinicianContacts.push(aContact(date, openFlags(aHistory({ checks: [check] }), null, date)));
+    history.checks.push({ ...check, follows: history.checks.slice(-1).map(({ id }) => id) });
+    if (!newLump) continue;
+    const flagKeys = readConcerns(aHistory({ checks: [check] }), date).flatMap(({ keys }) => keys);
+    history.clinicianContacts.push({
+      id: nextId(),
+      date,
+      createdAt: noonOf(date),
+      flagKeys,
+      step: 'seen',
+      result: 'nothing_needed',
+    });
   }
   return history;
 }

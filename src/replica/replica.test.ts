@@ -6,7 +6,7 @@ import path from 'node:path';
 import { aDraft } from '../../testing/builders';
 import { openTestDatabase } from '../../testing/sqlite';
 import { NewerDatabaseError } from '../db/migrations';
-import { currentBaseline, markHistory, openFlags } from '../rules';
+import { concernsWithDraft, currentBaseline } from '../rules';
 import { saveDayLog } from './dayLogEdits';
 import { finishCheck } from './edits';
 import { openReplica } from './replica';
@@ -36,10 +36,6 @@ test('a stored database of format 1 opens whole', async () => {
 
   expect(history.checks.map((check) => check.localDate)).toEqual(['2027-03-08', '2027-04-06']);
   expect(history.checks[0].findings[0].textureNote).toBe('Firm, “like a pea”');
-  expect(markHistory(history.checks[1].lesions[0], history).map(({ date }) => date)).toEqual([
-    '2027-03-08',
-    '2027-04-06',
-  ]);
   expect(history.cycleLogs).toMatchObject([{ date: '2027-03-30', flow: 'heavy', note: "Didn't sleep 😴" }]);
   expect(records.cycleLogs[1]).toMatchObject({ date: '2027-04-02', deleted: true });
   expect(currentBaseline(history)).toBe(history.checks[1]);
@@ -52,11 +48,10 @@ test('a stored database of format 1 opens whole', async () => {
     member: { username: 'member_1' },
     quizzes: [{ title: 'How to check' }],
   });
-  expect(
-    openFlags(history, documents.draft, TODAY)
-      .map(({ date, finding }) => `${date} ${finding.code}`)
-      .sort(),
-  ).toEqual(['2027-04-06 lesions', '2027-05-04 discharge', '2027-05-04 lesions']);
+  expect(concernsWithDraft(history, documents.draft, TODAY)).toMatchObject([
+    { kind: 'lump', state: 'act', sightings: [{ date: '2027-03-08' }, { date: '2027-04-06' }, { date: '2027-05-04' }] },
+    { kind: 'fluid', state: 'act' },
+  ]);
   expect(unsentWork(snapshot)).toEqual({
     checks: 1,
     cycleLogs: 2,

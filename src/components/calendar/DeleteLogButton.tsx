@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { confirmClosedFlags } from '@/components/findings/confirmClosedFlags';
+import { confirmLostAdvice } from '@/components/concerns/confirmLostAdvice';
 import { ask } from '@/components/ui/ask';
 import { Button } from '@/components/ui/Button';
 import { confirmErasing } from '@/components/ui/confirmErasing';
@@ -25,7 +25,7 @@ export function DeleteLogButton({ log, onDeleted, onKept }: DeleteLogButtonProps
     mutationFn: async () => {
       const edit = deleteDayLog(log);
       const confirmed = await confirmErasing(t('calendar.day.deletion', { returnObjects: true }));
-      if (!confirmed || !(await confirmClosedFlags(edit))) return;
+      if (!confirmed || !(await confirmLostAdvice(edit))) return;
       await saveEdit(edit);
 
       if (logOn(useMember.getState().history.cycleLogs, log.date)) {

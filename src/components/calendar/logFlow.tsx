@@ -1,6 +1,6 @@
 /** The one way in which bleeding is logged, whichever screen she is on: its questions, the save, then any advice. */
 import { AdvisoryList } from '@/components/findings/AdvisoryList';
-import { confirmClosedFlags } from '@/components/findings/confirmClosedFlags';
+import { confirmLostAdvice } from '@/components/concerns/confirmLostAdvice';
 import { ask } from '@/components/ui/ask';
 import { showToast } from '@/components/ui/toast';
 import { t } from '@/i18n';
@@ -62,7 +62,7 @@ async function understand(date: LocalDate, spotting = false): Promise<(PeriodCha
 
 /** Shows the advice that the edit raises or, when there is none, calls `confirm`. False when she cancels. */
 async function saveAndAdvise(edit: Edit, confirm: () => void): Promise<boolean> {
-  if (!(await confirmClosedFlags(edit))) return false;
+  if (!(await confirmLostAdvice(edit))) return false;
   const before = useMember.getState().history;
   await saveEdit(edit);
 

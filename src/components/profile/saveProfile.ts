@@ -1,5 +1,5 @@
 import { logPeriod } from '@/components/calendar/logFlow';
-import { confirmClosedFlags } from '@/components/findings/confirmClosedFlags';
+import { confirmLostAdvice } from '@/components/concerns/confirmLostAdvice';
 import { ask } from '@/components/ui/ask';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
@@ -70,5 +70,5 @@ async function understand(changes: Partial<Profile>): Promise<PeriodChange | nul
 export async function saveProfile(changes: Partial<Profile>): Promise<PointEntry[] | null> {
   const change = await understand(changes);
   const edit = change && changePeriod(change);
-  return edit && (await confirmClosedFlags(edit)) ? saveEdit(edit) : null;
+  return edit && (await confirmLostAdvice(edit)) ? saveEdit(edit) : null;
 }

@@ -46,7 +46,6 @@ export function scaleTrails(history: HealthHistory, draft: CheckSoFar | null): T
       });
     }
 
-    if (verdict.recommendation !== 'monitor') continue;
     for (const { id, date, checkId, answer } of followUps) {
       if (answer !== 'still_there' || !checkId || originalId(checks, checkId) !== keyId) continue;
       for (const { side, symptom } of verdict.reasons) {
