@@ -7,15 +7,15 @@ import { AppText } from '@/components/ui/AppText';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
-import { missingProfileFields } from '@/rules';
+import { knownProfile, missingProfileFields } from '@/rules';
 import { assess } from '@/rules/education/assessment';
 import { useOpenFlags } from '@/store/flags';
-import { useProfile } from '@/store/member';
+import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
 
 export default function AssessmentScreen(): ReactElement {
-  const profile = useProfile();
   const today = useToday();
+  const profile = knownProfile(useHistory(), today);
   const flags = useOpenFlags();
   const assessment = assess(profile, today);
 

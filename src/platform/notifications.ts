@@ -6,8 +6,11 @@ import type { Notifier } from './notifier';
 import { readPreference, writePreference } from './preferences';
 
 const CHANNEL = 'reminders';
-const REMINDER_ID = 'monthly-reminder';
 const ASKED = 'notifications-asked';
+/** iOS is silent unless told. */
+const AUDIBLE = { sound: true };
+/** Time for a request to reach the system. */
+const SETTING_MS = 2000;
 
 /** Loaded at first use, to keep it off the launch. Nothing here asks for a push token, so it registers nowhere. */
 // eslint-disable-next-line @typescript-eslint/no-require-imports
@@ -38,20 +41,27 @@ export const notifier: Notifier = {
     await writePreference(ASKED, true);
   },
 
-  async remindMonthly(time, words) {
+  async schedule(notifications) {
     await prepare();
-    await expo().scheduleNotificationAsync({
-      identifier: REMINDER_ID,
-      content: words,
-      trigger: { type: expo().SchedulableTriggerInputTypes.MONTHLY, channelId: CHANNEL, ...time },
-    });
+    for (const { identifier } of await expo().getAllScheduledNotificationsAsync()) {
+      if (!notifications.some(({ id }) => id === identifier)) await expo().cancelScheduledNotificationAsync(identifier);
+    }
+    for (const { id, moment, ...words } of notifications) {
+      // Android's alarms can run late, and setting one again after its moment removes it. iOS refuses such a moment.
+      if (moment < Date.now() + SETTING_MS) continue;
+      await expo().scheduleNotificationAsync({
+        identifier: id,
+        content: { ...words, ...AUDIBLE },
+        trigger: { type: expo().SchedulableTriggerInputTypes.DATE, channelId: CHANNEL, date: moment },
+      });
+    }
   },
 
   async announceQuiz(quizId, words) {
     await prepare();
     await expo().scheduleNotificationAsync({
       identifier: `quiz-${quizId}`,
-      content: { ...words, data: { quizId } },
+      content: { ...words, ...AUDIBLE, data: { quizId } },
       trigger: { channelId: CHANNEL },
     });
   },

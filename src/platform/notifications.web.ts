@@ -11,7 +11,7 @@ export const notifier: Notifier = {
 
   askPermission: async () => void (await Notification.requestPermission()),
 
-  remindMonthly: null,
+  schedule: null,
 
   async announceQuiz(quizId, { title, body }) {
     const notification = new Notification(title, { body, tag: quizId });

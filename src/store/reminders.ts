@@ -4,7 +4,8 @@ import { create } from 'zustand';
 import { t } from '@/i18n';
 import { notifier } from '@/platform/notifications';
 import type { NotificationPermission } from '@/platform/notifier';
-import type { Profile } from '@/rules';
+import { today } from '@/platform/stamps';
+import { plannedReminders, type Profile } from '@/rules';
 
 import { currentLink, useMember } from './member';
 
@@ -19,16 +20,31 @@ function inTurn(task: () => Promise<void>): Promise<void> {
   return lastTask;
 }
 
-/** Reads the permission and, if it is given, sets the reminder to her day and time. */
+/** What was last handed to the system. Each launch hands it over afresh, since a forced stop on Android drops the alarms. */
+let handedOver = '';
+
+async function scheduleReminders(): Promise<void> {
+  const { history } = useMember.getState();
+  const time = history.profile.reminderTime;
+  const notifications = plannedReminders(history, today()).map(({ kind, date }) => ({
+    id: `${kind}-${date}-${time}`,
+    moment: new Date(`${date}T${time}:00`).getTime(),
+    ...t(`notices.sent.${kind}`, { returnObjects: true }),
+  }));
+  const plan = JSON.stringify(notifications);
+  if (plan === handedOver) return;
+  handedOver = '';
+  await notifier.schedule?.(notifications);
+  handedOver = plan;
+}
+
+/** Reads the permission and, if it is given, brings her reminders up to date. */
 export const refreshReminder = (): Promise<void> =>
   inTurn(async () => {
     const permission = await notifier.permission();
     if (!currentLink()) return;
-    if (permission === 'granted') {
-      const { reminderDay, reminderTime } = useMember.getState().history.profile;
-      const time = { day: reminderDay, hour: Number(reminderTime.slice(0, 2)), minute: Number(reminderTime.slice(3)) };
-      await notifier.remindMonthly?.(time, t('notices.sent.reminder', { returnObjects: true }));
-    }
+    if (permission === 'granted' && notifier.schedule) await scheduleReminders();
+    else handedOver = '';
     useReminderState.setState(permission, true);
   });
 
@@ -38,20 +54,27 @@ export async function turnOnReminders(): Promise<void> {
   await refreshReminder();
 }
 
-export const clearNotifications = (): Promise<void> => inTurn(notifier.clear);
+export const clearNotifications = (): Promise<void> =>
+  inTurn(() => {
+    handedOver = '';
+    return notifier.clear();
+  });
 
-const scheduleOf = ({ reminderDay, reminderTime }: Partial<Profile>): string => [reminderDay, reminderTime].join();
+const scheduleOf = ({ checkTiming, reminderDay, reminderTime }: Partial<Profile>): string =>
+  [checkTiming, reminderDay, reminderTime].join();
 
-/** Keeps the reminder true to her profile and to the system's settings. Returns the way to stop. */
+/** Keeps her reminders true to her records and to the system's settings. Returns the way to stop. */
 export function keepReminder(): () => void {
   void refreshReminder();
   const subscription = AppState.addEventListener('change', (state) => state === 'active' && void refreshReminder());
   const unsubscribe = useMember.subscribe(({ history, documents }, before) => {
-    if (scheduleOf(history.profile) === scheduleOf(before.history.profile)) return;
+    if (history === before.history) return;
     // Choosing a time on this phone is the moment to ask; a change that another phone sent is not.
     const chosenHere =
-      currentLink() && scheduleOf(documents.profileEdits) !== scheduleOf(before.documents.profileEdits);
-    const worthAsking = chosenHere && notifier.remindMonthly && useReminderState.getState() === 'unasked';
+      currentLink() &&
+      scheduleOf(history.profile) !== scheduleOf(before.history.profile) &&
+      scheduleOf(documents.profileEdits) !== scheduleOf(before.documents.profileEdits);
+    const worthAsking = chosenHere && notifier.schedule && useReminderState.getState() === 'unasked';
     void (worthAsking ? turnOnReminders() : refreshReminder());
   });
   return () => {

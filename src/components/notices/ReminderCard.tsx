@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { t } from '@/i18n';
+import { formatTime } from '@/i18n/dates';
 import { notifier } from '@/platform/notifications';
 import { openSystemSettings } from '@/platform/settings';
 import { useProfile } from '@/store/member';
@@ -12,9 +13,9 @@ import { refreshReminder, turnOnReminders, useReminderState } from '@/store/remi
 /** Offers reminders, or says why she will get none. Nothing shows once they are set. */
 export function ReminderCard(): ReactElement | null {
   const state = useReminderState();
-  const { reminderDay: day, reminderTime: time } = useProfile();
+  const time = formatTime(useProfile().reminderTime);
   const [settingsOutOfReach, setSettingsOutOfReach] = useState(false);
-  const inBrowser = !notifier.remindMonthly;
+  const inBrowser = !notifier.schedule;
 
   if (state === null) return null;
   if (state === 'granted') {
@@ -28,7 +29,7 @@ export function ReminderCard(): ReactElement | null {
   if (state === 'unasked') {
     const offer = inBrowser ? 'notices.reminders.browserOffer' : 'notices.reminders.offer';
     return (
-      <Notice icon="notifications-outline" title={t(`${offer}.title`)} text={t(`${offer}.text`, { day, time })}>
+      <Notice icon="notifications-outline" title={t(`${offer}.title`)} text={t(`${offer}.text`, { time })}>
         <Button variant="outlined" label={t(`${offer}.action`)} onPress={turnOnReminders} />
       </Notice>
     );

@@ -1,5 +1,5 @@
 import { aProfile } from '../../../testing/builders';
-import { changesOf, errorsOf, valuesOf, withStatus } from './formValues';
+import { changesOf, errorsOf, valuesOf, withReason, withStatus } from './formValues';
 
 const TODAY = '2027-03-08';
 const opened = valuesOf(aProfile({ lastPeriodStart: '2027-03-01' }));
@@ -53,4 +53,18 @@ test('what she adds for her clinician is optional, and bounded', () => {
   expect(errorsOf('clinician', opened, TODAY)).toEqual({});
   const values = { ...opened, familyDetails: 'x'.repeat(201), lastMammogram: '2027-03-09' };
   expect(errorsOf('clinician', values, TODAY)).toEqual({ familyDetails: 'too_long', lastMammogram: 'future_date' });
+});
+
+test('breastfeeding that follows a pregnancy begins today, so the pregnancy keeps its months', () => {
+  const pregnant = valuesOf(
+    aProfile({ periodStatus: 'paused', pauseReason: 'pregnancy', periodStatusSince: '2026-06-01' }),
+  );
+  const changes = changesOf('cycle', withReason(pregnant, 'breastfeeding', pregnant, TODAY), pregnant);
+  expect(changes).toEqual({ periodStatus: 'paused', pauseReason: 'breastfeeding', periodStatusSince: TODAY });
+});
+
+test('a date before her birth is refused on whichever of the two the screen asks for', () => {
+  const values = { ...opened, lastPeriodStart: '1987-12-31' };
+  expect(errorsOf('cycle', values, TODAY)).toEqual({ lastPeriodStart: 'before_birth' });
+  expect(errorsOf('about', values, TODAY)).toEqual({ birthYear: 'before_birth' });
 });

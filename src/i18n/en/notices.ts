@@ -8,18 +8,21 @@ export const notices = {
   /** Anyone near the phone can read these, so they name no body part, period or finding. */
   sent: {
     channel: 'Reminders and quizzes',
-    reminder: { title: 'Your monthly reminder', body: 'Take a few minutes for yourself today.' },
+    check: { title: 'Your monthly reminder', body: 'Take a few minutes for yourself today.' },
+    follow_up: { title: 'One quick question', body: 'It takes one tap, when you have a moment.' },
+    appointment: { title: 'A reminder for tomorrow', body: 'You have something planned. Open the app to get ready.' },
+    how_did_it_go: { title: 'How did it go?', body: 'Add a note when you have a moment.' },
     quiz: { title: 'A new quiz is ready', body: 'Open it when you have a moment.' },
   },
   reminders: {
     offer: {
       title: 'Get a monthly reminder',
-      text: 'On day {{day}} of each month at {{time}}, and when there is a new quiz. The words are discreet.',
+      text: 'At {{time}} on the day, in discreet words.',
       action: 'Turn on reminders',
     },
     browserOffer: {
       title: 'Hear about new quizzes',
-      text: 'Only while the app is open. The monthly reminder needs the phone app.',
+      text: 'Reminders need the phone app.',
       action: 'Allow notifications',
     },
     off: 'Reminders off',

@@ -4,14 +4,19 @@ import {
   addDaysTo,
   cycleOfCheck,
   cycleOn,
-  suggestedCheckDays,
+  completePatch,
+  cycleToday,
+  dayNumber,
+  knownProfile,
+  mergeProfile,
+  missingProfileFields,
   learnedCycleLength,
   periodStarts,
   phaseBands,
   readCycle,
-  wouldStartShortCycle,
 } from '..';
 import { aCheck, aCompletedCheck, aHistory, aLog, aProfile, logsFrom } from '../../../testing/builders';
+import { timingOn } from './cycle';
 
 const profile = { cycleLength: 28, periodLength: 5, lastPeriodStart: '2027-03-01' };
 const flow = (...days) => days.map((day) => aLog(`2027-${day}`, { flow: 'medium' }));
@@ -21,7 +26,14 @@ test.each([
   ['a wrapped formula is an estimate', {}, [], '03-31', [3, 'menstrual', true]],
   ['the last day is no estimate', {}, [], '03-28', [28, 'luteal', false]],
   ['before the first start', {}, [], '02-25', null],
-  ['flow inside the stated period', {}, flow('03-03'), '03-03', [3, 'menstrual', false]],
+  [
+    'flow from two days after her guess',
+    {},
+    logsFrom('2027-03-03', 5, { flow: 'medium' }),
+    '03-07',
+    [5, 'menstrual', false],
+  ],
+  ['flow from two days before it', {}, logsFrom('2027-02-27', 4, { flow: 'medium' }), '03-02', [4, 'menstrual', false]],
   ['flow just after the stated period', {}, flow('03-06'), '03-06', [1, 'menstrual', false]],
   ['a logged start overrides the stated one', {}, flow('03-10'), '03-12', [3, 'menstrual', false]],
   ['a finished cycle has its real length', {}, flow('04-05'), '03-31', [31, 'luteal', false]],
@@ -50,7 +62,7 @@ test.each([
   ['a start 14 days after the stated one overrides it', flow('03-15'), ['03-15']],
   ['so does one 14 days before', flow('02-15'), ['02-15']],
   ['15 days away both stand', flow('02-14', '03-16'), ['02-14', '03-01', '03-16']],
-  ['a stated start that flow confirmed is not moved by later bleeding', flow('03-03', '03-12'), ['03-01']],
+  ['later bleeding does not move a logged start', flow('03-03', '03-12'), ['03-03']],
 ])('starts: %s', (_, logs, starts) => {
   expect(periodStarts(profile, logs)).toEqual(starts.map((day) => `2027-${day}`));
 });
@@ -90,18 +102,67 @@ test('phase bands', () => {
   expect(bands(21, 10)).toEqual(['menstrual 1-10', 'luteal 11-21']);
 });
 
+describe('a day is read under the status that it had', () => {
+  const change = (stored, patch) => mergeProfile(stored, completePatch(stored, patch, '2027-12-31'));
+  const pregnant = change(aProfile(), {
+    periodStatus: 'paused',
+    pauseReason: 'pregnancy',
+    periodStatusSince: '2027-04-10',
+  });
+  const back = change(pregnant, { periodStatus: 'periods', pauseReason: null, periodStatusSince: '2027-12-01' });
+  const logs = flow('03-29', '06-01', '12-10');
+  const dayOf = (day, held) => cycleOn(`2027-${day}`, held, logs)?.cycleDay ?? null;
+
+  test('earlier months keep their phases, also in a profile that holds only the present status', () => {
+    const bare = { ...profile, periodStatus: 'menopause', periodStatusSince: '2027-04-10' };
+    for (const held of [bare, pregnant, back]) {
+      expect(['03-14', '04-09', '04-10', '06-02'].map((day) => dayOf(day, held))).toEqual([14, 12, null, null]);
+    }
+  });
+
+  test('after a pause the cycle begins with her next period, and bleeding within it starts none', () => {
+    expect(['12-05', '12-11'].map((day) => dayOf(day, back))).toEqual([null, 2]);
+    expect(periodStarts(back, logs)).toEqual(['2027-03-01', '2027-03-29', '2027-12-10']);
+  });
+});
+
+test('a log or a start dated ahead of today changes no phase', () => {
+  const history = aHistory({ cycleLogs: flow('04-09') });
+  expect(cycleToday(history, '2027-03-20')).toMatchObject({ cycleDay: 20, phase: 'luteal' });
+  expect(cycleOfCheck(aCompletedCheck('2027-03-20', {}, history), history, '2027-03-20').phase).toBe('luteal');
+  expect(cycleToday(aHistory({ cycleLogs: flow('03-12') }), '2027-03-08').cycleDay).toBe(8);
+  const stated = aProfile({
+    lastPeriodStart: '2027-04-09',
+    statedStarts: [{ date: '2027-03-01' }, { date: '2027-04-09' }],
+  });
+  expect(cycleToday(aHistory({ profile: stated }), '2027-03-20').phase).toBe('luteal');
+});
+
+test('her profile shows her latest known start, and a logged one completes it', () => {
+  const history = aHistory({
+    profile: aProfile({ lastPeriodStart: null }),
+    cycleLogs: flow('03-03', '03-30', '05-01'),
+  });
+  const known = knownProfile(history, '2027-04-05');
+  expect([known.lastPeriodStart, missingProfileFields(known)]).toEqual(['2027-03-30', []]);
+});
+
 test.each([
-  ['inside the stated period', [], '03-03', false],
-  ['nine days after the stated start', [], '03-10', true],
-  ['a 20-day cycle', [], '03-21', true],
-  ['a 21-day cycle', [], '03-22', false],
-  ['too soon after a logged start to be one', flow('03-01'), '03-10', false],
-  ['the second day of a period', flow('03-19'), '03-20', false],
-  ['a day that is a start already', flow('03-19'), '03-19', false],
-  ['the day before a logged period', flow('03-29'), '03-28', false],
-  ['filled in ten days before a logged period', flow('04-10'), '03-31', true],
-])('asking whether flow is a period: %s', (_, logs, day, asks) => {
-  expect(wouldStartShortCycle(`2027-${day}`, profile, logs)).toBe(asks);
+  [
+    '28 days',
+    {},
+    flow('03-29'),
+    { 5: 'neither', 6: 'after', 12: 'after', 13: 'neither', 14: 'neither', 15: 'before', 28: 'before' },
+  ],
+  ['flow on day 6', {}, flow('03-01', '03-06'), { 6: 'neither', 7: 'after' }],
+  ['a short cycle', { cycleLength: 21 }, [], { 7: 'after', 8: 'before' }],
+  ['a late period', {}, [], { 29: 'before', 36: 'before', 45: 'before', 46: 'neither' }],
+  ['a late period that came', {}, flow('04-05'), { 21: 'neither', 22: 'before' }],
+  ['an unlogged period', {}, flow('05-10'), { 50: 'neither', 57: 'before' }],
+])('before and after a period: %s', (_, fields, cycleLogs, timings) => {
+  const history = aHistory({ profile: aProfile(fields), cycleLogs });
+  const days = Object.keys(timings).map((day) => [day, timingOn(dayNumber('2027-02-28') + Number(day), history)]);
+  expect(Object.fromEntries(days)).toEqual(timings);
 });
 
 describe('the cycle of a check', () => {
@@ -113,11 +174,21 @@ describe('the cycle of a check', () => {
     expect(cycle).toMatchObject({ cycleDay: 31, phase: 'luteal', estimated: false });
   });
 
-  test.each([{ cycleLength: 40 }, { lastPeriodStart: '2027-03-20' }, { periodStatus: 'menopause' }])(
+  test.each([{ cycleLength: 40 }, { lastPeriodStart: '2027-05-20' }, { periodStatus: 'menopause' }])(
     'ignores a later profile edit of %j',
     (edit) =>
       expect(cycleOfCheck(check, aHistory({ profile: aProfile(edit) }))).toEqual(cycleOfCheck(check, aHistory())),
   );
+
+  test.each([
+    ['2027-03-04', 17],
+    ['2027-02-10', 39],
+  ])('follows a start corrected to %s, whether or not the record carries a profile', (lastPeriodStart, day) => {
+    const corrected = mergeProfile(aProfile(), completePatch(aProfile(), { lastPeriodStart }, '2027-03-25'));
+    for (const made of [aCompletedCheck('2027-03-20'), aCheck('2027-03-20', { cycleDay: 20, phase: 'luteal' })]) {
+      expect(cycleOfCheck(made, aHistory({ profile: corrected })).daysSinceStart + 1).toBe(day);
+    }
+  });
 
   test('is the stored one when the record carries no profile', () => {
     const stored = aCheck('2027-06-08', { cycleDay: 8, phase: 'follicular' });
@@ -139,17 +210,4 @@ test.each([
   const logs = lengths.flatMap((length) => logsFrom((start = addDaysTo(start, length)), 2, { flow: 'light' }));
   expect(learnedCycleLength(profile, logs)).toBe(learned);
   expect(learnedCycleLength({ ...profile, periodStatus: 'paused' }, logs)).toBeNull();
-});
-
-describe('the suggested days for a check', () => {
-  const checked = { profile, cycleLogs: [], checks: [aCheck('2027-03-02')] };
-  const due = { ...checked, checks: [] };
-
-  test.each([
-    ['follow her next period once this month is done', checked, '2027-03-20', { from: '2027-04-03', to: '2027-04-07' }],
-    ['follow this period while a check is due', due, '2027-03-08', { from: '2027-03-06', to: '2027-03-10' }],
-    ['never put off a check that is due', due, '2027-03-11', null],
-    ['are not guessed when her period is late', checked, '2027-03-30', null],
-    ['need periods', { ...checked, profile: { ...profile, periodStatus: 'paused' } }, '2027-03-20', null],
-  ])('%s', (_, history, today, days) => expect(suggestedCheckDays(history, today)).toEqual(days));
 });

@@ -47,9 +47,15 @@ test('real flow beats spotting, and spotting beats no flow', () => {
   expect(merge({ ...stored, flow: 'none' }, edit({ spotting: true }))).toMatchObject({ flow: 'light', spotting: true });
 });
 
-test('a deleted log stays deleted against a stale edit, but one written afresh lives', () => {
+test('a deleted log stays deleted against a stale copy, but an edit or a log written afresh lives', () => {
   const deleted = { ...stored, ...removal };
-  expect(merge(deleted, edit({ note: 'Stale' }))).toBe(deleted);
+  expect(merge(deleted, edit({ note: 'Later' }))).toStrictEqual({
+    ...stored,
+    id: 'new',
+    note: 'Later',
+    revision: 'r3',
+  });
+  expect(merge(deleted, { ...stored, revision: 'r1' })).toBe(deleted);
   expect(merge(deleted, aLog(stored.date, { id: stored.id }))).toBe(deleted);
   expect(merge(deleted, edit({ id: 'fresh', editedFrom: [] }))).toStrictEqual({
     ...stored,

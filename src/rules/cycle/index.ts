@@ -10,6 +10,7 @@ export { monthAdvisories } from './monthAdvisories';
 export { cyclePatterns, patternStories, type Observation, type ObservedCycle, type PatternStory } from './patterns';
 export * from './periodDates';
 export { knownOn, knownProfile, learnedCycleLength, periodStarts } from './periods';
+export { plannedReminders } from './reminders';
 export { completePatch, mergeProfile, STATUS_FIELDS } from './statements';
 export { hadPeriodsOn } from './status';
 export * from './types';

@@ -20,7 +20,25 @@ test.each([
   ['flow between periods', [aLog('2027-03-01', light), aLog('2027-03-12', light)], {}, ['spotting 2027-03-12']],
   ['a period of 7 days', logsFrom('2027-03-01', 7, light), {}, []],
   ['a period of 8 days', logsFrom('2027-03-01', 8, light), {}, ['long_period 2027-03-08']],
-  ['8 days from the stated start', logsFrom('2027-03-04', 5, light), {}, ['long_period 2027-03-08']],
+  ['5 days that begin after the stated start', logsFrom('2027-03-04', 5, light), {}, []],
+  ['only the two ends of a period', [aLog('2027-03-01', light), aLog('2027-03-07', light)], {}, []],
+  [
+    'any bleeding in pregnancy, and not the period before it',
+    [aLog('2027-03-01', light), aLog('2027-03-20', { ...light, spotting: true })],
+    { periodStatus: 'paused', pauseReason: 'pregnancy', periodStatusSince: '2027-03-10' },
+    ['bleeding_in_pregnancy 2027-03-20'],
+  ],
+  [
+    'bleeding in a pregnancy that has ended, and not after it',
+    [aLog('2027-03-12', light), aLog('2027-03-25', light)],
+    {
+      periodStatus: 'paused',
+      pauseReason: 'breastfeeding',
+      periodStatusSince: '2027-03-20',
+      statusSpans: [{ date: '2027-03-10', periodStatus: 'paused', pauseReason: 'pregnancy' }],
+    },
+    ['bleeding_in_pregnancy 2027-03-12'],
+  ],
   ['a period before menopause', logsFrom('2027-03-01', 5, light), menopause, []],
   [
     'bleeding from the day that menopause was set',

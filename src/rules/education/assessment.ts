@@ -65,7 +65,10 @@ export function assess(profile: Profile, today: LocalDate): Assessment | null {
 
   const age = ageReachedIn(today, profile.birthYear);
   const pastMenopause = profile.periodStatus === 'menopause';
-  const onContraception = profile.periodStatus === 'paused' && profile.pauseReason === 'contraception';
+  const onContraception =
+    profile.hormones === 'combined_pill' ||
+    profile.hormones === 'other_contraception' ||
+    (profile.periodStatus === 'paused' && profile.pauseReason === 'contraception');
 
   const personal: Factor[] = [profile.familyHistory ? 'familyHistory' : 'noFamilyHistory'];
   const general: Factor[] = ['reproductiveHistory', 'density', 'habits'];
