@@ -1,8 +1,9 @@
+import { request } from 'node:http';
 import { crc32 } from 'node:zlib';
 
 import sharp from 'sharp';
 
-import { uploadAvatar } from '../testing/client';
+import { aForm, FORM_HEADERS, uploadAvatar } from '../testing/client';
 import { describeEngines, useServer } from '../testing/suites';
 
 const plain = (width, height, background: string | object = 'teal', channels: 3 | 4 = 3) =>
@@ -74,6 +75,33 @@ describe('the stored picture', () => {
     expect(await sharp(jpeg).metadata()).toMatchObject({ format: 'jpeg', width: side, height: side });
   });
 
+  test('good pictures that arrive together are never refused', async () => {
+    const photo = await plain(16, 16).jpeg().toBuffer();
+    const block = jest.spyOn(sharp, 'block');
+    await Promise.all(
+      Array.from({ length: 16 }, async () => {
+        for (let sent = 0; sent < 5; sent++) expect((await uploadAvatar(call, photo)).status).toBe(200);
+      }),
+    );
+    // The race is too rare for one run to be sure of meeting it.
+    expect(block.mock.calls.length).toBeLessThanOrEqual(1);
+  });
+
+  test('a large upload that stalls holds back no small one, and no large one once it is dropped', async () => {
+    const large = await plain(600, 600).png({ compressionLevel: 0 }).toBuffer();
+    const address = await server.app.listen({ host: '127.0.0.1', port: 0 });
+    const stalled = request(`${address}/api/avatar`, {
+      method: 'POST',
+      headers: { ...FORM_HEADERS, authorization: `Bearer ${(await server.member()).token}` },
+    }).on('error', () => {});
+    await new Promise((resolve) => stalled.write(aForm(large).subarray(0, -1000), resolve));
+
+    await stored(await plain(9, 9).png().toBuffer());
+    const waiting = stored(large);
+    stalled.destroy();
+    expect(await sharp(await waiting).metadata()).toMatchObject({ width: 512 });
+  });
+
   test('transparency becomes white', async () => {
     const clear = await plain(64, 64, { r: 0, g: 0, b: 0, alpha: 0 }, 4).png().toBuffer();
     expect(await cornerColours(await stored(clear))).toBe('1'.repeat(12));
@@ -91,9 +119,12 @@ describeEngines((engine) => {
       .toBuffer();
     const before = await storedBy(call, photo);
     expect(await cornerColours(before)).toBe('100010001110');
-    const huge = await plain(8, 8).png().toBuffer();
-    for (const offset of [16, 20]) huge.writeUInt32BE(30_000, offset);
-    huge.writeUInt32BE(crc32(huge.subarray(12, 29)), 29);
+    const claimingToBe = async (side, progressive) => {
+      const png = await plain(8, 8).png({ progressive }).toBuffer();
+      for (const offset of [16, 20]) png.writeUInt32BE(side, offset);
+      png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+      return png;
+    };
 
     const files = [
       ['not_an_image', Buffer.from('a shopping list')],
@@ -102,7 +133,8 @@ describeEngines((engine) => {
       ['unsupported_image', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
       ['unsupported_image', await plain(8, 8).gif().toBuffer()],
       ['unsupported_image', Buffer.from('\0\0\0\x18ftypheic\0\0\0\0')],
-      ['too_many_pixels', huge],
+      ['too_many_pixels', await claimingToBe(30_000, false)],
+      ['too_many_pixels', await claimingToBe(8000, true)],
       ['too_large', Buffer.alloc(10 * 1024 * 1024 + 1)],
       ['too_large', Buffer.alloc(11 * 1024 * 1024)],
     ] as const;

@@ -8,6 +8,7 @@ import { PER_MINUTE } from '../http/limits';
 import type { Api } from '../http/validation';
 import { readAvatar, removeAvatar, saveAvatar } from './avatars';
 import { toAvatar } from './picture';
+import { takingTurns } from './turns';
 import { FORM_LIMITS, readUpload } from './upload';
 
 const binary = string().meta({ format: 'binary' }).required();
@@ -26,9 +27,10 @@ export function avatarRoutes(api: Api, { db }: Context): void {
           answer: ANSWERS.avatar,
         },
       },
-      async (request) => ({
-        avatarUri: await saveAvatar(db, request.member.id, await toAvatar(await readUpload(request))),
-      }),
+      async (request) => {
+        const jpeg = await takingTurns(async (turn) => toAvatar(await readUpload(request, turn), turn));
+        return { avatarUri: await saveAvatar(db, request.member.id, jpeg) };
+      },
     );
   });
 
