@@ -23,6 +23,7 @@ import { rewardRoutes } from './rewards/routes';
 import type { ServerOptions } from './settings';
 import { createSwitches, switchRoutes } from './switches/routes';
 import { syncRoutes } from './sync/routes';
+import { serveDesk } from './web/desk';
 
 const MEMBER_FEATURES = [
   profileRoutes,
@@ -114,6 +115,7 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
     { prefix: '/api' },
   );
 
+  if (options.deskDir) await app.register(serveDesk, { root: options.deskDir });
   if (options.webDir)
     await app.register((await import('./web/serve')).serveWebApp, {
       root: options.webDir,

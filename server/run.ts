@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
 
 import { buildServer } from './app';
 import { readSettings, type ServerOptions } from './settings';
@@ -7,7 +8,7 @@ const GRACE_MS = 5000;
 
 async function start(overrides: ServerOptions): Promise<void> {
   const { host, port, ...options } = readSettings(process.env);
-  const app = await buildServer({ ...options, log: console.log, ...overrides });
+  const app = await buildServer({ ...options, deskDir: join(__dirname, 'desk'), log: console.log, ...overrides });
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
       void app.close();
@@ -19,6 +20,10 @@ async function start(overrides: ServerOptions): Promise<void> {
 
   const address = `http://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
   console.log(`${overrides.standIn ? 'The stand-in' : 'Breast Health'} is running at ${address}`);
+  const key = options.adminToken
+    ? 'It asks for the ADMIN_TOKEN.'
+    : 'To open it, start again with ADMIN_TOKEN set to a long secret, and type that in.';
+  console.log(`The claim desk for rewards is at ${address}/desk\n  ${key}`);
 }
 
 /** Runs a server with the environment's settings until a signal stops it. */

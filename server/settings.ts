@@ -19,6 +19,8 @@ export interface ServerOptions {
   /** The addresses or ranges of proxies whose `X-Forwarded-For` is believed. */
   trustProxy?: string;
   production?: boolean;
+  /** The built claim desk, to serve at /desk. */
+  deskDir?: string;
   /** An exported web app to serve beside the API. */
   webDir?: string;
   /** Where that app sends its crash reports. */

@@ -6,7 +6,7 @@ import { DIST, ROOT, SERVER_DIR } from './paths';
 
 type Entry = 'main' | 'standIn';
 
-/** Bundles each entry into one file that needs only the package's native `dependencies`. */
+/** Bundles each entry into one file that needs only the package's native `dependencies`, with the desk beside it. */
 async function bundleInto(outdir: string, entries: Entry[]): Promise<void> {
   await build({
     absWorkingDir: ROOT,
@@ -16,6 +16,15 @@ async function bundleInto(outdir: string, entries: Entry[]): Promise<void> {
     platform: 'node',
     target: 'node20',
     external: [...Object.keys(dependencies), 'pg-native'],
+    logLevel: 'error',
+  });
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: ['desk/index.html', 'desk/desk.css', 'desk/main.ts'],
+    outdir: path.join(outdir, 'desk'),
+    loader: { '.html': 'copy' },
+    bundle: true,
+    target: 'es2022',
     logLevel: 'error',
   });
 }

@@ -54,7 +54,10 @@ function checkSize(metadata: Metadata): void {
     throw new Refusal('too_many_pixels', `The picture has more than ${MOST_PIXELS / 1e6} megapixels.`);
   }
   if (bytesHeld(metadata) > MOST_HELD_BYTES) {
-    throw new Refusal('too_many_pixels', 'The picture has too many pixels for the way that it is saved. Send a smaller one.');
+    throw new Refusal(
+      'too_many_pixels',
+      'The picture has too many pixels for the way that it is saved. Send a smaller one.',
+    );
   }
 }
 

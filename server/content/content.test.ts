@@ -48,6 +48,7 @@ describeEngines((engine) => {
     expect((await server.admin(`DELETE /admin/${kind}/${id}`)).status).toBe(204);
     expect((await call(`GET /${kind}`)).body.map((listed) => listed.id)).not.toContain(id);
     expect((await server.admin(`GET /admin/${kind}/${id}`)).body.retired).toBe(true);
+    expect((await server.admin(`PATCH /admin/${kind}/${id}`, { title: 'Back' })).status).toBe(409);
     expect((await server.admin(`DELETE /admin/${kind}/unknown`)).status).toBe(404);
   });
 
@@ -60,7 +61,35 @@ describeEngines((engine) => {
     expect(await change(question, question)).toBe(409);
   });
 
+  test('two questions with the same answer key cannot change places, even if they are reworded', async () => {
+    const [a, b] = [question, { text: 'Why?', options: ['So', 'Thus'], correctIndex: 1 }];
+    const { id } = (await server.admin('POST /admin/quizzes', { title: 'Two', questions: [a, b] })).body;
+    const change = async (...questions) => (await server.admin(`PATCH /admin/quizzes/${id}`, { questions })).status;
+    expect(await change(b, a)).toBe(409);
+    expect(await change({ ...b, text: 'How so?' }, { ...a, text: 'What?' })).toBe(409);
+    expect(await change({ ...a, text: 'WHY?' }, { ...b, text: 'What?' })).toBe(409);
+    expect(await change({ ...a, options: b.options }, b)).toBe(200);
+  });
+
+  test('two changes made together both stand', async () => {
+    const { id } = (await server.admin('POST /admin/education', ITEMS.education)).body;
+    const changes = [{ title: 'New title' }, { summary: 'New summary' }];
+    await Promise.all(changes.map((change) => server.admin(`PATCH /admin/education/${id}`, change)));
+    expect((await server.admin(`GET /admin/education/${id}`)).body).toMatchObject(Object.assign({}, ...changes));
+  });
+
   test.each([
+    [
+      'quizzes',
+      { questions: [{ ...question, options: ['This one', ' this  one'] }] },
+      'questions[0].options must all differ.',
+    ],
+    ['education', { topics: ['lump', 'lump'] }, 'topics must all differ.'],
+    [
+      'videos',
+      { chapters: [9, 0].map((startSeconds) => ({ ...ITEMS.videos.chapters[0], startSeconds })) },
+      'chapters must each start after the one before.',
+    ],
     [
       'quizzes',
       { questions: [{ ...question, correctIndex: 2 }] },

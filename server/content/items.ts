@@ -9,6 +9,7 @@ import { educationSchema, quizSchema, videoSchema } from '../../src/rules/schema
 import type { Database, Tables } from '../db/tables';
 import { found, Refusal } from '../http/errors';
 import { parseInput } from '../http/validation';
+import { keepsAnswerKey } from './answerKey';
 
 type Row = Tables['content'];
 export type ContentKind = Row['kind'];
@@ -62,32 +63,25 @@ export async function publishItem(db: Database, kind: ContentKind, item: object,
   return row;
 }
 
-/** Whether an answer given to the old questions still means the same. An option may be reworded but not moved. */
-function keepsAnswerKey(before: Quiz, after: Quiz): boolean {
-  return (
-    before.questions.length === after.questions.length &&
-    before.questions.every(({ options, correctIndex }, at) => {
-      const changed = after.questions[at];
-      if (changed?.correctIndex !== correctIndex || changed.options.length !== options.length) return false;
-      return changed.options.every((option, index) => option === options[index] || !options.includes(option));
-    })
-  );
-}
-
 /** Changes the given fields. A quiz's words may change but not its answer key, which phones may already hold. */
-export async function changeItem(db: Database, kind: ContentKind, id: string, patch: object): Promise<Row> {
-  const row = await readItem(db, kind, id);
-  const stored = JSON.parse(row.body);
-  const item = parseInput(CONTENT_SCHEMAS[kind], { ...stored, ...patch });
-  if (kind === 'quizzes' && !keepsAnswerKey(stored, item as Quiz)) {
-    throw new Refusal(
-      'conflict',
-      'A published quiz keeps the number and order of its questions and options, and each correctIndex. Retire it and publish another.',
-    );
-  }
-  const body = JSON.stringify(item);
-  await db.updateTable('content').set({ body }).where('id', '=', id).execute();
-  return { ...row, body };
+export function changeItem(db: Database, kind: ContentKind, id: string, patch: object): Promise<Row> {
+  return db.transaction().execute(async (trx) => {
+    // This takes the item's lock, so that two changes made together both stand.
+    await trx.updateTable('content').set({ id }).where('id', '=', id).execute();
+    const row = await readItem(trx, kind, id);
+    if (row.retired_at) throw new Refusal('conflict', 'A retired item cannot be changed. Publish another.');
+    const stored = JSON.parse(row.body);
+    const item = parseInput(CONTENT_SCHEMAS[kind], { ...stored, ...patch });
+    if (kind === 'quizzes' && !keepsAnswerKey(stored, item as Quiz)) {
+      throw new Refusal(
+        'conflict',
+        'A published quiz keeps the number and order of its questions and options, and each correctIndex. Retire it and publish another.',
+      );
+    }
+    const body = JSON.stringify(item);
+    await trx.updateTable('content').set({ body }).where('id', '=', id).execute();
+    return { ...row, body };
+  });
 }
 
 export async function retireItem(db: Database, kind: ContentKind, id: string, now: Date): Promise<void> {

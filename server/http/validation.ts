@@ -68,6 +68,8 @@ const WORDS: Record<ValidationCode, (limits: Record<string, unknown>) => string>
   invalid_url: () => 'must be an http or https address',
   future_date: () => 'may not be in the future',
   not_adult: () => 'must be that of an adult',
+  repeated: () => 'must all differ',
+  out_of_order: () => 'must each start after the one before',
   no_such_option: () => 'must be the index of an option, counted from 0',
 };
 

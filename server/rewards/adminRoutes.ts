@@ -1,45 +1,30 @@
+import { stringify } from 'node:querystring';
+
 import { object, string } from 'yup';
 
-import { REDEMPTION_STATUSES, type Redemption } from '../../src/rules';
+import { REDEMPTION_STATUSES } from '../../src/rules';
 import { choice, restockSchema, rewardSchema } from '../../src/rules/schemas';
+import { wholeNumber } from '../../src/rules/schemas/fields';
 import type { Context } from '../context';
-import type { Database } from '../db/tables';
 import { ANSWERS, listOf } from '../http/answers';
 import { found } from '../http/errors';
 import { idParams, patchOf, type Api } from '../http/validation';
-import { addStock, listRewards, publishReward, readReward, toReward, toRewardColumns, updateReward } from './catalogue';
+import { changeReward, listRewards, publishReward, readReward, retireReward, toReward } from './catalogue';
 import type { RewardRow } from './catalogue';
-import { closeRedemption, toRedemption } from './redemptions';
+import { listClaims, PLACE_SHAPE, placeOf } from './claims';
+import { closeRedemption } from './redemptions';
 
 const OUTCOMES = { fulfil: 'fulfilled', cancel: 'cancelled' } as const;
 
 const redemptionFilter = object({
   status: choice(REDEMPTION_STATUSES),
-  claimCode: string()
-    .trim()
-    .uppercase()
-    .matches(/^[\w-]{1,20}$/),
+  claimCode: string().min(1).max(60),
+  limit: wholeNumber({ min: 1, max: 500 }).default(100),
+  after: string().matches(PLACE_SHAPE),
 });
 
 function toAdminReward(row: RewardRow): object {
   return { ...toReward(row), retired: row.retired_at !== null };
-}
-
-/** Oldest first. Of the member, the back office learns the username alone. */
-async function listRedemptions(
-  db: Database,
-  filter: { id?: string; status?: Redemption['status']; claim_code?: string },
-): Promise<object[]> {
-  const rows = await db
-    .selectFrom('redemptions')
-    .selectAll()
-    .select((row) =>
-      row.selectFrom('members').select('username').whereRef('members.id', '=', 'member_id').as('username'),
-    )
-    .where((row) => row.and(filter))
-    .orderBy('created_at')
-    .execute();
-  return rows.map((row) => ({ ...toRedemption(row), username: row.username }));
 }
 
 export function rewardAdminRoutes(admin: Api, context: Context): void {
@@ -63,24 +48,39 @@ export function rewardAdminRoutes(admin: Api, context: Context): void {
     method: ['PUT', 'PATCH'],
     url: '/rewards/:id',
     schema: { summary: 'Change the fields that are sent', params, body: patchOf(rewardSchema), answer },
-    handler: async (request) => toAdminReward(await updateReward(db, request.params.id, toRewardColumns(request.body))),
+    handler: async (request) => toAdminReward(await changeReward(db, request.params.id, () => request.body)),
   });
 
   admin.post(
     '/rewards/:id/restock',
     { schema: { summary: 'Add to the stock', params, body: restockSchema, answer } },
-    async (request) => toAdminReward(await addStock(db, request.params.id, request.body.add)),
+    async (request) =>
+      toAdminReward(await changeReward(db, request.params.id, ({ stock }) => ({ stock: stock + request.body.add }))),
   );
 
   admin.delete('/rewards/:id', { schema: { summary: 'Retire a reward', params } }, async (request, reply) => {
-    await updateReward(db, request.params.id, { retired_at: now().toISOString() });
+    await retireReward(db, request.params.id, now());
     return reply.code(204).send();
   });
 
   admin.get(
     '/redemptions',
-    { schema: { summary: 'List redemptions', querystring: redemptionFilter, answer: listOf(ANSWERS.adminRedemption) } },
-    ({ query }) => listRedemptions(db, { status: query.status, claim_code: query.claimCode }),
+    {
+      schema: {
+        summary: 'A page of redemptions, oldest first. The Link header names the next',
+        querystring: redemptionFilter,
+        answer: listOf(ANSWERS.adminRedemption),
+      },
+    },
+    async ({ query, routeOptions }, reply) => {
+      const claims = await listClaims(db, query, query.limit + 1);
+      const last = claims.length > query.limit && claims[query.limit - 1];
+      if (last) {
+        const next = stringify({ ...query, after: placeOf(last) });
+        reply.header('link', `<${routeOptions.url}?${next}>; rel="next"`);
+      }
+      return claims.slice(0, query.limit);
+    },
   );
 
   for (const [action, status] of Object.entries(OUTCOMES)) {
@@ -89,7 +89,7 @@ export function rewardAdminRoutes(admin: Api, context: Context): void {
       { schema: { summary: `Mark a redemption as ${status}`, params, answer: ANSWERS.adminRedemption } },
       async ({ params: { id } }) => {
         await closeRedemption(context, id, status);
-        return found((await listRedemptions(db, { id }))[0], 'redemption');
+        return found((await listClaims(db, { id }, 1))[0], 'redemption');
       },
     );
   }

@@ -1,22 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import type { UpdateObject } from 'kysely';
+import { sql, type UpdateObject } from 'kysely';
 
 import type { Reward } from '../../src/rules';
+import { rewardSchema } from '../../src/rules/schemas';
 import type { Database, Tables } from '../db/tables';
-import { found } from '../http/errors';
+import { found, Refusal } from '../http/errors';
+import { parseInput } from '../http/validation';
 
 export type RewardRow = Tables['rewards'];
 type RewardFields = Omit<Reward, 'id' | 'redeemedThisMonth'>;
 type RewardColumns = Omit<RewardRow, 'id' | 'retired_at'>;
 
-export function toRewardColumns(fields: RewardFields): RewardColumns;
-export function toRewardColumns(fields: Partial<RewardFields>): Partial<RewardColumns>;
-export function toRewardColumns({
-  limitPerMonth,
-  howToCollect,
-  ...rest
-}: Partial<RewardFields>): Partial<RewardColumns> {
+export function toRewardColumns({ limitPerMonth, howToCollect, ...rest }: RewardFields): RewardColumns {
   return { ...rest, limit_per_month: limitPerMonth, how_to_collect: howToCollect };
 }
 
@@ -60,4 +56,23 @@ export async function updateReward(
 /** Relative to the stock at that instant, so that a redemption made meanwhile is not undone. */
 export function addStock(db: Database, id: string, amount: number): Promise<RewardRow> {
   return updateReward(db, id, { stock: (row) => row('stock', '+', amount) });
+}
+
+/** A change by the back office. The result must be a reward that could have been published. */
+export function changeReward(
+  db: Database,
+  id: string,
+  change: (stored: RewardFields) => Partial<RewardFields>,
+): Promise<RewardRow> {
+  return db.transaction().execute(async (trx) => {
+    const row = await updateReward(trx, id, {});
+    if (row.retired_at)
+      throw new Refusal('conflict', 'A retired reward cannot be changed or restocked. Publish another.');
+    const stored = toReward(row);
+    return updateReward(trx, id, toRewardColumns(parseInput(rewardSchema, { ...stored, ...change(stored) })));
+  });
+}
+
+export async function retireReward(db: Database, id: string, now: Date): Promise<void> {
+  await updateReward(db, id, { retired_at: sql`coalesce(retired_at, ${now.toISOString()})` });
 }

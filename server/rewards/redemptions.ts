@@ -2,19 +2,16 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Redemption } from '../../src/rules';
-import { randomText } from '../auth/secrets';
 import type { Context } from '../context';
 import type { Database, Tables } from '../db/tables';
 import { found, Refusal } from '../http/errors';
 import { readBalance } from '../points/ledger';
 import { withJournal } from '../sync/journal';
 import { addStock, updateReward, type RewardRow } from './catalogue';
+import { newClaimCode } from './claimCode';
 import { redeemedThisMonth } from './monthlyLimit';
 
 type Row = Tables['redemptions'];
-
-/** No 0, O, 1, I or L, since the code is read aloud and copied by hand. */
-const CLAIM_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
 export function toRedemption(row: Row): Redemption {
   return {
@@ -79,7 +76,7 @@ export function redeem(context: Context, order: Order): Promise<Redemption> {
       title: reward.title,
       cost: reward.cost,
       how_to_collect: reward.how_to_collect,
-      claim_code: `${randomText(CLAIM_ALPHABET, 5)}-${randomText(CLAIM_ALPHABET, 5)}`,
+      claim_code: newClaimCode(),
       status: 'requested',
       created_at: context.now().toISOString(),
       time_zone: order.timeZone,

@@ -136,10 +136,45 @@ describeEngines((engine) => {
     const member = await memberWith(50);
     const { body } = await redeem(member, await publish());
     const { username } = (await member.call('GET /profile')).body;
-    const found = await server.admin(
-      `GET /admin/redemptions?status=requested&claimCode=${body.claimCode.toLowerCase()}`,
-    );
-    expect(found.body).toEqual([{ ...body, username }]);
+    const code = body.claimCode;
+    for (const typed of [
+      code.toLowerCase(),
+      code.replace('-', ''),
+      ` ${[...code].join(' ')} `,
+      code.replace('-', '–'),
+    ]) {
+      const found = await server.admin(
+        `GET /admin/redemptions?status=requested&claimCode=${encodeURIComponent(typed)}`,
+      );
+      expect(found.body).toEqual([{ ...body, username }]);
+    }
+    expect((await server.admin('GET /admin/redemptions?claimCode=%20-')).body).toEqual([]);
+  });
+
+  test('pages of claims miss none and repeat none, though claims are handed over between them', async () => {
+    const [member, id] = [await memberWith(250), await publish()];
+    await Promise.all([1, 2, 3, 4, 5].map(() => redeem(member, id)));
+    const waiting = (await server.admin('GET /admin/redemptions?status=requested')).body;
+    const pages = [];
+    for (let next = '/admin/redemptions?status=requested&limit=2'; next;) {
+      const { body, headers } = await server.admin(`GET ${next}`);
+      pages.push(body);
+      await server.admin(`POST /admin/redemptions/${body.at(-1).id}/fulfil`);
+      next = /<\/api(.+)>/.exec(String(headers.link))?.[1];
+    }
+    expect([pages.length, pages.flat()]).toEqual([Math.ceil(waiting.length / 2), waiting]);
+  });
+
+  test('a change must leave a reward that could be published, and a retired one takes none', async () => {
+    const id = await publish();
+    const restock = (add) => server.admin(`POST /admin/rewards/${id}/restock`, { add });
+    const change = (fields) => server.admin(`PATCH /admin/rewards/${id}`, fields);
+    expect((await change({ title: ' ' })).body.message).toBe('title is required.');
+    expect((await restock(1_000_000)).body.message).toBe('stock must be at most 1000000.');
+    await Promise.all([restock(1), restock(2), change({ cost: 60 })]);
+    await server.admin(`DELETE /admin/rewards/${id}`);
+    expect([await restock(1), await change({ stock: 9 })].map(refusal)).toEqual(['409 conflict', '409 conflict']);
+    expect((await server.admin(`GET /admin/rewards/${id}`)).body).toMatchObject({ title: 'Tea', cost: 60, stock: 8 });
   });
 
   test("the stand-in's switch empties every stock while it is on", async () => {

@@ -1,5 +1,8 @@
 import type { ValidationCode } from '@/rules/schemas';
 
+/** No form in the app meets these. */
+type BackOfficeCode = 'no_such_option' | 'repeated' | 'out_of_order';
+
 /** A key `<code>_<field>` gives that field a more exact message. */
 export const validation = {
   required: 'Fill this in.',
@@ -17,7 +20,6 @@ export const validation = {
   invalid_url: 'That is not a web address.',
   future_date: 'That date is in the future.',
   not_adult: 'This app is for adults, 18 or older.',
-  no_such_option: 'That is not one of the choices.',
   no_date: 'Choose a date.',
   before_birth: 'That date is before you were born.',
   ends_before_start: 'The last day cannot be before the first.',
@@ -38,4 +40,4 @@ export const validation = {
   too_long_familyDetails: 'Use at most 200 characters.',
   too_long_priorConditionDetails: 'Use at most 200 characters.',
   too_long_note: 'A note holds at most 300 characters. Shorten it to save.',
-} as const satisfies Record<ValidationCode, string> & Record<string, string>;
+} as const satisfies Record<Exclude<ValidationCode, BackOfficeCode>, string> & Record<string, string>;

@@ -15,6 +15,17 @@ function text(longest: number): StringSchema {
     .matches(/^[^\u0000-\u0008\u000b-\u000c\u000e-\u001f]*$/, 'invalid_character');
 }
 
+/** Two texts that give the same here look alike to a reader. */
+export const asRead = (words: string): string =>
+  words
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s\u200b-\u200f]/g, '');
+
+function areDistinct(list: (string | undefined)[] = []): boolean {
+  return new Set(list.map((item) => asRead(String(item)))).size === list.length;
+}
+
 const title = text(120).required();
 
 const webAddress = string()
@@ -36,7 +47,7 @@ export const restockSchema = object({ add: wholeNumber({ min: 1, max: MOST_POINT
 
 const question = object({
   text: text(500).required(),
-  options: array(text(300).required()).min(2).max(8).required(),
+  options: array(text(300).required()).min(2).max(8).required().test('distinct', 'repeated', areDistinct),
   correctIndex: number()
     .integer()
     .min(0)
@@ -49,11 +60,17 @@ export const quizSchema = object({ title, questions: array(question.required()).
 
 const chapter = object({ startSeconds: number().min(0).max(86_400).required(), title, caption: text(1000).required() });
 
+/** This runs before the chapters themselves are checked, and leaves a malformed one to that check. */
+function startInOrder(chapters: ({ startSeconds: number } | null)[] = []): boolean {
+  const starts = chapters.map((each) => each?.startSeconds ?? NaN);
+  return !starts.some((start, at) => start <= (starts[at - 1] ?? NaN));
+}
+
 export const videoSchema = object({
   side: choice(SIDES).required(),
   title,
   url: webAddress,
-  chapters: array(chapter.required()).max(50).default([]),
+  chapters: array(chapter.required()).max(50).default([]).test('order', 'out_of_order', startInOrder),
 });
 
 export const educationSchema = object({
@@ -61,5 +78,9 @@ export const educationSchema = object({
   title,
   url: webAddress,
   summary: text(4000).required(),
-  topics: array(choice(EDUCATION_TOPICS).required()).min(1).max(EDUCATION_TOPICS.length).default(['everyone']),
+  topics: array(choice(EDUCATION_TOPICS).required())
+    .min(1)
+    .max(EDUCATION_TOPICS.length)
+    .default(['everyone'])
+    .test('distinct', 'repeated', areDistinct),
 });

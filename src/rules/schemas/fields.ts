@@ -20,6 +20,8 @@ export type ValidationCode =
   | 'invalid_url'
   | 'future_date'
   | 'not_adult'
+  | 'repeated'
+  | 'out_of_order'
   | 'no_such_option';
 
 setLocale({
