@@ -59,7 +59,8 @@ test('on a small phone she places marks by tap and by keyboard, and only a drag 
 
   await button(page, 'Place a mark without tapping').press('Enter');
   await expect(button(page, 'Put it here')).toBeDisabled();
-  await choice(page, 'Lower, toward the breastbone').press('Space');
+  await choice(page, 'Lower').press('Space');
+  await choice(page, 'Inner').press('Space');
   await choice(page, 'Near the edge').press('Space');
   await shoot(page, 'body-map-places');
   await auditScreen(page);

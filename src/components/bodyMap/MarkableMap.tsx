@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@/components/ui/AppText';
 import { acceptTap, tapOf, type Tap } from '@/components/ui/doubleTap';
 import { Column } from '@/components/ui/Layout';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { t } from '@/i18n';
 import type { MapPoint } from '@/rules';
 import { TOUCH_TARGET } from '@/theme';
@@ -41,6 +42,7 @@ export function MarkableMap({ onTap, onMove, marks, selectedId, ...map }: Markab
   const [dragged, setDragged] = useState<NumberedMark | null>(null);
   const [missed, setMissed] = useState(false);
   const touch = useRef<Tap>(null);
+  useAnnouncement(missed ? t(`bodyMap.missed.${side}`) : null);
 
   const under = (x: number, y: number): MapPoint | null =>
     storedAt(side, state, { x: x / size.width, y: y / size.height });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ChoiceGroup, type Choice } from '@/components/ui/ChoiceGroup';
+import { ChoiceChips, ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Dialog } from '@/components/ui/Dialog';
 import { Column } from '@/components/ui/Layout';
 import { t } from '@/i18n';
@@ -11,17 +11,23 @@ import {
   isQuadrant,
   LANDMARKS,
   pointIn,
-  QUADRANTS,
   type MapPoint,
   type Region,
   type Side,
   type SideState,
 } from '@/rules';
 
-import { wordingFor } from './markWords';
+import { placeInWords, wordingFor } from './markWords';
 
-const ON_BREAST: Region[] = [...QUADRANTS, 'nipple'];
-const AROUND = LANDMARKS.filter((landmark) => !ON_BREAST.includes(landmark));
+const HEIGHTS = ['upper', 'level', 'lower'] as const;
+const ACROSS = ['inner', 'middle', 'outer'] as const;
+/** By height, then across. */
+const BREAST_PARTS: Region[][] = [
+  ['upper_inner', 'upper', 'upper_outer'],
+  ['inner', 'nipple', 'outer'],
+  ['lower_inner', 'lower', 'lower_outer'],
+];
+const AROUND = LANDMARKS.filter((landmark) => landmark !== 'nipple');
 
 interface PositionDialogProps {
   side: Side;
@@ -40,19 +46,26 @@ export function PositionDialog({ side, state, number, mark, onChoose, onDismiss 
   const region = position?.landmark ?? position?.quadrant;
   const distance = position && !position.landmark ? position.distance : 'midway';
 
-  const choicesOf = (regions: Region[]): Choice<Region>[] =>
-    regions.map((value) => ({ value, label: wordingFor(state, `bodyMap.places.${value}`) }));
-  const choose = (chosen: Region): void => setPoint(pointIn(side, chosen, distance));
+  const row = BREAST_PARTS.findIndex((parts) => parts.some((part) => part === region));
+  const column = BREAST_PARTS[row]?.findIndex((part) => part === region);
+
+  const choose = (chosen?: Region): void => chosen && setPoint(pointIn(side, chosen, distance));
 
   return (
     <Dialog title={t(mark ? 'bodyMap.picker.move' : 'bodyMap.picker.place', { number })} onDismiss={onDismiss}>
       <ChoiceGroup
         label={wordingFor(state, 'bodyMap.picker.onBreast')}
-        choices={choicesOf(ON_BREAST)}
-        value={region}
-        onChange={choose}
-      />
-      <ChoiceGroup label={t('bodyMap.picker.around')} choices={choicesOf(AROUND)} value={region} onChange={choose} />
+        choices={HEIGHTS.map((name, value) => ({ value, label: t(`bodyMap.picker.parts.${name}`) }))}
+        value={row}
+        onChange={(chosen) => choose(BREAST_PARTS[chosen]?.[column ?? 1])}
+      >
+        <ChoiceChips
+          label={t('bodyMap.picker.across')}
+          choices={ACROSS.map((name, value) => ({ value, label: t(`bodyMap.picker.parts.${name}`) }))}
+          value={column}
+          onChange={(chosen) => choose((BREAST_PARTS[row] ?? BREAST_PARTS[1])?.[chosen])}
+        />
+      </ChoiceGroup>
       {region && isQuadrant(region) && (
         <ChoiceGroup
           label={t('bodyMap.picker.distance')}
@@ -61,10 +74,18 @@ export function PositionDialog({ side, state, number, mark, onChoose, onDismiss 
           onChange={(chosen) => setPoint(pointIn(side, region, chosen))}
         />
       )}
+      <ChoiceGroup<Region>
+        label={t('bodyMap.picker.around')}
+        choices={AROUND.map((value) => ({ value, label: wordingFor(state, `bodyMap.places.${value}`) }))}
+        value={region}
+        onChange={choose}
+      />
       <Column>
         <Button
           icon="location"
           label={t('bodyMap.picker.confirm')}
+          detail={point && placeInWords({ side, ...point }, state)}
+          spokenLabel={t('bodyMap.picker.confirm')}
           disabled={!point}
           onPress={() => point && onChoose(point)}
         />

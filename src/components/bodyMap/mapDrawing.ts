@@ -38,12 +38,21 @@ export function mapDrawing(content: MapContent, view: MapView, otherState: SideS
     return { text: t(`bodyMap.labels.${name}`), size: labelSize, fill: 'figureLine', transform };
   });
   const earlier = earlierMarks.filter(onSide).map((mark): Shape => ({ ...ring(mark), stroke: 'text', dash: '14 22' }));
-  const dots = marks.filter(onSide).flatMap((mark, index): Shape[] => {
+  const shown = marks.filter(onSide).map((mark, index) => ({ number: index + 1, ...mark }));
+  const dots = shown.flatMap((mark, index): Shape[] => {
     const transform = placeOf(mark);
+    // A mark that hides others carries their numbers too.
+    const hides = ({ x, y }: Mark): boolean => Math.hypot(x - mark.x, y - mark.y) * UNITS < markRadius / 2;
+    const numbers = shown
+      .slice(0, index + 1)
+      .filter(hides)
+      .map(({ number }) => number);
+    const text = numbers.join(',');
+    const size = markRadius * Math.min(1.25, 2.9 / text.length);
     return [
       ...(mark.id === selectedId ? [{ ...ring(mark), stroke: 'primary' as const }] : []),
       { d: circle(0, 0, markRadius), fill: 'primary', stroke: 'figureGround', width: markRadius / 7, transform },
-      { text: String(mark.number ?? index + 1), size: markRadius * 1.25, fill: 'onAccent', bold: true, transform },
+      { text, size, fill: 'onAccent', bold: true, transform },
     ];
   });
 

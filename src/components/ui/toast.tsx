@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
-import { CONTENT_WIDTH, radius, space, TOUCH_TARGET, useColors } from '@/theme';
+import { CONTENT_WIDTH, radius, space, useColors } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -42,11 +42,11 @@ function ToastBar({ text, icon, action }: Toast): ReactElement {
   }
 
   return (
-    <Row style={[styles.bar, { backgroundColor: colors.successTint, borderColor: colors.success }]}>
-      <Icon name={icon} color="success" />
-      <AppText variant="secondary" style={styles.text}>
-        {text}
-      </AppText>
+    <Row wrap spread style={[styles.bar, { backgroundColor: colors.successTint, borderColor: colors.success }]}>
+      <Row style={styles.words}>
+        <Icon name={icon} color="success" />
+        <AppText variant="secondary">{text}</AppText>
+      </Row>
       {action && <Button variant="plain" tone="success" label={action.label} onPress={act} />}
     </Row>
   );
@@ -67,7 +67,6 @@ export function ToastHost(): ReactElement {
 const styles = StyleSheet.create({
   host: { alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTH },
   bar: {
-    minHeight: TOUCH_TARGET,
     marginHorizontal: space.md,
     marginVertical: space.sm,
     paddingLeft: space.md,
@@ -75,5 +74,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  text: { flex: 1, paddingVertical: space.sm },
+  words: { flexShrink: 1, paddingVertical: space.sm },
 });

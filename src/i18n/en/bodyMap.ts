@@ -71,7 +71,9 @@ export const bodyMap = {
     move: 'Move lump {{number}}',
     onBreast: 'On the breast',
     onBreast_flat: 'On the chest wall',
-    around: 'Around it',
+    across: 'From breastbone to arm',
+    parts: { upper: 'Upper', level: 'Halfway', lower: 'Lower', inner: 'Inner', middle: 'Middle', outer: 'Outer' },
+    around: 'Or around it',
     distance: 'How far out?',
     distances: {
       near_nipple: 'Near the nipple',

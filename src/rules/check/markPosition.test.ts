@@ -1,4 +1,4 @@
-import { describeMark, DISTANCES, LANDMARKS, MAP_GEOMETRY, pointAt, pointIn, QUADRANTS, SIDES } from '..';
+import { describeMark, DISTANCES, LANDMARKS, MAP_GEOMETRY, pointAt, pointIn, SIDES } from '..';
 
 test.each([
   ['right', 'outer'],
@@ -33,6 +33,8 @@ test.each([
     }
   }
 });
+
+const QUADRANTS = ['upper', 'lower', 'inner', 'outer', 'upper_inner', 'upper_outer', 'lower_inner', 'lower_outer'];
 
 test.each([...QUADRANTS, ...LANDMARKS])('a mark placed in the region %s is described as there', (region) => {
   for (const side of SIDES) {

@@ -15,7 +15,6 @@ const QUADRANT_HOURS = {
   lower_inner: 4,
 };
 type Quadrant = keyof typeof QUADRANT_HOURS;
-export const QUADRANTS = Object.keys(QUADRANT_HOURS) as Quadrant[];
 
 export const DISTANCES = ['near_nipple', 'midway', 'near_edge'] as const;
 type Distance = (typeof DISTANCES)[number];
