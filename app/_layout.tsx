@@ -7,6 +7,7 @@ import { queryClient, watchConnection } from '@/api/connection';
 import { AfterLaunch } from '@/components/shell/AfterLaunch';
 import { BetaNotice } from '@/components/notices/BetaNotice';
 import { Services } from '@/components/notices/Services';
+import { MoveOffer } from '@/components/privacy/MoveOffer';
 import { AppStack } from '@/components/shell/AppStack';
 import { Standalone } from '@/components/shell/Standalone';
 import { StartFailure } from '@/components/shell/StartFailure';
@@ -42,6 +43,7 @@ function StartUpGate(): ReactElement {
     );
   }
   if (stage === 'failed') return <StartFailure />;
+  if (stage === 'offeringMove') return <MoveOffer />;
 
   return (
     <QueryClientProvider client={queryClient}>

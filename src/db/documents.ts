@@ -68,8 +68,6 @@ export interface Documents extends SavedLists {
   cursor: string | null;
   /** This phone has had her whole history at least once. */
   restored: boolean;
-  /** When she last asked to delete her account, while that may have gone through unconfirmed. */
-  deletionAskedAt: Instant | null;
   interruptedForm: InterruptedForm | null;
   openRedemptions: OpenRedemption[];
   /** The award keys of bonuses and refunds that came with a sync, until she has been told. */
@@ -95,7 +93,6 @@ export const NO_DOCUMENTS: Documents = {
   knownQuizIds: null,
   cursor: null,
   restored: false,
-  deletionAskedAt: null,
   interruptedForm: null,
   openRedemptions: [],
   untoldAwards: [],

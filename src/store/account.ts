@@ -1,124 +1,169 @@
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 
-import { callAuth, type Credentials } from '@/api/auth';
-import { ApiError } from '@/api/client';
-import { missingProfileFields, type AuthAnswer } from '@/rules';
-import { requestDeletion } from '@/sync/deletion';
+import { evenIfUnanswered, wasDeleted } from '@/api/auth';
+import { onConnectionChange } from '@/api/connection';
+import { missingProfileFields } from '@/rules';
+import { moveRecords } from '@/sync/move';
 import { unsentWork } from '@/sync/synchronize';
 
-import { loadAppMeta, updateAppMeta } from './appMeta';
+import { loadAppMeta } from './appMeta';
 import { saveDraft, useDraft } from './draft';
 import { keepOpenForm } from './interruptedForm';
-import { currentLink, memberLink, useMember, type MemberLink } from './member';
-import { closeMember, eraseMember, openMember } from './memberLifecycle';
-import { readSession, removeSession, writeSession, type Session } from './session';
-import { requestSync } from './syncing';
+import {
+  eraseClosedAccounts,
+  eraseDeletedAccounts,
+  findLostAccount,
+  revokeEndedTokens,
+  revokeLater,
+} from './leftovers';
+import { currentLink, memberLink, useMember } from './member';
+import { closeMember, eraseMember, openMember, readClosedMember } from './memberLifecycle';
+import { storedRecovery, storedSession, type Recovery, type Session } from './session';
+import { requestSync, syncNow } from './syncing';
+
+const TIDY_RETRY_MS = 60_000;
+/** A restart this soon after a recovery's mail goes back to its code. */
+const RECOVERY_RESUMES_MS = 60 * 60_000;
 
 /** Why she is looking at Sign in. */
-type SignInNotice = 'expired' | 'kept' | 'deleted' | 'deletionUnconfirmed' | 'passwordChanged';
+export type SignInNotice = 'expired' | 'kept' | 'deleted' | 'passwordChanged' | 'confirmationEnded' | 'recoveryEnded';
+
+/** The screens for someone who is signed out. */
+export const DOORS = ['sign-in', 'sign-up', 'recover'] as const;
+export type Door = (typeof DOORS)[number];
 
 interface AccountState {
-  stage: 'starting' | 'failed' | 'signedOut' | 'unverified' | 'member';
+  stage: 'starting' | 'failed' | 'signedOut' | 'unverified' | 'offeringMove' | 'member';
   session: Session | null;
   startError: unknown;
   notice: SignInNotice | null;
+  /** Where the app opens when signed out, if not at the usual place. */
+  door: Door | null;
+  /** As she last typed it, for the next screen that asks. */
+  email: string;
+  recovery: Recovery | null;
+  /** The account whose records she is offered. */
+  lostUserId: string | null;
   /** She has just confirmed her code, and her profile is incomplete. */
   offerSetup: boolean;
 }
 
-const STARTING: AccountState = { stage: 'starting', session: null, startError: null, notice: null, offerSetup: false };
+const STARTING: AccountState = {
+  stage: 'starting',
+  session: null,
+  startError: null,
+  notice: null,
+  door: null,
+  email: '',
+  recovery: null,
+  lostUserId: null,
+  offerSetup: false,
+};
 
 export const useAccount = create<AccountState>(() => STARTING);
 
+/** An answer can come after she has left, and must not disturb whoever has the phone by then. */
+export const isCurrent = (session: Session | null): boolean => useAccount.getState().session === session;
+
+let tidyTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** Does, whenever the server can be reached, what leaving did not wait for. */
+function tidyUp(): void {
+  const sayDeleted = (): void =>
+    useAccount.setState(({ stage }) => (stage === 'signedOut' ? { notice: 'deleted' } : {}));
+  Promise.all([revokeEndedTokens(), eraseDeletedAccounts(sayDeleted)]).catch(() => {
+    clearTimeout(tidyTimer);
+    tidyTimer = setTimeout(tidyUp, TIDY_RETRY_MS);
+  });
+}
+onConnectionChange((online) => online && tidyUp());
+AppState.addEventListener('change', (state) => state === 'active' && tidyUp());
+
 let lastLeaving: Promise<void> = Promise.resolve();
 
-/** Ends the session on this phone. `conclude` runs once her database is closed, and says what to tell her. */
-function leave(conclude: () => Promise<SignInNotice | null>): Promise<void> {
+/** Ends the session on this phone, with no wait for the network. `conclude` runs once her database is closed. */
+export function leave(
+  conclude: () => Promise<Partial<Pick<AccountState, 'notice' | 'door' | 'email'>>>,
+): Promise<void> {
   // Her screens go first, so that none is seen without its data.
   useAccount.setState(STARTING);
-  // Deleting her account also gives other calls a 401, so two of these can meet.
   lastLeaving = lastLeaving.then(async () => {
     try {
-      await removeSession();
+      await storedSession.write(null);
       await closeMember();
-      useAccount.setState({ stage: 'signedOut', notice: await conclude() });
+      useAccount.setState({ stage: 'signedOut', ...(await conclude()) });
     } catch (startError) {
       useAccount.setState({ stage: 'failed', startError });
     }
+    tidyUp();
   });
   return lastLeaving;
 }
 
-/** Erases her data from this phone only when the server is known to have had all of it. */
-async function eraseIfAllSent({ userId, replica }: MemberLink): Promise<boolean> {
-  const allSent = Object.keys(unsentWork(replica.snapshot())).length === 0;
-  if (allSent) await eraseMember(userId);
-  return allSent;
-}
-
 function handleUnauthorized(session: Session): void {
-  // Leaving revokes her token, and the 401 that follows is no news.
-  if (useAccount.getState().session !== session) return;
-  const link = memberLink();
+  if (!isCurrent(session)) return;
   keepOpenForm();
-  void leave(async () => {
-    if (!link.replica.snapshot().documents.deletionAskedAt) return 'expired';
-    await eraseIfAllSent(link);
-    return 'deletionUnconfirmed';
-  });
+  void leave(async () => ({ notice: 'expired' }));
 }
 
-async function enter(session: Session, justVerified = false): Promise<void> {
+export async function enter(session: Session, justVerified = false): Promise<void> {
   if (!session.verified || !session.userId) return useAccount.setState({ stage: 'unverified', session, notice: null });
 
   useAccount.setState({ ...STARTING, session });
   try {
     await openMember(session.userId, session.token, () => handleUnauthorized(session));
+    const lostUserId = session.isNew ? await findLostAccount() : null;
+    if (session.isNew && !lostUserId && isCurrent(session)) await storedSession.write({ ...session, isNew: false });
     const offerSetup = justVerified && missingProfileFields(useMember.getState().history.profile).length > 0;
-    useAccount.setState({ stage: 'member', offerSetup });
+    if (isCurrent(session))
+      useAccount.setState({ stage: lostUserId ? 'offeringMove' : 'member', lostUserId, offerSetup });
   } catch (startError) {
     // A refused token has already led to Sign in.
-    if (useAccount.getState().session === session) useAccount.setState({ stage: 'failed', startError });
+    if (isCurrent(session)) useAccount.setState({ stage: 'failed', startError });
   }
+}
+
+/** The keychain outlives an iOS reinstall, and a new install must not wake up signed in. */
+async function forgetEarlierInstall(): Promise<void> {
+  const session = await storedSession.read().catch(() => null);
+  if (session) await revokeLater(session.token);
+  await Promise.all([storedSession.write(null), storedRecovery.write(null)]);
+}
+
+async function openSignedOut(): Promise<void> {
+  const recovery = await storedRecovery.read();
+  const resumes = recovery && Math.abs(Date.now() - recovery.codeSentAt) < RECOVERY_RESUMES_MS;
+  if (recovery && !resumes) await storedRecovery.write(null);
+  useAccount.setState({ stage: 'signedOut', ...(resumes && { recovery, email: recovery.email, door: 'recover' }) });
 }
 
 export async function startApp(): Promise<void> {
   useAccount.setState(STARTING);
   try {
-    // The keychain outlives an iOS reinstall, and a new install must not wake up signed in.
-    await loadAppMeta(removeSession);
-    const session = await readSession();
-    if (session) await enter(session);
-    else useAccount.setState({ stage: 'signedOut' });
+    await loadAppMeta(forgetEarlierInstall);
+    const session = await storedSession.read();
+    await (session ? enter(session) : openSignedOut());
   } catch (startError) {
     useAccount.setState({ stage: 'failed', startError });
   }
+  tidyUp();
 }
 
-async function adopt(email: string, { token, verified, userId }: AuthAnswer, justVerified = false): Promise<void> {
-  const session: Session = verified
-    ? { token, email, verified, userId }
-    : { token, email, verified: false, codeSentAt: Date.now() };
-  if (verified) await updateAppMeta({ isNewInstall: false });
-  await writeSession(session);
-  await enter(session, justVerified);
-}
-
-export async function authenticate(step: 'signup' | 'signin', credentials: Credentials): Promise<void> {
-  await adopt(credentials.email, await callAuth(step, credentials));
-}
-
-/** Confirms the code or, given none, asks for a new one. */
-export async function continueConfirmation(code?: string): Promise<void> {
-  const { session } = useAccount.getState();
-  if (!session) return;
-  try {
-    const { token, email } = session;
-    await adopt(email, await (code ? callAuth('verify', { code }, token) : callAuth('resend', undefined, token)), true);
-  } catch (error) {
-    if (!(error instanceof ApiError) || error.code !== 'unauthorized') throw error;
-    await leave(async () => 'expired');
+/** Records that she does not move stay on the phone, and are offered again at her next sign-in. */
+export async function answerMoveOffer(accepted: boolean): Promise<void> {
+  const { session, lostUserId, offerSetup } = useAccount.getState();
+  if (!session || !lostUserId) return;
+  if (accepted) {
+    const { replica, api } = memberLink();
+    await syncNow();
+    await moveRecords(await readClosedMember(lostUserId), replica, api);
+    await eraseMember(lostUserId);
   }
+  if (!isCurrent(session)) return;
+  const settled = { ...session, isNew: false };
+  await storedSession.write(settled);
+  await enter(settled, offerSetup);
 }
 
 /** Rejects, and leaves her signed in, while answers that only memory holds cannot be saved. */
@@ -127,19 +172,33 @@ export async function signOut(): Promise<void> {
   const link = currentLink();
   if (link) await saveDraft();
   if (link && useDraft.getState().saveFailed) throw new Error('The draft could not be saved');
-  // Offline the token cannot be revoked, but it is gone from the only place that held it.
-  if (session) callAuth('signout', undefined, session.token).catch(() => undefined);
-  await leave(async () => (link && !(await eraseIfAllSent(link)) ? 'kept' : null));
+  if (session) await revokeLater(session.token);
+  if (!isCurrent(session)) return;
+  await leave(async () => {
+    if (link && Object.keys(unsentWork(link.replica.snapshot())).length > 0) return { notice: 'kept' };
+    if (link) await eraseMember(link.userId);
+    return {};
+  });
 }
 
 export async function deleteAccount(): Promise<void> {
-  const { replica, api, userId } = memberLink();
+  const { session } = useAccount.getState();
+  const { api, userId } = memberLink();
   try {
-    await requestDeletion(replica, api);
+    await evenIfUnanswered(api('/account', { method: 'DELETE' }), () => wasDeleted(userId));
   } catch (error) {
-    // If only the reply was lost, this meets a 401.
+    // If it did go through, this meets a 401.
     requestSync();
     throw error;
   }
-  await leave(() => eraseMember(userId).then(() => 'deleted'));
+  // Another call's 401 may have come first, and then `tidyUp` erases her records.
+  if (isCurrent(session)) await leave(() => eraseMember(userId).then(() => ({ notice: 'deleted' })));
+  else await lastLeaving.then(tidyUp);
+}
+
+/** Erases what every account has left on this phone. For when nobody is signed in. */
+export async function eraseLeftovers(): Promise<void> {
+  await eraseClosedAccounts();
+  // It may say that her records are kept.
+  useAccount.setState({ notice: null });
 }

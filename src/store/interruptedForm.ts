@@ -23,11 +23,22 @@ export function keepOpenForm(): void {
   if (form) store(form);
 }
 
+let reopening: InterruptedForm | null = null;
+
+/** Has `open` go to the screen of the form that was kept, if one was. Returns the way to call it off. */
+export function reopenForm(open: (form: InterruptedForm) => void): () => void {
+  reopening = useMember.getState().documents.interruptedForm;
+  if (reopening) {
+    store(null);
+    open(reopening);
+  }
+  return () => void (reopening = null);
+}
+
 /** What she had entered on this screen, given out once. */
-export function takeInterruptedForm({ screen, params }: Omit<InterruptedForm, 'changes'>): object | null {
-  const kept = useMember.getState().documents.interruptedForm;
-  if (kept?.screen !== screen || Object.entries(kept.params).some(([name, value]) => params[name] !== value))
-    return null;
-  store(null);
-  return kept.changes;
+export function takeInterruptedForm(screen: string): object | null {
+  if (reopening?.screen !== screen) return null;
+  const { changes } = reopening;
+  reopening = null;
+  return changes;
 }

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { aCheck, aDraft } from '../../testing/builders';
-import { interceptCalls, launchStores, phone, standIn } from '../../testing/phone';
+import { interceptCalls, launchStores, phone, setOnline, standIn } from '../../testing/phone';
 import { secureStore } from '../../testing/phone/storage';
 import { pickSign } from '../rules';
 
@@ -65,21 +65,32 @@ describe('Delete account', () => {
     expect(heldOnPhone()).toEqual(NOTHING);
   });
 
-  test('erases her records at the next contact when its reply is lost', async () => {
+  test('is not called a failure when only its reply is lost', async () => {
     const { app } = await signedIn();
     loseReply();
-    await expect(app.deleteAccount()).rejects.toThrow('offline');
-    await expectSignIn(app, 'deletionUnconfirmed');
+    await app.deleteAccount();
+    await expectSignIn(app, 'deleted');
     expect(heldOnPhone()).toEqual(NOTHING);
   });
 
-  test('erases them at the next launch when the app was closed before the reply', async () => {
+  test('on another phone erases this one too, even after its session had ended', async () => {
+    const { api, app, member, endSession } = await signedIn();
+    await reportDischarge(app);
+    await endSession().then(app.requestSync);
+    await expectSignIn(app, 'expired');
+    const { token } = await api.call('POST', '/auth/signin', undefined, member);
+    await api.call('DELETE', '/account', token);
+    await expectSignIn(await launchStores(), 'deleted');
+    expect(heldOnPhone()).toEqual(NOTHING);
+  });
+
+  test('erases her records at the next launch when the app was closed before the reply', async () => {
     const { app } = await signedIn();
     await new Promise((arrived) => {
       interceptCalls('DELETE /account', (send) => new Promise(() => send().then(arrived)));
       void app.deleteAccount();
     });
-    await expectSignIn(await launchStores(), 'deletionUnconfirmed');
+    await expectSignIn(await launchStores(), 'deleted');
     expect(heldOnPhone()).toEqual(NOTHING);
   });
 
@@ -90,7 +101,7 @@ describe('Delete account', () => {
     await reportDischarge(app);
     await endSession();
     app.requestSync();
-    await expectSignIn(app, 'deletionUnconfirmed');
+    await expectSignIn(app, 'expired');
     expect(heldOnPhone()).toEqual(DATABASE_AND_KEY);
   });
 
@@ -123,6 +134,37 @@ describe.each([
     await app.authenticate('signin', member);
     expect(app.useDraft.getState().draft.answers.right.signs.fluid).toBe(true);
   });
+});
+
+test('a sign-out made offline revokes her token once the server is back, after a restart too', async () => {
+  const { api, app, member } = await signedIn();
+  setOnline(false);
+  await app.signOut();
+  expect(phone.databases.size).toBe(0);
+  await api.call('GET', '/profile', member.token);
+
+  setOnline(true);
+  await expectSignIn(await launchStores(), null);
+  await waitFor(() => expect(heldOnPhone()).toEqual(NOTHING));
+  await expect(api.call('GET', '/profile', member.token)).rejects.toThrow('401');
+});
+
+test('calls of hers that hang neither hold up the next member nor sign her out when they end', async () => {
+  const { api, app } = await signedIn();
+  const [asked, released] = [gate(), gate()];
+  const send = fetch;
+  globalThis.fetch = (...request) => (asked.open(), released.then(() => send(...request)));
+  app.requestSync();
+  await asked;
+  const deleting = app.deleteAccount();
+  await app.signOut();
+
+  globalThis.fetch = send;
+  const next = await api.createMember();
+  await app.authenticate('signin', next);
+  released.open();
+  await deleting.catch(() => undefined);
+  expect(app.useAccount.getState()).toMatchObject({ stage: 'member', session: { userId: next.userId } });
 });
 
 test('signing out is refused while her answers cannot be saved', async () => {
@@ -174,7 +216,7 @@ test('the next account gets none of her draft, her unsent check or a reply that 
   expect(new Set(phone.databases.values()).size).toBe(2);
 
   await app.signOut();
-  expect(heldOnPhone()).toEqual(DATABASE_AND_KEY);
+  await waitFor(() => expect(heldOnPhone()).toEqual(DATABASE_AND_KEY));
   await app.authenticate('signin', member);
   await app.syncNow();
   expect((await api.pull(app.useAccount.getState().session)).checks).toHaveLength(3);

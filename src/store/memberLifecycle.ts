@@ -60,6 +60,12 @@ export async function closeMember(): Promise<void> {
   await noteStreak(EMPTY_SNAPSHOT, today()).catch(() => undefined);
 }
 
+export async function readClosedMember(userId: string): Promise<Snapshot> {
+  const replica = await openReplica(await openMemberDatabase(userId), { now, today, newId });
+  await replica.close();
+  return replica.snapshot();
+}
+
 /** For an account that is not open. */
 export async function eraseMember(userId: string): Promise<void> {
   unsavedDrafts.delete(userId);

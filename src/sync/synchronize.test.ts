@@ -10,7 +10,6 @@ import { openTestDatabase } from '../../testing/sqlite';
 import { createClient } from '../api/client';
 import { ledgerBalance, localDateOf, type PullAnswer } from '../rules';
 import { deleteDayLog, saveDayLog } from '@/replica/dayLogEdits';
-import { requestDeletion } from './deletion';
 import { editProfile, finishCheck } from '@/replica/edits';
 import { rowOf } from '@/replica/recordKinds';
 import { openReplica } from '@/replica/replica';
@@ -72,19 +71,4 @@ test('a record that the server refuses stays on the phone as unsent, and holds b
     { kind: 'checks', key: bad.id, refusal: 'invalid_record' },
   ]);
   expect(unsentWork(replica.snapshot())).toEqual({ checks: 1 });
-});
-
-test('a deletion that got no answer is remembered until her account still answers an hour later', async () => {
-  const { server, address } = await serve();
-  const api = createClient({ address, token: (await makeMember(server)).token });
-  let now = `${today}T09:00:00.000Z`;
-  const replica = await openReplica(openTestDatabase(), { ...stamps, now: () => now });
-  await expect(requestDeletion(replica, () => Promise.reject(new Error('lost')))).rejects.toThrow('lost');
-
-  const askedAsOf = async (time: string) => {
-    now = `${today}T${time}:00.000Z`;
-    await synchronize(replica, api);
-    return replica.snapshot().documents.deletionAskedAt;
-  };
-  expect([await askedAsOf('09:01'), await askedAsOf('10:01')]).toEqual([`${today}T09:00:00.000Z`, null]);
 });

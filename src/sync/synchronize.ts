@@ -1,7 +1,6 @@
 import type { ApiClient } from '@/api/client';
 
 import { syncPicture } from './avatar';
-import { forgetFailedDeletion } from './deletion';
 import { pullProfile, pushProfile } from './profile';
 import { pullRecords } from './pull';
 import { pushRecords, queuedRows } from './push';
@@ -15,7 +14,6 @@ export async function synchronize(replica: Replica, api: ApiClient): Promise<voi
   await pullRecords(replica, api);
   await pullProfile(replica, api);
   await replica.apply(({ documents }) => (documents.restored ? {} : { documents: { restored: true } }));
-  await replica.apply(forgetFailedDeletion);
 
   // Read together, so that no claim goes up without the record or the profile section that earned it.
   const snapshot = replica.snapshot();

@@ -57,6 +57,8 @@ export async function launchStores(member?: Member) {
     ...(require('@/store/account') as typeof import('@/store/account')),
     ...(require('@/store/draft') as typeof import('@/store/draft')),
     ...(require('@/store/member') as typeof import('@/store/member')),
+    ...(require('@/store/passwords') as typeof import('@/store/passwords')),
+    ...(require('@/store/signingIn') as typeof import('@/store/signingIn')),
     ...(require('@/store/syncing') as typeof import('@/store/syncing')),
   };
   await stores.startApp();

@@ -4,26 +4,29 @@ import { object } from 'yup';
 
 import { textFieldProps } from '@/components/ui/form';
 import { t } from '@/i18n';
-import { emailSchema, passwordSchema } from '@/rules/schemas';
-import { authenticate } from '@/store/account';
+import { emailSchema, passwordSchema, presentPasswordSchema } from '@/rules/schemas';
+import { authenticate } from '@/store/signingIn';
 
 import { EmailField, PasswordField } from './AuthFields';
 import { SubmitButton } from './SubmitButton';
+import { useEmailField } from './useEmailField';
 import { useServerForm } from './useServerForm';
 
-const schema = object({ email: emailSchema, password: passwordSchema });
+const SCHEMAS = {
+  signup: object({ email: emailSchema, password: passwordSchema }),
+  signin: object({ email: emailSchema, password: presentPasswordSchema }),
+};
 
 export function CredentialsForm({ step }: { step: 'signin' | 'signup' }): ReactElement {
   const passwordInput = useRef<TextInput>(null);
-  const { form, call } = useServerForm(schema, { email: '', password: '' }, (values) => authenticate(step, values));
+  const { form, call } = useServerForm(SCHEMAS[step], { email: '', password: '' }, (values) =>
+    authenticate(step, values),
+  );
+  const emailField = useEmailField(form);
 
   return (
     <>
-      <EmailField
-        {...textFieldProps(form, 'email')}
-        enterKeyHint="next"
-        onSubmitEditing={() => passwordInput.current?.focus()}
-      />
+      <EmailField {...emailField} enterKeyHint="next" onSubmitEditing={() => passwordInput.current?.focus()} />
       <PasswordField
         {...textFieldProps(form, 'password')}
         ref={passwordInput}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 
 import { warmUp } from '@/components/shell/warmUp';
@@ -7,6 +7,7 @@ import { startCrashReports } from '@/platform/crashReports';
 import { notifier } from '@/platform/notifications';
 import type { Quiz } from '@/rules';
 import { useAccount } from '@/store/account';
+import { reopenForm } from '@/store/interruptedForm';
 import { createPushChannel } from '@/store/pushChannel';
 import { clearNotifications, keepReminder } from '@/store/reminders';
 
@@ -19,6 +20,7 @@ function serveMember(): () => void {
   const channel = createPushChannel();
   const stops = [
     notifier.onQuizTap((id) => router.navigate({ pathname: '/quiz/[id]', params: { id } })),
+    reopenForm(({ screen, params }) => router.push({ pathname: `/${screen}`, params } as Href)),
     warmUp(),
     keepReminder(),
     channel.onQuizPublished(announce),

@@ -8,17 +8,12 @@ import { confirmErasing } from '@/components/ui/confirmErasing';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/toast';
 import { t } from '@/i18n';
-import { eraseLeftovers } from '@/store/leftovers';
-import { accountsOnPhone } from '@/store/outbox';
+import { eraseLeftovers } from '@/store/account';
+import { LEFTOVERS_QUERY } from '@/store/leftovers';
 
 /** Shown while a signed-out phone holds someone's records. It needs no connection. */
 export function EraseOffer(): ReactElement | null {
-  const accounts = useQuery({
-    queryKey: ['accountsOnPhone'],
-    queryFn: accountsOnPhone,
-    networkMode: 'always',
-    gcTime: 0,
-  });
+  const accounts = useQuery({ ...LEFTOVERS_QUERY, networkMode: 'always', gcTime: 0 });
   const erasing = useMutation({
     mutationFn: eraseLeftovers,
     onSuccess: () => showToast(t('notices.erase.done')),
@@ -33,6 +28,9 @@ export function EraseOffer(): ReactElement | null {
   return (
     <Card>
       <AppText variant="secondary">{t('notices.erase.held')}</AppText>
+      <AppText variant="secondary" color="muted">
+        {t('auth.move.hint')}
+      </AppText>
       {erasing.isError && <Notice tone="danger" text={t('notices.erase.failed')} alert />}
       <Button
         variant="outlined"

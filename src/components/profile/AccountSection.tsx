@@ -1,7 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useOnline } from '@/api/connection';
+import { ChangeFailure } from '@/components/auth/ChangeFailure';
+import { ExportRow } from '@/components/privacy/ExportRow';
 import { AppText } from '@/components/ui/AppText';
 import { ask } from '@/components/ui/ask';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +12,7 @@ import { Card } from '@/components/ui/Card';
 import { confirmErasing } from '@/components/ui/confirmErasing';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
 import { deleteAccount, signOut } from '@/store/account';
@@ -22,10 +26,13 @@ function unsentInWords(): string[] {
   return counts.map(([kind, count]) => t(`profile.signOut.unsent.${kind}`, { count }));
 }
 
-async function syncThenSignOut(): Promise<void> {
-  // What a failed round leaves behind is put to her below.
-  await syncNow().then(sendPicture, () => undefined);
+async function confirmAndSignOut(): Promise<void> {
   const unsent = unsentInWords();
+  // It may get through while she reads the question, but nothing waits for the network.
+  if (unsent.length > 0)
+    syncNow()
+      .then(sendPicture)
+      .catch(() => undefined);
   const confirmed =
     unsent.length === 0 ||
     (await ask({
@@ -50,7 +57,7 @@ async function syncThenSignOut(): Promise<void> {
 
 export function AccountSection(): ReactElement {
   const online = useOnline();
-  const leaving = useMutation({ mutationFn: syncThenSignOut });
+  const leaving = useMutation({ mutationFn: confirmAndSignOut });
   const deleting = useMutation({ mutationFn: deleteAccount });
 
   const handleDelete = async (): Promise<void> => {
@@ -60,12 +67,17 @@ export function AccountSection(): ReactElement {
   return (
     <Section title={t('profile.account')} icon="key-outline">
       <Card>
+        <ListRow
+          icon="lock-closed-outline"
+          title={t('auth.change.title')}
+          onPress={() => router.push('/change-password')}
+        />
+        <ExportRow />
         <Button
           variant="outlined"
           icon="log-out-outline"
           label={t('profile.signOut.action')}
           busy={leaving.isPending}
-          disabled={deleting.isPending}
           onPress={leaving.mutate}
         />
         <Button
@@ -83,7 +95,7 @@ export function AccountSection(): ReactElement {
           </AppText>
         )}
         <ErrorNotice error={leaving.error} />
-        <ErrorNotice error={deleting.error} onRetry={handleDelete} />
+        <ChangeFailure error={deleting.error} onRetry={handleDelete} />
       </Card>
     </Section>
   );

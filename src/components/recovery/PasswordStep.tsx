@@ -12,17 +12,12 @@ import { textFieldProps } from '@/components/ui/form';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { t } from '@/i18n';
 import { codeSchema, passwordSchema } from '@/rules/schemas';
-import { finishRecovery, resendRecoveryCode, type Recovery } from '@/store/recovery';
+import { finishRecovery, resendRecoveryCode, setRecovery } from '@/store/passwords';
+import type { Recovery } from '@/store/session';
 
 const schema = object({ code: codeSchema, password: passwordSchema });
 
-interface PasswordStepProps {
-  recovery: Recovery;
-  /** Null starts again with another address. */
-  onChange: (recovery: Recovery | null) => void;
-}
-
-export function PasswordStep({ recovery, onChange }: PasswordStepProps): ReactElement {
+export function PasswordStep({ recovery }: { recovery: Recovery }): ReactElement {
   const { form, call } = useServerForm(schema, { code: '', password: '' }, async (reset) => {
     await finishRecovery(recovery, reset);
     router.dismissTo('/sign-in');
@@ -41,13 +36,15 @@ export function PasswordStep({ recovery, onChange }: PasswordStepProps): ReactEl
         enterKeyHint="go"
         onSubmitEditing={form.submitForm}
       />
-      <SubmitButton call={call} icon="key-outline" label={t('recovery.submit')} onPress={form.submitForm} />
-      <ResendButton
-        sentAt={recovery.codeSentAt}
-        resend={() => resendRecoveryCode(recovery).then(onChange)}
-        onSent={call.reset}
+      <SubmitButton
+        call={call}
+        changesAccount
+        icon="key-outline"
+        label={t('auth.change.title')}
+        onPress={form.submitForm}
       />
-      <Button variant="plain" label={t('auth.code.otherAddress')} onPress={() => onChange(null)} />
+      <ResendButton sentAt={recovery.codeSentAt} resend={() => resendRecoveryCode(recovery)} onSent={call.reset} />
+      <Button variant="plain" label={t('auth.code.otherAddress')} onPress={() => setRecovery(null)} />
     </>
   );
 }

@@ -6,19 +6,18 @@ import { AwardNews } from '@/components/points/AwardNews';
 import { dismissQuestion } from '@/components/ui/ask';
 import { hideToast } from '@/components/ui/toast';
 import { useReducedMotion } from '@/components/ui/useReducedMotion';
-import { useAccount } from '@/store/account';
+import { DOORS, useAccount } from '@/store/account';
 import { useAppMeta } from '@/store/appMeta';
 import { palettes, useColors } from '@/theme';
 
 /** Full screen rather than a sheet, so that a swipe cannot drop a form and the keyboard's offset holds. */
 const MODAL = { presentation: 'fullScreenModal', gestureEnabled: false } as const;
 
-/** The app opens on the first. */
-const DOORS = { known: ['sign-in', 'sign-up', 'recover'], new: ['sign-up', 'sign-in', 'recover'] };
-
 export function AppStack(): ReactElement {
   const stage = useAccount((account) => account.stage);
-  const doors = useAppMeta((meta) => (meta.isNewInstall ? DOORS.new : DOORS.known));
+  const usualDoor = useAppMeta((meta) => (meta.isNewInstall ? 'sign-up' : 'sign-in'));
+  // The app opens on the first.
+  const doors = [...new Set([useAccount((account) => account.door) ?? usualDoor, ...DOORS])];
   const colors = useColors();
   const reducedMotion = useReducedMotion();
 
@@ -41,6 +40,7 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="profile-setup" options={{ gestureEnabled: false }} />
           <Stack.Screen name="edit-profile/[topic]" options={MODAL} />
           <Stack.Screen name="edit-username" options={MODAL} />
+          <Stack.Screen name="change-password" options={MODAL} />
           <Stack.Screen name="edit-picture" options={MODAL} />
           <Stack.Screen name="self-check" options={MODAL} />
           <Stack.Screen name="noticed" options={MODAL} />

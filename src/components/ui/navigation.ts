@@ -30,13 +30,12 @@ function useKeptPastSession<Values extends object>({
   const route = useRoute();
   const opened = useRef(false);
   useEffect(() => {
-    const place = { screen: route.name, params: { ...route.params } };
-    const kept = !opened.current && takeInterruptedForm(place);
+    const kept = !opened.current && takeInterruptedForm(route.name);
     opened.current = true;
     if (kept) setValues({ ...values, ...kept });
     if (!dirty) return;
     const changes = Object.entries(values).filter(([name, value]) => value !== initialValues[name as keyof Values]);
-    return holdForm({ ...place, changes: Object.fromEntries(changes) });
+    return holdForm({ screen: route.name, params: { ...route.params }, changes: Object.fromEntries(changes) });
   }, [route, dirty, values, initialValues, setValues]);
 }
 

@@ -5,5 +5,4 @@ export const recovery = {
   send: 'Send code',
   sentTo: 'If {{email}} has an account, a 6-digit code is on its way to it. The code lasts 15 minutes.',
   newPassword: 'New password',
-  submit: 'Change password',
 } as const;

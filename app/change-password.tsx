@@ -1,0 +1,49 @@
+import { useNavigation } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { PasswordField } from '@/components/auth/AuthFields';
+import { SubmitButton } from '@/components/auth/SubmitButton';
+import { useServerForm } from '@/components/auth/useServerForm';
+import { AppText } from '@/components/ui/AppText';
+import { textFieldProps } from '@/components/ui/form';
+import { goBack } from '@/components/ui/navigation';
+import { Screen } from '@/components/ui/Screen';
+import { showToast } from '@/components/ui/toast';
+import { t } from '@/i18n';
+import { passwordChangeSchema } from '@/rules/schemas';
+import { changePassword } from '@/store/passwords';
+
+export default function ChangePasswordScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { form, call } = useServerForm(passwordChangeSchema, { currentPassword: '', password: '' }, async (values) => {
+    await changePassword(values);
+    showToast(t('auth.change.done'));
+    if (navigation.isFocused()) goBack();
+  });
+
+  return (
+    <Screen header={{ title: t('auth.change.title'), modal: true }}>
+      <AppText color="muted">{t('auth.change.otherPhones')}</AppText>
+      <PasswordField
+        {...textFieldProps(form, 'currentPassword')}
+        isNew={false}
+        label={t('auth.change.current')}
+        hint={t('auth.change.forgotten')}
+      />
+      <PasswordField
+        {...textFieldProps(form, 'password')}
+        isNew
+        label={t('recovery.newPassword')}
+        enterKeyHint="go"
+        onSubmitEditing={form.submitForm}
+      />
+      <SubmitButton
+        call={call}
+        changesAccount
+        icon="key-outline"
+        label={t('auth.change.title')}
+        onPress={form.submitForm}
+      />
+    </Screen>
+  );
+}
