@@ -1,27 +1,10 @@
 /** What three members would bring to a clinician on 10 August 2027. */
-import {
-  addMonthsTo,
-  pointAt,
-  readConcerns,
-  type ClinicianContact,
-  type HealthHistory,
-  type Lesion,
-  type LocalDate,
-} from '../src/rules';
+import { addMonthsTo, pointAt, type HealthHistory, type Lesion, type LocalDate } from '../src/rules';
 import { aHistory, aLesion, aLog, aProfile, nextId, noonOf, withCheck, type CheckAnswers } from './builders';
+import { withStep } from './care';
 import { periodsFrom } from './stories';
 
 const FEEL = { firm: true, moves: true, sore: false };
-
-export function withStepOnAll(
-  history: HealthHistory,
-  date: LocalDate,
-  fields: Partial<ClinicianContact>,
-): HealthHistory {
-  const flagKeys = readConcerns(history, date).flatMap(({ keys }) => keys);
-  const step = { id: nextId(), date, createdAt: noonOf(date), flagKeys, ...fields };
-  return { ...history, clinicianContacts: [...history.clinicianContacts, step] };
-}
 
 function withMarked(history: HealthHistory, date: LocalDate, answers: CheckAnswers, marks: Partial<Lesion>[]) {
   const check = withCheck(history, date, answers).checks.at(-1)!;
@@ -53,8 +36,8 @@ export function aLumpOverAYear(): HealthHistory {
   history = withMarked(history, '2026-08-08', { right: { newLump: true } }, [
     { ...pointAt('right', 10, 'midway'), sizeMm: 12, feel: FEEL },
   ]);
-  history = withStepOnAll(history, '2026-08-09', { nextDate: '2026-08-20' });
-  history = withStepOnAll(history, '2026-08-20', {
+  history = withStep(history, '2026-08-09', { nextDate: '2026-08-20' });
+  history = withStep(history, '2026-08-20', {
     step: 'seen',
     result: 'nothing_needed',
     note: 'Cyst, had an ultrasound',
@@ -66,7 +49,7 @@ export function aLumpOverAYear(): HealthHistory {
   }
   const right = { tenderness: 1, textureNote: 'Tighter than before, and easier to find.' } as const;
   history = withMarked(history, '2027-08-08', { right, earlier: 'changed' }, [{ sizeMm: 30 }]);
-  return withStepOnAll(history, '2027-08-09', { nextDate: '2027-08-17' });
+  return withStep(history, '2027-08-09', { nextDate: '2027-08-17' });
 }
 
 export function fiveConcerns(): HealthHistory {
@@ -74,7 +57,7 @@ export function fiveConcerns(): HealthHistory {
   history = withMarked(history, '2027-07-08', { right: { newLump: true } }, [
     { ...pointAt('right', 10, 'midway'), sizeMm: 12, feel: FEEL },
   ]);
-  history = withStepOnAll(history, '2027-07-09', { nextDate: '2027-08-12' });
+  history = withStep(history, '2027-07-09', { nextDate: '2027-08-12' });
   const left: CheckAnswers['left'] = { signs: ['lump', 'fluid', 'heat'], fluid: { colour: 'bloody', byItself: true } };
   return withMarked(history, '2027-08-09', { right: { pain: 3 }, left }, [
     {},

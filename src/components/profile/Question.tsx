@@ -67,6 +67,7 @@ export function Question({ formik, field }: QuestionProps<ProfileField>): ReactE
       return (
         <DateField
           {...words}
+          optional
           hint={t(`profile.hints.${field}`)}
           latest={today}
           value={values[field] ?? null}

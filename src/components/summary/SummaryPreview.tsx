@@ -31,7 +31,11 @@ export function SummaryPreview({ summary }: { summary: Summary }): ReactElement 
               <AppText variant="secondary" bold={strong ?? Boolean(details)}>
                 {text}
               </AppText>
-              {details && <AppText variant="secondary">{details.join('\n')}</AppText>}
+              {details?.map((detail, place) => (
+                <AppText key={place} variant="secondary">
+                  {detail}
+                </AppText>
+              ))}
             </Column>
           ))}
           {position === 0 && summary.maps.map((map) => <BodyMap key={map.side} {...map} view="clinician" />)}

@@ -8,7 +8,7 @@ import { earlierSection, mapsOf, reasonsSection } from './concernSections';
 import { dated, given, labelled, linesOf, quoted, type Line, type Summary, type SummarySection } from './content';
 import { cycleSection, logsSection } from './cycleSections';
 
-function historySection(profile: Profile, today: LocalDate): SummarySection {
+function historySection(profile: Profile): SummarySection {
   const { birthYear, hormones, lastMammogram } = profile;
   const fact = (label: string, value: string | null | undefined): string =>
     labelled(label, value || t('summary.history.notGiven'));
@@ -19,11 +19,10 @@ function historySection(profile: Profile, today: LocalDate): SummarySection {
     ),
     strong: profile[field] === true,
   });
-  const born = birthYear ? t('summary.history.born', { year: birthYear, age: ageReachedIn(today, birthYear) }) : null;
   return {
     title: t('summary.history.title'),
     lines: [
-      { text: fact(t('profile.fields.birthYear'), born) },
+      { text: fact(t('profile.fields.birthYear'), birthYear?.toString()) },
       answer('familyHistory', profile.familyDetails),
       answer('priorBreastCondition', profile.priorConditionDetails),
       ...linesOf([
@@ -58,7 +57,10 @@ export function buildSummary(handover: Handover, history: HealthHistory, today: 
   return {
     heading: t('summary.heading'),
     fileName: t('summary.fileName', { date: today }),
-    dates: t('summary.dates', { date: dated(today) }),
+    dates: given([
+      profile.birthYear !== null && t('summary.age', { age: ageReachedIn(today, profile.birthYear) }),
+      t('summary.dates', { date: dated(today) }),
+    ]).join(' '),
     sections: {
       reasons: reasonsSection(handover.reasons, profile),
       earlier: earlierSection(handover.earlier, profile),
@@ -66,7 +68,7 @@ export function buildSummary(handover: Handover, history: HealthHistory, today: 
       logs: logsSection(handover),
       checks: checksSection(handover, history, today),
       notes: notesSection(handover.checks, handover.notes),
-      history: historySection(profile, today),
+      history: historySection(profile),
       questions: questionsSection(handover, profile),
     },
     maps: mapsOf(handover.reasons, profile),

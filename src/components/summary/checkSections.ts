@@ -63,9 +63,13 @@ export function checksSection(
 export function notesSection(checks: SelfCheck[], logs: CycleLog[]): SummarySection | null {
   const notes = [
     ...logs.map(({ date, note }) => ({ date, note, source: 'dayLog' as const })),
-    ...checks.flatMap(({ localDate, findings }) =>
-      findings.map(({ side, textureNote }) => ({ date: localDate, note: textureNote, source: side })),
-    ),
+    ...SIDES.flatMap((side) => {
+      const written = checks
+        .map((check) => ({ date: check.localDate, note: findingOf(check, side).textureNote, source: side }))
+        .filter(({ note }) => note.trim());
+      // The newest and the oldest show how it has changed.
+      return written.filter((_, index) => index === 0 || index === written.length - 1);
+    }),
   ].sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date));
   return sectionOf(
     t('summary.notes.title'),

@@ -38,7 +38,7 @@ function readingOf({ sightings }: Concern): string {
   const causes = new Set(sightings.flatMap(({ why = [] }) => why));
   return given([
     value !== undefined && t(`common.scale.${value}`),
-    ...[...causes].map((cause) => t(`summary.reasons.causes.${cause}`)),
+    ...[...causes].map((cause) => cause !== 'severe_symptom' && t(`summary.reasons.causes.${cause}`)),
   ]).join(', ');
 }
 

@@ -27,7 +27,8 @@ export function cycleSection(history: HealthHistory, today: LocalDate): SummaryS
   const periods = cycle
     ? [
         labelled(t('summary.cycle.today'), cycleInWords(cycle).toLowerCase()),
-        t('summary.cycle.lastPeriod', { date: dated(cycle.start), days: profile.cycleLength }),
+        t('summary.cycle.lastPeriod', { date: dated(cycle.start) }),
+        t('summary.cycle.length', { days: profile.cycleLength }),
       ]
     : [hasPeriods(profile) ? t('summary.cycle.none') : stoppedPeriods(profile)];
   const patterns = cyclePatterns(history, today).map(({ symptom, pattern }) =>

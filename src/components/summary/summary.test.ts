@@ -1,6 +1,7 @@
 import { aHistory, aLog, aProfile, logsFrom } from '../../../testing/builders';
+import { withStep } from '../../../testing/care';
 import { aLumpSinceJuly, withChecks } from '../../../testing/stories';
-import { aLumpOverAYear, fiveConcerns, noticedBeforeAnyCheck, withStepOnAll } from '../../../testing/visits';
+import { aLumpOverAYear, fiveConcerns, noticedBeforeAnyCheck } from '../../../testing/visits';
 import { inForce, readConcerns } from '../../rules';
 import { readHandover } from '../../rules/concerns/handover';
 import { buildSummary } from './buildSummary';
@@ -56,7 +57,7 @@ test.each([
   [{ nextDate: '2027-08-20' }, 'Contacted a clinician on 10 Aug 2027. Appointment 20 Aug 2027.'],
   [{ step: 'declined' }, 'Decided on 10 Aug 2027 not to go.'],
 ])('the step %j leaves the finding at the top', (step, words) => {
-  const lead = leadOf(withStepOnAll(aLumpSinceJuly(), TODAY, step));
+  const lead = leadOf(withStep(aLumpSinceJuly(), TODAY, step));
   expect(lead).toContain('Lump 1: Right side, 10 o’clock');
   expect(lead).toContain(words);
 });
@@ -67,7 +68,7 @@ test('a lump that has gone leads until it has been examined', () => {
     '2027-04-08': { earlier: 'gone' },
   });
   expect(leadOf(history)).toContain('First noticed 8 Mar 2027. Gone by 8 Apr 2027.');
-  const seen = withStepOnAll(history, '2027-04-20', { step: 'seen', result: 'nothing_needed' });
+  const seen = withStep(history, '2027-04-20', { step: 'seen', result: 'nothing_needed' });
   expect(leadOf(seen)).not.toContain('Lump');
   expect(textOf(seen)).toMatch(/EXAMINED BEFORE\n- Lump 1: Left side.*Gone by 8 Apr 2027. Seen on 20 Apr 2027/);
 });
@@ -117,7 +118,7 @@ test('an unanswered profile is not read as "no"', () => {
 
 test('her words stay text on the page, wherever she typed them', () => {
   const note = `</li><img src="/planted.png">&amp; $& {{date}}`;
-  const history = withStepOnAll(aLumpSinceJuly(note), TODAY, { note });
+  const history = withStep(aLumpSinceJuly(note), TODAY, { note });
   const typed = { ...history, profile: { ...history.profile, familyDetails: note, priorConditionDetails: note } };
   expect(textOf(typed).split(note)).toHaveLength(5);
   expect(summaryHtml(summaryOf(typed))).not.toMatch(/<img|&amp;/);

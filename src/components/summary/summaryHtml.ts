@@ -21,8 +21,7 @@ const STYLE = markup`
   .lead { display: flex; gap: 10pt; margin-top: 8pt; padding: 0 9pt 6pt; border: 1.5pt solid ${text}; border-radius: 3pt; }
   .lead h2 { margin: 6pt 0 1pt; border: 0; color: ${muted}; font-size: 8pt; letter-spacing: 0.5pt; text-transform: uppercase; }
   .lead section { flex: 1; min-width: 0; }
-  .lead li { margin-top: 3pt; }
-  .lead b { font-size: 10.5pt; }
+  .lead li { margin-top: 5pt; }
   .pair { display: flex; gap: 14pt; break-inside: avoid; }
   .pair > * { flex: 1; min-width: 0; }
   ul { padding-left: 11pt; }

@@ -12,6 +12,7 @@ export const summary = {
   heading: 'Breast self-check summary',
   fileName: 'self-check-summary-{{date}}',
   dates: 'My own record, as of {{date}}.',
+  age: 'Age about {{age}}.',
   name: 'Name',
   otherNotes_one: 'Include my 1 other day note',
   otherNotes_other: 'Include my {{count}} other day notes',
@@ -32,7 +33,6 @@ export const summary = {
     logged_one: 'Logged on {{from}}.',
     logged_other: 'Logged on {{count}} days, {{from}} to {{to}}.',
     causes: {
-      severe_symptom: 'at the top of the scale',
       repeated_pain: 'moderate or worse in two checks in a row',
       one_sided_swelling: 'more than on the other side',
       monitor_twice: 'well above my baseline in two checks in a row',
@@ -62,7 +62,8 @@ export const summary = {
   cycle: {
     title: 'Cycle',
     today: 'Today',
-    lastPeriod: 'Last known period began {{date}}; usual cycle {{days}} days',
+    lastPeriod: 'Last known period began {{date}}',
+    length: 'Usual cycle: {{days}} days',
     none: 'No period date recorded',
     menopause: 'Menopause: no periods',
     pauses: {
@@ -108,7 +109,6 @@ export const summary = {
   notes: { title: 'My notes', right: '{{date}}, right side', left: '{{date}}, left side', dayLog: '{{date}}, day log' },
   history: {
     title: 'My history',
-    born: '{{year}} (age about {{age}})',
     notGiven: 'Not given',
     familyHistory: 'Family breast or ovarian cancer',
     priorBreastCondition: 'Prior breast diagnosis',
