@@ -40,7 +40,7 @@ export default function HomeScreen(): ReactElement {
         <SuggestedArticle />
       </AfterLaunch>
       <AppText variant="caption" color="muted">
-        {t('common.notDiagnosis')}
+        {t('home.notDiagnosis')}
       </AppText>
     </Screen>
   );

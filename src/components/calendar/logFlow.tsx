@@ -1,11 +1,11 @@
 /** The one way in which bleeding is logged, whichever screen she is on: its questions, the save, then any advice. */
 import { AdvisoryList } from '@/components/findings/AdvisoryList';
 import { confirmLostAdvice } from '@/components/concerns/confirmLostAdvice';
+import { confirmWithUndo } from '@/components/cycle/confirmWithUndo';
 import { ask } from '@/components/ui/ask';
 import { showToast } from '@/components/ui/toast';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import { describeError } from '@/i18n/errors';
 import { today } from '@/platform/stamps';
 import { saveDayLog, type DayLogFields } from '@/replica/dayLogEdits';
 import { changePeriod, restoreBleeding, together } from '@/replica/periodEdits';
@@ -89,13 +89,6 @@ export async function logPeriod(first: LocalDate, last: LocalDate, flow?: Flow):
   if (!meaning) return false;
   const flowOn = [...(meaning.flowOn ?? []), ...datesFrom(first, last)];
   const restore = restoreBleeding(flowOn, useMember.getState().history.cycleLogs);
-  const undo = (): void =>
-    void saveEdit(restore).catch((error) =>
-      ask({ title: describeError(error), answers: [], cancelLabel: t('common.close') }),
-    );
-
-  return saveAndAdvise(changePeriod({ ...meaning, flowOn }, flow, meaning.spotting), () => {
-    const logged = t('cycle.period.logged', { date: formatDate(flowOn[0] ?? first, 'dayMonth') });
-    showToast(logged, 'water', { label: t('cycle.period.undo'), onPress: undo });
-  });
+  const logged = t('cycle.period.logged', { date: formatDate(flowOn[0] ?? first, 'dayMonth') });
+  return saveAndAdvise(changePeriod({ ...meaning, flowOn }, flow, meaning.spotting), () => confirmWithUndo(logged, restore));
 }

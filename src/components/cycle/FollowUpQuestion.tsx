@@ -5,16 +5,17 @@ import { Card } from '@/components/ui/Card';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
-import { showToast } from '@/components/ui/toast';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { newId } from '@/platform/stamps';
+import { withdraw } from '@/replica/careEdits';
 import { answerFollowUp } from '@/replica/periodEdits';
 import { FOLLOW_UP_ANSWERS, openFollowUp, type FollowUpAnswer } from '@/rules';
 import { useHistory } from '@/store/member';
 import { saveEdit } from '@/store/saving';
 import { useToday } from '@/store/today';
 
+import { confirmWithUndo } from './confirmWithUndo';
 import { symptomsInWords } from './cycleWords';
 
 /** "Has it settled?", once its day has come. A check asks sooner, where its own advice rests on the answer. */
@@ -25,7 +26,7 @@ export function FollowUpQuestion({ inCheck = false }: { inCheck?: boolean }): Re
     mutationFn: async (answer: FollowUpAnswer) => {
       const id = newId();
       await saveEdit(answerFollowUp(id, answer));
-      showToast(t('cycle.followUp.saved'));
+      confirmWithUndo(t('cycle.followUp.saved'), withdraw([id]));
     },
   });
   if (!open) return null;

@@ -86,8 +86,8 @@ export const cycle = {
     lastHint: 'Choose today if it has not ended.',
     flowHint: 'For each day that has none logged yet.',
     logged: 'Period logged from {{date}}',
-    undo: 'Undo',
   },
+  undo: { label: 'Undo', failed: 'That could not be undone' },
   question: {
     title: 'Has your period started?',
     hint: 'Your last began on {{date}}, {{count}} days ago.',

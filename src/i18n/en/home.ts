@@ -7,6 +7,7 @@ export const home = {
     today: 'Due today',
     since: 'Due since {{date}}',
   },
+  notDiagnosis: 'This app does not diagnose.',
   noStart: 'No period logged yet',
   streak: 'Streak',
   months_one: '{{count}} month',
