@@ -94,7 +94,10 @@ test('she adds, edits and deletes a day, but cannot log a future one', async ({ 
 test.describe('in the United States', () => {
   test.use({ locale: 'en-US' });
 
-  test('the week starts on Sunday, a past period is one range, and a log dated ahead can be deleted', async ({ page, api }) => {
+  test('the week starts on Sunday, a past period is one range, and a log dated ahead can be deleted', async ({
+    page,
+    api,
+  }) => {
     const member = await api.createMember({ profile });
     await api.push(member, { cycleLogs: [aLog('2027-03-22', { flow: 'light' })] });
     await signIn(page, member, '/calendar');

@@ -18,10 +18,18 @@ const test = base.extend<{ openOn: (day: string, path?: string) => Promise<void>
 
 test.beforeEach(({ setClock }) => setClock('2027-03-24T15:00:00Z'));
 
-test('three cycles of tenderness before her period end in a plain answer and no banner', async ({ page, api, openOn }) => {
+test('three cycles of tenderness before her period end in a plain answer and no banner', async ({
+  page,
+  api,
+  openOn,
+}) => {
   const member = await api.createMember({ profile: { ...profile, checkTiming: 'cycle' } });
   const cycleLogs = periodsFrom('2027-03-29', 2);
-  const { checks } = withChecks(aHistory({ cycleLogs }), { '2027-03-24': tender, '2027-04-21': tender, '2027-05-19': tender });
+  const { checks } = withChecks(aHistory({ cycleLogs }), {
+    '2027-03-24': tender,
+    '2027-04-21': tender,
+    '2027-05-19': tender,
+  });
   await api.push(member, { checks: [checks[0]] });
   await signIn(page, member, `/report/${checks[0].id}`);
   await expect(shown(page, 'cycle')).toContainText(/Day 24, luteal.*Too early to tell.*about 3 April/);
@@ -62,7 +70,11 @@ test('three cycles of tenderness before her period end in a plain answer and no 
   await expect(shown(page, 'red-flag-banner')).toHaveCount(0);
 });
 
-test('tenderness on one side is not put down to her cycle, and calls for an appointment when it does not settle', async ({ page, api, openOn }) => {
+test('tenderness on one side is not put down to her cycle, and calls for an appointment when it does not settle', async ({
+  page,
+  api,
+  openOn,
+}) => {
   const member = await api.createMember({ profile });
   const { checks } = withChecks(aHistory(), { '2027-03-08': {}, '2027-03-24': { left: { tenderness: 2 } } });
   await api.push(member, { checks });
@@ -81,7 +93,11 @@ test('tenderness on one side is not put down to her cycle, and calls for an appo
   await shoot(page, 'report-not-settled');
 });
 
-test('a late period is counted on, keeps the label, and moves the check once it comes', async ({ page, api, setClock }) => {
+test('a late period is counted on, keeps the label, and moves the check once it comes', async ({
+  page,
+  api,
+  setClock,
+}) => {
   const member = await api.createMember({ profile });
   await api.push(member, {
     checks: withChecks(aHistory(), { '2027-03-24': tender }).checks,
@@ -110,7 +126,12 @@ test('a late period is counted on, keeps the label, and moves the check once it 
   await expect(page.getByText('With the period dates given since, this check reads: day 2, menstrual.')).toBeVisible();
 });
 
-test('a pregnancy keeps earlier phases, makes bleeding urgent, and ends with her next period', async ({ page, api, setClock, openOn }) => {
+test('a pregnancy keeps earlier phases, makes bleeding urgent, and ends with her next period', async ({
+  page,
+  api,
+  setClock,
+  openOn,
+}) => {
   const member = await api.createMember({ profile });
   await setClock('2027-04-10T15:00:00Z');
   await signIn(page, member, '/edit-profile/cycle');

@@ -90,5 +90,7 @@ export async function logPeriod(first: LocalDate, last: LocalDate, flow?: Flow):
   const flowOn = [...(meaning.flowOn ?? []), ...datesFrom(first, last)];
   const restore = restoreBleeding(flowOn, useMember.getState().history.cycleLogs);
   const logged = t('cycle.period.logged', { date: formatDate(flowOn[0] ?? first, 'dayMonth') });
-  return saveAndAdvise(changePeriod({ ...meaning, flowOn }, flow, meaning.spotting), () => confirmWithUndo(logged, restore));
+  return saveAndAdvise(changePeriod({ ...meaning, flowOn }, flow, meaning.spotting), () =>
+    confirmWithUndo(logged, restore),
+  );
 }

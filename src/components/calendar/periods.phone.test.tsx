@@ -7,7 +7,8 @@ import { launchApp, pickDate, setAppState, standIn } from '../../../testing/phon
 import { withChecks } from '../../../testing/stories';
 
 const day = (days: number) => addDaysTo(localDateOf(new Date()), days);
-const press = async (name: string | RegExp, role = 'button') => userEvent.press(await screen.findByRole(role, { name }));
+const press = async (name: string | RegExp, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name }));
 const history = () => require('@/store/member').useMember.getState().history;
 
 async function open(path: string, profile: object, records: object = {}) {
@@ -50,7 +51,10 @@ test('"Not yet" is still her answer after Back', async () => {
 test('the next check asks what she did not answer after her period, and her answer is about those days', async () => {
   const profile = aProfile({ lastPeriodStart: day(-50) });
   const cycleLogs = logsFrom(day(-22), 5, { flow: 'medium' });
-  const { checks } = withChecks(aHistory({ profile, cycleLogs }), { [day(-43)]: {}, [day(-26)]: { both: { tenderness: 2 } } });
+  const { checks } = withChecks(aHistory({ profile, cycleLogs }), {
+    [day(-43)]: {},
+    [day(-26)]: { both: { tenderness: 2 } },
+  });
   await open('/self-check', profile, { checks, cycleLogs });
   await screen.findByText(/Answer for the days just after your period/);
   await press('Gone', 'radio');

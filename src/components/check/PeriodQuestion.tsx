@@ -12,7 +12,7 @@ import { Tag } from '@/components/ui/Tag';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { addDaysTo, periodDateFault, wouldStartPeriod, type CycleReading, type LocalDate } from '@/rules';
-import { editDraft, useDraftPart } from '@/store/draft';
+import { editDraft, startDraft, useDraftPart } from '@/store/draft';
 import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
 
@@ -45,6 +45,7 @@ export function PeriodQuestion({ cycle }: { cycle: CycleReading }): ReactElement
   function choose(answer: (typeof ANSWERS)[number]): void {
     setFault(undefined);
     setDating(answer === 'earlier');
+    if (answer === 'notYet') startDraft();
     editDraft((draft) => ({ ...draft, noPeriodOn: answer === 'notYet' ? today : undefined }));
     if (answer === 'today') logStart(today);
     if (answer === 'yesterday') logStart(addDaysTo(today, -1));

@@ -12,7 +12,12 @@ export function confirmWithUndo(text: string, undo: Edit): void {
     try {
       if (await confirmLostAdvice(undo)) await saveEdit(undo);
     } catch (error) {
-      await ask({ title: t('cycle.undo.failed'), message: describeError(error), answers: [], cancelLabel: t('common.close') });
+      await ask({
+        title: t('cycle.undo.failed'),
+        message: describeError(error),
+        answers: [],
+        cancelLabel: t('common.close'),
+      });
     }
   }
   showToast(text, undefined, { label: t('cycle.undo.label'), onPress });

@@ -3,19 +3,18 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { t } from '@/i18n';
-import { formatTime } from '@/i18n/dates';
 import { notifier } from '@/platform/notifications';
 import { openSystemSettings } from '@/platform/settings';
-import { useProfile } from '@/store/member';
 import { refreshReminder, turnOnReminders, useReminderState } from '@/store/reminders';
 
 /** Offers reminders, or says why she will get none. Nothing shows once they are set. */
 export function ReminderCard(): ReactElement | null {
   const state = useReminderState();
-  const time = formatTime(useProfile().reminderTime);
   const [settingsOutOfReach, setSettingsOutOfReach] = useState(false);
   const inBrowser = !notifier.schedule;
+  useAnnouncement(settingsOutOfReach ? t('notices.reminders.settingsByHand') : null);
 
   if (state === null) return null;
   if (state === 'granted') {
@@ -27,12 +26,8 @@ export function ReminderCard(): ReactElement | null {
   }
 
   if (state === 'unasked') {
-    const offer = inBrowser ? 'notices.reminders.browserOffer' : 'notices.reminders.offer';
-    return (
-      <Notice icon="notifications-outline" title={t(`${offer}.title`)} text={t(`${offer}.text`, { time })}>
-        <Button variant="outlined" label={t(`${offer}.action`)} onPress={turnOnReminders} />
-      </Notice>
-    );
+    const label = t(inBrowser ? 'notices.reminders.browserOffer' : 'notices.reminders.offer');
+    return <Button variant="outlined" icon="notifications-outline" label={label} onPress={turnOnReminders} />;
   }
 
   const openSettings = async (): Promise<void> => setSettingsOutOfReach(!(await openSystemSettings()));

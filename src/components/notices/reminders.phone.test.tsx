@@ -21,12 +21,12 @@ const memberRemindedOn = async (reminderDay: number, reminderTime: string) =>
 test('the reminder is set once she asks for it, follows her profile, and is restored at launch', async () => {
   const member = await memberRemindedOn(12, '20:30');
   await launchApp({ member });
-  await screen.findByText('Get a monthly reminder');
+  await screen.findByText('Turn on reminders');
   expect(phone.permissions.notifications).toBe('ask');
 
   await press('Turn on reminders');
   await expectReminder(12, 20, 30);
-  await waitFor(() => expect(screen.queryByText('Get a monthly reminder')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Turn on reminders')).toBeNull());
   expect(phone.channels).toContain(phone.scheduled[0].trigger.channelId);
   expect(phone.scheduled.every(makesSound)).toBe(true);
 
@@ -42,7 +42,7 @@ test('the reminder is set once she asks for it, follows her profile, and is rest
 
 test('choosing a day in Profile asks for permission and sets the reminder', async () => {
   const { router } = await launchApp({ member: await memberRemindedOn(3, '09:00') });
-  await screen.findByText('Get a monthly reminder');
+  await screen.findByText('Turn on reminders');
 
   router.push('/edit-profile/reminder');
   const day = await screen.findByLabelText('Day of the month');

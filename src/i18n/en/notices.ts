@@ -15,16 +15,8 @@ export const notices = {
     quiz: { title: 'A new quiz is ready', body: 'Open it when you have a moment.' },
   },
   reminders: {
-    offer: {
-      title: 'Get a monthly reminder',
-      text: 'At {{time}} on the day, in discreet words.',
-      action: 'Turn on reminders',
-    },
-    browserOffer: {
-      title: 'Hear about new quizzes',
-      text: 'Reminders need the phone app.',
-      action: 'Allow notifications',
-    },
+    offer: 'Turn on reminders',
+    browserOffer: 'Allow notifications',
     off: 'Reminders off',
     denied: 'Notifications are not allowed, so you will get no monthly reminder and no word of a new quiz.',
     browserDenied:
