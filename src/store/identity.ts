@@ -1,10 +1,13 @@
 import type { UsernameAvailability } from '@/rules';
+import { setupStepsLeft, type SetupStep } from '@/rules/setup';
 import { syncPicture } from '@/sync/avatar';
 import { pushUsername } from '@/sync/profile';
 
-import { memberLink, useMember } from './member';
+import { memberLink, useMember, useProfile } from './member';
 
 export const useUsername = (): string => useMember(({ documents }) => documents.member?.username ?? '');
+
+export const useSetupStepsLeft = (): SetupStep[] => setupStepsLeft(useUsername(), useProfile());
 
 /** Her picture as base64. A change that is not sent yet shows at once. */
 export const usePicture = (): string | null =>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { t } from '@/i18n';
 import { usePicture, useUsername } from '@/store/identity';
 import { useColors } from '@/theme';
@@ -11,16 +12,17 @@ import { PictureFill } from './PictureFill';
 
 const INITIALS_SHARE = 0.38;
 
-/** Her picture in a circle, or her initials when she has none. */
-export function Avatar({ size }: { size: number }): ReactElement {
+/** Her picture in a circle, or her initials when she has none. `name` is one that she has not saved yet. */
+export function Avatar({ size, name }: { size: number; name?: string }): ReactElement {
   const colors = useColors();
   const picture = usePicture();
-  const initials = initialsOf(useUsername());
+  const username = useUsername();
+  const initials = initialsOf(name ?? username);
   return (
     <View
       accessible
       role="img"
-      aria-label={picture ? t('profile.picture.yours') : t('profile.picture.initials', { initials })}
+      aria-label={picture || !initials ? t('profile.picture.yours') : t('profile.picture.initials', { initials })}
       testID="avatar"
       style={[
         styles.circle,
@@ -29,6 +31,8 @@ export function Avatar({ size }: { size: number }): ReactElement {
     >
       {picture ? (
         <PictureFill picture={picture} />
+      ) : !initials ? (
+        <Icon name="person" size={size / 2} color="primary" />
       ) : (
         <AppText
           bold

@@ -37,7 +37,7 @@ export function EarnMore(): ReactElement {
             icon={SOURCE_ICONS.questionnaire}
             title={t('points.earn.questionnaire')}
             detail={t('points.earn.questionnaireDetail', { count: sectionsLeft, points: POINTS.questionnaire })}
-            onPress={() => router.push('/profile-setup')}
+            onPress={() => router.push('/profile-setup?whole=1')}
           />
         )}
         <ListRow

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
-import { useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { announceAwards } from '@/components/points/announceAwards';
@@ -13,23 +13,30 @@ import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
 import { space } from '@/theme';
 
-import { changesOf, errorsOf, valuesOf } from './formValues';
+import { changesOf, errorsOf, valuesOf, type FormValues } from './formValues';
 import { Question } from './Question';
 import { saveProfile } from './saveProfile';
 import { fieldsOf, type ProfileField, type Questions } from './topics';
 
-interface TopicFormProps extends Pick<ComponentProps<typeof Screen>, 'header' | 'top'> {
-  topic: Questions;
+/** What surrounds a form's questions. */
+export interface FormFrame extends Pick<ComponentProps<typeof Screen>, 'header' | 'top'> {
   action: Pick<ButtonProps, 'label' | 'icon'>;
   /** `leave` closes the screen without asking about unsaved changes. */
   onSaved: (leave: () => void) => void;
-  heading?: ReactNode;
   /** A lesser action. It scrolls with the questions, to leave them room above the keyboard. */
   aside?: ReactNode;
 }
 
+interface TopicFormProps extends FormFrame {
+  topic: Questions;
+  heading?: ReactNode;
+  /** Answers that she gave earlier and did not save, as `onEdit` gave them. */
+  resume?: Partial<FormValues>;
+  onEdit?: (unsaved: Partial<FormValues>) => void;
+}
+
 /** A screen that edits one topic, for setup and for Profile alike. */
-export function TopicForm({ topic, action, onSaved, heading, aside, ...frame }: TopicFormProps): ReactElement {
+export function TopicForm({ topic, action, onSaved, heading, aside, resume, onEdit, ...frame }: TopicFormProps): ReactElement {
   const today = useToday();
   const history = useHistory();
   const [opened] = useState(() => valuesOf(knownProfile(history, today)));
@@ -43,12 +50,15 @@ export function TopicForm({ topic, action, onSaved, heading, aside, ...frame }: 
       announceAwards(entries);
     },
   });
+  const [initialValues] = useState({ ...opened, ...resume });
   const formik = useFormik({
-    initialValues: opened,
+    initialValues,
     validate: (values) => errorsOf(topic, values, today),
     onSubmit: (values) => save.mutate(changesOf(topic, values, saved)),
   });
-  const leave = useUnsavedGuard(formik);
+  const edits = Object.entries(formik.values).filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(opened[field as keyof FormValues]));
+  useEffect(() => void onEdit?.(Object.fromEntries(edits)));
+  const leave = useUnsavedGuard({ ...formik, initialValues: opened, dirty: edits.length > 0 });
   const scroller = useRef<ScrollView>(null);
   const tops = useRef(new Map<ProfileField, number>());
   const fields = fieldsOf(topic, formik.values.periodStatus, formik.values.checkTiming);

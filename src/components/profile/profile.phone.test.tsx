@@ -28,7 +28,7 @@ test('the system pickers set her last period and her reminder time', async () =>
 });
 
 test('a save that fails on a full disk says so and keeps what she typed', async () => {
-  await launchApp({ member: await (await standIn()).createMember({ profile: null }), path: '/profile-setup' });
+  await launchApp({ member: await (await standIn()).createMember({ profile: null }), path: '/profile-setup?whole=1' });
   await userEvent.type(await screen.findByLabelText('Birth year'), '1984');
   phone.diskFull = true;
   await press('Next');
