@@ -20,5 +20,10 @@ export default function ProfileSetupScreen(): ReactElement {
   const stepsLeft = useSetupStepsLeft();
   const [left] = useState(whole ? PROFILE_SECTIONS.filter((section) => !completed.includes(section)) : stepsLeft);
 
-  return <SetupFlow steps={left.length > 0 ? left : SETUP_STEPS} questions={whole ? { cycle: FOR_FIRST_CHECK.cycle } : FOR_FIRST_CHECK} />;
+  return (
+    <SetupFlow
+      steps={left.length > 0 ? left : SETUP_STEPS}
+      questions={whole ? { cycle: FOR_FIRST_CHECK.cycle } : FOR_FIRST_CHECK}
+    />
+  );
 }

@@ -4,10 +4,10 @@ import type { ScrollView } from 'react-native';
 import { BalanceCard } from '@/components/points/BalanceCard';
 import { Catalogue } from '@/components/rewards/Catalogue';
 import { MyRewards } from '@/components/rewards/MyRewards';
+import { RedeemFailure } from '@/components/rewards/RedeemFailure';
 import { RedemptionNotices } from '@/components/rewards/RedemptionNotices';
 import { useRedeem } from '@/components/rewards/useRedeem';
 import { ChoiceChips } from '@/components/ui/ChoiceGroup';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
 import { useOpenRedemptions } from '@/store/redeeming';
@@ -30,7 +30,7 @@ export default function RewardsScreen(): ReactElement {
 
   return (
     <Screen header={{ title: t('points.rewards.title') }} scrollRef={scroll}>
-      <ErrorNotice error={redeem.error} onRetry={() => redeem.variables && redeem.mutate(redeem.variables)} />
+      <RedeemFailure redeem={redeem} />
       {!redeem.isPending && <RedemptionNotices onRetry={redeem.mutate} />}
       <BalanceCard />
       <ChoiceChips
@@ -42,7 +42,7 @@ export default function RewardsScreen(): ReactElement {
       {view === 'mine' ? (
         <MyRewards />
       ) : (
-        <Catalogue underWay={redeem.isPending ? redeem.variables : undefined} onRedeem={redeem.mutate} />
+        <Catalogue underWay={redeem.isPending ? redeem.variables.id : undefined} onRedeem={redeem.mutate} />
       )}
     </Screen>
   );

@@ -76,7 +76,9 @@ test('from install to her first report takes at most 28 taps and 800 words', asy
 
   const { taps, words } = total();
   const counts = Object.entries(screens).map(([name, shown]) => `${name} ${shown.length}`);
-  console.log(`First run: ${taps + DATE_PICKER_TAPS} taps and ${words} words on ${counts.length} screens: ${counts.join(', ')}`);
+  console.log(
+    `First run: ${taps + DATE_PICKER_TAPS} taps and ${words} words on ${counts.length} screens: ${counts.join(', ')}`,
+  );
   expect(taps + DATE_PICKER_TAPS).toBeLessThanOrEqual(28);
   expect(words).toBeLessThanOrEqual(800);
 });
@@ -114,5 +116,11 @@ test('Home offers set-up until she has finished it, and then greets her by name 
   await expect(button(page, /^Finish setting up/)).toBeHidden();
   await expect
     .poll(() => api.call('GET', '/profile', member.token))
-    .toMatchObject({ username: 'ana_check', avatarUri: expect.any(String), birthYear: 1970, leftSideState: 'flat', checkTiming: 'cycle' });
+    .toMatchObject({
+      username: 'ana_check',
+      avatarUri: expect.any(String),
+      birthYear: 1970,
+      leftSideState: 'flat',
+      checkTiming: 'cycle',
+    });
 });

@@ -10,5 +10,7 @@ export const isGeneratedUsername = (username: string): boolean => /^member_\d{7}
 
 export function setupStepsLeft(username: string, profile: Profile): SetupStep[] {
   const completed = completedSections(profile);
-  return SETUP_STEPS.filter((step) => (step === 'identity' ? isGeneratedUsername(username) : !completed.includes(step)));
+  return SETUP_STEPS.filter((step) =>
+    step === 'identity' ? isGeneratedUsername(username) : !completed.includes(step),
+  );
 }

@@ -2,7 +2,7 @@ import { ApiError } from '@/api/client';
 import { queryClient } from '@/api/connection';
 import type { OpenRedemption } from '@/db/documents';
 import { balanceOf } from '@/replica/standing';
-import type { Reward } from '@/rules';
+import type { Redemption, Reward } from '@/rules';
 import { acknowledgeRedemption, openRedemptionOf, redeem } from '@/sync/redemption';
 
 import { memberLink, useMember } from './member';
@@ -19,6 +19,8 @@ export function obstacleTo(reward: Reward, spendable: number): Obstacle | null {
 }
 
 export const useOpenRedemptions = (): OpenRedemption[] => useMember(({ documents }) => documents.openRedemptions);
+
+export const useReceipts = (): Redemption[] | null => useMember(({ documents }) => documents.redemptions);
 
 /** Stock, limits and statuses all move when a reward is redeemed or refunded. */
 export function refreshRewards(): void {

@@ -16,7 +16,8 @@ const REFUSALS: FailureCode[] = ['low_balance', 'out_of_stock', 'monthly_limit',
 /** Tries whose answer is still awaited. A restart empties it, which is what marks them as lost. */
 const awaited = new WeakSet<OpenRedemption>();
 
-export const isRefusal = (error: unknown): boolean => error instanceof ApiError && REFUSALS.includes(error.code);
+export const isRefusal = (error: unknown): error is ApiError =>
+  error instanceof ApiError && REFUSALS.includes(error.code);
 
 export const openRedemptionOf = ({ documents }: Snapshot, rewardId: string): OpenRedemption | undefined =>
   documents.openRedemptions.find((open) => open.rewardId === rewardId);
@@ -49,10 +50,13 @@ const takeReceipt =
     const { id, cost, title, createdAt } = redemption;
     const debit: PointEntry = { id, amount: -cost, source: 'redemption', refId: id, title, createdAt };
     const isHeld = records.pointEntries.some((entry) => awardKey(entry) === awardKey(debit));
+    const others = (documents.redemptions ?? []).filter((other) => other.id !== id);
+    // A slow reply must not reopen what a sync has since shown to be closed.
+    const closed = documents.redemptions?.find((other) => other.id === id && other.status !== 'requested');
     return {
-      write: isHeld ? [] : [rowOf('pointEntries', debit, 'synced')],
+      write: isHeld || redemption.status === 'cancelled' ? [] : [rowOf('pointEntries', debit, 'synced')],
       documents: {
-        redemptions: [redemption, ...(documents.redemptions ?? []).filter((other) => other.id !== id)],
+        redemptions: [closed ?? redemption, ...others],
         openRedemptions: documents.openRedemptions.map((open) =>
           open.key === key ? { ...open, outcome: 'paid', redemptionId: id } : open,
         ),
@@ -61,7 +65,7 @@ const takeReceipt =
   };
 
 /** Buys the reward at the cost that she confirmed. If this rejects, its open redemption says what is known. */
-export async function redeem(replica: Replica, api: ApiClient, reward: Reward): Promise<Redemption> {
+export async function redeem(replica: Replica, api: ApiClient, reward: Reward, timeZone?: string): Promise<Redemption> {
   await replica.apply(beginTry(reward));
   const open = openRedemptionOf(replica.snapshot(), reward.id);
   if (!open) throw new ApiError('conflict');
@@ -69,7 +73,7 @@ export async function redeem(replica: Replica, api: ApiClient, reward: Reward): 
     const redemption = await api<Redemption>(`/rewards/${encodeURIComponent(reward.id)}/redeem`, {
       method: 'POST',
       headers: { 'Idempotency-Key': open.key },
-      body: { cost: reward.cost },
+      body: { cost: reward.cost, timeZone },
     });
     await replica.apply(takeReceipt(open.key, redemption));
     return redemption;

@@ -23,7 +23,11 @@ export function ProfileGuide({ missing }: { missing: AskedField[] }): ReactEleme
           ))}
         </Column>
       </Card>
-      <Button icon="create-outline" label={t('assessment.gate.action')} onPress={() => router.push('/profile-setup?whole=1')} />
+      <Button
+        icon="create-outline"
+        label={t('assessment.gate.action')}
+        onPress={() => router.push('/profile-setup?whole=1')}
+      />
     </EmptyState>
   );
 }

@@ -36,7 +36,16 @@ interface TopicFormProps extends FormFrame {
 }
 
 /** A screen that edits one topic, for setup and for Profile alike. */
-export function TopicForm({ topic, action, onSaved, heading, aside, resume, onEdit, ...frame }: TopicFormProps): ReactElement {
+export function TopicForm({
+  topic,
+  action,
+  onSaved,
+  heading,
+  aside,
+  resume,
+  onEdit,
+  ...frame
+}: TopicFormProps): ReactElement {
   const today = useToday();
   const history = useHistory();
   const [opened] = useState(() => valuesOf(knownProfile(history, today)));
@@ -56,7 +65,9 @@ export function TopicForm({ topic, action, onSaved, heading, aside, resume, onEd
     validate: (values) => errorsOf(topic, values, today),
     onSubmit: (values) => save.mutate(changesOf(topic, values, saved)),
   });
-  const edits = Object.entries(formik.values).filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(opened[field as keyof FormValues]));
+  const edits = Object.entries(formik.values).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(opened[field as keyof FormValues]),
+  );
   useEffect(() => void onEdit?.(Object.fromEntries(edits)));
   const leave = useUnsavedGuard({ ...formik, initialValues: opened, dirty: edits.length > 0 });
   const scroller = useRef<ScrollView>(null);

@@ -66,14 +66,7 @@ export function UsernameForm({ action, onSaved, heading, aside, ...frame }: User
   return (
     <Screen
       {...frame}
-      footer={
-        <Button
-          {...action}
-          disabled={!canSave}
-          busy={save.isPending}
-          onPress={formik.submitForm}
-        />
-      }
+      footer={<Button {...action} disabled={!canSave} busy={save.isPending} onPress={formik.submitForm} />}
     >
       {heading?.(name)}
       <TextField

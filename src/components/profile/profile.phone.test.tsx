@@ -13,6 +13,7 @@ test('the system pickers set her last period and her reminder time', async () =>
   expect(screen.getByTestId('date-picker').props.maximumDate.toDateString()).toBe(new Date().toDateString());
   act(() => pickDate(new Date(2024, 9, 27, 23, 30)));
   await press('Save');
+  await press(/^A correction/);
   expect(await screen.findByRole('button', { name: /Last period start: 27 Oct 2024/ })).toBeOnTheScreen();
 
   await press(/^Edit Reminder/);

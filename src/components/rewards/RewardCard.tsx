@@ -16,7 +16,7 @@ interface RewardCardProps {
   reward: Reward;
   /** The id of the reward that is being redeemed now. */
   underWay?: string;
-  onRedeem: (rewardId: string) => void;
+  onRedeem: (reward: Reward) => void;
 }
 
 export function RewardCard({ reward, underWay, onRedeem }: RewardCardProps): ReactElement {
@@ -61,7 +61,7 @@ export function RewardCard({ reward, underWay, onRedeem }: RewardCardProps): Rea
           spokenLabel={[t('points.rewards.redeemNamed', { title }), reason].filter(Boolean).join(', ')}
           busy={underWay === id}
           disabled={obstacle !== null || (underWay ?? id) !== id}
-          onPress={() => onRedeem(id)}
+          onPress={() => onRedeem(reward)}
         />
       </Row>
     </Card>

@@ -3,8 +3,11 @@ import { router, useNavigation } from 'expo-router';
 
 import { ask } from '@/components/ui/ask';
 import { t } from '@/i18n';
+import type { Reward } from '@/rules';
 import { acknowledgeRefusal, redeemReward, type Offer } from '@/store/redeeming';
 import { isRefusal } from '@/sync/redemption';
+
+export type WantedReward = Pick<Reward, 'id' | 'title'>;
 
 async function confirmOffer({ reward, spendable, isRepeat }: Offer): Promise<boolean> {
   const cost = t('points.amount', { count: reward.cost });
@@ -18,16 +21,16 @@ async function confirmOffer({ reward, spendable, isRepeat }: Offer): Promise<boo
   return answer !== null;
 }
 
-/** Takes a reward's id. If she leaves the screen meanwhile, nothing follows her; a notice keeps the outcome. */
-export function useRedeem(): UseMutationResult<string | null, Error, string> {
+/** If she leaves the screen meanwhile, nothing follows her; a notice keeps the outcome. */
+export function useRedeem(): UseMutationResult<string | null, Error, WantedReward> {
   const navigation = useNavigation();
   return useMutation({
-    mutationFn: (rewardId) => redeemReward(rewardId, async (offer) => navigation.isFocused() && confirmOffer(offer)),
+    mutationFn: ({ id }) => redeemReward(id, async (offer) => navigation.isFocused() && confirmOffer(offer)),
     onSuccess(redemptionId) {
       if (redemptionId && navigation.isFocused()) router.push(`/redemption/${redemptionId}`);
     },
-    onError(error, rewardId) {
-      if (isRefusal(error) && navigation.isFocused()) acknowledgeRefusal(rewardId);
+    onError(error, { id }) {
+      if (isRefusal(error) && navigation.isFocused()) acknowledgeRefusal(id);
     },
   });
 }

@@ -38,4 +38,6 @@ export function IdentityStep(props: ComponentProps<typeof UsernameForm>): ReactE
   return <UsernameForm {...props} heading={(name) => <Portrait name={name} />} />;
 }
 
-const styles = StyleSheet.create({ picture: { alignSelf: 'center', alignItems: 'center', gap: space.sm, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  picture: { alignSelf: 'center', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
+});

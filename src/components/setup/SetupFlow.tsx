@@ -1,6 +1,5 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
 
 import { useOnline } from '@/api/connection';
 import type { FormValues } from '@/components/profile/formValues';
@@ -13,6 +12,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { t } from '@/i18n';
+import { onBackButton } from '@/platform/backButton';
 import type { ProfileSection } from '@/rules';
 import { useAccount } from '@/store/account';
 
@@ -41,17 +41,8 @@ export function SetupFlow({ steps, questions }: SetupFlowProps): ReactElement {
   const progress = steps.length > 1 ? t('profile.setup.step', { step: index + 1, total: steps.length }) : null;
   useAnnouncement(progress);
 
-  const stepBack = useCallback((): true => {
-    if (index > 0) setIndex(index - 1);
-    else finishLater();
-    return true;
-  }, [index]);
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', stepBack);
-      return () => subscription.remove();
-    }, [stepBack]),
-  );
+  const stepBack = useCallback(() => (index > 0 ? setIndex(index - 1) : finishLater()), [index]);
+  useFocusEffect(useCallback(() => onBackButton(stepBack), [stepBack]));
 
   const moveOn = (leave: () => void): void => (isLast ? endSetup(leave) : setIndex(index + 1));
   const frame = {

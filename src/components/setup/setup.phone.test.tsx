@@ -51,7 +51,11 @@ test('set-up works offline but for the name, Back loses nothing, and each sectio
   await press('Save profile');
   setOnline(true);
   await waitFor(async () =>
-    expect(await api.call('GET', '/profile', member.token)).toMatchObject({ birthYear: 1985, cycleLength: 30, complete: true }),
+    expect(await api.call('GET', '/profile', member.token)).toMatchObject({
+      birthYear: 1985,
+      cycleLength: 30,
+      complete: true,
+    }),
   );
   expect(await api.call('GET', '/points', member.token)).toMatchObject({ balance: 30 });
 });

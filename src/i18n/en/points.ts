@@ -97,11 +97,18 @@ export const points = {
       text: 'No points have been spent. Trying again cannot charge you twice.',
       action: 'Try again',
     },
-    paid: {
+    cancelled: {
+      title: 'Cancelled: {{title}}',
+      text: 'It went through, and was then cancelled. You have your points back.',
+      action: 'View receipt',
+    },
+    fulfilled: { title: 'Handed over: {{title}}', text: 'It went through, and you paid once.', action: 'View receipt' },
+    requested: {
       title: 'Redeemed: {{title}}',
       text: 'It went through, and you paid once. Your claim code is on the receipt.',
       action: 'View receipt',
     },
+    refused: '{{reason}} No points were spent.',
     dismiss: 'Dismiss',
   },
   receipt: {
@@ -109,10 +116,12 @@ export const points = {
     cost: 'Cost',
     date: 'Redeemed on',
     claimCode: 'Claim code',
+    spentCode: 'Code, no longer valid',
     copy: 'Copy code',
     copied: 'Claim code copied',
     copyFailed: 'The code could not be copied. Write it down, or show this screen.',
     collect: 'How to collect',
+    usualCollection: 'Show this code to the staff who hand out rewards.',
     fulfilled: 'This reward has been handed over, so its code is used up.',
     cancelled: 'This redemption was cancelled, and you got {{cost}} back. Its code no longer works.',
     missing: 'This receipt was not found.',

@@ -1,0 +1,2 @@
+/** A browser's back button is the router's. */
+export const onBackButton = (): (() => void) => () => undefined;
