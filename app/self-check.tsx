@@ -10,7 +10,7 @@ import { StepContent } from '@/components/check/StepContent';
 import { StepProgress } from '@/components/check/StepProgress';
 import { useEndings, type LeavingWords } from '@/components/check/useEndings';
 import { useTopOfEach } from '@/components/check/useTopOfEach';
-import { confirmClosedFlags as confirmLostAdvice } from '@/components/findings/confirmClosedFlags';
+import { confirmLostAdvice } from '@/components/concerns/confirmLostAdvice';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
 import { finishCheck } from '@/replica/edits';

@@ -1,18 +1,37 @@
 import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StartCheckButton } from '@/components/check/StartCheckButton';
 import { CheckCard } from '@/components/history/CheckCard';
 import { Trends } from '@/components/history/Trends';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { listPadding, Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
+import { useConcerns } from '@/store/concerns';
 import { useMember } from '@/store/member';
 import { space } from '@/theme';
+
+function PastConcerns(): ReactElement | null {
+  const count = useConcerns().filter(({ state }) => state === 'closed').length;
+  if (count === 0) return null;
+  return (
+    <Card>
+      <ListRow
+        icon="archive-outline"
+        title={t('concerns.past.title')}
+        detail={t('concerns.past.count', { count })}
+        onPress={() => router.push('/past-concerns')}
+      />
+    </Card>
+  );
+}
 
 export default function ChecksScreen(): ReactElement {
   const checks = useMember((snapshot) => snapshot.history.checks);
@@ -25,6 +44,7 @@ export default function ChecksScreen(): ReactElement {
         <EmptyState icon="hand-left-outline" text={t('history.empty')}>
           <StartCheckButton />
         </EmptyState>
+        <PastConcerns />
       </Screen>
     );
   }
@@ -47,6 +67,7 @@ export default function ChecksScreen(): ReactElement {
             {title}
             <StartCheckButton />
             <Trends />
+            <PastConcerns />
             <Section title={t('history.pastChecks')} icon="time-outline" />
           </Column>
         }

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { ConcernAdvice } from '@/components/concerns/ConcernAdvice';
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { t } from '@/i18n';
-import { advisoryLevel, type Advisory } from '@/rules';
+import { formatDate } from '@/i18n/dates';
+import { EPISODE_KINDS, isInformation, type Advisory, type Information } from '@/rules';
 
-import { FindingList } from './FindingList';
-import { findingLines, groupBy } from './findingWords';
-import { FlagAdvice } from './FlagAdvice';
+import { FindingList, type FindingLine } from './FindingList';
+import { groupBy, symptomInSentence, withSides } from './findingWords';
 
 interface AdvisoryListProps {
   advisories: readonly Advisory[];
@@ -27,20 +28,26 @@ function whenToAct({ code, symptom }: Advisory, referred: boolean): string {
   return t(symptom === 'swelling' ? 'findings.info.swelling' : 'findings.info.soreness');
 }
 
-/** At most two notices: what calls for a clinician, then what is for information. */
-export function AdvisoryList({ advisories, referred = false, silent }: AdvisoryListProps): ReactElement {
-  const pressing = advisories.flatMap((finding) => {
-    const level = advisoryLevel(finding);
-    return level === 'info' ? [] : [{ level, finding }];
+/** The two sides of a finding share a line. */
+function findingLines(advisories: Information[]): FindingLine[] {
+  const nameOf = ({ code, symptom }: Information): string =>
+    t(`findings.names.${code}`, { symptom: symptom ? symptomInSentence(symptom) : '' });
+  return groupBy(advisories, nameOf).map(([name, group]) => {
+    const date = group.at(-1)?.date;
+    return { text: withSides(name, group), when: date && formatDate(date, 'short') };
   });
-  const informative = groupBy(
-    advisories.filter((advisory) => advisoryLevel(advisory) === 'info'),
-    (advisory) => whenToAct(advisory, referred || pressing.length > 0),
+}
+
+/** At most two notices: what in her day logs calls for a clinician, then what is for information. */
+export function AdvisoryList({ advisories, referred = false, silent }: AdvisoryListProps): ReactElement {
+  const pressing = EPISODE_KINDS.filter((kind) => advisories.some(({ code }) => code === kind));
+  const informative = groupBy(advisories.filter(isInformation), (advisory) =>
+    whenToAct(advisory, referred || pressing.length > 0),
   );
 
   return (
     <>
-      <FlagAdvice flags={pressing} silent={silent} />
+      <ConcernAdvice concerns={pressing.map((kind) => ({ kind, side: null }))} silent={silent} />
       {informative.length > 0 && (
         <Notice title={t('findings.info.title')} testID="information">
           {informative.map(([advice, group]) => (

@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 
-import type { FindingLine } from './findingWords';
+export interface FindingLine {
+  text: string;
+  /** When it was found, where that is not plain from the screen. */
+  when?: string;
+}
 
 export function FindingList({ lines }: { lines: FindingLine[] }): ReactElement {
   return (

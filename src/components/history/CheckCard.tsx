@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { signName } from '@/components/check/signWords';
 import { cycleInWords } from '@/components/cycle/cycleWords';
-import { useStanding, VerdictTag } from '@/components/findings/VerdictTag';
+import { STANDING_LOOKS } from '@/components/findings/standings';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
@@ -10,20 +11,37 @@ import { StatBlock } from '@/components/ui/StatBlock';
 import { Tag } from '@/components/ui/Tag';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import { currentBaseline, cycleOfCheck, findingOf, SCALE_SYMPTOMS, SIDES, type SelfCheck, type Side } from '@/rules';
-import { useHistory, useMember } from '@/store/member';
 import { pendingRowOf } from '@/replica/snapshot';
+import {
+  currentBaseline,
+  cycleOfCheck,
+  findingOf,
+  isUrgentSign,
+  reportedSigns,
+  SCALE_SYMPTOMS,
+  SIDES,
+  verdictOf,
+  type SelfCheck,
+  type Side,
+} from '@/rules';
+import { useHistory, useMember } from '@/store/member';
 
 import { openReport } from './openReport';
 
-/** A side in a word or two: its most pressing answer. */
+/** A side in a few words: its most pressing answer, and how many other signs there were. */
 function sideInBrief(check: SelfCheck, side: Side): string {
   const finding = findingOf(check, side);
-  if (finding.hotOrFever) return t('history.brief.hotOrFever');
-  if (finding.lesionsReported > 0 || finding.newLump)
-    return t('history.brief.marks', { count: Math.max(finding.lesionsReported, 1) });
-  if (finding.discharge) return t('history.brief.discharge');
-  if (finding.skinChange) return t('history.brief.skinChange');
+  const lumps = Math.max(finding.lesionsReported, Number(finding.newLump)) + Number(finding.furtherLump ?? false);
+  const signs = reportedSigns(finding).filter((sign) => sign !== 'lump');
+  const named = (urgent: boolean): string[] =>
+    signs.filter((sign) => isUrgentSign(sign) === urgent).map((sign) => signName(sign, finding.state));
+  const [first, ...others] = [
+    ...named(true),
+    ...(lumps ? [t('history.brief.lumps', { count: lumps })] : []),
+    ...named(false),
+  ];
+  if (first) return others.length > 0 ? t('history.brief.more', { first, count: others.length }) : first;
+
   const strongest = SCALE_SYMPTOMS.reduce((most, symptom) => (finding[symptom] >= finding[most] ? symptom : most));
   if (finding[strongest] === 0) return t(finding.textureNote ? 'history.brief.note' : 'history.brief.nothing');
   return t('history.brief.symptom', {
@@ -32,20 +50,30 @@ function sideInBrief(check: SelfCheck, side: Side): string {
   });
 }
 
+export function CheckTags({ check }: { check: SelfCheck }): ReactElement {
+  const isBaseline = useMember(({ history }) => currentBaseline(history) === check);
+  return (
+    <>
+      {isBaseline && <Tag tone="primary" icon="bookmark" label={t('history.baseline')} />}
+      {check.corrects ? <Tag icon="pencil" label={t('history.corrected')} /> : null}
+    </>
+  );
+}
+
 /** `summary` takes the place of the two sides. */
 export function CheckCard({ check, summary }: { check: SelfCheck; summary?: string }): ReactElement {
   const history = useHistory();
-  const standing = useStanding(check);
+  const { standing } = useMemo(() => verdictOf(check, history), [check, history]);
   const pending = useMember((snapshot) => pendingRowOf(snapshot, 'checks', check) !== undefined);
 
   const date = formatDate(check.localDate);
   const cycle = cycleOfCheck(check, history);
-  const isBaseline = currentBaseline(history)?.id === check.id;
   const sides = SIDES.map((side) => ({ label: t(`common.sides.${side}`), value: sideInBrief(check, side) }));
   const spoken = [
     t('history.openReport', { date }),
     t(`findings.standing.${standing}`),
-    isBaseline && t('history.baseline'),
+    currentBaseline(history) === check && t('history.baseline'),
+    check.corrects && t('history.corrected'),
     pending && t('common.pending'),
     cycle && cycleInWords(cycle),
     ...(summary ? [summary] : sides.map((side) => t('history.labelled', side))),
@@ -58,8 +86,8 @@ export function CheckCard({ check, summary }: { check: SelfCheck; summary?: stri
     >
       <AppText variant="subheading">{date}</AppText>
       <Row wrap>
-        <VerdictTag check={check} />
-        {isBaseline && <Tag tone="primary" icon="bookmark" label={t('history.baseline')} />}
+        <Tag label={t(`findings.standing.${standing}`)} {...STANDING_LOOKS[standing]} />
+        <CheckTags check={check} />
         {pending && <Tag icon="cloud-upload-outline" label={t('common.pending')} />}
       </Row>
       {cycle && (
@@ -70,7 +98,7 @@ export function CheckCard({ check, summary }: { check: SelfCheck; summary?: stri
       {summary ? (
         <AppText>{summary}</AppText>
       ) : (
-        <Row wrap gap="md">
+        <Row wrap gap="md" style={styles.sides}>
           {sides.map((side) => (
             <View key={side.label} style={styles.side}>
               <StatBlock {...side} />
@@ -82,4 +110,4 @@ export function CheckCard({ check, summary }: { check: SelfCheck; summary?: stri
   );
 }
 
-const styles = StyleSheet.create({ side: { minWidth: '47%', maxWidth: '100%' } });
+const styles = StyleSheet.create({ sides: { alignItems: 'flex-start' }, side: { minWidth: '47%', maxWidth: '100%' } });

@@ -1,48 +1,30 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { VerdictTag } from '@/components/findings/VerdictTag';
+import { CycleCard } from '@/components/cycle/CycleCard';
+import { AdvisoryList } from '@/components/findings/AdvisoryList';
+import { CheckTags } from '@/components/history/CheckCard';
 import { EarnedPoints } from '@/components/points/EarnedPoints';
+import { SummaryButton } from '@/components/summary/SummaryButton';
 import { AppText } from '@/components/ui/AppText';
 import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { Tag } from '@/components/ui/Tag';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import { currentBaseline, SIDES, type Report } from '@/rules';
+import { currentBaseline, type Report } from '@/rules';
 import { useMember } from '@/store/member';
 
-import { Advice } from './Advice';
-import { BaselineReset } from './BaselineReset';
-import { CycleSection } from './CycleSection';
-import { SideCard } from './SideCard';
-
-function Details({ report, isBaseline }: { report: Report; isBaseline: boolean }): ReactElement {
-  const { check, baseline, calm, advisories } = report;
-  return (
-    <>
-      <Section title={t(baseline ? 'report.sides.title' : 'report.sides.firstTitle')}>
-        <AppText variant="secondary" color="muted">
-          {baseline ? t('report.sides.against', { date: formatDate(baseline.localDate) }) : t('report.sides.first')}
-        </AppText>
-        {SIDES.map((side) => (
-          <SideCard key={side} report={report} side={side} />
-        ))}
-      </Section>
-      <CycleSection report={report} />
-      {!isBaseline && <BaselineReset check={check} />}
-      <EarnedPoints check={check} quiet={!calm || advisories.length > 0} />
-    </>
-  );
-}
+import { AnswersCard } from './AnswersCard';
+import { CheckActions } from './CheckActions';
+import { SinceThen } from './SinceThen';
+import { VerdictCard } from './VerdictCard';
 
 /** `fresh` is a report that she has only just finished. */
 export function ReportView({ report, fresh }: { report: Report; fresh: boolean }): ReactElement {
-  const { check, advisories, recommendation } = report;
-  const isBaseline = useMember(({ history }) => currentBaseline(history)?.id === check.id);
+  const { check, standing, information, concerns } = report;
+  const isBaseline = useMember(({ history }) => currentBaseline(history) === check);
 
   return (
     <Screen
@@ -50,20 +32,20 @@ export function ReportView({ report, fresh }: { report: Report; fresh: boolean }
         title: t('report.title'),
         trailing: fresh && <Button variant="plain" label={t('common.done')} onPress={() => router.dismissTo('/')} />,
       }}
-      footer={<Button icon="document-text-outline" label={t('summary.open')} onPress={() => router.push('/summary')} />}
+      footer={<SummaryButton variant={concerns.length > 0 ? 'filled' : 'outlined'} />}
     >
-      <Row wrap spread>
-        <AppText variant="heading">{formatDate(check.localDate)}</AppText>
-        {isBaseline && <Tag tone="primary" icon="bookmark" label={t('report.baseline.tag')} />}
-        {/* Advisories can push the recommendation off the first screen. */}
-        {advisories.length > 0 && recommendation === 'see_clinician' && <VerdictTag check={check} />}
+      <Row wrap>
+        <AppText bold>{formatDate(check.localDate)}</AppText>
+        <CheckTags check={check} />
       </Row>
-      <Advice report={report} />
-      <AppText variant="caption" color="muted">
-        {t('common.notDiagnosis')}
-      </AppText>
+      <VerdictCard report={report} />
+      <SinceThen report={report} />
       <BelowTheFold>
-        <Details report={report} isBaseline={isBaseline} />
+        <CycleCard check={check} />
+        <AnswersCard report={report} />
+        <AdvisoryList advisories={information} referred={concerns.some(({ act }) => act)} silent />
+        <EarnedPoints check={check} quiet={standing !== 'calm' || information.length > 0} />
+        <CheckActions report={report} isBaseline={isBaseline} />
       </BelowTheFold>
     </Screen>
   );

@@ -1,17 +1,15 @@
 import { useMemo } from 'react';
 
 import { checkById, readReport, type Report } from '@/rules';
-import { useOpenFlags } from '@/store/flags';
+import { useConcerns } from '@/store/concerns';
 import { useHistory } from '@/store/member';
-import { useToday } from '@/store/today';
 
-/** Null when this phone holds no such check. */
+/** Of the check's corrected version, if it has one. Null when it is withdrawn, or not on this phone. */
 export function useReport(checkId: string): Report | null {
   const history = useHistory();
-  const flags = useOpenFlags();
-  const today = useToday();
+  const concerns = useConcerns();
   return useMemo(() => {
     const check = checkById(history.checks, checkId);
-    return check && readReport(check, history, flags, today);
-  }, [checkId, history, flags, today]);
+    return check && readReport(check, history, concerns);
+  }, [checkId, history, concerns]);
 }

@@ -1,15 +1,5 @@
 export const findings = {
   names: {
-    new_lump: 'New lump or thickening',
-    discharge: 'Nipple discharge',
-    skin_change: 'Change in skin, nipple or shape',
-    lesions: 'Marked lump or spot',
-    repeated_pain: 'Moderate or severe pain in two checks in a row',
-    above_baseline: '{{Symptom}} two or more steps above baseline',
-    hot_or_fever: 'Hot, red or darker area, or fever with breast pain',
-    severe_symptom: 'Severe {{symptom}}',
-    one_sided_swelling: 'More swelling than the other side',
-    monitor_twice: 'Well above baseline in two checks in a row',
     lasting_pain: 'Breast pain 14 days in a row',
     bleeding_after_menopause: 'Bleeding after menopause',
     bleeding_in_pregnancy: 'Bleeding in pregnancy',
@@ -22,10 +12,6 @@ export const findings = {
   },
   lump: 'Lump {{number}}',
   onSide: { right: '{{name}}, right side', left: '{{name}}, left side', both: '{{name}}, both sides' },
-  repeated: '{{count}} times since {{date}}',
-  inDraft: 'In your unfinished check',
-  more_one: 'and 1 more finding',
-  more_other: 'and {{count}} more findings',
   advice: {
     urgent: {
       title: 'Contact a clinician today',
@@ -56,12 +42,6 @@ export const findings = {
       'Periods usually last up to 7 days. See a clinician if yours ran longer, or if your pattern has changed.',
     missed_periods: 'If you have had a period, log it. If you have missed three in a row, book an appointment.',
   },
-  banner: {
-    title: 'Contact a clinician',
-    text: 'Book an appointment as soon as you can. Do not wait for your next check or mammogram.',
-    openReport: 'Open the report',
-    contacted: 'I have contacted a clinician',
-  },
   standing: {
     urgent: 'Contact a clinician today',
     see_clinician: 'Contact a clinician',
@@ -69,14 +49,13 @@ export const findings = {
     monitor: 'Check again soon',
     still_open: 'Contact a clinician',
     following: 'Keep following it',
-    flag_open: 'Another finding is open',
     calm: 'Keep checking monthly',
   },
   changes: {
-    reported: 'You reported: {{findings}}.',
+    sentence: '{{label}}: {{items}}.',
     first: 'There is no earlier baseline to compare this check with.',
     none: 'Tenderness, swelling and pain match your baseline.',
-    some: 'Since your baseline: {{changes}}.',
+    some: 'Since your baseline',
     more: 'and {{count}} more',
     up: '{{symptom}} up from {{from}} to {{to}}',
     down: '{{symptom}} down from {{from}} to {{to}}',

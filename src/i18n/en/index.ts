@@ -9,7 +9,6 @@ import { cycle } from './cycle';
 import { education } from './education';
 import { errors } from './errors';
 import { findings } from './findings';
-import { flagEdits } from './flagEdits';
 import { guide } from './guide';
 import { history } from './history';
 import { home } from './home';
@@ -37,7 +36,6 @@ export const en = {
   education,
   errors,
   findings,
-  flagEdits,
   guide,
   history,
   home,

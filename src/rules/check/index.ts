@@ -7,8 +7,15 @@ export * from './draftMarks';
 export * from './mapGeometry';
 export * from './markPosition';
 export * from './markSize';
-export { advisoryLevel, answerAdvisories, findingKey, findingOf, reasonsFor, recommend } from './recommendation';
-export { baselineResetNeedsWarning, readReport, standingOf } from './report';
+export { advisoryLevel, answerAdvisories, findingOf, isInformation, reasonsFor, recommend } from './recommendation';
+export {
+  baselineResetNeedsWarning,
+  readReport,
+  settlingDay,
+  type Cause,
+  type Report,
+  type ScaleChange,
+} from './report';
 export * from './reopening';
 export * from './sightingDraft';
 export * from './steps';

@@ -1,6 +1,6 @@
 /** What one check's answers call for, beside her baseline and her previous check. */
 import { RECOMMENDATIONS, SCALE_SYMPTOMS, type Recommendation, type SelfCheck, type SideFinding } from './types';
-import { ADVISORY_LEVELS, type Advisory, type AdvisoryLevel, type Reason } from '../concerns/types';
+import { ADVISORY_LEVELS, type Advisory, type AdvisoryLevel, type Information, type Reason } from '../concerns/types';
 import type { Side } from '../types';
 
 /** A check, a baseline snapshot or a draft's answers. */
@@ -59,6 +59,8 @@ export function firmerOf(a: Recommendation, b: Recommendation): Recommendation {
 export function advisoryLevel(advisory: Pick<Advisory, 'code'>): AdvisoryLevel {
   return ADVISORY_LEVELS[advisory.code];
 }
+
+export const isInformation = (advisory: Advisory): advisory is Information => advisoryLevel(advisory) === 'info';
 
 const ADVISORY_ORDER = Object.keys(ADVISORY_LEVELS);
 

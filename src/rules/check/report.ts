@@ -1,24 +1,44 @@
-import { checkBefore, checkById } from './baseline';
-import { cycleOfCheck } from '../cycle/cycle';
-import { cyclicalHints } from '../cycle/cyclicalHints';
-import { dayNumber } from '../dates';
-import { callsForClinician, checkFlags, contactDateOf } from '../concerns/flags';
+/** A check's report: what held on its day and, apart from that, what has happened since. */
+import { stageOf } from '../concerns/state';
+import type { Advisory, Concern, ConcernSighting, ConcernThen } from '../concerns/types';
+import { nextDueDate } from '../cycle/dueDate';
+import { openFollowUp } from '../cycle/followUp';
 import { logAdvisoriesWithin } from '../cycle/logAdvisories';
-import { RECENT_DAYS, summariseLogs } from '../cycle/logSummary';
-import { goneMarks } from '../concerns/marks';
-import type { RedFlag, Report, ScaleChange, Standing } from '../concerns/types';
-import {
-  advisoryLevel,
-  distinctFindings,
-  findingKey,
-  findingOf,
-  mostPressingFirst,
-  type Answered,
-} from './recommendation';
-import { SCALE_SYMPTOMS, type SelfCheck } from './types';
-import type { Advisory } from '../concerns/types';
-import { SIDES, type HealthHistory, type LocalDate } from '../types';
-import { judgementOf } from './judgement';
+import { RECENT_DAYS } from '../cycle/logSummary';
+import { dayNumber } from '../dates';
+import { inForce } from '../inForce';
+import { SIDES, type HealthHistory, type LocalDate, type Side } from '../types';
+import { checkBefore } from './order';
+import { distinctFindings, findingOf, isInformation, type Answered } from './recommendation';
+import { SCALE_SYMPTOMS, type Scale, type ScaleSymptom, type SelfCheck } from './types';
+import { verdictOf, type Verdict } from './verdict';
+
+export interface ScaleChange {
+  side: Side;
+  symptom: ScaleSymptom;
+  from: Scale;
+  to: Scale;
+}
+
+/** A concern as it stood on the check's day. */
+export interface Cause extends ConcernThen {
+  /** Absent once what it came from has been corrected or withdrawn. */
+  now?: Concern;
+  /** What this check said of it. */
+  sighting?: ConcernSighting;
+}
+
+export interface Report extends Verdict {
+  check: SelfCheck;
+  concerns: Cause[];
+  /** Advisories that call for no clinician, from her answers and from day logs since the previous check. */
+  information: Advisory[];
+  changes: ScaleChange[];
+  /** What she said in this check had gone. */
+  gone: Concern[];
+  /** Its own concerns that have moved on, and every other that calls for action or is waiting. */
+  sinceThen: Concern[];
+}
 
 function changesFrom(baseline: Answered, check: Answered): ScaleChange[] {
   return SIDES.flatMap((side) =>
@@ -36,60 +56,67 @@ function logAdvisoriesFor(check: SelfCheck, history: HealthHistory): Advisory[] 
   const day = dayNumber(check.localDate);
   const previous = checkBefore(history.checks, check.id);
   const first = previous ? Math.min(dayNumber(previous.localDate), day) : day - RECENT_DAYS + 1;
-  return distinctFindings(logAdvisoriesWithin(history, first, day, check.cycleProfile));
+  return distinctFindings(logAdvisoriesWithin(history, first, day));
 }
 
-/** `flags` are her open flags, from `openFlags`. */
-export function readReport(check: SelfCheck, history: HealthHistory, flags: RedFlag[], today: LocalDate): Report {
-  const { baseline, recommendation, reasons, advisories: fromAnswers } = judgementOf(check, history);
-  const fromLogs = logAdvisoriesFor(check, history);
-  const advisories = mostPressingFirst([...fromAnswers, ...fromLogs]);
+/** A run of logged days gets another id when its first day changes, so the latest that had begun by then stands in. */
+function asItIsNow(
+  { id, kind, side }: ConcernThen,
+  { localDate }: SelfCheck,
+  concerns: Concern[],
+): Concern | undefined {
+  const isSameRun = (other: Concern): boolean =>
+    !side && other.kind === kind && other.firstNoticed <= localDate && `${kind}-${other.latest.date}` >= id;
+  return concerns.find((other) => other.id === id) ?? concerns.find(isSameRun);
+}
 
-  const stated = new Set([...reasons, ...fromAnswers].map(findingKey));
-  const isStated = ({ checkId, finding, date }: RedFlag): boolean =>
-    checkId
-      ? checkId === check.id && stated.has(findingKey(finding))
-      : fromLogs.some((advisory) => advisory.code === finding.code && advisory.date === date);
+function hasMovedOn({ act, stage, nextDate, sighting }: Cause, now: Concern, { localDate }: SelfCheck): boolean {
+  const step = now.steps.at(-1);
+  if (
+    act !== (now.state === 'act') ||
+    stage !== (step && stageOf(step)) ||
+    nextDate !== (step?.nextDate ?? undefined)
+  ) {
+    return true;
+  }
+  return sighting ? sighting !== now.latest || now.gone !== null : (now.gone ?? now.latest).date > localDate;
+}
 
-  const cycle = cycleOfCheck(check, history);
-  const baselineCycle = baseline && cycleOfCheck(checkById(history.checks, baseline.id) ?? baseline, history);
+/** `all` are her concerns today. */
+export function readReport(check: SelfCheck, recorded: HealthHistory, all: Concern[]): Report {
+  const history = inForce(recorded);
+  const verdict = verdictOf(check, history);
+  const concerns = verdict.concerns.map((then): Cause => {
+    const now = asItIsNow(then, check, all);
+    return { ...then, now, sighting: now?.sightings.findLast(({ recordId }) => recordId === check.id) };
+  });
   return {
+    ...verdict,
     check,
-    recommendation,
-    reasons,
-    advisories,
-    openFlags: flags.filter((flag) => !isStated(flag)),
-    contactDate: flags.some(isStated) ? null : contactDateOf(check, fromLogs, history),
-    calm: recommendation === 'routine' && flags.length === 0 && !advisories.some(callsForClinician),
-    baseline,
-    changes: baseline ? changesFrom(baseline, check) : [],
-    cycle,
-    baselineCycle,
-    differentPhases: cycle !== null && baselineCycle !== null && cycle.phase !== baselineCycle.phase,
-    hints: cyclicalHints(check, history, today),
-    logSummary: summariseLogs(dayNumber(check.localDate), check.cycleProfile ?? history.profile, history.cycleLogs),
-    goneLesions: goneMarks(check, history),
+    concerns,
+    information: [...verdict.advisories, ...logAdvisoriesFor(check, history)].filter(
+      (advisory) =>
+        isInformation(advisory) &&
+        !concerns.some(({ kind, side, change }) => change && kind === advisory.symptom && side === advisory.side),
+    ),
+    changes: verdict.baseline ? changesFrom(verdict.baseline, check) : [],
+    gone: all.filter(({ gone, sightings }) =>
+      [gone, ...sightings.map((one) => one.wasGone)].some((one) => one?.checkId === check.id),
+    ),
+    sinceThen: all.filter((now) => {
+      const then = concerns.find((cause) => cause.now === now);
+      return then ? hasMovedOn(then, now, check) : now.state === 'act' || now.state === 'waiting';
+    }),
   };
 }
 
-/** For a tag beside a check, without the cost of a whole report. */
-export function standingOf(check: SelfCheck, history: HealthHistory, flags: RedFlag[]): Standing {
-  const { recommendation, advisories } = judgementOf(check, history);
-  const levels = [...advisories, ...logAdvisoriesFor(check, history)].map(advisoryLevel);
-  if (levels.includes('urgent')) return 'urgent';
-  if (recommendation === 'see_clinician') return recommendation;
-  if (levels.includes('book')) return 'book';
-  if (recommendation === 'monitor') return recommendation;
-  return flags.length > 0 ? 'flag_open' : 'calm';
+/** The day on which to see whether a raised scale has settled, as it looked on the check's own day. */
+export function settlingDay({ check, baseline }: Report, history: HealthHistory): LocalDate {
+  const alone = { ...history, checks: [{ ...check, baseline }], followUps: [] };
+  return openFollowUp(alone, check.localDate)?.askOn ?? nextDueDate(alone, check.localDate);
 }
 
 /** Whether making this check her baseline could make a symptom look usual. A scale of 2 or more is an advisory. */
-export function baselineResetNeedsWarning(check: SelfCheck, history: HealthHistory): boolean {
-  const { recommendation, advisories } = judgementOf(check, history);
-  return (
-    recommendation !== 'routine' ||
-    advisories.length > 0 ||
-    logAdvisoriesFor(check, history).length > 0 ||
-    checkFlags(history).some((flag) => flag.checkId === check.id)
-  );
+export function baselineResetNeedsWarning({ standing, advisories, information }: Report): boolean {
+  return standing !== 'calm' || advisories.length + information.length > 0;
 }

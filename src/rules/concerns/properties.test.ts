@@ -105,11 +105,17 @@ function live(life) {
   });
 }
 
-const holds = (property) =>
-  fc.assert(
-    fc.property(lives, (life) => void property(live(life))),
-    SETTINGS,
-  );
+// The seed gives every property the same lives, so each is lived once.
+const lived = new Map();
+
+function holds(property) {
+  const ofLife = (life) => {
+    const key = JSON.stringify(life);
+    if (!lived.has(key)) lived.set(key, live(life));
+    property(lived.get(key));
+  };
+  fc.assert(fc.property(lives, ofLife), SETTINGS);
+}
 
 /** The lumps and signs that must give the banner, worked out from the stored records alone. */
 function loudSightings({ checks, sightings, clinicianContacts, withdrawals }) {

@@ -1,17 +1,13 @@
 import type {
-  BaselineSnapshot,
   Fluid,
   Lesion,
   LumpFeel,
   MarkOutcome,
-  Recommendation,
   ReportedSign,
   Scale,
   ScaleSymptom,
-  SelfCheck,
   SizeComparison,
 } from '../check/types';
-import type { CycleReading, CyclicalHint, LogSummary } from '../cycle/types';
 import type { Instant, LocalDate, Side } from '../types';
 
 export const REASON_CODES = [
@@ -55,6 +51,11 @@ export interface Advisory {
   symptom?: ScaleSymptom;
   /** For an advisory from day logs: the day on which it first held. */
   date?: LocalDate;
+}
+
+/** An advisory that calls for no clinician. */
+export interface Information extends Advisory {
+  code: { [Code in AdvisoryCode]: (typeof ADVISORY_LEVELS)[Code] extends 'info' ? Code : never }[AdvisoryCode];
 }
 
 export const CARE_STEPS = ['contacted', 'seen', 'declined'] as const;
@@ -190,47 +191,8 @@ export interface ConcernThen extends ConcernName {
   nextDate?: LocalDate;
 }
 
-export interface RedFlag {
-  /** The same on every phone; a clinician contact lists the keys that it closes. */
-  key: string;
-  level: 'urgent' | 'book';
-  date: LocalDate;
-  finding: Reason | Advisory;
-  /** The check or draft that raised it; absent for day logs. */
-  checkId?: string;
-  inDraft?: boolean;
-}
-
-export interface ScaleChange {
-  side: Side;
-  symptom: ScaleSymptom;
-  from: Scale;
-  to: Scale;
-}
-
-/** The firmest thing that a check has to say. `still_open`: a concern from elsewhere called for action. `following`: a clinician knew of all that there was. */
-export type Standing =
-  'urgent' | 'see_clinician' | 'book' | 'monitor' | 'flag_open' | 'still_open' | 'following' | 'calm';
-
-export interface Report {
-  check: SelfCheck;
-  recommendation: Recommendation;
-  reasons: Reason[];
-  /** From the answers and from day logs since the previous check, most pressing first. */
-  advisories: Advisory[];
-  /** Open flags that this report does not already state as a reason or an advisory. */
-  openFlags: RedFlag[];
-  /** When she contacted a clinician about what this report states. Null while any of that is still open. */
-  contactDate: LocalDate | null;
-  /** `routine`, with no urgent or book advisory and no open flag. Only then is the wording calm. */
-  calm: boolean;
-  baseline: BaselineSnapshot | null;
-  changes: ScaleChange[];
-  cycle: CycleReading | null;
-  baselineCycle: CycleReading | null;
-  differentPhases: boolean;
-  hints: CyclicalHint[];
-  logSummary: LogSummary;
-  /** Earlier marks that she said were gone. */
-  goneLesions: Lesion[];
-}
+/**
+ * The firmest thing that a check has to say. With `still_open`, only a concern from elsewhere called for action. With
+ * `following`, a clinician knew of all that there was.
+ */
+export type Standing = 'urgent' | 'see_clinician' | 'book' | 'monitor' | 'still_open' | 'following' | 'calm';

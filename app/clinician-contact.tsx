@@ -1,1 +1,0 @@
-export { ContactForm as default } from '@/components/report/ContactForm';
