@@ -53,7 +53,9 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="quiz/[id]" />
           <Stack.Screen name="report/[id]" />
           <Stack.Screen name="summary" />
-          <Stack.Screen name="clinician-contact" options={MODAL} />
+          <Stack.Screen name="concern/[id]" />
+          <Stack.Screen name="past-concerns" />
+          <Stack.Screen name="care-step" options={MODAL} />
           <Stack.Screen name="education" />
         </Stack.Protected>
         <Stack.Protected guard={stage === 'signedOut'}>
