@@ -7,7 +7,6 @@ import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { openDayLog } from '@/components/calendar/openDayLog';
 import { cycleInWords } from '@/components/cycle/cycleWords';
 import { AdvisoryList } from '@/components/findings/AdvisoryList';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Pager } from '@/components/ui/Pager';
@@ -37,11 +36,10 @@ export default function CalendarScreen(): ReactElement {
       <Pager
         back={{ label: t('calendar.previousMonth'), onPress: () => setMonthsAhead(monthsAhead - 1) }}
         forward={{ label: t('calendar.nextMonth'), onPress: () => setMonthsAhead(monthsAhead + 1) }}
-      >
-        <AppText variant="subheading" level={2} centered>
-          {formatMonth(month)}
-        </AppText>
-      </Pager>
+        variant="subheading"
+        level={2}
+        caption={formatMonth(month)}
+      />
       <MonthGrid month={month} />
       {monthsAhead !== 0 && (
         <Button

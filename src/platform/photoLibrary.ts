@@ -1,6 +1,11 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext, type ImageRef } from 'expo-image-manipulator';
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync, type ImagePickerAsset } from 'expo-image-picker';
+import {
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
 import { Platform } from 'react-native';
 
 import { checkSize, PhotoError, PREVIEW_QUALITY, refuseAsUnreadable, workingSize, type Photo } from './photo';
@@ -45,7 +50,12 @@ async function openPhoto(uri: string, format: SaveFormat): Promise<Photo> {
 /** Resolves to null when she cancels. */
 export async function pickPhoto(): Promise<Photo | null> {
   if (!(await mayOpenLibrary())) throw new PhotoError('denied');
-  const asset = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
+  const picked = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    // iOS would otherwise hand over a 10-bit HEIC as it is, which the manipulator cannot draw.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+  const asset = picked.assets?.[0];
   if (!asset) return null;
   try {
     checkSize(asset);

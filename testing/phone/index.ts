@@ -3,4 +3,4 @@ export { launchApp, launchStores, recreateActivity, standIn } from './launch';
 export { interceptCalls, setOnline } from './network';
 export { tapNotification } from './notifications';
 export { phone } from './state';
-export { pressBack, setAppState, switcherShowsScreen } from './lifecycle';
+export { pressBack, setAppState, switcherShowsScreen, travelTo } from './lifecycle';

@@ -34,6 +34,14 @@ export function setAppState(state: AppStateStatus): void {
   act(() => void system.emit('appState change', state));
 }
 
+/** As in Hermes, a Date's own getters keep the zone of the launch, and only Intl asks the system again. */
+export function travelTo(timeZone: string): void {
+  phone.timeZone = timeZone;
+  jest.spyOn(Date.prototype, 'toLocaleDateString').mockImplementation(function (this: Date, locale, options) {
+    return new Intl.DateTimeFormat(locale, { timeZone: phone.timeZone, ...options }).format(this);
+  });
+}
+
 /** Android's back button: the newest handler hears it first, and one that returns true keeps it. */
 export function pressBack(): void {
   act(() => void (system.listeners('back').findLast((handler) => handler()) ?? backHandler.exitApp()));

@@ -46,10 +46,10 @@ export const keepAwake = {
 export const imagePicker = {
   ...jest.requireActual('expo-image-picker/src/ImagePicker.types'),
   requestMediaLibraryPermissionsAsync: jest.fn(async () => askPermission('photos')),
-  launchImageLibraryAsync: jest.fn(async () => {
+  launchImageLibraryAsync: jest.fn(async ({ preferredAssetRepresentationMode: form = 'current' }) => {
     if (!phone.photo) return { canceled: true, assets: null };
-    const { bytes = '', ...facts } = phone.photo;
-    const uri = `${CACHE}/ImagePicker/picked`;
+    const { bytes = '', tenBit, ...facts } = phone.photo;
+    const uri = `${CACHE}/ImagePicker/${tenBit && form === 'current' ? 'ten-bit' : 'picked'}`;
     phone.files.set(uri, bytes);
     return { canceled: false, assets: [{ ...facts, uri }] };
   }),

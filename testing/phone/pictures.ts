@@ -37,6 +37,8 @@ function manipulate(source: string | { bytes: Buffer }) {
       transform((picture) => picture.extract({ left, top, width, height })),
     release() {},
     async renderAsync() {
+      // iOS draws every photo into a context of its own depth, and has none of 10 bits.
+      if (Platform.OS === 'ios' && String(source).endsWith('ten-bit')) throw new Error('Image context has been lost');
       const bytes = await bitmap;
       const { width, height } = await sharp(bytes).metadata();
       async function saveAsync({ format, compress }: { format: 'jpeg' | 'webp'; compress: number }) {

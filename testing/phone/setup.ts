@@ -6,6 +6,7 @@ import { datePicker } from './datePicker';
 import { fileSystem, print, sharing } from './documents';
 import { appState, backHandler, screenCapture } from './lifecycle';
 import { av, imagePicker, keepAwake, speech } from './media';
+import { Modal } from './modal';
 import { netInfo } from './network';
 import { notifications } from './notifications';
 import { phone, resetPhone, system } from './state';
@@ -45,6 +46,7 @@ const FAKES = {
   'expo-speech': speech,
   'expo-sqlite': sqlite,
   'react-native/Libraries/AppState/AppState': { default: appState },
+  'react-native/Libraries/Modal/Modal': { default: Modal },
   'react-native/Libraries/Utilities/BackHandler': { default: backHandler },
 };
 for (const [name, fake] of Object.entries(FAKES)) jest.doMock(name, () => ({ __esModule: true, ...fake }));

@@ -19,7 +19,7 @@ const factorySettings = () => ({
   answer: 'granted' as Exclude<Permission, 'ask'>,
   permissions: { notifications: 'ask', photos: 'ask' } as Record<'notifications' | 'photos', Permission>,
   /** What she picks from her library; null cancels. */
-  photo: null as (Partial<ImagePickerAsset> & { bytes?: Buffer }) | null,
+  photo: null as (Partial<ImagePickerAsset> & { bytes?: Buffer; tenBit?: boolean }) | null,
   channels: [] as string[],
   scheduled: [] as Scheduled[],
   /** Notifications that had no time to wait for. */
@@ -29,6 +29,10 @@ const factorySettings = () => ({
   spoken: [] as string[],
   vibrations: 0,
   clipboard: '',
+  /** Where she has travelled since the launch. */
+  timeZone: undefined as string | undefined,
+  pickerHadMaximum: false,
+  presentedDialogs: new Set<symbol>(),
   /** Android's FLAG_SECURE, which belongs to the activity's window. */
   secureWindow: false,
   blursWhenInactive: false,

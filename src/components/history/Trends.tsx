@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/ChoiceGroup';
@@ -52,14 +51,12 @@ export function Trends(): ReactElement | null {
               onPress: () => setPagesBack(pagesBack - 1),
               disabled: pagesBack === 0,
             }}
-          >
-            <AppText variant="secondary" centered>
-              {t('history.trends.range', {
-                from: formatDate(first.localDate, 'short'),
-                to: formatDate(last.localDate, 'short'),
-              })}
-            </AppText>
-          </Pager>
+            variant="secondary"
+            caption={t('history.trends.range', {
+              from: formatDate(first.localDate, 'short'),
+              to: formatDate(last.localDate, 'short'),
+            })}
+          />
         )}
         {asTable ? (
           <TrendTable trend={trend} symptom={symptom} />

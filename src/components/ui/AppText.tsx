@@ -12,6 +12,14 @@ export interface AppTextProps extends TextProps {
   level?: 1 | 2 | 3;
 }
 
+/** React Native's Text, unlike its View, ignores `aria-hidden`. */
+export const UNSPOKEN_TEXT = {
+  'aria-hidden': true,
+  accessible: false,
+  accessibilityElementsHidden: true,
+  importantForAccessibility: 'no',
+} as const;
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -26,6 +34,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...(level && { role: 'heading', 'aria-level': level })}
+      {...(props['aria-hidden'] && UNSPOKEN_TEXT)}
       {...props}
       style={[styles.base, styles[variant], bold && styles.bold, centered && styles.centered, inks[color], style]}
     />

@@ -15,15 +15,33 @@ export interface DialogProps {
   tone?: Tone;
   /** Android's back button, or Escape. */
   onDismiss: () => void;
+  /** Closes it, and is called once iOS has taken it off the screen. */
+  closeThen?: () => void;
   children?: ReactNode;
 }
 
 /** Shown for as long as it is mounted. For a plain question, use `ask`. */
-export function Dialog({ title, message, icon, tone = 'primary', onDismiss, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  message,
+  icon,
+  tone = 'primary',
+  onDismiss,
+  closeThen,
+  children,
+}: DialogProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      visible={!closeThen}
+      onDismiss={closeThen}
+      onRequestClose={onDismiss}
+    >
       <ScrollView
         style={{ backgroundColor: colors.scrim }}
         contentContainerStyle={[

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useInks, type ColorName } from '@/theme';
 
+import { UNSPOKEN_TEXT } from './AppText';
+
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
@@ -13,5 +15,5 @@ interface IconProps {
 
 /** Always decoration: the words beside it, or its control's label, carry the meaning. */
 export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
-  return <Ionicons name={name} size={size} style={useInks()[color]} aria-hidden />;
+  return <Ionicons name={name} size={size} style={useInks()[color]} {...UNSPOKEN_TEXT} />;
 }

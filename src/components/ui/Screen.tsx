@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
+import { useContext, useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTH, space, useColors } from '@/theme';
@@ -32,15 +32,35 @@ function WhileFocused({ children }: { children: ReactNode }): ReactNode {
   return useIsFocused() && children;
 }
 
+/** Android reports a closed keyboard as if it still covered the height of the status bar or more. */
+function useKeyboardClosed(): boolean {
+  const [closed, setClosed] = useState(false);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setClosed(false)),
+      Keyboard.addListener('keyboardDidHide', () => setClosed(true)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return closed;
+}
+
 export function Screen({ header, top, footer, list, scrollRef, children }: ScreenProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   // The tab bar already clears the home indicator.
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const keyboardClosed = useKeyboardClosed();
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background, paddingBottom: inTabs ? 0 : insets.bottom }]}>
-      <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        role="main"
+        behavior="padding"
+        enabled={!keyboardClosed}
+        style={[styles.fill, { paddingTop: insets.top }]}
+      >
         {header && <HeaderBar {...header} />}
         <WhileFocused>
           <OfflineBanner />

@@ -1,12 +1,10 @@
 import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { t } from '@/i18n';
-import { formatDate, noonOf } from '@/i18n/dates';
-import { today } from '@/platform/stamps';
-import { localDateOf } from '@/rules';
+import { formatDate, formatTime } from '@/i18n/dates';
+import { useToday } from '@/store/today';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -15,6 +13,12 @@ import { useFieldStyle } from './fieldStyle';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+/** iOS recycles the picker's view, which then reads a missing limit as 1970 and sticks there. */
+const ANY_DAY = { earliest: '1900-01-01', latest: '2199-12-31' };
+
+/** The picker runs in UTC, since after travel Hermes and the system disagree on the local zone. */
+const inUtc = (day: string, time: string): Date => new Date(`${day}T${time}:00Z`);
+
 /** The phone's own picker: a dialog on Android, and wheels under the field on iOS. */
 export function SystemPicker({
   mode = 'date',
@@ -22,16 +26,18 @@ export function SystemPicker({
   error,
   value,
   onChange,
-  earliest,
-  latest,
+  earliest = ANY_DAY.earliest,
+  latest = ANY_DAY.latest,
 }: DateFieldProps): ReactElement {
   const [open, setOpen] = useState(false);
   const box = useFieldStyle(Boolean(error));
   const isDate = mode === 'date';
-  const moment = isDate ? noonOf(value ?? latest ?? today()) : new Date(`${today()}T${value ?? '09:00'}:00`);
-  const shown = (value && (isDate ? formatDate(value) : value)) ?? t('common.choose');
+  const nearestDay = [earliest, useToday(), latest].sort()[1] ?? latest;
+  const moment = isDate ? inUtc(value ?? nearestDay, '12:00') : inUtc(nearestDay, value ?? '09:00');
+  const shown = (value && (isDate ? formatDate(value) : formatTime(value))) ?? t('common.choose');
 
-  const choose = (chosen: Date): void => onChange(isDate ? localDateOf(chosen) : format(chosen, 'HH:mm'));
+  const choose = (chosen: Date): void =>
+    onChange(isDate ? chosen.toISOString().slice(0, 10) : chosen.toISOString().slice(11, 16));
   const handlePicker = (event: DateTimePickerEvent, chosen?: Date): void => {
     if (Platform.OS === 'android') setOpen(false);
     if (event.type === 'set' && chosen) choose(chosen);
@@ -58,8 +64,9 @@ export function SystemPicker({
           mode={mode}
           display={Platform.OS === 'ios' ? 'spinner' : 'default'}
           value={moment}
-          minimumDate={earliest ? noonOf(earliest) : undefined}
-          maximumDate={latest ? noonOf(latest) : undefined}
+          minimumDate={inUtc(earliest, '00:00')}
+          maximumDate={inUtc(latest, '23:59')}
+          timeZoneName="UTC"
           onChange={handlePicker}
         />
       )}

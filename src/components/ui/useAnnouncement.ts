@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Speaks `text` on iOS whenever it changes. Android and browsers follow `aria-live`, which iOS lacks. */
+/**
+ * Has VoiceOver or TalkBack speak `text` whenever it changes. Only a browser can rely on `aria-live`: iOS lacks it, and
+ * Android drops it from a Text and from any View that it flattens.
+ */
 export function useAnnouncement(text: string | null | undefined): void {
   useEffect(() => {
-    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+    if (text && Platform.OS !== 'web') AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
   }, [text]);
 }
