@@ -130,7 +130,7 @@ test('with the receiver down, the report is dropped and the app carries on', asy
 test('without a DSN the SDK is never loaded, even by an error', async () => {
   delete process.env.EXPO_PUBLIC_SENTRY_DSN;
   await launchMember();
-  await screen.findByText('Get a monthly reminder');
+  await screen.findByText('Turn on reminders');
 
   require('./crashReports').reportCrash(plantedError());
 

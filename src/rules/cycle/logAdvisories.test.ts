@@ -1,4 +1,4 @@
-import { logAdvisories } from '..';
+import { advisoriesRaised, logAdvisories } from '..';
 import { aHistory, aLog, aProfile, logsFrom } from '../../../testing/builders';
 
 const pain = { symptoms: ['breast_pain'] };
@@ -72,4 +72,15 @@ test.each([
   ['not before any period is known', [], { lastPeriodStart: null }, '2027-08-01', []],
 ])('no period logged: %s', (_, logs, profile, today, expected) => {
   expect(advisories(logs, profile, today)).toEqual(expected);
+});
+
+test('a second day of heavy bleeding repeats its advice only in pregnancy', () => {
+  const raised = (fields) => {
+    const [one, two] = [1, 2].map((days) =>
+      aHistory({ profile: aProfile(fields), cycleLogs: logsFrom('2027-03-29', days, { flow: 'heavy' }) }),
+    );
+    return advisoriesRaised(one, two, '2027-03-30').map(({ code }) => code);
+  };
+  const pregnant = { periodStatus: 'paused', pauseReason: 'pregnancy', periodStatusSince: '2027-03-10' };
+  expect([raised({}), raised(pregnant)]).toEqual([[], ['bleeding_in_pregnancy']]);
 });

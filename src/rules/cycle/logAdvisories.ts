@@ -114,8 +114,15 @@ export function logAdvisories(history: CycleHistory, today: LocalDate): Advisory
   return logAdvisoriesWithin(history, -Infinity, dayNumber(today));
 }
 
-/** Those that a change to her logs or her profile brings about. */
+/** Those that a change to her logs or her profile brings about. In pregnancy, each further day of bleeding does. */
 export function advisoriesRaised(before: CycleHistory, after: CycleHistory, today: LocalDate): Advisory[] {
-  const held = new Set(logAdvisories(before, today).map(({ code, date }) => code + date));
-  return logAdvisories(after, today).filter(({ code, date }) => !held.has(code + date));
+  const keysIn = (history: CycleHistory): [string, Advisory][] => {
+    const urgent = flaggedEpisodes(history).filter(({ code }) => code === 'bleeding_in_pregnancy');
+    return logAdvisories(history, today).map((advisory) => {
+      const days = urgent.find(({ heldFrom }) => dateOfDay(heldFrom) === advisory.date)?.days.length;
+      return [[advisory.code, advisory.date, days].join(), advisory];
+    });
+  };
+  const held = new Map(keysIn(before));
+  return keysIn(after).flatMap(([key, advisory]) => (held.has(key) ? [] : advisory));
 }
