@@ -111,7 +111,7 @@ test('questions start blank, advise at once, and ask for details only after a ye
   await expect(button(page, 'Next')).toBeDisabled();
 
   await signTile(page, 'heat').click();
-  await expect(page.getByText('Contact a clinician today')).toBeInViewport();
+  await expect(page.getByTestId('flag-advice').getByText('Contact a clinician today')).toBeInViewport();
   await tick(page, 'None of these').click();
   await expect(page.getByRole('dialog')).toContainText('Contact a clinician today');
   await button(page, 'Keep my answer').click();
@@ -146,7 +146,12 @@ test('questions start blank, advise at once, and ask for details only after a ye
   await signTile(page, 'fluid').click();
   await button(page, 'What counts').click();
   await expect(page.getByRole('dialog')).toContainText('On the chest wall, along the scar');
-  await expect(page.getByText(/nipple|breast/i).filter({ visible: true })).toHaveCount(0);
+  await expect(
+    page
+      .getByRole('dialog')
+      .or(question(page, 'signs'))
+      .filter({ hasText: /nipple|breast/i }),
+  ).toHaveCount(0);
   await shoot(page, 'check-counts');
   await auditScreen(page);
 });

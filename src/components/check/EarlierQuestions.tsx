@@ -7,7 +7,6 @@ import { SignPicture } from '@/components/bodyMap/SignPicture';
 import { AppText } from '@/components/ui/AppText';
 import { ask } from '@/components/ui/ask';
 import { Card } from '@/components/ui/Card';
-import { ChoiceChips } from '@/components/ui/ChoiceGroup';
 import { Column, Row } from '@/components/ui/Layout';
 import { t } from '@/i18n';
 import { newId } from '@/platform/stamps';
@@ -32,6 +31,7 @@ import { giveAnswer } from './advice';
 import { useAgenda, useSideState } from './agenda';
 import { lumpPast } from './lumpPast';
 import { signName } from './signWords';
+import { TileChoice } from './Tile';
 
 function Subject({ picture, name, lines = [] }: { picture: ReactNode; name: string; lines?: string[] }): ReactElement {
   return (
@@ -75,7 +75,7 @@ function EarlierLump({ lump }: { lump: FollowedLump }): ReactElement {
         name={name}
         lines={[placeInWords(mark, state), ...lumpPast(lump)]}
       />
-      <ChoiceChips
+      <TileChoice
         label={name}
         choices={MARK_OUTCOMES.map((value) => ({ value, label: t(`check.earlier.outcomes.${value}`) }))}
         value={outcome}
@@ -92,10 +92,10 @@ function EarlierSign({ side, sign }: { side: Side; sign: ReportedSign }): ReactE
   return (
     <Card testID={`earlier-sign-${sign}`}>
       <Subject picture={isSign(sign) && <SignPicture sign={sign} size={42} state={state} />} name={name} />
-      <ChoiceChips
+      <TileChoice
         label={name}
         choices={SIGN_OUTCOMES.map((value) => ({ value, label: t(`check.earlier.signOutcomes.${value}`) }))}
-        value={SIGN_OUTCOMES.find((value) => value === outcome)}
+        value={outcome}
         onChange={(given) => void giveAnswer((draft) => reviewEarlierSign(draft, side, sign, given))}
       />
     </Card>

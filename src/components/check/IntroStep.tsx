@@ -24,7 +24,9 @@ export function IntroStep(): ReactElement {
       {cycle && <PeriodQuestion cycle={cycle} />}
       <FollowUpQuestion inCheck />
       <Card gap="md">
-        <AppText variant="heading">{t('check.intro.lead')}</AppText>
+        <AppText variant="heading" centered>
+          {t('check.intro.lead')}
+        </AppText>
         <Row style={styles.sides}>
           {SIDES.map((side) => (
             <Column key={side} style={styles.side}>

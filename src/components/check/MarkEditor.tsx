@@ -84,12 +84,11 @@ export function MarkEditor(props: MarkEditorProps): ReactElement {
     });
   }
 
-  // The hint that changes goes under the figure, so that the figure never shifts under her finger.
   return (
     <>
       <Column>
         <AppText variant="subheading" level={2}>
-          {t('check.map.title')}
+          {t(awaitsMark ? 'check.map.place' : 'check.map.adjust')}
         </AppText>
         <MarkableMap
           side={side}
@@ -98,9 +97,6 @@ export function MarkEditor(props: MarkEditorProps): ReactElement {
           onTap={tap}
           onMove={onEdit}
         />
-        <AppText variant="secondary" color="muted" centered>
-          {t(awaitsMark ? 'check.map.place' : 'check.map.adjust')}
-        </AppText>
         {awaitsMark && <Button variant="plain" label={t('check.map.placeInWords')} onPress={() => setWorded({})} />}
       </Column>
       {[...marks]

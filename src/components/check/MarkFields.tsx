@@ -24,6 +24,7 @@ import { useProfile } from '@/store/member';
 
 import { useHold } from './hold';
 import { sizeInWords } from './signWords';
+import { TileChoice } from './Tile';
 
 export interface MarkProps {
   mark: Lesion & { number: number };
@@ -119,7 +120,7 @@ export function FeelField({ mark: { feel, number }, onEdit }: MarkProps): ReactE
         {t('check.feel.label')}
       </AppText>
       {LUMP_FEELS.map((quality) => (
-        <ChoiceChips
+        <TileChoice
           key={quality}
           label={t(`check.feel.groups.${quality}`, { number })}
           choices={[true, false].map((value) => ({ value, label: t(`check.feel.${quality}.${value}`) }))}

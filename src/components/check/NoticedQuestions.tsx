@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { MapThumbnail } from '@/components/bodyMap/BodyMap';
 import { placeInWords } from '@/components/bodyMap/markWords';
 import { AppText } from '@/components/ui/AppText';
-import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Column } from '@/components/ui/Layout';
 import { t } from '@/i18n';
 import { newId, now, today } from '@/platform/stamps';
@@ -27,7 +27,7 @@ import { SightingAdvice } from './advice';
 import { useSideState } from './agenda';
 import { FluidQuestions } from './FluidQuestions';
 import { SignGrid } from './SignGrid';
-import { Tile, TileGrid } from './Tile';
+import { Tile, TileChoice, TileGrid } from './Tile';
 
 const AS_IN_A_MIRROR = ['left', 'right'] as const;
 const OUTCOMES = MARK_OUTCOMES.filter((outcome) => outcome !== 'gone');
@@ -89,18 +89,21 @@ function WhichLump({ draft, lumps }: QuestionProps): ReactElement {
         })}
         <Tile
           role="radio"
+          whole
           label={t('check.noticed.aNewOne')}
           selected={Boolean(draft.lumpIsNew)}
           onPress={() => identify(null)}
         />
       </TileGrid>
       {carried && (
-        <ChoiceGroup
-          label={t('check.noticed.since')}
-          choices={OUTCOMES.map((value) => ({ value, label: t(`check.earlier.outcomes.${value}`) }))}
-          value={carried.outcome}
-          onChange={(outcome) => editSighting((current) => editMark(current, carried.id, { outcome }))}
-        />
+        <FieldFrame label={t('check.noticed.since')}>
+          <TileChoice
+            label={t('check.noticed.since')}
+            choices={OUTCOMES.map((value) => ({ value, label: t(`check.earlier.outcomes.${value}`) }))}
+            value={carried.outcome}
+            onChange={(outcome) => editSighting((current) => editMark(current, carried.id, { outcome }))}
+          />
+        </FieldFrame>
       )}
     </Column>
   );

@@ -62,6 +62,7 @@ function SignQuestions({ side }: { side: Side }): ReactElement {
         moreHelp={<ScaleHelp state={state} />}
       >
         <Tile
+          whole
           label={t(partly ? 'check.signs.noOthers' : 'check.signs.none')}
           selected={!open && picked.length + unnamed.length === 0}
           onPress={() =>

@@ -118,6 +118,7 @@ export function ScaleHelp({ state }: { state: SideState }): ReactElement {
 const styles = StyleSheet.create({
   rows: { gap: 6 },
   name: { minWidth: 82 },
-  levels: { flexGrow: 1 },
+  // With room for the tick, so that answering never makes the row wrap.
+  levels: { flexGrow: 1, minWidth: 266 },
   caption: { textAlign: 'right' },
 });

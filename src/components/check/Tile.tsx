@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import type { Choice } from '@/components/ui/ChoiceGroup';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space, useColors } from '@/theme';
@@ -10,22 +11,23 @@ interface TileProps {
   /** Its longest line sets the tile's least width. */
   label: string;
   hint?: string;
-  /** Without one, the tile takes a whole row. */
   picture?: ReactNode;
+  /** Takes a row to itself. */
+  whole?: boolean;
   role?: 'checkbox' | 'radio';
   selected: boolean;
   onPress: () => void;
   testID?: string;
 }
 
-/** A pictured answer. Two share a row while her text size leaves room. */
-export function Tile({ hint, picture, role = 'checkbox', selected, ...props }: TileProps): ReactElement {
+/** An answer that stays where it is when she picks it. Two share a row while her text size leaves room. */
+export function Tile({ hint, picture, whole, role = 'checkbox', selected, ...props }: TileProps): ReactElement {
   const colors = useColors();
   const paint = {
     backgroundColor: colors[selected ? 'primaryTint' : 'card'],
     borderColor: colors[selected ? 'primary' : 'outline'],
   };
-  const shape = picture ? styles.half : styles.whole;
+  const shape = [whole ? styles.whole : styles.half, !picture && styles.centred];
   return (
     <Touchable
       {...props}
@@ -37,15 +39,11 @@ export function Tile({ hint, picture, role = 'checkbox', selected, ...props }: T
     >
       {picture}
       {selected && (
-        <View style={picture ? styles.tick : null}>
+        <View style={whole ? null : styles.tick}>
           <Icon name="checkmark-circle" size={16} color="primary" />
         </View>
       )}
-      <AppText
-        variant={picture ? 'secondary' : 'body'}
-        color={selected ? 'primary' : 'text'}
-        bold={selected || !picture}
-      >
+      <AppText variant={whole ? 'body' : 'secondary'} color={selected ? 'primary' : 'text'} bold={selected || whole}>
         {props.label}
       </AppText>
     </Touchable>
@@ -66,8 +64,31 @@ export function TileGrid({ label, role = 'group', children }: TileGridProps): Re
   );
 }
 
+interface TileChoiceProps<Value> {
+  label: string;
+  choices: Choice<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function TileChoice<Value>({ label, choices, value, onChange }: TileChoiceProps<Value>): ReactElement {
+  return (
+    <TileGrid role="radiogroup" label={label}>
+      {choices.map((choice) => (
+        <Tile
+          key={choice.label}
+          role="radio"
+          label={choice.label}
+          selected={choice.value === value}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
+    </TileGrid>
+  );
+}
+
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -77,7 +98,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  half: { minWidth: '48%', maxWidth: '100%', flexGrow: 1 },
-  whole: { width: '100%', justifyContent: 'center' },
+  half: { minWidth: '49%', maxWidth: '100%', flexGrow: 1 },
+  whole: { width: '100%' },
+  centred: { justifyContent: 'center' },
   tick: { position: 'absolute', top: 2, right: 2 },
 });

@@ -16,12 +16,11 @@ export const check = {
     review: 'Review your answers',
   },
   intro: {
-    lead: 'Find a mirror and room to lie down.',
+    lead: 'Find a mirror\nand room to lie down',
     order: { right: 'Right first', left: 'Then left' },
     first:
       'This first check becomes your baseline: what is usual for you. Stop whenever you like; each answer is saved.',
   },
-  dates: { unreadable: 'Enter a day, a month and a four-digit year.', future: 'That date is in the future.' },
   signs: {
     title: 'Any of these?',
     titleBesides: 'Anything new?',
@@ -146,9 +145,8 @@ export const check = {
     further: 'The map holds {{count}} lumps a side. Your report will say that there is another new one.',
   },
   map: {
-    title: 'Where is it?',
-    place: 'Tap where you felt it.',
-    adjust: 'Drag a mark to move it.',
+    place: 'Tap where you felt it',
+    adjust: 'Drag a mark to move it',
     placeInWords: 'Place a mark without tapping',
     counter: '{{marked}} of {{total}} marked · {{remaining}} remaining',
     noMore: 'There are no more lumps',

@@ -20,6 +20,8 @@ import {
   unansweredQuestions,
 } from '..';
 import { aCheck, aHistory, aLesion, nextId, noonOf, withCheck } from '../../../testing/builders';
+import { RELEASED_TODAY, releasedPhoneDatabase } from '../../../testing/released';
+import { openReplica } from '../../replica/replica';
 
 const TODAY = '2027-03-20';
 const complete = (draft, history = aHistory()) =>
@@ -73,6 +75,26 @@ describe('a draft stored with yes-or-no questions', () => {
         Object.values(given).includes(null) || given.skinChange || given.hotOrFever,
       );
     }
+  });
+
+  test('opens whole from the first release’s database', async () => {
+    const stamps = { now: () => noonOf(RELEASED_TODAY), today: () => RELEASED_TODAY, newId: nextId };
+    const replica = await openReplica(await releasedPhoneDatabase(), stamps);
+    const { history, documents } = replica.snapshot();
+    await replica.close();
+    const { draft } = documents;
+    const lacks = (side) => unansweredQuestions(draft, side, agendaFor(draft, history));
+    expect(draft).toMatchObject({
+      step: 'left-questions',
+      answers: { right: { tenderness: 1 }, left: { tenderness: 2 } },
+      lesions: [
+        { outcome: 'same', sizeMm: null },
+        { outcome: 'same', sizeMm: null },
+      ],
+    });
+    expect(concernsOfDraft(draft, history).map(({ kind }) => kind)).toEqual(['lump', 'lump', 'fluid']);
+    // That release never asked whether December's skin change was still there.
+    expect([lacks('right'), lacks('left')]).toEqual([['earlier'], ['earlier', 'signs', 'swelling', 'pain']]);
   });
 
   test('asks which sign a broad yes was, and naming it takes no advice back', () => {
