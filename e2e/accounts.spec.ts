@@ -6,10 +6,9 @@ import { enterCredentials } from './support/credentials';
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const codeField = (page: Page) => page.getByRole('textbox', { name: 'Code' });
 
-test('she signs up with a pasted code, and is asked for her profile', async ({ page, api }) => {
+test('she signs up with a resent and pasted code, and is asked for her profile', async ({ page, api, setClock }) => {
   await openApp(page);
   await expect(heading(page, 'Sign in')).toBeVisible();
-  await auditScreen(page);
   await shoot(page, 'sign-in');
 
   await page.getByRole('button', { name: 'Create an account' }).click();
@@ -19,13 +18,22 @@ test('she signs up with a pasted code, and is asked for her profile', async ({ p
   await auditScreen(page);
   await shoot(page, 'sign-up');
 
-  await enterCredentials(page, { email: '  New.Member@Example.COM ', password: 'a quiet morning walk' }, 'Sign up');
+  await enterCredentials(
+    page,
+    { email: ' \u200eNew.Member@Example.COM ', password: 'a quiet morning walk' },
+    'Sign up',
+  );
   await expect(heading(page, 'Confirm your e-mail')).toBeVisible();
-  const code = await api.mailedCode('new.member@example.com');
+  const first = await api.mailedCode('new.member@example.com');
+  await expect(page.getByRole('button', { name: /^Resend in \d+ s/ })).toBeDisabled();
+  await setClock(new Date(Date.now() + 120_000));
 
   // She may have to leave the app to read her mail.
   await page.reload();
-  await codeField(page).fill(code === '000000' ? '111111' : '000000');
+  await page.getByRole('button', { name: 'Resend', exact: true }).click();
+  await expect(page.getByText('Look for a new e-mail.')).toBeVisible();
+  const code = await api.mailedCode('new.member@example.com');
+  await codeField(page).fill(first);
   await page.getByRole('button', { name: 'Confirm' }).click();
   await expect(page.getByText('That code is not right.')).toBeVisible();
   await auditScreen(page);
@@ -45,28 +53,31 @@ test('acceptance 2: signing in to an unverified account opens Code confirmation'
   await enterCredentials(page, account);
   await expect(heading(page, 'Confirm your e-mail')).toBeVisible();
   await expect(page.getByRole('tablist')).toBeHidden();
-});
 
-test('Resend waits 60 seconds, and the new code works', async ({ page, api, setClock }) => {
-  await setClock('2027-03-08T09:00:00Z');
-  await openApp(page, '/sign-up');
-  await enterCredentials(page, { email: 'resend@example.com', password: 'a quiet morning walk' }, 'Sign up');
-  await expect(page.getByRole('button', { name: /^Resend in \d+ s/ })).toBeDisabled();
-
-  await setClock('2027-03-08T09:02:00Z');
-  await page.getByRole('button', { name: 'Resend', exact: true }).click();
-  await expect(page.getByText('A new code is on its way.')).toBeVisible();
-  await expect.poll(() => api.call('GET', '/stand-in/mail?to=resend@example.com')).toHaveLength(2);
-  await codeField(page).fill(await api.mailedCode('resend@example.com'));
+  // For an address that turns out to have an account, each way out takes the address along.
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Password' }).fill(account.password);
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('button', { name: 'Finish later' })).toBeVisible();
+  await expect(heading(page, 'Confirm your e-mail')).toBeVisible();
+  await page.getByRole('button', { name: 'Forgot password' }).click();
+  await expect(heading(page, 'Reset your password')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue(account.email);
 });
 
-test('sign-in names a wrong password, is off while offline, and offers Retry after 15 s', async ({ page, member }) => {
+test('sign-in names a wrong password and a wait, is off while offline, and offers Retry after 15 s', async ({
+  page,
+  member,
+}) => {
   await page.clock.install();
   await openApp(page);
   await enterCredentials(page, { ...member, password: 'not her password' });
   await expect(page.getByText('That e-mail address and password do not match.')).toBeVisible();
+
+  const limited = { status: 429, headers: { 'retry-after': '841' }, json: { error: 'rate_limited' } };
+  await page.route('**/api/auth/signin', (route) => route.fulfill(limited), { times: 1 });
+  await enterCredentials(page, member);
+  await expect(page.getByText('Try again in 15 minutes.')).toBeVisible();
 
   await setOffline(page, true);
   await expect(page.getByTestId('offline-banner')).toContainText('Signing in needs a connection');

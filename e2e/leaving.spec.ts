@@ -1,63 +1,134 @@
+import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import type { AuthAnswer } from '../src/rules';
-import { plainPhoto, storedPicture } from '../testing/photos';
+import { aLog } from '../testing/builders';
 import { auditScreen, expect, setOffline, setReachable, shoot, signIn, test } from './support';
 import { button } from './support/check';
-import { chooseFile } from './support/picture';
+import { enterCredentials } from './support/credentials';
 
 const expectSignIn = (page: Page) => expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
-const storedNames = (page: Page) => page.evaluate(() => Object.keys(localStorage).join());
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
-async function changeBirthYear(page: Page) {
-  await page.getByRole('button', { name: 'Edit About you' }).click();
-  await page.getByRole('textbox', { name: 'Birth year' }).fill('1979');
-  await button(page, 'Save').click();
-}
+/** Where her id appears. SQLite's files in a browser each begin with the name of the database that they hold. */
+const tracesOf = (page: Page, id: string) =>
+  page.evaluate(async (userId) => {
+    const found = Object.keys(localStorage).filter((key) => key.includes(userId));
+    const search = async (folder: FileSystemDirectoryHandle): Promise<void> => {
+      for await (const entry of folder.values()) {
+        if (entry.kind === 'directory') await search(entry);
+        else if ((await (await entry.getFile()).text()).includes(userId)) found.push('database');
+      }
+    };
+    await search(await navigator.storage.getDirectory());
+    return found;
+  }, id);
 
-test('signing out first sends what it can, and then leaves nothing of hers', async ({ page, api, member }) => {
+test('she changes her password, exports her data, and signs out at once while every call hangs', async ({
+  page,
+  api,
+  member,
+}) => {
+  await api.push(member, { cycleLogs: [aLog('2026-12-01', { note: '=sore 🌸' })] });
   await signIn(page, member, '/profile');
-  await page.route('**/api/avatar', (route) => route.fulfill({ status: 500, json: { error: 'server_error' } }));
-  await button(page, 'Add picture').click();
-  await chooseFile(page, await plainPhoto('red'));
-  await button(page, 'Save').click();
-  await expect(button(page, 'Retry')).toBeVisible();
-  expect(await storedNames(page)).toContain(member.userId);
+  await button(page, 'Change password').click();
+  await field(page, 'Current password').fill('not her password');
+  await field(page, 'New password').fill('a longer evening walk');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('That is not your current password.')).toBeVisible();
+  await auditScreen(page);
+  await shoot(page, 'change-password');
+  await field(page, 'Current password').fill(member.password);
+  await button(page, 'Change password').click();
+  await expect(page.getByText('Your password has been changed.')).toBeVisible();
+  await shoot(page, 'account-rows');
 
-  await page.unroute('**/api/avatar');
+  await page.route('**/api/**', () => undefined);
+  await button(page, 'Export my data').click();
+  await auditScreen(page);
+  await shoot(page, 'export');
+  const download = page.waitForEvent('download');
+  await button(page, 'Day logs (CSV)').click();
+  expect(readFileSync(await (await download).path(), 'utf8')).toMatch(/^\ufeffdate,.*"'=sore 🌸"/s);
+
   await button(page, 'Sign out').click();
   await expectSignIn(page);
-  expect(await storedNames(page)).not.toContain(member.userId);
+  expect(await tracesOf(page, member.userId)).toEqual([]);
+  await page.unroute('**/api/**');
+  await page.reload();
   await expect.poll(() => api.call('GET', '/profile', member.token).catch(String)).toContain('401');
-  const { token } = await api.call<AuthAnswer>('POST', '/auth/signin', undefined, {
-    email: member.email,
-    password: member.password,
-  });
-  expect(await storedPicture(api.url, token)).not.toBeNull();
 });
 
 test('signing out names what is unsent, and her next sign-in sends it', async ({ page, api, member }) => {
+  const { token } = await api.call<AuthAnswer>('POST', '/auth/signin', undefined, member);
   await signIn(page, member, '/profile');
-  await button(page, 'Add picture').click();
+  await button(page, /About you/).click();
   await setReachable(page, false);
-  await chooseFile(page, await plainPhoto('red'));
+  await field(page, 'Birth year').fill('2522');
   await button(page, 'Save').click();
-  await changeBirthYear(page);
+  await expect(page.getByText('such as 1985')).toBeVisible();
+  await field(page, 'Birth year').fill('۱۹۷۹');
+  await button(page, 'Save').click();
 
   await button(page, 'Sign out').click();
-  await expect(page.getByRole('dialog')).toContainText(/next sign-in.*Changes to your profile.*Your change of picture/);
+  await expect(page.getByRole('dialog')).toContainText(/next sign-in.*Changes to your profile/);
   await auditScreen(page);
   await shoot(page, 'sign-out');
   await button(page, 'Stay signed in').click();
   await button(page, 'Sign out').click();
   await button(page, 'Sign out anyway').click();
-  await expectSignIn(page);
-  expect(await api.call('GET', '/profile', member.token)).toMatchObject({ birthYear: 1988, avatarUri: null });
+  await expect(page.getByText('kept on this phone')).toBeVisible();
 
   await setReachable(page, true);
-  await signIn(page, member, '/profile');
-  await expect
-    .poll(() => api.call('GET', '/profile', member.token))
-    .toMatchObject({ birthYear: 1979, avatarUri: expect.any(String) });
+  await page.reload();
+  await enterCredentials(page, member);
+  await expect.poll(() => api.call('GET', '/profile', token)).toMatchObject({ birthYear: 1979 });
+});
+
+test('a 401 keeps the note that she is typing, and a deletion elsewhere erases this phone', async ({
+  page,
+  api,
+  member,
+}) => {
+  await signIn(page, member, '/day/2026-12-01');
+  await field(page, 'Note').fill('Half a thought');
+  await setOffline(page, true);
+  await api.call('POST', '/auth/signout', member.token);
+  await setOffline(page, false);
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('thought');
+  await page.reload();
+  await enterCredentials(page, member);
+  await expect(field(page, 'Note')).toHaveValue('Half a thought');
+  await expect(page).toHaveURL(/day\/2026-12-01/);
+
+  await setOffline(page, true);
+  const { token } = await api.call<AuthAnswer>('POST', '/auth/signin', undefined, member);
+  await api.call('DELETE', '/account', token);
+  await setOffline(page, false);
+  await expect(page.getByText('have been deleted')).toBeVisible();
+  await expect(button(page, 'Erase records on this phone')).toHaveCount(0);
+  expect(await tracesOf(page, member.userId)).toEqual([]);
+});
+
+test('a phone that was signed out can erase her records, offline too', async ({ page, api, member }) => {
+  const offer = button(page, 'Erase records on this phone');
+  await api.call('POST', '/auth/signout', member.token);
+  await signIn(page, member);
+  await expect(offer).toBeVisible();
+  await auditScreen(page);
+  await shoot(page, 'sign-in-erase');
+
+  await offer.click();
+  await expect(page.getByRole('dialog')).toContainText('not yet sent to the server, is lost');
+  await button(page, 'Cancel').click();
+  expect(await tracesOf(page, member.userId)).toContain('database');
+
+  await setOffline(page, true);
+  await offer.click();
+  await button(page, 'Erase').click();
+  await expect(page.getByText('have been erased')).toBeVisible();
+  await expect(offer).toHaveCount(0);
+  expect(await tracesOf(page, member.userId)).toEqual([]);
 });
 
 test('deleting her account needs a connection and a confirmation, and survives a failure', async ({
@@ -80,13 +151,14 @@ test('deleting her account needs a connection and a confirmation, and survives a
   await button(page, 'Delete account').click();
   await button(page, 'Delete everything').click();
   await expect(page.getByRole('alert')).toContainText('The server had a problem');
-  expect(await storedNames(page)).toContain(member.userId);
+  await expect(page.getByText(member.email)).toBeVisible();
 
   await page.unroute('**/api/account');
   await button(page, 'Retry').click();
   await button(page, 'Delete everything').click();
   await expectSignIn(page);
-  expect(await storedNames(page)).not.toContain(member.userId);
+  await expect(page.getByText('have been deleted')).toBeVisible();
+  expect(await tracesOf(page, member.userId)).toEqual([]);
   const credentials = { email: member.email, password: member.password };
   await expect(api.call('POST', '/auth/signin', undefined, credentials)).rejects.toThrow('401');
 });

@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+
+import { createClient } from '@/api/client';
+import { saveDayLog } from '@/replica/dayLogEdits';
+import { editProfile, finishCheck } from '@/replica/edits';
+import { openReplica } from '@/replica/replica';
+import { ledgerBalance, localDateOf } from '@/rules';
+
+import { buildServer } from '../../server/app';
+import { makeMember, pullAll } from '../../server/testing/members';
+import { aDraft } from '../../testing/builders';
+import { openTestDatabase } from '../../testing/sqlite';
+import { moveRecords } from './move';
+import { pushUsername } from './profile';
+import { synchronize } from './synchronize';
+
+const today = localDateOf(new Date());
+const stamps = { today: () => today, now: () => new Date().toISOString(), newId: randomUUID };
+const servers = [];
+afterAll(() => Promise.all(servers.map((server) => server.close())));
+
+/** Her account on a server that knows no earlier one, with two phones. */
+async function account() {
+  const server = await buildServer({ standIn: true });
+  servers.push(server);
+  const member = await makeMember(server, 'ana@example.com');
+  const api = createClient({ address: await server.listen({ host: '127.0.0.1', port: 0 }), token: member.token });
+  const phones = await Promise.all([1, 2].map(() => openReplica(openTestDatabase(), stamps)));
+  return { member, api, phones };
+}
+
+test('two stranded phones move all that they hold into her new account, with nothing doubled', async () => {
+  const lost = await account();
+  const [first, second] = lost.phones;
+  const day = { date: today, flow: 'none', symptoms: [] };
+  await first.apply(editProfile({ birthYear: 1985, reminderDay: 17 }));
+  await first.apply(finishCheck(aDraft(today)));
+  await first.apply(saveDayLog({ ...day, note: 'Sent' }, null));
+  await pushUsername(first, lost.api, 'ana_check');
+  for (const phone of lost.phones) await synchronize(phone, lost.api);
+  await second.apply(saveDayLog({ ...day, note: 'Never sent' }, second.snapshot().history.cycleLogs[0]));
+  const draft = aDraft(today);
+  await second.apply(() => ({ documents: { draft, picture: { avatarUri: '/old', jpeg: 'AAAA' } } }));
+
+  const { member, api, phones } = await account();
+  await member.call('PUT /profile', { reminderDay: 5 });
+  const queued = [];
+  for (const [index, phone] of phones.entries()) {
+    await synchronize(phone, api);
+    await moveRecords(lost.phones[index].snapshot(), phone, api);
+    queued.push(phone.snapshot().documents);
+    await synchronize(phone, api);
+  }
+
+  const [before, after] = [await pullAll(lost.member), await pullAll(member)];
+  expect(after).toMatchObject({ checks: before.checks, cycleLogs: [{ note: 'Never sent' }] });
+  expect(ledgerBalance(after.pointEntries)).toEqual(ledgerBalance(before.pointEntries));
+  expect((await member.call('GET /profile')).body).toMatchObject({
+    username: 'ana_check',
+    birthYear: 1985,
+    reminderDay: 5,
+  });
+  expect(queued[1]).toMatchObject({ draft, pictureEdit: { jpeg: 'AAAA' } });
+});
