@@ -75,6 +75,7 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
     mailer: await createMailer(options, (mail) => switches?.mailbox.push(mail)),
     now: () => new Date(Date.now() + (switches?.clockShiftMs ?? 0)),
     stockZero: () => switches?.stockZero ?? false,
+    outage: () => switches?.fail ?? false,
     rateLimits: options.rateLimits ?? true,
     accountLog,
     log,

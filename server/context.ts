@@ -8,6 +8,8 @@ export interface Context {
   /** The only clock that a rule may read, so that the stand-in can move it. */
   now(): Date;
   stockZero(): boolean;
+  /** The stand-in is set to fail. */
+  outage(): boolean;
   rateLimits: boolean;
   accountLog: string | undefined;
   log(line: string): void;

@@ -1,5 +1,6 @@
 import { digest } from '../auth/secrets';
 import type { Database } from '../db/tables';
+import { noteChange } from '../sync/changes';
 
 export function avatarUri(version: string): string {
   return `/api/avatar?v=${version}`;
@@ -13,6 +14,7 @@ export async function saveAvatar(db: Database, memberId: string, jpeg: Buffer): 
     .values({ member_id: memberId, ...picture })
     .onConflict((conflict) => conflict.column('member_id').doUpdateSet(picture))
     .execute();
+  await noteChange(db, memberId);
   return avatarUri(picture.version);
 }
 
@@ -22,4 +24,5 @@ export async function readAvatar(db: Database, memberId: string): Promise<Buffer
 
 export async function removeAvatar(db: Database, memberId: string): Promise<void> {
   await db.deleteFrom('avatars').where('member_id', '=', memberId).execute();
+  await noteChange(db, memberId);
 }

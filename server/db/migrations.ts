@@ -46,6 +46,11 @@ const MIGRATIONS: ((binary: string) => string[])[] = [
     'alter table redemptions add column closed_at text',
     'create index redemptions_status on redemptions (status, created_at, id)',
     'alter table members add column password_changed_at text',
+    `alter table members add column change_mark text not null default ''`,
+    'alter table members add column stored_bytes bigint not null default 0',
+    `update members set stored_bytes = (
+      select coalesce(sum(200 + coalesce(octet_length(body), 0) + coalesce(octet_length(revisions), 0)), 0)
+      from journal where member_id = members.id)`,
     'create table former_members (id_hash text primary key, joined_at text)',
     'create table unlogged_events (member_id text not null, event text not null, at text not null)',
   ],

@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 import type { Instant, RecordKind, Redemption } from '../../src/rules';
 
@@ -19,6 +19,10 @@ export interface Tables {
     seq: number;
     /** The tally of her checks and streak bonuses. */
     streak: string;
+    /** New with each change that her phones should hear of. */
+    change_mark: Generated<string>;
+    /** What her journal counts against her quota. */
+    stored_bytes: Generated<number>;
   };
   /** Accounts that are gone, by a digest of the id. One that she deleted has no `joined_at`; one that a restore lost has. */
   former_members: { id_hash: string; joined_at: Instant | null };

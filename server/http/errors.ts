@@ -19,6 +19,7 @@ const STATUSES: Record<ErrorCode, number> = {
   cost_changed: 409,
   conflict: 409,
   too_large: 413,
+  quota_exceeded: 413,
   too_many_pixels: 413,
   unsupported_image: 415,
   rate_limited: 429,

@@ -6,7 +6,7 @@ import type { Api } from './validation';
 
 export const BODY_BYTES = { usual: 16 * 1024, admin: 256 * 1024, sync: 4 * 1024 * 1024 };
 const DEEPEST_NESTING = 12;
-/** A full batch of the largest checks has about half as many. */
+/** The app's batch of 100 of the largest checks has under half as many. */
 const MOST_VALUES = 200_000;
 
 /** Requests a minute from one network address. Each class of routes is counted apart. */

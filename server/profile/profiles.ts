@@ -2,10 +2,14 @@ import {
   awardKey,
   completePatch,
   datesBeforeBirth,
+  editTime,
   LIMITS,
   mergeProfile,
   missingProfileFields,
+  NEVER_EDITED,
   sectionAwards,
+  STATUS_FIELDS,
+  type EditTimes,
   type MemberProfile,
   type Profile,
 } from '../../src/rules';
@@ -14,7 +18,10 @@ import type { Context } from '../context';
 import { utcDateOf } from '../dates';
 import type { Database } from '../db/tables';
 import { Refusal, signedOut } from '../http/errors';
+import { noteChange } from '../sync/changes';
 import { withJournal } from '../sync/journal';
+
+type StoredProfile = Profile & Pick<MemberProfile, 'editedAt'>;
 
 export async function readProfile(db: Database, memberId: string): Promise<MemberProfile> {
   const row = await db
@@ -25,6 +32,7 @@ export async function readProfile(db: Database, memberId: string): Promise<Membe
     .executeTakeFirstOrThrow(signedOut);
   const profile: Profile = JSON.parse(row.profile);
   return {
+    editedAt: {},
     ...profile,
     userId: memberId,
     email: row.email,
@@ -47,18 +55,53 @@ function checkWhole(profile: Profile, patch: Partial<Profile>): void {
   }
 }
 
+/** The part of a patch that no later edit has overtaken, and the fields' times after it. Lists merge, so they always count. */
+function latestEdits(
+  patch: Partial<Profile>,
+  stated: EditTimes,
+  profile: StoredProfile,
+  now: Date,
+): { fresh: Partial<Profile>; editedAt: EditTimes } {
+  const stored = profile.editedAt ?? {};
+  const editedAt = { ...stored };
+  const fresh = { ...patch };
+  for (const field of Object.keys(patch) as (keyof Profile)[]) {
+    if (!stated[field] && JSON.stringify(patch[field]) === JSON.stringify(profile[field])) continue;
+    const arrival = editTime(now.toISOString(), stored[field]);
+    const time = Date.parse(stated[field] ?? arrival);
+    if (Number.isNaN(time)) throw new Refusal('invalid_input', `editedAt.${field} must be a real time.`);
+    if (time >= Date.parse(stored[field] ?? NEVER_EDITED)) {
+      // A clock that runs ahead must not lock the field against her other phones.
+      editedAt[field] = new Date(Math.min(time, Date.parse(arrival))).toISOString();
+    } else if (!Array.isArray(patch[field])) delete fresh[field];
+  }
+  // One time for the three, so that a status wins or loses whole.
+  const statusTime = STATUS_FIELDS.flatMap((field) => editedAt[field] ?? [])
+    .sort()
+    .at(-1);
+  if (statusTime) for (const field of STATUS_FIELDS) editedAt[field] = statusTime;
+  return { fresh, editedAt };
+}
+
 /** Changes the given fields, and pays for each section that is complete for the first time. */
-export async function patchProfile(context: Context, memberId: string, patch: Partial<Profile>): Promise<void> {
+export async function patchProfile(
+  context: Context,
+  memberId: string,
+  patch: Partial<Profile>,
+  times: EditTimes = {},
+): Promise<void> {
   await withJournal(context, memberId, async (journal, trx) => {
     const row = await trx.selectFrom('members').select('profile').where('id', '=', memberId).executeTakeFirstOrThrow();
-    const stored: Profile = JSON.parse(row.profile);
-    const profile = mergeProfile(stored, completePatch(stored, patch, utcDateOf(context.now())));
-    checkWhole(profile, patch);
+    const stored: StoredProfile = JSON.parse(row.profile);
+    const { fresh, editedAt } = latestEdits(patch, times, stored, context.now());
+    const profile = mergeProfile(stored, completePatch(stored, fresh, utcDateOf(context.now())));
+    checkWhole(profile, fresh);
     await trx
       .updateTable('members')
-      .set({ profile: JSON.stringify(profile) })
+      .set({ profile: JSON.stringify({ ...profile, editedAt }) })
       .where('id', '=', memberId)
       .execute();
+    await noteChange(trx, memberId);
 
     const awards = sectionAwards(profile);
     await journal.load({ pointEntries: awards.map(awardKey) });

@@ -3,7 +3,7 @@ import { lazy, object } from 'yup';
 import { profileSchema, usernameSchema } from '../../src/rules/schemas';
 import type { Context } from '../context';
 import { latestToday } from '../dates';
-import { ANSWERS } from '../http/answers';
+import { ANSWERS, editTimes } from '../http/answers';
 import type { Api } from '../http/validation';
 import { patchProfile, readProfile } from './profiles';
 import { availability, rename } from './usernames';
@@ -12,7 +12,7 @@ const named = object({ username: usernameSchema });
 
 export function profileRoutes(api: Api, context: Context): void {
   const { db, now } = context;
-  const patch = lazy(() => profileSchema(latestToday(now())));
+  const patch = lazy(() => profileSchema(latestToday(now())).shape({ editedAt: editTimes }));
 
   api.get('/profile', { schema: { summary: 'Her profile', answer: ANSWERS.profile } }, ({ member }) =>
     readProfile(db, member.id),
@@ -21,8 +21,8 @@ export function profileRoutes(api: Api, context: Context): void {
   api.put(
     '/profile',
     { schema: { summary: 'Change the fields that are sent', body: patch, answer: ANSWERS.profile } },
-    async ({ member, body }) => {
-      await patchProfile(context, member.id, body);
+    async ({ member, body: { editedAt, ...fields } }) => {
+      await patchProfile(context, member.id, fields, editedAt);
       return readProfile(db, member.id);
     },
   );

@@ -3,6 +3,7 @@ import { randomDigits } from '../auth/secrets';
 import { isUniqueViolation } from '../db/engine';
 import type { Database } from '../db/tables';
 import { Refusal } from '../http/errors';
+import { noteChange } from '../sync/changes';
 
 const SUGGESTIONS = 3;
 const SUFFIX_DIGITS = [2, 2, 2, 3, 3, 3, 4, 4, 5, 6];
@@ -42,4 +43,5 @@ export async function rename(db: Database, memberId: string, username: string): 
   } catch (error) {
     throw isUniqueViolation(error) ? new Refusal('name_taken', 'Name taken') : error;
   }
+  await noteChange(db, memberId);
 }

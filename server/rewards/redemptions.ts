@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import type { Database, Tables } from '../db/tables';
 import { found, Refusal } from '../http/errors';
 import { readBalance } from '../points/ledger';
+import { noteChange } from '../sync/changes';
 import { withJournal } from '../sync/journal';
 import { addStock, updateReward, type RewardRow } from './catalogue';
 import { newClaimCode } from './claimCode';
@@ -102,7 +103,7 @@ export async function closeRedemption(context: Context, id: string, status: 'ful
       .set({ status, closed_at: context.now().toISOString() })
       .where('id', '=', id)
       .execute();
-    if (status === 'fulfilled') return;
+    if (status === 'fulfilled') return noteChange(trx, row.member_id);
     await addStock(trx, row.reward_id, 1);
     journal.pay({ amount: row.cost, source: 'redemption', refId: `refund:${id}`, title: row.title });
   });

@@ -6,15 +6,21 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import { awardKey, type Award, type Instant, type LocalDate, type PointEntry } from '../../src/rules';
+import { awardKey, LIMITS, type Award, type Instant, type LocalDate, type PointEntry } from '../../src/rules';
 import { MEMBER_COLUMNS, type Member } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Database, Tables } from '../db/tables';
-import { signedOut } from '../http/errors';
+import { Refusal, signedOut } from '../http/errors';
+import { noteChange } from './changes';
 
 type NewRow = Omit<Tables['journal'], 'member_id' | 'seq' | 'stamp'>;
 type Kind = NewRow['kind'];
 type Contents = Pick<NewRow, 'body' | 'amount' | 'revisions'>;
+
+/** About what a row costs apart from its text. A replaced day log goes on costing this much. */
+const ROW_BYTES = 200;
+
+const textBytes = ({ body, revisions }: Contents): number => Buffer.byteLength((body ?? '') + (revisions ?? ''));
 
 /** Collects one request's changes and writes them together. It knows only the rows that it loaded or added. */
 export class Journal {
@@ -22,6 +28,9 @@ export class Journal {
   private readonly added = new Map<string, NewRow>();
   private readonly replacedDays: LocalDate[] = [];
   private readonly entryIds = new Map<string, string>();
+  private freedBytes = 0;
+  /** Set for a phone's upload, which alone is held to her quota. `by` names the app that sent it. */
+  upload?: { by?: string };
   /** Written with the rows. `server/points/checks.ts` keeps it. */
   streak: string;
 
@@ -60,6 +69,8 @@ export class Journal {
 
   /** Day logs alone change. The new row goes to the journal's end, where the next pull finds it. */
   replaceDay(date: LocalDate, contents: Partial<Contents>): void {
+    const replaced = this.known.get(`cycleLogs/${date}`);
+    if (replaced) this.freedBytes += textBytes(replaced);
     if (this.known.delete(`cycleLogs/${date}`)) this.replacedDays.push(date);
     this.put('cycleLogs', date, contents);
   }
@@ -83,12 +94,19 @@ export class Journal {
     await this.emptyReplacedDays();
     const stamp = randomInt(2 ** 31);
     const rows = [...this.added.values()].map((row, index) => ({ member_id: id, seq: seq + index + 1, stamp, ...row }));
-    await this.db
+    const growth = rows.reduce((bytes, row) => bytes + ROW_BYTES + textBytes(row), -this.freedBytes);
+    const { stored_bytes: stored } = await this.db
       .updateTable('members')
-      .set({ seq: seq + rows.length, streak: this.streak })
+      .set({ seq: seq + rows.length, streak: this.streak, stored_bytes: sql`stored_bytes + ${growth}` })
       .where('id', '=', id)
-      .execute();
-    if (rows.length > 0) await this.db.insertInto('journal').values(rows).execute();
+      .returning('stored_bytes')
+      .executeTakeFirstOrThrow();
+    if (rows.length === 0) return;
+    if (this.upload && growth > 0 && Number(stored) > LIMITS.storedMegabytes * 1024 * 1024) {
+      throw new Refusal('quota_exceeded', `An account holds at most ${LIMITS.storedMegabytes} MB of records.`);
+    }
+    await this.db.insertInto('journal').values(rows).execute();
+    await noteChange(this.db, id, this.upload?.by);
   }
 
   private put(kind: Kind, key: string, contents: Partial<Contents>): void {

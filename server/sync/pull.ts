@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 
-import { RECORD_KINDS } from '../../src/rules';
+import { DATA_FORMAT, listMark, RECORD_KINDS, type PullAnswer } from '../../src/rules';
 import type { Database } from '../db/tables';
-import { Refusal } from '../http/errors';
+import { Refusal, signedOut } from '../http/errors';
+import { readProfile } from '../profile/profiles';
 
 const PAGE = { rows: 2000, bytes: 1024 * 1024 };
 
@@ -10,7 +11,9 @@ const PAGE = { rows: 2000, bytes: 1024 * 1024 };
 export const CURSOR_SHAPE = /^(\d{1,9}(\.\d{1,10})?)?$/;
 
 /** A cursor's row is gone or different only if the database went back to a backup. */
-async function checkCursor(db: Database, memberId: string, seq: number, stamp: number | undefined): Promise<void> {
+export async function checkCursor(db: Database, memberId: string, cursor: string): Promise<void> {
+  const [seq = 0, stamp] = cursor.split('.').map(Number);
+  if (seq === 0) return;
   const row = await db
     .selectFrom('journal')
     .select('stamp')
@@ -21,11 +24,30 @@ async function checkCursor(db: Database, memberId: string, seq: number, stamp: n
   throw new Refusal('conflict', 'The server no longer has what this cursor saw. Pull from the start and send again.');
 }
 
-/** One page as the JSON text of a `PullAnswer`. Stored records are JSON already, so none is parsed. */
-export async function pull(db: Database, memberId: string, since: string): Promise<string> {
-  const [after = 0, stamp] = since.split('.').map(Number);
-  if (after > 0) await checkCursor(db, memberId, after, stamp);
+/** The mark is read before all else, so that it never stands for a change that the answer lacks. */
+async function readHead(db: Database, memberId: string): Promise<Partial<PullAnswer>> {
+  const { change_mark: mark } = await db
+    .selectFrom('members')
+    .select('change_mark')
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow(signedOut);
+  const redemptions = await db
+    .selectFrom('redemptions')
+    .select(['id', 'status'])
+    .where('member_id', '=', memberId)
+    .execute();
+  return {
+    format: DATA_FORMAT,
+    mark,
+    profile: await readProfile(db, memberId),
+    redemptionsMark: listMark(redemptions),
+  };
+}
 
+/** The page after a checked cursor, as the JSON text of a `PullAnswer`. Stored records are JSON already, so none is parsed. */
+export async function pull(db: Database, memberId: string, since: string): Promise<string> {
+  const head = await readHead(db, memberId);
+  const after = Number(since.split('.')[0]);
   const next = db
     .selectFrom('journal')
     .select(['seq', 'stamp', 'kind', 'body'])
@@ -49,5 +71,5 @@ export async function pull(db: Database, memberId: string, since: string): Promi
   const lists = RECORD_KINDS.map(
     (kind) => `"${kind}":[${rows.flatMap((row) => (row.kind === kind ? row.body : [])).join(',')}]`,
   );
-  return `{${lists.join(',')},"cursor":"${cursor}","more":${more}}`;
+  return `{${lists.join(',')},${JSON.stringify({ cursor, more, ...head }).slice(1)}`;
 }

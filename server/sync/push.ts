@@ -68,11 +68,12 @@ async function applyBatch(journal: Journal, trx: Database, batch: RecordLists, q
 }
 
 /** Stores a batch whole or not at all. */
-export async function push(context: Context, member: Member, batch: RecordLists): Promise<PushAnswer> {
+export async function push(context: Context, member: Member, batch: RecordLists, by?: string): Promise<PushAnswer> {
   const ids = (records: { id: string }[]): string[] => records.map((record) => record.id);
   const quizIds = batch.quizAttempts.map((attempt) => attempt.quizId);
   const quizzes = await findQuizzes(context.db, quizIds);
   return withJournal(context, member.id, async (journal, trx) => {
+    journal.upload = { by };
     await journal.load({
       checks: [...ids(batch.checks), ...batch.pointEntries.map((claim) => claim.refId)],
       cycleLogs: batch.cycleLogs.map((log) => log.date),

@@ -1,5 +1,6 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 
 import { watchNetwork } from '@/platform/network';
 import { serverAddress } from '@/platform/serverAddress';
@@ -36,7 +37,10 @@ export function watchConnection(): () => void {
     else if (!onlineManager.isOnline()) probe();
   });
   const timer = setInterval(() => onlineManager.isOnline() || probe(), PROBE_EVERY_MS);
+  // Lists on screen are downloaded again when she comes back to the app.
+  const focus = AppState.addEventListener('change', (state) => focusManager.setFocused(state !== 'background'));
   return () => {
+    focus.remove();
     stopWatching();
     clearInterval(timer);
   };
@@ -45,6 +49,11 @@ export function watchConnection(): () => void {
 export const onConnectionChange = (listener: (online: boolean) => void): (() => void) =>
   onlineManager.subscribe(listener);
 
+export const isOnline = (): boolean => onlineManager.isOnline();
+
+/** Holds until the server next answers. */
+export const reportOffline = (): void => onlineManager.setOnline(false);
+
 export function useOnline(): boolean {
-  return useSyncExternalStore(onConnectionChange, () => onlineManager.isOnline());
+  return useSyncExternalStore(onConnectionChange, isOnline);
 }

@@ -4,23 +4,33 @@ import type { Sql } from './sql';
 export interface Database {
   /** Runs `work` alone: a connection cannot keep two overlapping transactions apart. */
   inTurn: <Result>(work: (sql: Sql) => Promise<Result>) => Promise<Result>;
+  /** Within a turn: closes the connection, and uses another from then on. */
+  replace: (connect: () => Promise<Sql>) => Promise<Sql>;
   close: () => Promise<void>;
 }
 
 /** Brings a connection to the current format, or closes it and throws. */
-export async function prepareDatabase(sql: Sql): Promise<Database> {
+async function prepare(sql: Sql): Promise<Sql> {
   try {
     await migrate(sql);
+    return sql;
   } catch (error) {
-    await sql.closeAsync();
+    await sql.closeAsync().catch(() => undefined);
     throw error;
   }
+}
 
+export async function prepareDatabase(connection: Sql): Promise<Database> {
+  let sql = await prepare(connection);
   let lastTurn: Promise<unknown> = Promise.resolve();
   const inTurn: Database['inTurn'] = (work) => {
     const turn = lastTurn.then(() => work(sql));
     lastTurn = turn.catch(() => undefined);
     return turn;
   };
-  return { inTurn, close: () => inTurn(() => sql.closeAsync()) };
+  const replace: Database['replace'] = async (connect) => {
+    await sql.closeAsync().catch(() => undefined);
+    return (sql = await prepare(await connect()));
+  };
+  return { inTurn, replace, close: () => inTurn(() => sql.closeAsync()) };
 }

@@ -1,6 +1,8 @@
+import { isAnswerTo } from '@/api/answers';
 import type { FailureCode } from '@/api/client';
 import type {
   Draft,
+  EditTimes,
   EducationItem,
   Instant,
   MemberProfile,
@@ -53,6 +55,7 @@ export interface Documents extends SavedLists {
   member: MemberProfile | null;
   /** Changes that the server has not taken yet. */
   profileEdits: Partial<Profile>;
+  profileEditedAt: EditTimes;
   /** Those of `profileEdits` that the server has refused, with the value that it refused. */
   refusedEdits: Partial<Profile>;
   /** The server's picture as base64, with the `avatarUri` that it had. */
@@ -66,6 +69,14 @@ export interface Documents extends SavedLists {
   /** The quizzes that are no longer news on this phone. Null until the first download. */
   knownQuizIds: string[] | null;
   cursor: string | null;
+  /** The server's mark of her data at the last pull. */
+  changeMark: string;
+  /** The server's data format at the last pull. */
+  serverFormat: number | null;
+  /** The oldest format, of app or server, under which `cursor` has moved. */
+  pulledFormat: number;
+  /** This database took the place of a damaged one, and she has not yet dismissed the notice. */
+  rebuilt: 'whole' | 'unsentMissing' | null;
   /** This phone has had her whole history at least once. */
   restored: boolean;
   interruptedForm: InterruptedForm | null;
@@ -85,6 +96,7 @@ export const NO_DOCUMENTS: Documents = {
   sightingDraft: null,
   member: null,
   profileEdits: {},
+  profileEditedAt: {},
   refusedEdits: {},
   picture: null,
   pictureEdit: null,
@@ -92,6 +104,10 @@ export const NO_DOCUMENTS: Documents = {
   declinedCycleLength: null,
   knownQuizIds: null,
   cursor: null,
+  changeMark: '',
+  serverFormat: null,
+  pulledFormat: 1,
+  rebuilt: null,
   restored: false,
   interruptedForm: null,
   openRedemptions: [],
@@ -99,9 +115,27 @@ export const NO_DOCUMENTS: Documents = {
   quizAnswers: {},
 };
 
+const ANSWERED_BY = {
+  quizzes: 'GET /quizzes',
+  education: 'GET /education',
+  rewards: 'GET /rewards',
+  redemptions: 'GET /redemptions',
+  member: 'GET /profile',
+} satisfies Record<keyof SavedLists | 'member', string>;
+
+/** Version 0.1 kept answers unchecked. One of the wrong shape counts as never downloaded. */
+function withSoundAnswers(stored: Documents): Documents {
+  const documents = { ...stored };
+  for (const name of Object.keys(ANSWERED_BY) as (keyof typeof ANSWERED_BY)[]) {
+    if (!isAnswerTo(ANSWERED_BY[name], stored[name])) documents[name] = null;
+  }
+  return documents.quizzes ? documents : { ...documents, knownQuizIds: null };
+}
+
 export async function readDocuments(sql: Sql): Promise<Documents> {
   const rows = await sql.getAllAsync<{ name: string; body: string }>('SELECT name, body FROM documents');
-  return { ...NO_DOCUMENTS, ...Object.fromEntries(rows.map(({ name, body }) => [name, JSON.parse(body)])) };
+  const stored = Object.fromEntries(rows.map(({ name, body }) => [name, JSON.parse(body)]));
+  return withSoundAnswers({ ...NO_DOCUMENTS, ...stored });
 }
 
 export async function writeDocuments(sql: Sql, documents: Partial<Documents>): Promise<void> {

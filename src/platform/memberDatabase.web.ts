@@ -1,11 +1,10 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
+import { chooseDatabaseFile, databaseFiles, forgetDatabaseFile } from './databaseFiles';
 import { OpenElsewhereError } from './openElsewhereError';
 
 /** Long enough for the page that a reload replaced to let go. */
 const LOCK_WAIT_MS = 2000;
-
-const fileOf = (userId: string): string => `member-${userId}.db`;
 
 let holdsLock = false;
 
@@ -23,12 +22,24 @@ async function claimStorage(): Promise<void> {
 
 export async function openMemberDatabase(userId: string): Promise<SQLiteDatabase> {
   await claimStorage();
-  return openDatabaseAsync(fileOf(userId), { useNewConnection: true });
+  const [file] = await databaseFiles(userId);
+  return openDatabaseAsync(file, { useNewConnection: true });
+}
+
+async function deleteFile(file: string): Promise<void> {
+  await claimStorage();
+  await deleteDatabaseAsync(file);
+  // A page that closed in the middle of a write leaves its journal, which can hold her records.
+  await deleteDatabaseAsync(`${file}-journal`);
+}
+
+export async function setMemberDatabaseAside(userId: string): Promise<void> {
+  const [, other] = await databaseFiles(userId);
+  await deleteFile(other);
+  await chooseDatabaseFile(userId, other);
 }
 
 export async function eraseMemberDatabase(userId: string): Promise<void> {
-  await claimStorage();
-  await deleteDatabaseAsync(fileOf(userId));
-  // A page that closed in the middle of a write leaves its journal, which can hold her records.
-  await deleteDatabaseAsync(`${fileOf(userId)}-journal`);
+  for (const file of await databaseFiles(userId)) await deleteFile(file);
+  await forgetDatabaseFile(userId);
 }

@@ -2,6 +2,7 @@
 import {
   completeDraft,
   completePatch,
+  editTime,
   mergeProfile,
   STATUS_FIELDS,
   quizAward,
@@ -44,9 +45,15 @@ export const editProfile =
       field in completed && profile[field as keyof Profile] !== completed[field as keyof Profile];
     const status: readonly string[] = STATUS_FIELDS.some(differs) ? STATUS_FIELDS : [];
     const changed = Object.entries(completed).filter(([field]) => differs(field) || status.includes(field));
+    const { member, profileEdits, profileEditedAt } = snapshot.documents;
+    const names = changed.map(([field]) => field as keyof Profile);
+    const time = editTime(stamps.now(), ...names.flatMap((name) => [profileEditedAt[name], member?.editedAt?.[name]]));
     return {
       write: claimAwards(snapshot, stamps, sectionAwards({ ...profile, ...fields })),
-      documents: { profileEdits: mergeProfile(snapshot.documents.profileEdits, Object.fromEntries(changed)) },
+      documents: {
+        profileEdits: mergeProfile(profileEdits, Object.fromEntries(changed)),
+        profileEditedAt: { ...profileEditedAt, ...Object.fromEntries(names.map((name) => [name, time])) },
+      },
     };
   };
 

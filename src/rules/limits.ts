@@ -16,6 +16,8 @@ export const LIMITS = {
   username: { min: 3, max: 20 },
   password: { min: 8, max: 128 },
   syncBatch: 500,
+  /** All of one member's records on the server. */
+  storedMegabytes: 50,
   avatarBytes: 10 * 1024 * 1024,
   avatarPixels: 512,
   adultAge: 18,

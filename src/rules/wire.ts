@@ -2,9 +2,13 @@
 import { UNPAID_REASONS, type PointEntry } from './points/types';
 import type { Instant, Profile, RecordLists } from './types';
 
+/** Goes up with each release that adds a record kind, a field or a value that an earlier app or server would misread. */
+export const DATA_FORMAT = 2;
+
 export const ERROR_CODES = [
   'invalid_input',
   'too_large',
+  'quota_exceeded',
   'rate_limited',
   'not_found',
   'unauthorized',
@@ -41,7 +45,18 @@ export interface AuthAnswer {
   userId?: string;
 }
 
+/** When each field was last edited. Of two edits the later stands, whichever arrives first. */
+export type EditTimes = Partial<Record<keyof Profile, Instant>>;
+
+export const NEVER_EDITED: Instant = '1970-01-01T00:00:00.000Z';
+
+/** The time of an edit made at `now` that replaces those made at `seen`, even if the clock is behind them. */
+export function editTime(now: Instant, ...seen: (Instant | undefined)[]): Instant {
+  return new Date(Math.max(Date.parse(now), ...seen.map((time = NEVER_EDITED) => Date.parse(time) + 1))).toISOString();
+}
+
 export interface MemberProfile extends Profile {
+  editedAt?: EditTimes;
   userId: string;
   email: string;
   createdAt: Instant;
@@ -77,6 +92,30 @@ export interface PushAnswer {
 export interface PullAnswer extends RecordLists {
   cursor: string;
   more: boolean;
+  format: number;
+  /** Changes whenever anything of hers does. */
+  mark: string;
+  profile: MemberProfile;
+  redemptionsMark: string;
+}
+
+/** Under the 60 seconds after which iOS and most proxies give up on a silent request. */
+export const CHANGES_HOLD_MS = 50_000;
+
+export interface ChangesAnswer extends Pick<PullAnswer, 'format' | 'mark'> {
+  /** The `listMark` of the published quizzes. */
+  quizzes: string;
+}
+
+/** A short text that tells whether two lists hold the same items in the same states, in any order: a sum of FNV-1a hashes. */
+export function listMark(items: readonly { id: string; status?: string }[]): string {
+  let sum = 0;
+  for (const { id, status = '' } of items) {
+    let hash = 0x811c9dc5;
+    for (const char of id + status) hash = Math.imul(hash ^ char.charCodeAt(0), 0x01000193);
+    sum = (sum + hash) >>> 0;
+  }
+  return sum.toString(36);
 }
 
 export interface PointsAnswer {

@@ -196,7 +196,7 @@ test('the next account gets none of her draft, her unsent check or a reply that 
   const other = await api.createMember();
   const [asked, released] = [gate(), gate()];
   await api.push(member, { checks: [aCheck('2026-12-02')] });
-  interceptCalls('GET /sync', async (send) => {
+  interceptCalls('POST /sync', async (send) => {
     const reply = await send();
     asked.open();
     await released;

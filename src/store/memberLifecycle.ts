@@ -7,8 +7,9 @@ import { EMPTY_SNAPSHOT, type Snapshot } from '@/replica/snapshot';
 
 import { loadDrafts, NO_DRAFTS, saveDraft, useDraft, type Drafts } from './draft';
 import { currentLink, setMemberLink, useMember } from './member';
+import { openMemberReplica } from './memberReplica';
 import { forgetOutbox, noteOutbox, noteStreak } from './outbox';
-import { keepInSync, requestSync, syncNow, useSyncStatus } from './syncing';
+import { keepInSync, requestSync, syncNow } from './syncing';
 
 let stopSyncing: (() => void) | undefined;
 
@@ -17,17 +18,14 @@ const unsavedDrafts = new Map<string, Drafts>();
 
 /** The database is the truth, so a note that cannot be written loses nothing. */
 function noteProgress(userId: string, snapshot: Snapshot, before: Snapshot): void {
-  const stepMoved = snapshot.documents.draft?.step !== before.documents.draft?.step;
-  if (stepMoved || snapshot.pending !== before.pending) {
-    noteOutbox(userId, snapshot, useSyncStatus.getState().failures).catch(() => undefined);
-  }
+  noteOutbox(userId, snapshot, before).catch(() => undefined);
   if (snapshot.history.checks !== before.history.checks) noteStreak(snapshot, today()).catch(() => undefined);
 }
 
 /** Opens her data. On a new phone this waits for her history, since Home without her red flags would mislead. */
 export async function openMember(userId: string, token: string, onUnauthorized: () => void): Promise<void> {
   await closeMember();
-  const replica = await openReplica(await openMemberDatabase(userId), { now, today, newId }, (snapshot) => {
+  const replica = await openMemberReplica(userId, (snapshot) => {
     if (currentLink()?.replica !== replica) return;
     noteProgress(userId, snapshot, useMember.getState());
     useMember.setState(snapshot);

@@ -1,20 +1,38 @@
 /** A note in AsyncStorage of what each account on this phone has not sent: ids and steps, never answers. */
-import { preferenceNames, removePreference, writePreference } from '@/platform/preferences';
+import { preferenceNames, readPreference, removePreference, writePreference } from '@/platform/preferences';
 import { currentStreak, monthOf, type LocalDate } from '@/rules';
 import { queuedRows } from '@/sync/push';
+import { unsentWork } from '@/sync/synchronize';
 import type { Snapshot } from '@/replica/snapshot';
 
 import { updateAppMeta } from './appMeta';
 
 const PREFIX = 'outbox:';
 
-export async function noteOutbox(userId: string, snapshot: Snapshot, failures: number): Promise<void> {
+interface Outbox {
+  draft: { id: string; step: string } | null;
+  ids: string[];
+  /** Also counts what has no id, such as a profile edit. Version 0.1 did not write it. */
+  hasUnsent?: boolean;
+}
+
+const hasUnsent = (snapshot: Snapshot): boolean => Object.keys(unsentWork(snapshot)).length > 0;
+
+export async function noteOutbox(userId: string, snapshot: Snapshot, before: Snapshot): Promise<void> {
   const { draft } = snapshot.documents;
+  const isSameQueue = draft?.step === before.documents.draft?.step && snapshot.pending === before.pending;
+  if (isSameQueue && hasUnsent(snapshot) === hasUnsent(before)) return;
   await writePreference(PREFIX + userId, {
     draft: draft && { id: draft.id, step: draft.step },
     ids: queuedRows(snapshot).map((row) => row.body.id),
-    failures,
-  });
+    hasUnsent: hasUnsent(snapshot),
+  } satisfies Outbox);
+}
+
+/** Whether her database last held anything that the server did not. Null when there is no note. */
+export async function notedUnsentWork(userId: string): Promise<boolean | null> {
+  const note = await readPreference<Outbox>(PREFIX + userId).catch(() => null);
+  return note && (note.hasUnsent ?? (note.draft !== null || note.ids.length > 0));
 }
 
 export function noteStreak({ records: { checks } }: Snapshot, today: LocalDate): Promise<void> {

@@ -1,11 +1,7 @@
-import { AppState } from 'react-native';
-
 import type { Quiz } from '@/rules';
 
 import { currentLink, memberLink, useMember, type MemberLink } from './member';
 import { downloadList } from './savedLists';
-
-const POLL_EVERY_MS = 10_000;
 
 type QuizHandler = (quiz: Quiz) => void;
 
@@ -40,28 +36,18 @@ async function takeNewQuizzes({ replica }: MemberLink): Promise<Quiz[]> {
   return news;
 }
 
-/** Asks our own server while the app is open. A failed look is made up for by the next. */
+/** The sync downloads the list when our server says that it has changed, and this announces what is new in it. */
 const serverChannel = (): PushChannel =>
   createChannel((publish) => {
     const link = memberLink();
-    const publishNews = async (): Promise<void> => {
-      const news = await takeNewQuizzes(link);
-      if (currentLink() === link) news.forEach(publish);
-    };
-    // Home may have made the first download, which has to be noted before another replaces it.
-    const look = (): void =>
-      void publishNews()
-        .then(() => downloadList('quizzes'))
-        .then(publishNews)
+    const publishNews = (): void =>
+      void takeNewQuizzes(link)
+        .then((news) => currentLink() === link && news.forEach(publish))
         .catch(() => undefined);
 
-    look();
-    const timer = setInterval(look, POLL_EVERY_MS);
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && look());
-    return () => {
-      clearInterval(timer);
-      subscription.remove();
-    };
+    if (useMember.getState().documents.quizzes) publishNews();
+    else downloadList('quizzes').catch(() => undefined);
+    return useMember.subscribe((now, before) => now.documents.quizzes !== before.documents.quizzes && publishNews());
   });
 
 /** Fires one test event, for the newest quiz, as soon as the phone has any. */

@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { SavedLists } from '@/db/documents';
+import { pullList } from '@/sync/lists';
 
 import { memberLink, useMember } from './member';
 
@@ -8,11 +9,7 @@ type ListName = keyof SavedLists;
 
 export async function downloadList<Name extends ListName>(name: Name): Promise<NonNullable<SavedLists[Name]>> {
   const { api, replica } = memberLink();
-  const list = await api<NonNullable<SavedLists[Name]>>(`/${name}`);
-  await replica.apply(({ documents }) =>
-    JSON.stringify(documents[name]) === JSON.stringify(list) ? {} : { documents: { [name]: list } },
-  );
-  return list;
+  return pullList(replica, api, name);
 }
 
 export interface SavedList<Name extends ListName> {

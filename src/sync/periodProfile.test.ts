@@ -13,6 +13,9 @@ import { createClient } from '../api/client';
 import { synchronize } from './synchronize';
 
 const TODAY = '2026-12-20';
+/** No two edits share a moment. */
+let clock = Date.now();
+const now = () => new Date((clock += 60_000)).toISOString();
 let server: Awaited<ReturnType<typeof buildServer>>;
 let address: string;
 
@@ -27,7 +30,7 @@ async function twoPhones(profile) {
   const api = createClient({ address, token: (await makeMember(server)).token });
   await api('/profile', { method: 'PUT', body: profile });
   const open = async () => {
-    const stamps = { today: () => TODAY, now: () => new Date().toISOString(), newId: randomUUID };
+    const stamps = { today: () => TODAY, now, newId: randomUUID };
     const replica = await openReplica(openTestDatabase(), stamps);
     const sync = () => synchronize(replica, api);
     await sync();

@@ -1,10 +1,11 @@
 import type { ApiClient } from '@/api/client';
 import type { RecordRow } from '@/db/records';
-import { RECORD_KINDS, type PushAnswer, type RecordKind } from '@/rules';
-
+import { DATA_FORMAT, RECORD_KINDS, type MemberProfile, type PushAnswer, type RecordKind } from '@/rules';
 import { rowOf } from '@/replica/recordKinds';
 import type { Edit, Replica } from '@/replica/replica';
 import { pendingRowOf, type Snapshot } from '@/replica/snapshot';
+
+import { pullRecords, takePage, type Page } from './pull';
 
 /** Small enough to get through a weak connection within the time limit. */
 const BATCH_SIZE = 100;
@@ -22,27 +23,43 @@ export function queuedRows(snapshot: Snapshot): RecordRow[] {
   );
 }
 
+type Exchange = PushAnswer & { page?: Page };
+
+/** One change, so that a record counts as synced only when her cursor covers it and a restore cannot lose it unseen. */
 const takeAnswer =
-  (batch: RecordRow[], answer: PushAnswer): Edit =>
-  (snapshot) => {
-    const write = batch.flatMap((row): RecordRow[] => {
+  (batch: RecordRow[], answer: PushAnswer, page: Page, memberWhenAsked: MemberProfile | null): Edit =>
+  (snapshot, stamps) => {
+    const settled = batch.flatMap((row): RecordRow[] => {
       const held: readonly RecordRow['body'][] = snapshot.records[row.kind];
-      if (!held.includes(row.body)) return [];
+      if (page.more || !held.includes(row.body)) return [];
 
       const refusal = answer.rejected.find(({ id }) => id === row.body.id)?.error;
       if (refusal) return [{ ...row, refusal }];
-      // A claim stays pending until the pull brings the server's own entry, with the server's amount.
+      // A claim stays pending until a page brings the server's own entry, with the server's amount.
       const isSettled = row.kind !== 'pointEntries' && answer.accepted.includes(row.body.id);
       return isSettled ? [{ ...row, syncState: 'synced' }] : [];
     });
-    return { write };
+    const accepted = settled.filter(({ refusal }) => !refusal);
+    const pulled = takePage(page, memberWhenAsked, accepted)(snapshot, stamps);
+    return { ...pulled, write: [...settled, ...(pulled.write ?? [])] };
   };
 
-export async function pushRecords(replica: Replica, api: ApiClient, rows: RecordRow[]): Promise<void> {
-  for (let start = 0; start < rows.length; start += BATCH_SIZE) {
+/** Each request also pulls. Resolves to the last page, or to null if there are no rows or the server turns out to be older. */
+export async function pushRecords(replica: Replica, api: ApiClient, rows: RecordRow[]): Promise<Page | null> {
+  let last: Page | null = null;
+  for (let start = 0; start < rows.length;) {
     const batch = rows.slice(start, start + BATCH_SIZE);
-    const body: Partial<Record<RecordKind, RecordRow['body'][]>> = {};
-    for (const row of batch) (body[row.kind] ??= []).push(row.body);
-    await replica.apply(takeAnswer(batch, await api<PushAnswer>('/sync', { method: 'POST', body })));
+    const lists: Partial<Record<RecordKind, RecordRow['body'][]>> = {};
+    for (const row of batch) (lists[row.kind] ??= []).push(row.body);
+    const { cursor, member } = replica.snapshot().documents;
+    const body = { ...lists, since: cursor ?? '', by: replica.instanceId };
+    const { page, ...answer } = await api<Exchange>('/sync', { method: 'POST', body });
+    if (page?.format !== DATA_FORMAT) return null;
+
+    await replica.apply(takeAnswer(batch, answer, page, member));
+    // A phone that was far behind catches up, and then sends the batch again.
+    last = page.more ? await pullRecords(replica, api) : page;
+    if (!page.more) start += BATCH_SIZE;
   }
+  return last;
 }

@@ -25,12 +25,13 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 async function newScene() {
+  await clientOf(server)('PUT /stand-in', { now: '2027-01-01T00:00:00.000Z' });
   const { call } = await makeMember(server);
   await call('POST /sync', { checks: [aCheck('2027-01-01')] });
   const reward: Reward = (await clientOf(server, ADMIN_TOKEN)('POST /admin/rewards', STICKER)).body;
-  const network = new Network(call);
+  const network = new Network(() => call);
   const clock = { today: '2027-01-01' };
-  const phone = new Phone(network, () => clock.today);
+  const phone = new Phone(network, () => `${clock.today}T12:00:00.000Z`);
   await phone.start();
 
   const open = () => phone.replica.snapshot().documents.openRedemptions[0];

@@ -1,31 +1,58 @@
-import type { ApiClient } from '@/api/client';
-
-import { syncPicture } from './avatar';
-import { pullProfile, pushProfile } from './profile';
-import { pullRecords } from './pull';
-import { pushRecords, queuedRows } from './push';
-import { findLostRedemptions } from './redemption';
+import { ApiError, hasFailed, type ApiClient } from '@/api/client';
+import { notingUntoldAwards, settleStreakClaims } from '@/replica/awards';
 import type { Replica } from '@/replica/replica';
 import type { Snapshot } from '@/replica/snapshot';
+import { DATA_FORMAT, listMark } from '@/rules';
 
-/** One round with the server. It may stop at any point and be run again; only one may run at a time. */
-export async function synchronize(replica: Replica, api: ApiClient): Promise<void> {
-  // Pulling first shows a server that has lost records before new ones can hide the gap.
-  await pullRecords(replica, api);
-  await pullProfile(replica, api);
+import { syncPicture } from './avatar';
+import { pullList } from './lists';
+import { pullProfile, pushProfile } from './profile';
+import { pullAgainAfterUpgrade, pullRecords, type Page } from './pull';
+import { pushRecords, queuedRows } from './push';
+import { findLostRedemptions } from './redemption';
+
+const hasProfileEdits = ({ documents }: Snapshot): boolean => Object.keys(documents.profileEdits).length > 0;
+
+/** The usual upload, in one request. Null when the round has to begin with a pull instead. */
+async function uploadAtOnce(replica: Replica, api: ApiClient): Promise<Page | null> {
+  const snapshot = replica.snapshot();
+  const { restored, serverFormat } = snapshot.documents;
+  if (!restored || serverFormat !== DATA_FORMAT || hasProfileEdits(snapshot)) return null;
+  try {
+    const page = await pushRecords(replica, api, queuedRows(snapshot));
+    return hasProfileEdits(replica.snapshot()) ? null : page;
+  } catch (error) {
+    if (hasFailed(error, 'conflict', 'quota_exceeded', 'too_large')) return null;
+    throw error;
+  }
+}
+
+async function pullThenUpload(replica: Replica, api: ApiClient): Promise<Page> {
+  const page = await pullRecords(replica, api);
+  if (!page.profile) await pullProfile(replica, api);
   await replica.apply(({ documents }) => (documents.restored ? {} : { documents: { restored: true } }));
 
   // Read together, so that no claim goes up without the record or the profile section that earned it.
   const snapshot = replica.snapshot();
-  const { profileEdits } = snapshot.documents;
   const rows = queuedRows(snapshot);
-  if (rows.length + Object.keys(profileEdits).length > 0) {
-    await pushProfile(replica, api, profileEdits);
-    await pushRecords(replica, api, rows);
-    await pullRecords(replica, api);
-  }
-  // After the push, so that trouble with a reward never holds back a health record.
+  if (rows.length === 0 && !hasProfileEdits(snapshot)) return page;
+  // It would drop the fields that it does not know, and its own apps would misread the rest.
+  if (page.format !== DATA_FORMAT) throw new ApiError('server_behind');
+  await pushProfile(replica, api, snapshot.documents);
+  return (await pushRecords(replica, api, rows)) ?? page;
+}
+
+/** One round with the server. It may stop at any point and be run again; only one may run at a time. */
+export async function synchronize(replica: Replica, api: ApiClient): Promise<void> {
+  const { format, redemptionsMark } = (await uploadAtOnce(replica, api)) ?? (await pullThenUpload(replica, api));
+  await replica.apply(notingUntoldAwards(settleStreakClaims));
+  if (format === DATA_FORMAT) await pullAgainAfterUpgrade(replica, api);
+
+  // After the records, so that trouble with a reward never holds one back.
   if (await findLostRedemptions(replica, api)) await pullRecords(replica, api);
+  if (redemptionsMark && redemptionsMark !== listMark(replica.snapshot().documents.redemptions ?? [])) {
+    await pullList(replica, api, 'redemptions');
+  }
 
   // Last and not waited for, so that a slow or failing picture never holds back her records.
   void syncPicture(replica, api);

@@ -1,4 +1,4 @@
-import { ApiError, type ApiClient } from '../../src/api/client';
+import { ApiError, checkedAnswer, type ApiClient } from '../../src/api/client';
 import type { Call } from '../../server/testing/client';
 
 /** What happens to a request. One that is `late` times out for the phone and still arrives afterwards. */
@@ -11,7 +11,8 @@ type Packet = (fate: Fate) => Promise<void>;
 export class Network {
   private packets: Packet[] = [];
 
-  constructor(private readonly server: Call) {}
+  /** `server` is asked when a call is made, so a late one still carries the token of its time. */
+  constructor(private readonly server: () => Call) {}
 
   get idle(): boolean {
     return this.packets.length === 0;
@@ -23,7 +24,8 @@ export class Network {
       new Promise((resolve, reject) => {
         if (!connected()) return reject(new ApiError('offline'));
         const payload = body && JSON.stringify(body);
-        const send = () => this.server(`${method} ${path}`, payload, headers);
+        const call = this.server();
+        const send = () => call(`${method} ${path}`, payload, headers);
         const stray = async () => void (await send());
 
         this.packets.push(async (fate) => {
@@ -32,9 +34,10 @@ export class Network {
 
           const answer = await send();
           if (answer.status >= 500) throw new Error(`${method} ${path} gave ${answer.status}`);
+          const read = async () => checkedAnswer(`${method} ${path}`, answer.body) as never;
           const reply = async () => {
             if (fate === 'replyLost' || !connected()) reject(new ApiError('timeout'));
-            else if (answer.status < 300) resolve(answer.body);
+            else if (answer.status < 300) resolve(read());
             else reject(new ApiError(answer.body.error));
           };
           if (fate === 'replyLate') this.packets.push(reply);

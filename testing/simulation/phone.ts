@@ -24,7 +24,7 @@ export class Phone {
 
   constructor(
     private readonly network: Network,
-    private readonly today: () => string,
+    private readonly now: () => string,
   ) {}
 
   /** What was under way in the app is cut off from both disk and network. */
@@ -40,7 +40,7 @@ export class Phone {
         await this.disk.execAsync(source);
       },
     };
-    const stamps: Stamps = { today: this.today, now: () => `${this.today()}T12:00:00.000Z`, newId: randomUUID };
+    const stamps: Stamps = { now: this.now, today: () => this.now().slice(0, 10), newId: randomUUID };
     this.api = this.network.client(() => this.online && alive());
     this.replica = await openReplica(sql, stamps);
   }

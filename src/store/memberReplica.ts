@@ -1,0 +1,39 @@
+import { isDamage, type Sql } from '@/db/sql';
+import { openMemberDatabase, setMemberDatabaseAside } from '@/platform/memberDatabase';
+import { newId, now, today } from '@/platform/stamps';
+import { openReplica, type Replica } from '@/replica/replica';
+import type { Snapshot } from '@/replica/snapshot';
+
+import { memberLink } from './member';
+import { notedUnsentWork } from './outbox';
+
+/** Opens her database. A damaged one is set aside for an empty one, which the next sync fills. */
+export async function openMemberReplica(userId: string, onChange?: (snapshot: Snapshot) => void): Promise<Replica> {
+  let wasDamaged = false;
+  const freshFile = async (): Promise<Sql> => {
+    wasDamaged = true;
+    await setMemberDatabaseAside(userId);
+    return openMemberDatabase(userId);
+  };
+  const open = (sql: Sql): Promise<Replica> => openReplica(sql, { now, today, newId }, onChange, freshFile);
+  const replica = await open(await openMemberDatabase(userId)).catch(async (error) => {
+    if (!isDamage(error)) throw error;
+    return open(await freshFile());
+  });
+
+  // A file that was emptied, or has lost its key, opens as a new one. Only the note shows what it held.
+  const { restored, rebuilt } = replica.snapshot().documents;
+  if (restored || rebuilt) return replica;
+  const hadUnsent = (await notedUnsentWork(userId)) ?? wasDamaged;
+  if (hadUnsent || wasDamaged) {
+    await replica.apply(() => ({ documents: { rebuilt: hadUnsent ? 'unsentMissing' : 'whole' } }));
+  }
+  return replica;
+}
+
+/** If this cannot be written, the notice only stays. */
+export function dismissRebuiltNotice(): void {
+  memberLink()
+    .replica.apply(() => ({ documents: { rebuilt: null } }))
+    .catch(() => undefined);
+}

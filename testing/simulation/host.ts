@@ -1,0 +1,48 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import type { FastifyInstance } from 'fastify';
+
+import { buildServer } from '../../server/app';
+import { backUp } from '../../server/backup/backUp';
+import { restore } from '../../server/backup/restore';
+import { clientOf, type Call } from '../../server/testing/client';
+
+/** The real server on a SQLite file, with its operator's commands. */
+export class Host {
+  app!: FastifyInstance;
+  private readonly options = { dataDir: mkdtempSync(join(tmpdir(), 'host-')), standIn: true, rateLimits: false };
+  private readonly backup = join(this.options.dataDir, 'backup');
+  private now: string | null = null;
+
+  async start(): Promise<void> {
+    this.app = await buildServer(this.options);
+    await this.setNow(this.now);
+  }
+
+  async setNow(now: string | null): Promise<void> {
+    await clientOf(this.app)('PUT /stand-in', { now: (this.now = now) });
+  }
+
+  /** Goes on reaching the server after a restore has replaced it. */
+  client(token?: string): Call {
+    return (...call) => clientOf(this.app, token)(...call);
+  }
+
+  async backUp(): Promise<void> {
+    rmSync(this.backup, { force: true });
+    await backUp(this.options, this.backup);
+  }
+
+  async restore(): Promise<void> {
+    await this.app.close();
+    await restore(this.options, this.backup);
+    await this.start();
+  }
+
+  async remove(): Promise<void> {
+    await this.app.close();
+    rmSync(this.options.dataDir, { recursive: true });
+  }
+}
