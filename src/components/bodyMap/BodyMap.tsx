@@ -12,8 +12,6 @@ import type { Drawing } from './drawing';
 import { mapDrawing, type MapContent } from './mapDrawing';
 import { Picture } from './Picture';
 
-export type { NumberedMark } from './mapDrawing';
-
 export const useOtherSideState = (side: Side): SideState =>
   useProfile()[side === 'right' ? 'leftSideState' : 'rightSideState'];
 
@@ -33,12 +31,13 @@ export function FramedFigure({ drawing, label }: { drawing: Drawing; label?: str
   );
 }
 
-interface BodyMapProps extends MapContent {
+interface MapFigureProps extends MapContent {
   /** She sees herself as in a mirror, and a clinician faces her. */
-  view?: 'mirror' | 'clinician';
+  view: 'mirror' | 'clinician';
 }
 
-export function MapFigure({ view = 'mirror', ...content }: BodyMapProps): ReactElement {
+/** It is one picture to a screen reader, so list the marks in words beside it. */
+export function MapFigure({ view, ...content }: MapFigureProps): ReactElement {
   const { side, marks } = content;
   const otherState = useOtherSideState(side);
   const count = marks.filter((mark) => mark.side === side).length;
@@ -50,13 +49,12 @@ export function MapFigure({ view = 'mirror', ...content }: BodyMapProps): ReactE
   );
 }
 
-/** It is one picture to a screen reader, so list the marks in words beside it. */
-export function BodyMap({ view = 'mirror', ...content }: BodyMapProps): ReactElement {
+export function ClinicianMap(content: MapContent): ReactElement {
   return (
     <Column gap="xs">
-      <MapFigure view={view} {...content} />
+      <MapFigure view="clinician" {...content} />
       <AppText variant="caption" color="muted" centered aria-hidden>
-        {t(`bodyMap.views.${view}.${content.side}`)}
+        {t(`bodyMap.views.clinician.${content.side}`)}
       </AppText>
     </Column>
   );

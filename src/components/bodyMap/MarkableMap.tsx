@@ -34,7 +34,7 @@ function dropLateClick(event: GestureResponderEvent): void {
 }
 
 /** The body map under her finger. It needs a GestureHandlerRootView around its scroll view. */
-export function MarkableMap({ onTap, onMove, marks, selectedId, ...map }: MarkableMapProps): ReactElement {
+export function MarkableMap({ onTap, onMove, marks, ...map }: MarkableMapProps): ReactElement {
   const { side, state } = map;
   const [, , frameWidth, frameHeight] = frameOf(side, 'mirror');
   const maxWidth = (useWindowDimensions().height * TALLEST_SHARE * frameWidth) / frameHeight;
@@ -67,9 +67,9 @@ export function MarkableMap({ onTap, onMove, marks, selectedId, ...map }: Markab
     .maxDuration(SLOWEST_TAP_MS)
     .onStart(place);
 
-  const handles = marks.map((mark, index) => {
+  const handles = marks.map((mark) => {
     const shown = shownAt(side, mark);
-    const name = `mark-${mark.number ?? index + 1}`;
+    const name = `mark-${mark.number}`;
     // The handle stays put during a drag, and the finger is measured from its corner.
     const reached = ({ x, y }: MapPoint): MapPoint | null =>
       under(shown.x * size.width + x - TOUCH_TARGET / 2, shown.y * size.height + y - TOUCH_TARGET / 2);
@@ -106,9 +106,10 @@ export function MarkableMap({ onTap, onMove, marks, selectedId, ...map }: Markab
           onTouchEnd={dropLateClick}
         >
           <MapFigure
+            view="mirror"
             {...map}
             marks={marks.map((mark) => (mark.id === dragged?.id ? dragged : mark))}
-            selectedId={dragged?.id ?? selectedId}
+            draggedId={dragged?.id}
           />
           {handles}
         </View>

@@ -1,10 +1,21 @@
 import fc from 'fast-check';
 
+import { causeInWords } from '@/components/report/verdictWords';
 import { buildSummary } from '@/components/summary/buildSummary';
 import { summaryHtml } from '@/components/summary/summaryHtml';
 import { summaryText } from '@/components/summary/summaryText';
 import { openReplica } from '@/replica/replica';
-import { describeMark, inForce, landmarkPoint, pointAt, readConcerns, SIDE_STATES, SIDES, SIGNS } from '@/rules';
+import {
+  describeMark,
+  inForce,
+  landmarkPoint,
+  pointAt,
+  readConcerns,
+  readReport,
+  SIDE_STATES,
+  SIDES,
+  SIGNS,
+} from '@/rules';
 import { readHandover } from '@/rules/concerns/handover';
 
 import { aCheck, aHistory, aLesion, aProfile } from '../../../testing/builders';
@@ -60,7 +71,8 @@ test('any tap gets the same side and region on her map, in the report and in the
       const check = aCheck('2027-01-08', { [side]: { newLump: true, lesionsReported: 1, state }, lesions: [mark] });
       const history = inForce(aHistory({ profile: aProfile({ [`${side}SideState`]: state }), checks: [check] }));
       const concerns = readConcerns(history, '2027-01-08');
-      // REPORT
+      const [cause] = readReport(history.checks[0], history, concerns).concerns;
+      expect([cause.side, causeInWords(cause, check).detail]).toEqual([side, place]);
 
       const summary = buildSummary(readHandover(history, concerns, '2027-01-08', false), history, '2027-01-08');
       const [line] = /Lump 1: .*/.exec(summaryText(summary));

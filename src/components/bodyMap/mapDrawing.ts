@@ -5,8 +5,8 @@ import { circle, type Drawing, type Shape, type Stroke } from './drawing';
 import { torso, UNITS } from './figure';
 import { asSeen, frameOf, isFlipped, VIEWS, type MapView } from './mapViews';
 
-export type Mark = Pick<Lesion, 'id' | 'side' | 'x' | 'y'>;
-export type NumberedMark = Mark & { number?: number };
+type Mark = Pick<Lesion, 'id' | 'side' | 'x' | 'y'>;
+export type NumberedMark = Mark & { number: number };
 
 /** Each name lies wholly inside the region that it names. */
 const LABELS = [
@@ -22,11 +22,12 @@ export interface MapContent {
   marks: readonly NumberedMark[];
   /** Drawn as dashed rings. */
   earlierMarks?: readonly Mark[];
-  selectedId?: string | null;
+  /** Ringed, so that it shows around her finger. */
+  draggedId?: string;
 }
 
 export function mapDrawing(content: MapContent, view: MapView, otherState: SideState = content.state): Drawing {
-  const { side, state, marks, earlierMarks = [], selectedId } = content;
+  const { side, state, marks, earlierMarks = [], draggedId } = content;
   const { markRadius, labelSize } = VIEWS[view];
   const onSide = (mark: Mark): boolean => mark.side === side;
   const at = (x: number, y: number): string => `translate(${isFlipped(side, view) ? -x : x} ${y})`;
@@ -38,7 +39,7 @@ export function mapDrawing(content: MapContent, view: MapView, otherState: SideS
     return { text: t(`bodyMap.labels.${name}`), size: labelSize, fill: 'figureLine', transform };
   });
   const earlier = earlierMarks.filter(onSide).map((mark): Shape => ({ ...ring(mark), stroke: 'text', dash: '14 22' }));
-  const shown = marks.filter(onSide).map((mark, index) => ({ number: index + 1, ...mark }));
+  const shown = marks.filter(onSide);
   const dots = shown.flatMap((mark, index): Shape[] => {
     const transform = placeOf(mark);
     // A mark that hides others carries their numbers too.
@@ -50,7 +51,7 @@ export function mapDrawing(content: MapContent, view: MapView, otherState: SideS
     const text = numbers.join(',');
     const size = markRadius * Math.min(1.25, 2.9 / text.length);
     return [
-      ...(mark.id === selectedId ? [{ ...ring(mark), stroke: 'primary' as const }] : []),
+      ...(mark.id === draggedId ? [{ ...ring(mark), stroke: 'primary' as const }] : []),
       { d: circle(0, 0, markRadius), fill: 'primary', stroke: 'figureGround', width: markRadius / 7, transform },
       { text, size, fill: 'onAccent', bold: true, transform },
     ];

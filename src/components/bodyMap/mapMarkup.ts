@@ -3,7 +3,7 @@ import { t } from '@/i18n';
 import { palettes, type ColorName, type Palette } from '@/theme';
 
 import { baselineOf, type Drawing, type Shape } from './drawing';
-import { mapDrawing, type MapContent, type Mark } from './mapDrawing';
+import { mapDrawing, type MapContent } from './mapDrawing';
 
 const { light } = palettes;
 /** Greys only, so that a monochrome printer or a fax loses nothing. */
@@ -27,10 +27,10 @@ export function drawingMarkup({ frame, shapes }: Drawing, palette: Palette): Mar
     style="display: block; width: 100%; border: 0.5pt solid ${palette.border}">${shapes.map(shapeMarkup)}</svg>`;
 }
 
-/** One side for the printed summary, as a clinician facing her sees it. Marks that have gone are dashed rings. */
-export function mapMarkup({ gone, ...content }: MapContent & { gone?: readonly Mark[] }): Markup {
+/** One side for the printed summary, as a clinician facing her sees it. */
+export function mapMarkup(content: MapContent): Markup {
   return markup`<figure>
-    ${drawingMarkup(mapDrawing({ earlierMarks: gone, ...content }, 'clinician'), PAPER)}
+    ${drawingMarkup(mapDrawing(content, 'clinician'), PAPER)}
     <figcaption>${t(`bodyMap.views.clinician.${content.side}`)}</figcaption>
   </figure>`;
 }

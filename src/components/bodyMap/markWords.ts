@@ -16,10 +16,6 @@ export function placeInWords(mark: Place, state: SideState = 'natural'): string 
   return wordingFor(state, `bodyMap.places.${landmark ?? quadrant}`);
 }
 
-/** Such as "Right side, upper, toward the armpit". */
-export const markInWords = (mark: Place, state?: SideState): string =>
-  `${t(`bodyMap.side.${mark.side}`)}, ${placeInWords(mark, state).toLowerCase()}`;
-
 /** These run along the breast's edge, so an hour says where in them. */
 const BY_THE_CLOCK: Landmark[] = ['upper_chest', 'below_breast'];
 

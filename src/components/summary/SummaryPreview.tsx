@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BodyMap } from '@/components/bodyMap/BodyMap';
+import { ClinicianMap } from '@/components/bodyMap/BodyMap';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
@@ -38,7 +38,7 @@ export function SummaryPreview({ summary }: { summary: Summary }): ReactElement 
               ))}
             </Column>
           ))}
-          {position === 0 && summary.maps.map((map) => <BodyMap key={map.side} {...map} view="clinician" />)}
+          {position === 0 && summary.maps.map((map) => <ClinicianMap key={map.side} {...map} />)}
           {caption ? (
             <AppText variant="caption" color="muted">
               {caption}

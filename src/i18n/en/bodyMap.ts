@@ -60,12 +60,6 @@ export const bodyMap = {
     neck: 'at the base of the neck',
     arm: 'on the shoulder or arm',
   },
-  mark: 'Mark {{number}}',
-  markAt: 'Mark {{number}}: {{position}}',
-  firstNoticed: 'First noticed {{date}}',
-  sizes: 'Size: {{sizes}}',
-  sizeOn: '{{size}} mm on {{date}}',
-  millimetres: '{{size}} mm',
   picker: {
     place: 'Where is lump {{number}}?',
     move: 'Move lump {{number}}',
