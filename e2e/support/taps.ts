@@ -1,4 +1,4 @@
-import type { BrowserContext, Locator, Page } from '@playwright/test';
+import type { BrowserContext, Locator } from '@playwright/test';
 
 type PacedWindow = Window & { nextTapAfterMs?: number };
 
@@ -22,19 +22,46 @@ export async function paceTaps(context: BrowserContext): Promise<void> {
   });
 }
 
-/** Dates the next tap this long after the last, however busy the machine is. */
-export async function hurryNextTap(page: Page, ms: number): Promise<void> {
-  await page.evaluate((gap) => void ((window as PacedWindow).nextTapAfterMs = gap), ms);
+/** The controls that take every quick tap. */
+const REPEATABLE = /^((Previous|Next) month|(Earlier|Later) checks|(Previous|Following) step|Zoom |Move photo )/;
+
+/**
+ * Makes a double tap of every press in every test, at no cost in time. The second half lands on whatever is at that
+ * spot 200 ms later, or just before the test's next move if that comes first.
+ */
+export async function doubleEveryPress(context: BrowserContext): Promise<void> {
+  await context.addInitScript((repeatable) => {
+    const CONTROL = '[role=button], [role=radio], [role=checkbox], [role=switch], [role=tab], [role=link]';
+    let first: MouseEvent | undefined;
+    const tapAgain = () => {
+      if (!first) return;
+      const { clientX, clientY } = first;
+      const second = new MouseEvent('click', { bubbles: true, clientX, clientY });
+      Object.defineProperty(second, 'timeStamp', { value: first.timeStamp + 200 });
+      first = undefined;
+      document.elementFromPoint(clientX, clientY)?.closest(CONTROL)?.dispatchEvent(second);
+    };
+    for (const move of ['pointerdown', 'keydown', 'click']) window.addEventListener(move, tapAgain, true);
+    const note = (event: MouseEvent) => {
+      const name = (event.target as Element).closest(CONTROL)?.ariaLabel;
+      if (event.detail === 0 || !name || new RegExp(repeatable).test(name)) return;
+      first = event;
+      setTimeout(() => first === event && tapAgain(), 200);
+    };
+    window.addEventListener('click', note, true);
+  }, REPEATABLE.source);
+  await paceTaps(context);
 }
 
-/** Taps a control, and then the same spot of the screen again, on whatever is there by then. */
-export async function doubleTap(control: Locator, gapMs = 250, position?: { x: number; y: number }): Promise<void> {
+/** Two real touches: on a control, and then on the same spot of the screen again, on whatever is there by then. */
+export async function doubleTap(control: Locator, gapMs = 250): Promise<void> {
   const page = control.page();
-  await control.tap({ trial: true, position });
+  await control.tap({ trial: true });
   const { x, y, width, height } = (await control.boundingBox())!;
-  const tap = () => page.touchscreen.tap(x + (position?.x ?? width / 2), y + (position?.y ?? height / 2));
+  const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
   await tap();
   await page.waitForTimeout(gapMs);
-  await hurryNextTap(page, gapMs);
+  // The second is dated from the first, however busy the machine is.
+  await page.evaluate((gap) => void ((window as PacedWindow).nextTapAfterMs = gap), gapMs);
   await tap();
 }
