@@ -9,21 +9,45 @@ const SAMPLE_REWARDS = [
   { id: 'sample-tote', title: 'Sample: cotton tote bag', cost: 400, stock: 10, limitPerMonth: 1 },
 ];
 
-/** What a new database starts with. It is never added again, so whatever the back office retires stays retired. */
-export async function seedContent(trx: Database, withSamples: boolean): Promise<void> {
+/**
+ * Adds the starters that a database has never had, so that an upgrade brings the new ones. An item's row is never
+ * deleted, so whatever the back office has changed or retired stays so.
+ */
+async function addStarters(
+  db: Database,
+  kind: 'quizzes' | 'education',
+  starters: [id: string, item: object][],
+): Promise<void> {
   const start = Date.now();
-  const starters = [
-    ...STARTER_QUIZZES.map(({ id, ...quiz }) => ({ id, kind: 'quizzes' as const, item: quiz })),
-    ...STARTER_ARTICLES.map((item) => ({ id: `starter-${item.code}`, kind: 'education' as const, item })),
-  ];
   // Lists run newest first, so each is dated just before the last.
-  const rows = starters.map(({ id, kind, item }, index) => ({
+  const rows = starters.map(([id, item], index) => ({
     id,
     kind,
     body: JSON.stringify(item),
     published_at: new Date(start - index - 1).toISOString(),
   }));
-  await trx.insertInto('content').values(rows).execute();
+  await db
+    .insertInto('content')
+    .values(rows)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+}
+
+export const addStarterArticles = (db: Database): Promise<void> =>
+  addStarters(
+    db,
+    'education',
+    STARTER_ARTICLES.map((item) => [`starter-${item.code}`, item]),
+  );
+
+/** What only a new database gets. */
+export async function seedContent(trx: Database, withSamples: boolean): Promise<void> {
+  await addStarters(
+    trx,
+    'quizzes',
+    STARTER_QUIZZES.map(({ id, ...quiz }) => [id, quiz]),
+  );
+  await addStarterArticles(trx);
   if (!withSamples) return;
 
   const samples = SAMPLE_REWARDS.map(({ id, ...reward }) => ({

@@ -137,4 +137,20 @@ export const STARTER_ARTICLES: Omit<EducationItem, 'id' | 'fetchedAt'>[] = [
     summary:
       'Advice for women at average risk differs by country. In the US, the Preventive Services Task Force advises one every two years from 40 to 74, and the American Cancer Society one a year from 45 to 54, with the choice to start at 40, and then one every year or two. In England, the NHS first invites women between 50 and 53, then every three years until 71. If you notice a change, do not wait for an invitation.',
   },
+  {
+    code: 'breast-clinic',
+    title: 'What happens at a breast clinic',
+    url: 'https://www.cht.nhs.uk/services/clinical-services/cancer-services/breast-cancer-services/what-happens-at-your-breast-clinic-appointment',
+    topics: ['breast_clinic'],
+    summary:
+      'Your clinician may refer you to a breast clinic. One visit there may combine an examination, a mammogram or an ultrasound, and a needle sample. It can take some hours, and you may bring someone. Expect questions about your family history, the pill or menopausal hormones, and any earlier breast surgery.',
+  },
+  {
+    code: 'waiting-for-a-result',
+    title: 'Waiting for tests or a result',
+    url: 'https://www.cancerresearchuk.org/about-cancer/breast-cancer/getting-diagnosed/referral-specialist',
+    topics: ['waiting_for_result'],
+    summary:
+      'Most people who are referred to a breast clinic do not have cancer. Ask your clinician when to expect the appointment or the result, and ask again if that day passes. While you wait, any new change should still be examined.',
+  },
 ];

@@ -1,7 +1,9 @@
 /** Records as the first release stored them: no named signs, sizes copied forward, and contacts that name its flags. */
-import { currentBaseline, inForce, readConcerns, verdictOf } from '..';
+import { concernsWithDraft, currentBaseline, needsAction, inForce, readConcerns, verdictOf } from '..';
 import { aCheck, aHistory, aLesion, logsFrom, nextId, noonOf, withCheck } from '../../../testing/builders';
 import { withStep } from '../../../testing/care';
+import { RELEASED_READINGS, RELEASED_TODAY, releasedPhoneDatabase } from '../../../testing/released';
+import { openReplica } from '../../replica/replica';
 
 const states = (history) => readConcerns(history, '2027-08-01').map(({ kind, state }) => `${kind} ${state}`);
 const contact = (date, flagKeys) => ({ id: nextId(), date, createdAt: noonOf(date), flagKeys });
@@ -96,4 +98,22 @@ test('a check dated a year behind is not the baseline, and one a year ahead does
   const history = aHistory({ checks: [aCheck('2026-02-08'), first, aCheck('2027-03-08', pain), aCheck('2028-02-20')] });
   expect(currentBaseline(inForce(history))).toBe(first);
   expect(withCheck(history, '2027-04-08', pain).checks.at(-1).recommendation).toBe('see_clinician');
+});
+
+test('every flag that was open on the frozen phone is a sighting that calls for action, and no other is', async () => {
+  const stamps = { newId: nextId, now: () => noonOf(RELEASED_TODAY), today: () => RELEASED_TODAY };
+  const { history, documents } = (await openReplica(await releasedPhoneDatabase(), stamps)).snapshot();
+  const concerns = concernsWithDraft(history, documents.draft, RELEASED_TODAY);
+  const flagNames = { lump: 'lesions', fluid: 'discharge', skinChange: 'skin_change' };
+  const open = concerns.flatMap(({ kind, side, sightings }) =>
+    sightings.filter(needsAction).map(({ recordId }) => `${recordId}:${flagNames[kind]}:${side}`),
+  );
+
+  expect(new Set(open)).toEqual(new Set(RELEASED_READINGS.openFlags.map(({ key }) => key.replace(/:\d$/, ''))));
+  expect(concerns.filter(({ kind }) => kind === 'lump')).toMatchObject(
+    Array(4).fill({ firstNoticed: '2026-10-08', steps: [{ date: '2026-10-09' }] }),
+  );
+  expect(concerns.filter(({ state }) => state !== 'act')).toMatchObject([
+    { state: 'waiting', side: 'left', gone: { date: '2026-11-08' } },
+  ]);
 });
