@@ -43,7 +43,10 @@ test('a baseline reset warns of findings and changes no report, and a withdrawal
     '2027-04-08': { both: { tenderness: 2 }, left: { discharge: true } },
   });
   const member = await openLatest(page, api, history);
-  const [dialog, tag] = [page.getByRole('dialog'), page.getByText('Baseline', { exact: true })];
+  const [dialog, tag] = [
+    page.getByRole('dialog'),
+    page.getByText('Baseline', { exact: true }).filter({ visible: true }),
+  ];
   await press(page, 'Make this my baseline');
   await expect(dialog).toContainText('could make a symptom look usual');
   await press(page, 'Keep my baseline');

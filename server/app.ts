@@ -8,7 +8,7 @@ import { requireAdmin, requireMember } from './auth/guards';
 import { sweepHourly } from './auth/sweep';
 import { avatarRoutes } from './avatar/routes';
 import { contentAdminRoutes, contentRoutes } from './content/routes';
-import { retireSamples, seedContent } from './content/seed';
+import { addStarterArticles, retireSamples, seedContent } from './content/seed';
 import type { Context } from './context';
 import { openDatabase } from './db/open';
 import { healthRoute } from './health';
@@ -69,6 +69,7 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
 
   const switches = options.standIn ? createSwitches() : null;
   const db = await openDatabase(options, (trx) => seedContent(trx, !production));
+  await addStarterArticles(db);
   if (production) await retireSamples(db);
   const context: Context = {
     db,

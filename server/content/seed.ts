@@ -47,7 +47,6 @@ export async function seedContent(trx: Database, withSamples: boolean): Promise<
     'quizzes',
     STARTER_QUIZZES.map(({ id, ...quiz }) => [id, quiz]),
   );
-  await addStarterArticles(trx);
   if (!withSamples) return;
 
   const samples = SAMPLE_REWARDS.map(({ id, ...reward }) => ({
