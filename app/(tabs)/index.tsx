@@ -13,6 +13,7 @@ import { AfterLaunch } from '@/components/shell/AfterLaunch';
 import { ReminderCard } from '@/components/notices/ReminderCard';
 import { NewQuizCard } from '@/components/quiz/NewQuizCard';
 import { RedemptionNotices } from '@/components/rewards/RedemptionNotices';
+import { SetupOffer } from '@/components/setup/SetupOffer';
 import { SyncNotice } from '@/components/shell/SyncNotice';
 import { AppText } from '@/components/ui/AppText';
 import { BelowTheFold } from '@/components/ui/BelowTheFold';
@@ -30,6 +31,7 @@ export default function HomeScreen(): ReactElement {
       <SyncNotice />
       <RedemptionNotices />
       <Following />
+      <SetupOffer />
       <LatestCheck />
       <HabitCards />
       <BelowTheFold>

@@ -1,9 +1,11 @@
 import { randomUUID } from 'expo-crypto';
+import { getCalendars } from 'expo-localization';
 
 import type { Instant, LocalDate } from '@/rules';
 
 export const now = (): Instant => new Date().toISOString();
 export const newId = (): string => randomUUID();
+export const timeZone = (): string => getCalendars()[0]?.timeZone ?? 'UTC';
 
 /** Read through Intl, which asks the system. In Hermes a Date's own getters keep the time zone of the launch. */
 export function today(): LocalDate {

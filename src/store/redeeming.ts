@@ -1,6 +1,7 @@
 import { ApiError } from '@/api/client';
 import { queryClient } from '@/api/connection';
 import type { OpenRedemption } from '@/db/documents';
+import { timeZone } from '@/platform/stamps';
 import { balanceOf } from '@/replica/standing';
 import type { Redemption, Reward } from '@/rules';
 import { acknowledgeRedemption, openRedemptionOf, redeem } from '@/sync/redemption';
@@ -62,7 +63,7 @@ export async function redeemReward(
   if (!(await confirm({ reward, spendable, isRepeat }))) return null;
 
   try {
-    return (await redeem(replica, api, reward)).id;
+    return (await redeem(replica, api, reward, timeZone())).id;
   } catch (error) {
     const open = openRedemptionOf(replica.snapshot(), rewardId);
     // With no answer this is not yet a failure: the open redemption says what is known.
