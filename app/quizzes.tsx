@@ -7,13 +7,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
 import { POINTS } from '@/rules';
-import { useSavedList } from '@/store/savedLists';
+import { useQuizzes } from '@/store/quizzes';
 
 export default function QuizzesScreen(): ReactElement {
-  const { items, download } = useSavedList('quizzes');
+  const { items, download } = useQuizzes();
   return (
     <Screen header={{ title: t('quiz.listTitle') }}>
-      {items?.length ? (
+      {items.length ? (
         <>
           <AppText
             variant="secondary"

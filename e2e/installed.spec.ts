@@ -87,4 +87,9 @@ test('the installed command serves a check, and a member whom its restore strand
   await button(page, 'Move them to this account').click();
   expect(await moved).toMatchObject({ accepted, rejected: [] });
   await expect(page.getByRole('button', { name: /\b50\b/ })).toBeVisible();
+
+  await page.goto(/http\S+\/desk/.exec(restored.output())![0]);
+  await page.getByLabel('Admin token').fill('none is set');
+  await button(page, 'Open the desk').click();
+  await expect(page.getByRole('alert')).toContainText('started without an ADMIN_TOKEN');
 });

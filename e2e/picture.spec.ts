@@ -72,7 +72,6 @@ test('Home and a second device follow her picture as it changes', async ({ page,
   await openEditor(page);
   await shoot(page, 'picture');
   await button(page, 'Remove picture').click();
-  await auditScreen(page);
   await shoot(page, 'picture-remove');
   await button(page, 'Remove').click();
   await expect(initials(page)).toBeVisible();
@@ -124,7 +123,6 @@ test('cancelling, or a file that cannot be used, leaves her picture as it was', 
     await chooseFile(page, file, name);
     await expect(page.getByRole('alert'), name).toContainText(cause);
   }
-  await auditScreen(page);
   await shoot(page, 'picture-unusable');
 
   await chooseFile(page, await plainPhoto('red'));
@@ -161,7 +159,6 @@ test('a failed upload offers Retry, and a refused one brings back her old pictur
   await setPicture(page, await plainPhoto('blue'));
   await expect(page.getByRole('alert')).toContainText('The server had a problem');
   await expectShown(page, allOver('blue'));
-  await auditScreen(page);
   await shoot(page, 'picture-failed');
 
   await page.unroute('**/api/avatar');

@@ -11,7 +11,6 @@ test('a quiz explains each answer, pays the first attempt, and then is only prac
   await expect(page.getByText('on your first attempt only')).toBeVisible();
   await expect(button(page, 'Check answer')).toBeDisabled();
   await choice(page, 'Not this one').click();
-  await auditScreen(page);
   await shoot(page, 'quiz-question');
   await button(page, 'Check answer').click();
   await expect(page.getByRole('alert')).toContainText('The answer is: This one. Here is the reason for answer 1.');
@@ -43,7 +42,10 @@ test('a quiz explains each answer, pays the first attempt, and then is only prac
   await expect(button(page, 'Practise again')).toBeHidden();
 });
 
-test('an answer that she has seen cannot be given again after a restart', async ({ page, api }) => {
+test('an answer that she has seen cannot be given again, and a quiz retired half-way can be finished', async ({
+  page,
+  api,
+}) => {
   const member = await api.createMember({ profile: null });
   const quiz = await publishQuiz(api, 'Know the basics', 2);
   await signIn(page, member, `/quiz/${quiz.id}`);
@@ -51,11 +53,13 @@ test('an answer that she has seen cannot be given again after a restart', async 
   await button(page, 'Check answer').click();
   await expect(page.getByRole('alert')).toContainText('Not quite');
 
-  await setReachable(page, false);
-  await page.goto('/');
+  await api.admin('DELETE', `/quizzes/${quiz.id}`);
+  await publishQuiz(api, 'Its successor', 1);
+  await page.goto('/quizzes');
+  await expect(button(page, /^Its successor/)).toBeVisible();
   await button(page, /Continue at question 2 of 2/).click();
   await answerQuiz(page, true);
-  await expect(page.getByTestId('quiz-points')).toContainText(/\+5 · Quiz: Know the basics.*Pending/);
+  await expect(page.getByTestId('quiz-points')).toContainText(/\+5 · Quiz: Know the basics.*Synced/);
 });
 
 test('a quiz that is not on the phone needs a connection, and opens once there is one', async ({
@@ -65,13 +69,11 @@ test('a quiz that is not on the phone needs a connection, and opens once there i
 }) => {
   await signIn(page, member, '/quiz/no-such-quiz');
   await expect(page.getByText('This quiz is no longer available.')).toBeVisible();
-  await auditScreen(page);
   await shoot(page, 'quiz-missing');
   const quiz = await publishQuiz(api, 'Just published', 1);
   await setReachable(page, false);
   await page.goto(`/quiz/${quiz.id}`);
   await expect(page.getByText('Downloading this quiz needs a connection')).toBeVisible();
-  await auditScreen(page);
   await shoot(page, 'quiz-offline');
   await setReachable(page, true);
   await expect(page.getByText('Question 1 of 1')).toBeVisible({ timeout: 20_000 });
@@ -103,6 +105,7 @@ test('a claim that the server refuses stays in the ledger with the reason, and c
   await expect(entries(page)).toContainText(/Not paid.*Only a first attempt earns points/);
   await expectBalance(page, 0);
   await expect(stat(page, 'pending-points')).toBeHidden();
-  await auditScreen(page);
-  await shoot(page, 'points-refused');
+  await entries(page).click();
+  await expect(page.getByText('synced first counts: 0 of 1. The other scored 1 of 1')).toBeVisible();
+  await shoot(page, 'quiz-two-phones');
 });

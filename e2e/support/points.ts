@@ -44,3 +44,10 @@ export async function answerQuiz(page: Page, ...rightly: boolean[]): Promise<voi
     await button(page, /^(Next question|See score)$/).click();
   }
 }
+
+export const redeemButton = (page: Page, title: string) => page.getByRole('button', { name: `Redeem ${title}` });
+
+export async function redeem(page: Page, title: string): Promise<void> {
+  await redeemButton(page, title).click();
+  await button(page, /^Spend \d+ points$/).click();
+}

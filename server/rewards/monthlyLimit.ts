@@ -16,7 +16,7 @@ function calendarOf(timeZone: string): (moment: Date) => number {
   };
 }
 
-function isTimeZone(name = ''): boolean {
+function isTimeZone(name: string): boolean {
   try {
     return Boolean(calendarOf(name));
   } catch {
@@ -24,7 +24,10 @@ function isTimeZone(name = ''): boolean {
   }
 }
 
-export const timeZoneSchema = string().max(64).test('time-zone', 'invalid', isTimeZone).default('UTC');
+/** A phone may name a zone that this server's tables lack, and she must still be able to redeem. */
+export const timeZoneSchema = string()
+  .transform((name) => (isTimeZone(name) ? name : 'UTC'))
+  .default('UTC');
 
 /**
  * A reward's id for each that she redeemed this month, cancelled ones aside. One counts until its month is over both

@@ -85,6 +85,8 @@ export interface Documents extends SavedLists {
   untoldAwards: string[];
   /** By quiz id, her answers so far in a first attempt. */
   quizAnswers: Record<string, number[]>;
+  /** The quizzes that those answers belong to, so that she can finish one that is retired meanwhile. */
+  begunQuizzes: Quiz[];
 }
 
 export const NO_DOCUMENTS: Documents = {
@@ -113,6 +115,7 @@ export const NO_DOCUMENTS: Documents = {
   openRedemptions: [],
   untoldAwards: [],
   quizAnswers: {},
+  begunQuizzes: [],
 };
 
 const ANSWERED_BY = {

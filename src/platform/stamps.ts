@@ -1,11 +1,10 @@
 import { randomUUID } from 'expo-crypto';
-import { getCalendars } from 'expo-localization';
 
 import type { Instant, LocalDate } from '@/rules';
 
 export const now = (): Instant => new Date().toISOString();
 export const newId = (): string => randomUUID();
-export const timeZone = (): string => getCalendars()[0]?.timeZone ?? 'UTC';
+export const timeZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** Read through Intl, which asks the system. In Hermes a Date's own getters keep the time zone of the launch. */
 export function today(): LocalDate {

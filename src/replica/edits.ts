@@ -5,14 +5,11 @@ import {
   editTime,
   mergeProfile,
   STATUS_FIELDS,
-  quizAward,
-  scoreQuiz,
   sectionAwards,
   sightingSoFar,
   type Draft,
   type LocalDate,
   type Profile,
-  type Quiz,
   type SightingDraft,
 } from '@/rules';
 
@@ -55,32 +52,6 @@ export const editProfile =
         profileEditedAt: { ...profileEditedAt, ...Object.fromEntries(names.map((name) => [name, time])) },
       },
     };
-  };
-
-export const attemptQuiz =
-  (quiz: Quiz, answers: number[]): Edit =>
-  (snapshot, stamps) => {
-    const score = scoreQuiz(quiz, answers);
-    const isFirst = !snapshot.records.quizAttempts.some(({ quizId }) => quizId === quiz.id);
-    if (!isFirst) return {};
-
-    const attempt = { id: stamps.newId(), quizId: quiz.id, answers, score, completedAt: stamps.now() };
-    const award = quizAward(quiz, score);
-    return {
-      write: [rowOf('quizAttempts', attempt, 'pending'), ...claimAwards(snapshot, stamps, award ? [award] : [])],
-    };
-  };
-
-/** Each answer is final once saved, so leaving midway gives no second go at it. The last one makes the attempt. */
-export const answerQuiz =
-  (quiz: Quiz, question: number, option: number): Edit =>
-  (snapshot, stamps) => {
-    const { [quiz.id]: earlier = [], ...others } = snapshot.documents.quizAnswers;
-    if (question !== earlier.length) return {};
-    const answers = [...earlier, option];
-    return answers.length < quiz.questions.length
-      ? { documents: { quizAnswers: { ...others, [quiz.id]: answers } } }
-      : { ...attemptQuiz(quiz, answers)(snapshot, stamps), documents: { quizAnswers: others } };
   };
 
 export const resetBaseline =

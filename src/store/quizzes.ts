@@ -1,25 +1,15 @@
-import type { PointEntry, QuizAttempt } from '@/rules';
+import { useShallow } from 'zustand/react/shallow';
+
+import { quizStanding, quizzesOnPhone, type QuizStanding } from '@/replica/quizzes';
+import type { Quiz } from '@/rules';
 
 import { useMember } from './member';
+import { useSavedList, type SavedList } from './savedLists';
 
-const NO_ANSWERS: number[] = [];
+export const useQuizStanding = (quizId: string): QuizStanding =>
+  useMember(useShallow((snapshot) => quizStanding(snapshot, quizId)));
 
-export interface QuizStanding {
-  /** Her answers so far in a first attempt that is not finished. */
-  answers: number[];
-  attempt?: QuizAttempt;
-  entry?: PointEntry;
-}
-
-export function useQuizStanding(quizId: string): QuizStanding {
-  const answers = useMember(({ documents }) => documents.quizAnswers[quizId] ?? NO_ANSWERS);
-  const attempts = useMember(({ records }) => records.quizAttempts).filter((attempt) => attempt.quizId === quizId);
-  const entries = useMember(({ records }) => records.pointEntries);
-  const entry = entries.find(({ source, refId }) => source === 'quiz' && refId === quizId);
-  // Two phones can each make a first attempt; the server dates its entry by the one that it paid.
-  return {
-    answers,
-    entry,
-    attempt: attempts.find(({ completedAt }) => completedAt === entry?.createdAt) ?? attempts[0],
-  };
+export function useQuizzes(): { items: Quiz[] } & Pick<SavedList<'quizzes'>, 'download'> {
+  const items = useMember(useShallow(({ documents }) => quizzesOnPhone(documents)));
+  return { items, download: useSavedList('quizzes').download };
 }

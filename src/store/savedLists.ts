@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { SavedLists } from '@/db/documents';
+import { timeZone } from '@/platform/stamps';
 import { pullList } from '@/sync/lists';
 
 import { memberLink, useMember } from './member';
@@ -9,7 +10,8 @@ type ListName = keyof SavedLists;
 
 export async function downloadList<Name extends ListName>(name: Name): Promise<NonNullable<SavedLists[Name]>> {
   const { api, replica } = memberLink();
-  return pullList(replica, api, name);
+  // A reward's monthly limit runs by her own calendar.
+  return pullList(replica, api, name, name === 'rewards' ? `?timeZone=${encodeURIComponent(timeZone())}` : '');
 }
 
 export interface SavedList<Name extends ListName> {

@@ -1,5 +1,6 @@
 import { ApiError, hasFailed, type ApiClient } from '@/api/client';
 import { notingUntoldAwards, settleStreakClaims } from '@/replica/awards';
+import { quizzesOnPhone } from '@/replica/quizzes';
 import type { Replica } from '@/replica/replica';
 import type { Snapshot } from '@/replica/snapshot';
 import { DATA_FORMAT, listMark } from '@/rules';
@@ -68,7 +69,7 @@ export function unsentWork({ pending, documents, records }: Snapshot): Partial<R
   if (documents.draft) counts.draft = 1;
   if (documents.sightingDraft) counts.sightings = (counts.sightings ?? 0) + 1;
   // Erasing a quiz that she has begun would let her start again, knowing its answers.
-  const begun = (documents.quizzes ?? []).filter(
+  const begun = quizzesOnPhone(documents).filter(
     ({ id }) => id in documents.quizAnswers && !records.quizAttempts.some(({ quizId }) => quizId === id),
   );
   if (begun.length > 0) counts.begunQuizzes = begun.length;

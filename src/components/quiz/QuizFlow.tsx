@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 import { POINTS, type PointEntry, type Quiz } from '@/rules';
 import { useQuizStanding } from '@/store/quizzes';
 import { saveEdit } from '@/store/saving';
-import { answerQuiz } from '@/replica/edits';
+import { answerQuiz } from '@/replica/quizzes';
 
 import { QuizPractice } from './QuizPractice';
 import { QuizResult } from './QuizResult';
@@ -15,7 +15,7 @@ import { QuizRun } from './QuizRun';
 
 /** Her first attempt, from where she left it; then its result, and practice. */
 export function QuizFlow({ quiz }: { quiz: Quiz }): ReactElement {
-  const { answers, attempt, entry } = useQuizStanding(quiz.id);
+  const { answers, attempt, entry, otherAttempt } = useQuizStanding(quiz.id);
   // The last answer makes the attempt, and its feedback must stay until she moves on.
   const [stage, setStage] = useState<'first' | 'result' | 'practice'>(attempt ? 'result' : 'first');
   const rule = t('quiz.rule', { points: POINTS.quiz });
@@ -36,7 +36,7 @@ export function QuizFlow({ quiz }: { quiz: Quiz }): ReactElement {
   if (stage === 'practice') return <QuizPractice quiz={quiz} />;
   if (stage === 'result' && attempt) {
     return (
-      <QuizResult title={quiz.title} attempt={attempt} entry={entry} terms={rule}>
+      <QuizResult title={quiz.title} attempt={attempt} entry={entry} otherAttempt={otherAttempt} terms={rule}>
         <Button variant="outlined" icon="refresh" label={t('quiz.practise')} onPress={() => setStage('practice')} />
       </QuizResult>
     );

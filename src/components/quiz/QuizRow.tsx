@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { t } from '@/i18n';
+import type { QuizStanding } from '@/replica/quizzes';
 import { POINTS, type Quiz } from '@/rules';
-import { useQuizStanding, type QuizStanding } from '@/store/quizzes';
+import { useQuizStanding } from '@/store/quizzes';
 
 function standingInWords({ questions: { length: total } }: Quiz, { attempt, answers }: QuizStanding): string {
   if (attempt) return t('quiz.taken', { score: attempt.score, total });

@@ -26,7 +26,7 @@ export const errors = {
   low_balance: 'You do not have enough points for this reward.',
   out_of_stock: 'This reward is out of stock.',
   monthly_limit: 'You have reached this month’s limit for this reward.',
-  cost_changed: 'The cost of this reward has changed. No points were spent.',
+  cost_changed: 'The cost of this reward has changed.',
   conflict: 'That changed in the meantime. Try again.',
   server_error: 'The server had a problem. Try again in a moment.',
   unhealthy: 'The server is not ready. Try again later.',

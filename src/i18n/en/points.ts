@@ -30,7 +30,7 @@ export const points = {
     check_limit: 'Up to {{limit}} checks a month earn points. This one is saved in full.',
     before_account: 'This check is dated before you joined. It is saved in full.',
     dated_ahead: 'This check is dated in the future. It is saved, and can earn once that day comes.',
-    quiz: 'Only a first attempt earns points, and the server does not count this as one.',
+    quiz: 'Only a first attempt earns points, and one from another phone synced before this.',
   },
   unpaidCheck: {
     limit: 'This check earns no points, as {{limit}} already have this month. It is saved in full.',

@@ -24,6 +24,10 @@ export const quiz = {
   yourAnswer: 'Your answer',
   answerIs: 'The answer is: {{answer}}.',
   score: '{{score}} of {{total}} correct',
+  twoPhones: {
+    title: 'You took this quiz on two phones',
+    text: 'The attempt that synced first counts: {{first}} of {{total}}. The other scored {{other}} of {{total}}, and earns no points.',
+  },
   noPoints: 'No points this time.',
   practise: 'Practise again',
   more: 'More quizzes',
