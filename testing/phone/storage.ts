@@ -48,7 +48,6 @@ export const sqlite = {
   async deleteDatabaseAsync(name: string) {
     rmSync(databaseFile(name));
     phone.databases.delete(name);
-    for (const suffix of ['-wal', '-shm']) rmSync(databaseFile(name + suffix), { force: true });
   },
 };
 

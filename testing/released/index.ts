@@ -31,8 +31,10 @@ const read = (name: string): string => readFileSync(join(__dirname, name), 'utf8
 
 export const releasedServerScript = (engine: Engine): string => read(`server.${engine.toLowerCase()}.sql`);
 
+export const releasedPhoneScript = (): string => read('phone.sql');
+
 export async function releasedPhoneDatabase(file?: string): Promise<Sql> {
   const sql = openTestDatabase(file);
-  await sql.execAsync(read('phone.sql'));
+  await sql.execAsync(releasedPhoneScript());
   return sql;
 }
