@@ -13,6 +13,9 @@ const phoneTests = PHONE_ROOTS.flatMap((root) =>
 /** A test that asks which phone it is on, or uses a part that is not the same on both. */
 const differsByPlatform = (file) => /\b(Platform|pressBack|pickDate)\b/.test(readFileSync(file, 'utf8'));
 
+/** These draw every screen, which the other tests do on iOS. */
+const laysOut = (file) => file.includes(path.join('testing', 'layout'));
+
 const phone = (platform, files) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -36,7 +39,13 @@ module.exports = {
       globalSetup: '<rootDir>/testing/globalSetup.ts',
       moduleNameMapper: alias,
     },
-    phone('ios', phoneTests),
-    phone('android', phoneTests.filter(differsByPlatform)),
+    phone(
+      'ios',
+      phoneTests.filter((file) => !laysOut(file)),
+    ),
+    phone(
+      'android',
+      phoneTests.filter((file) => laysOut(file) || differsByPlatform(file)),
+    ),
   ],
 };

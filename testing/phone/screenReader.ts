@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import type { ReactTestRendererNode } from 'react-test-renderer';
 
-const textOf = (node: ReactTestRendererNode): string =>
+export const textOf = (node: ReactTestRendererNode): string =>
   typeof node === 'string' ? node : (node.children ?? []).map(textOf).join('');
 
 function reachedIn(node: ReactTestRendererNode): string[] {

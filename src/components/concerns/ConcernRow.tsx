@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLargeText } from '@/components/ui/useLargeText';
 import type { Concern, ConcernName, ConcernState } from '@/rules';
 import { useProfile } from '@/store/member';
 import { useToday } from '@/store/today';
@@ -35,13 +36,14 @@ interface NamedRowProps {
 /** A concern's picture and name over a line about it. It opens the concern's page. */
 export function NamedRow({ concern, line, detail, ink = 'text', icon }: NamedRowProps): ReactElement {
   const name = concernName(concern, useProfile());
+  const largeText = useLargeText();
   return (
     <Touchable
       label={[name, line, detail].filter(Boolean).join('. ')}
       onPress={() => openConcern(concern.id)}
       style={styles.row}
     >
-      <ConcernPicture concern={concern} size={PICTURE_SIZE} />
+      {!largeText && <ConcernPicture concern={concern} size={PICTURE_SIZE} />}
       <View style={styles.words}>
         <AppText bold>{name}</AppText>
         <Row gap="xs">

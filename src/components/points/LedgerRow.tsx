@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { formatDate } from '@/i18n/dates';
 import type { PointEntry } from '@/rules';
 import { useMember } from '@/store/member';
@@ -26,15 +27,16 @@ function originOf(entry: PointEntry): Href {
 
 export function LedgerRow({ entry, date }: DatedEntry): ReactElement {
   const state = useEntryState(entry);
+  const largeText = useLargeText();
   const refusal = refusalInWords(entry, state);
   const label = [awardInWords(entry), formatDate(date), stateInWords(state), refusal].filter(Boolean).join(', ');
 
   return (
     <Card testID="ledger-entry" style={styles.card} action={{ label, onPress: () => router.push(originOf(entry)) }}>
-      <Icon name={SOURCE_ICONS[entry.source]} color="primary" />
+      {!largeText && <Icon name={SOURCE_ICONS[entry.source]} color="primary" />}
       <Column gap="xs" style={styles.words}>
         <Row wrap spread gap="xs">
-          <AppText bold style={styles.source}>
+          <AppText bold style={!largeText && styles.source}>
             {entryInWords(entry)}
           </AppText>
           <AppText
@@ -68,6 +70,6 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   // Keeps most of the row, so that an amount too wide for the rest drops to a line of its own.
-  source: { flexGrow: 1, flexBasis: '75%' },
+  source: { flexGrow: 1, flexShrink: 0, flexBasis: '75%' },
   unpaid: { textDecorationLine: 'line-through' },
 });

@@ -7,7 +7,8 @@ import { scaleInSentence } from '@/components/findings/findingWords';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
+import { useLargeText } from '@/components/ui/useLargeText';
 import { t } from '@/i18n';
 import { findingOf, SCALE_SYMPTOMS, SIDES, type Report, type ScaleSymptom, type Side } from '@/rules';
 import { useProfile } from '@/store/member';
@@ -15,6 +16,7 @@ import { useProfile } from '@/store/member';
 function Reading({ report, side, symptom }: { report: Report; side: Side; symptom: ScaleSymptom }): ReactElement {
   const value = findingOf(report.check, side)[symptom];
   const change = report.changes.find((one) => one.side === side && one.symptom === symptom);
+  const stacked = useLargeText();
   const rose = change && change.to > change.from;
   const words = t(`common.scale.${value}`);
   const from = change && t(`report.answers.${rose ? 'up' : 'down'}`, { from: scaleInSentence(change.from) });
@@ -24,11 +26,11 @@ function Reading({ report, side, symptom }: { report: Report; side: Side; sympto
       accessible
       role="group"
       aria-label={[`${name}: ${words}`, from].filter(Boolean).join(', ')}
-      style={styles.cell}
+      style={!stacked && styles.cell}
     >
       <Row wrap gap="xs">
         <AppText variant="secondary" bold={value > 0}>
-          {words}
+          {stacked ? `${t(`common.sides.${side}`)}: ${words}` : words}
         </AppText>
         {change && <Icon name={rose ? 'arrow-up' : 'arrow-down'} size={14} color={rose ? 'warning' : 'muted'} />}
       </Row>
@@ -53,9 +55,11 @@ function Note({ label, text }: { label: string; text: string }): ReactElement | 
   );
 }
 
-/** Her scales beside the baseline, what has gone, and her notes. At large text each name moves above its row. */
+/** Her scales beside the baseline, what has gone, and her notes. At large text the table becomes a list. */
 export function AnswersCard({ report }: { report: Report }): ReactElement {
   const profile = useProfile();
+  const stacked = useLargeText();
+  const Cells = stacked ? Column : Row;
   const { check, baseline, gone } = report;
   return (
     <Card testID="answers">
@@ -69,23 +73,25 @@ export function AnswersCard({ report }: { report: Report }): ReactElement {
           {t('report.answers.first')}
         </AppText>
       )}
-      <Row aria-hidden style={styles.cells}>
-        {SIDES.map((side) => (
-          <AppText key={side} variant="caption" color="muted" style={styles.cell}>
-            {t(`common.sides.${side}`)}
-          </AppText>
-        ))}
-      </Row>
+      {!stacked && (
+        <Row aria-hidden style={styles.cells}>
+          {SIDES.map((side) => (
+            <AppText key={side} variant="caption" color="muted" style={styles.cell}>
+              {t(`common.sides.${side}`)}
+            </AppText>
+          ))}
+        </Row>
+      )}
       {SCALE_SYMPTOMS.map((symptom) => (
         <Row key={symptom} wrap gap="xs" style={styles.row}>
           <AppText variant="secondary" aria-hidden>
             {t(`common.symptoms.${symptom}`)}
           </AppText>
-          <Row style={styles.cells}>
+          <Cells style={stacked ? styles.list : styles.cells}>
             {SIDES.map((side) => (
               <Reading key={side} report={report} side={side} symptom={symptom} />
             ))}
-          </Row>
+          </Cells>
         </Row>
       ))}
       <Note label={t('report.answers.gone')} text={gone.map((concern) => concernName(concern, profile)).join('; ')} />
@@ -111,4 +117,5 @@ const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   cells: { width: '68%', marginStart: 'auto', alignItems: 'flex-start' },
   cell: { flex: 1 },
+  list: { width: '94%', marginStart: 'auto' },
 });

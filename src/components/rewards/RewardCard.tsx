@@ -71,6 +71,7 @@ export function RewardCard({ reward, underWay, onRedeem }: RewardCardProps): Rea
 // The words keep most of a row, so that with large text the cost and the button drop to lines of their own.
 const styles = StyleSheet.create({
   head: { alignItems: 'flex-start' },
-  title: { flexGrow: 1, flexBasis: '60%' },
+  // Yoga ignores the basis of a row's only flexible child if it can both grow and shrink.
+  title: { flexGrow: 1, flexShrink: 0, flexBasis: '60%' },
   terms: { flexGrow: 1, flexBasis: '55%' },
 });

@@ -12,6 +12,9 @@ export interface AppTextProps extends TextProps {
   level?: 1 | 2 | 3;
 }
 
+/** As in both systems' own apps, text that is already large grows less, so that a title's word fits a small phone. */
+const MAX_TITLE_SCALE = 1.6;
+
 /** React Native's Text, unlike its View, ignores `aria-hidden`. */
 export const UNSPOKEN_TEXT = {
   'aria-hidden': true,
@@ -32,7 +35,7 @@ export function AppText({
   const inks = useInks();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : MAX_TEXT_SCALE}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...(props['aria-hidden'] && UNSPOKEN_TEXT)}
       {...props}

@@ -8,6 +8,7 @@ import { space } from '@/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useLargeText } from './useLargeText';
 
 interface ExternalLinkProps {
   title: string;
@@ -19,13 +20,14 @@ interface ExternalLinkProps {
 export function ExternalLink({ title, detail, url }: ExternalLinkProps): ReactElement {
   // In a browser this is a real link to a new tab, which leaves the app open.
   const inBrowser = Platform.OS === 'web';
+  const largeText = useLargeText();
   return (
     <Touchable
       role="link"
       label={t('common.opensBrowser', { title: detail ? `${title}: ${detail}` : title })}
       {...(inBrowser && { href: url, hrefAttrs: { target: '_blank', rel: 'noreferrer' } })}
       onPress={() => void (inBrowser || openURL(url))}
-      style={styles.link}
+      style={!largeText && styles.link}
     >
       <Icon name="open-outline" color="primary" />
       <View style={styles.words}>
@@ -44,5 +46,5 @@ export function ExternalLink({ title, detail, url }: ExternalLinkProps): ReactEl
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1, paddingVertical: 2 },
+  words: { flexShrink: 1, paddingVertical: 2 },
 });
