@@ -90,8 +90,7 @@ button {
   font-weight: 600;
 }
 header,
-.row,
-dl {
+.row {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
@@ -102,7 +101,9 @@ nav {
   justify-content: space-between;
 }
 dl {
-  column-gap: 32px;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(9em, 1fr));
+  gap: 8px 16px;
 }
 ul {
   padding: 0;

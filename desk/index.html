@@ -33,7 +33,7 @@
             <input id="code" class="code" autocomplete="off" autocapitalize="characters" spellcheck="false" required />
             <button class="filled">Find</button>
           </div>
-          <p class="muted">It is on her receipt, under Rewards in the app.</p>
+          <p class="muted">On the member’s receipt, under Rewards.</p>
         </form>
 
         <section id="claim" class="card" aria-labelledby="reward" tabindex="-1" hidden>

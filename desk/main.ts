@@ -42,7 +42,7 @@ async function find(code: string): Promise<void> {
 function close(action: 'fulfil' | 'cancel'): void {
   const seen = shown;
   perform(async () => {
-    // The second click of a double click finds the claim replaced.
+    // A second press finds the claim replaced.
     if (!seen || seen !== shown) return;
     // Another desk may have closed it since it was found, and the server takes a repeat as a success.
     const current = await findClaim(seen.claimCode);
@@ -66,6 +66,17 @@ function onSubmit(form: string, field: string, task: (text: string) => Promise<v
     perform(() => task(text));
   };
 }
+
+// The page moves after a click, so the second of a double click could land on Hand over.
+document.addEventListener(
+  'click',
+  (event) => {
+    if (event.detail < 2 || !(event.target as Element).closest('button')) return;
+    event.preventDefault();
+    event.stopPropagation();
+  },
+  { capture: true },
+);
 
 onSubmit('unlock', 'token', (token) => {
   keepToken(token);

@@ -19,7 +19,7 @@ export default function ReceiptScreen(): ReactElement {
 
   useEffect(() => {
     if (!unseen) return;
-    acknowledge(unseen);
+    void acknowledge(unseen);
     refreshRewards();
   }, [unseen]);
 

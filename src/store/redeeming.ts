@@ -29,8 +29,8 @@ export function refreshRewards(): void {
 }
 
 /** If this cannot be written, she only sees the outcome again. */
-export function acknowledge(open: OpenRedemption): void {
-  memberLink()
+export async function acknowledge(open: OpenRedemption): Promise<void> {
+  await memberLink()
     .replica.apply(acknowledgeRedemption(open))
     .catch(() => undefined);
 }
@@ -76,7 +76,7 @@ export async function redeemReward(
 }
 
 /** The screen has given her the server's reason, so no notice need repeat it. */
-export function acknowledgeRefusal(rewardId: string): void {
+export async function acknowledgeRefusal(rewardId: string): Promise<void> {
   const open = openRedemptionOf(useMember.getState(), rewardId);
-  if (open?.outcome === 'unpaid') acknowledge(open);
+  if (open?.outcome === 'unpaid') await acknowledge(open);
 }

@@ -29,8 +29,8 @@ export function useRedeem(): UseMutationResult<string | null, Error, WantedRewar
     onSuccess(redemptionId) {
       if (redemptionId && navigation.isFocused()) router.push(`/redemption/${redemptionId}`);
     },
-    onError(error, { id }) {
-      if (isRefusal(error) && navigation.isFocused()) acknowledgeRefusal(id);
+    async onError(error, { id }) {
+      if (isRefusal(error) && navigation.isFocused()) await acknowledgeRefusal(id);
     },
   });
 }
