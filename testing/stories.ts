@@ -1,6 +1,10 @@
 /** Histories that the tests of the report and the summary share. */
 import { addDaysTo, pointAt, type HealthHistory, type LocalDate } from '../src/rules';
+import { startDays } from '../src/rules/cycle/periods';
+import { dateOfDay } from '../src/rules/dates';
 import { aHistory, aLog, aProfile, logsFrom, withCheck, type CheckAnswers } from './builders';
+
+export const periodStarts = (...known: Parameters<typeof startDays>) => startDays(...known).map(dateOfDay);
 
 export const periodsFrom = (first: LocalDate, count: number, cycleLength = 28) =>
   Array.from({ length: count }, (_, cycle) =>

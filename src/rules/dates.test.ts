@@ -57,7 +57,7 @@ const IN_ZONE = `
     everyHourKeepsItsDay: year.every((date, day) =>
       [0, 1, 12, 23].every((hour) => rules.localDateOf(new Date(2027, 0, 1 + day, hour, 30)) === date)),
     eveningInLosAngeles: rules.localDateOf(new Date('2027-10-27T19:00:00-07:00')),
-    loggedStart: rules.periodStarts(profile, logs)[1],
+    loggedStart: rules.readCycle(logs[0].date, profile, logs).start,
     streak: rules.currentStreak([{ localDate: '2026-12-01' }, { localDate: '2027-01-31' }], '2027-02-02'),
   }));
 `;

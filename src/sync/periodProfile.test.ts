@@ -4,11 +4,12 @@ import { editProfile } from '@/replica/edits';
 import { deleteDayLog, saveDayLog } from '@/replica/dayLogEdits';
 import { changePeriod } from '@/replica/periodEdits';
 import { openReplica } from '@/replica/replica';
-import { correctedPeriod, hadPeriodsOn, logAdvisories, newPeriod, periodStarts } from '@/rules';
+import { correctedPeriod, hadPeriodsOn, logAdvisories, newPeriod } from '@/rules';
 
 import { buildServer } from '../../server/app';
 import { makeMember } from '../../server/testing/members';
 import { openTestDatabase } from '../../testing/sqlite';
+import { periodStarts } from '../../testing/stories';
 import { createClient } from '../api/client';
 import { synchronize } from './synchronize';
 

@@ -18,7 +18,7 @@ export function LearnedCycleOffer(): ReactElement | null {
   const decline = useMutation({ mutationFn: (days: number) => saveEdit(declineCycleLength(days)) });
   const accept = useMutation({
     mutationFn: (days: number) => saveEdit(editProfile({ cycleLength: days })),
-    onSuccess: (_points, days) => showToast(t('findings.learned.saved', { learned: days })),
+    onSuccess: (_points, days) => showToast(t('calendar.learned.saved', { learned: days })),
   });
 
   const learned = learnedCycleLength(profile, cycleLogs);
@@ -28,13 +28,13 @@ export function LearnedCycleOffer(): ReactElement | null {
   return (
     <Notice
       icon="sync"
-      title={t('findings.learned.title', lengths)}
-      text={t('findings.learned.text', lengths)}
+      title={t('calendar.learned.title', lengths)}
+      text={t('calendar.learned.text', lengths)}
       testID="learned-cycle"
     >
       <ErrorNotice error={accept.error ?? decline.error} />
-      <Button variant="outlined" label={t('findings.learned.accept', lengths)} onPress={() => accept.mutate(learned)} />
-      <Button variant="plain" label={t('findings.learned.decline', lengths)} onPress={() => decline.mutate(learned)} />
+      <Button variant="outlined" label={t('calendar.learned.accept', lengths)} onPress={() => accept.mutate(learned)} />
+      <Button variant="plain" label={t('calendar.learned.decline', lengths)} onPress={() => decline.mutate(learned)} />
     </Notice>
   );
 }

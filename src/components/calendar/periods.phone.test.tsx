@@ -4,7 +4,7 @@ import { addDaysTo, localDateOf } from '@/rules';
 
 import { aHistory, aLog, aProfile, logsFrom, nextId } from '../../../testing/builders';
 import { launchApp, pickDate, setAppState, standIn } from '../../../testing/phone';
-import { withChecks } from '../../../testing/stories';
+import { periodStarts, withChecks } from '../../../testing/stories';
 
 const day = (days: number) => addDaysTo(localDateOf(new Date()), days);
 const press = async (name: string | RegExp, role = 'button') =>
@@ -70,7 +70,6 @@ test.each([
   await pickDate(new Date(`${day(-2)}T12:00`));
   await press('Save');
   await press(answer);
-  const { periodStarts } = require('@/rules');
   await waitFor(() => expect(periodStarts(history().profile, [])).toEqual(starts.map(day)));
 });
 

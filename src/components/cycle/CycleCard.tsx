@@ -46,12 +46,15 @@ function storyInWords({ pattern, dates }: PatternStory, tellsOn: LocalDate | nul
 
 const isLabelled = ({ kind }: CyclicalHint): boolean => kind === 'likely' || kind === 'unconfirmed';
 
-function Hint({ hint }: { hint: CyclicalHint }): ReactElement {
+/** A pattern that has followed her cycle needs no further check to confirm the label. */
+function Hint({ hint, stories }: { hint: CyclicalHint; stories: PatternStory[] }): ReactElement {
+  const story = stories.find(({ symptom }) => (symptom === 'swelling') === (hint.symptom === 'swelling'));
+  const kind = isLabelled(hint) && story?.pattern === 'follows_cycle' ? 'likely' : hint.kind;
   const words = { symptom: t(`common.symptoms.${hint.symptom}`), date: hint.date ? formatDate(hint.date) : '' };
   return (
     <Column gap="xs" testID="cyclical-hints">
       {isLabelled(hint) && <Tag tone="luteal" icon="sync" label={t('cycle.hints.label', words)} />}
-      <AppText variant="secondary">{t(`cycle.hints.${hint.kind}`, words)}</AppText>
+      <AppText variant="secondary">{t(`cycle.hints.${kind}`, words)}</AppText>
     </Column>
   );
 }
@@ -89,7 +92,7 @@ export function CycleCard({ check }: { check: SelfCheck }): ReactElement {
         </Column>
       ))}
       {hints.map((hint) => (
-        <Hint key={hint.symptom} hint={hint} />
+        <Hint key={hint.symptom} hint={hint} stories={stories} />
       ))}
       {(hints.some(isLabelled) || stories.some(({ pattern }) => pattern === 'follows_cycle')) && (
         <AppText variant="caption" color="muted">

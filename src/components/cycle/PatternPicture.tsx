@@ -62,20 +62,30 @@ function Mark({ found, style }: { found: Found; style?: ViewStyle }): ReactEleme
   );
 }
 
-function CycleBar({ cycle: { days, observations }, longest }: { cycle: ObservedCycle; longest: number }): ReactElement {
+function Band({ stretch, style }: { stretch: Stretch; style: ViewStyle }): ReactElement {
   const colors = useColors();
+  const [fill, edge] = PAINTS[stretch];
+  return <View style={[styles.stretch, { backgroundColor: colors[fill], borderColor: colors[edge] }, style]} />;
+}
+
+function KeyEntry({ label, children }: { label: string; children: ReactElement }): ReactElement {
+  return (
+    <Row gap="xs">
+      <View style={styles.sample}>{children}</View>
+      <AppText variant="caption" color="muted">
+        {label}
+      </AppText>
+    </Row>
+  );
+}
+
+function CycleBar({ cycle: { days, observations }, longest }: { cycle: ObservedCycle; longest: number }): ReactElement {
   const share = (count: number) => `${(100 * count) / longest}%` as const;
   return (
     <>
-      {stretchesOf(days).map(({ stretch, length }, index) => {
-        const [fill, edge] = PAINTS[stretch];
-        return (
-          <View
-            key={index}
-            style={[styles.stretch, { width: share(length), backgroundColor: colors[fill], borderColor: colors[edge] }]}
-          />
-        );
-      })}
+      {stretchesOf(days).map(({ stretch, length }, index) => (
+        <Band key={index} stretch={stretch} style={{ width: share(length) }} />
+      ))}
       {observations.map(({ dayOfCycle, found }, index) => (
         <Mark
           key={index}
@@ -96,14 +106,6 @@ export function PatternPicture({ story: { symptom, cycles } }: { story: PatternS
   );
   return (
     <Column testID={`pattern-picture-${symptom}`}>
-      <Row spread wrap aria-hidden style={styles.heads}>
-        <AppText variant="caption" color="menstrual">
-          {t('cycle.picture.period')}
-        </AppText>
-        <AppText variant="caption" color="luteal">
-          {t('cycle.picture.before')}
-        </AppText>
-      </Row>
       <View style={styles.table}>
         <Column aria-hidden>
           {shown.map(({ start }) => (
@@ -120,22 +122,27 @@ export function PatternPicture({ story: { symptom, cycles } }: { story: PatternS
           ))}
         </Column>
       </View>
-      <Row wrap aria-hidden style={styles.key}>
-        {used.map((found) => (
-          <Row key={found}>
-            <Mark found={found} />
-            <AppText variant="caption" color="muted">
-              {foundInWords(found, symptom)}
-            </AppText>
-          </Row>
-        ))}
-      </Row>
+      <View aria-hidden>
+        <Row wrap style={styles.key}>
+          {used.map((found) => (
+            <KeyEntry key={found} label={foundInWords(found, symptom)}>
+              <Mark found={found} />
+            </KeyEntry>
+          ))}
+        </Row>
+        <Row wrap style={styles.key}>
+          {(['period', 'before'] as const).map((stretch) => (
+            <KeyEntry key={stretch} label={t(`cycle.picture.${stretch}`)}>
+              <Band stretch={stretch} style={styles.swatch} />
+            </KeyEntry>
+          ))}
+        </Row>
+      </View>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  heads: { marginBottom: -space.xs },
   table: { flexDirection: 'row', gap: space.sm },
   bars: { flex: 1 },
   bar: { flex: 1, flexDirection: 'row', alignItems: 'center' },
@@ -144,5 +151,7 @@ const styles = StyleSheet.create({
   present: { borderRadius: MARK },
   absent: { borderRadius: MARK, transform: [{ scale: 1.2 }] },
   one_side: { transform: [{ rotate: '45deg' }] },
-  key: { columnGap: space.md },
+  key: { columnGap: space.md, rowGap: 0, marginTop: 2 },
+  sample: { width: 16, alignItems: 'center' },
+  swatch: { width: 14, height: 14 },
 });

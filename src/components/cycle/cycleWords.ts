@@ -4,6 +4,8 @@ import {
   cycleOfCheck,
   followUpOf,
   nextDueDate,
+  readConcerns,
+  type Concern,
   type CyclePattern,
   type CycleReading,
   type HealthHistory,
@@ -49,7 +51,9 @@ export function cycleSinceThen(check: SelfCheck, history: HealthHistory, today: 
     lines.push(t('cycle.moved', { position: positionInWords(cycle).toLowerCase() }));
   }
   const followUp = followUpOf(check, history);
-  if (followUp) {
+  // A concern that still calls for action has its own row there.
+  const isShown = ({ state, latest }: Concern): boolean => state === 'act' && latest.recordId === followUp?.id;
+  if (followUp && !readConcerns(history, today).some(isShown)) {
     const words = { date: formatDate(followUp.date, 'dayMonth'), symptom: symptomsInWords(followUp.symptoms) };
     lines.push(t(`cycle.followUp.sinceThen.${followUp.answer}`, words));
   }

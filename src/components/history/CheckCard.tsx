@@ -25,6 +25,7 @@ import {
   type Side,
 } from '@/rules';
 import { useHistory, useMember } from '@/store/member';
+import { useToday } from '@/store/today';
 
 import { openReport } from './openReport';
 
@@ -67,7 +68,7 @@ export function CheckCard({ check, summary }: { check: SelfCheck; summary?: stri
   const pending = useMember((snapshot) => pendingRowOf(snapshot, 'checks', check) !== undefined);
 
   const date = formatDate(check.localDate);
-  const cycle = cycleOfCheck(check, history);
+  const cycle = cycleOfCheck(check, history, useToday());
   const sides = SIDES.map((side) => ({ label: t(`common.sides.${side}`), value: sideInBrief(check, side) }));
   const spoken = [
     t('history.openReport', { date }),

@@ -7,8 +7,9 @@ import { Pager } from '@/components/ui/Pager';
 import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import { SCALE_SYMPTOMS, type ScaleSymptom } from '@/rules';
+import { knownOn, SCALE_SYMPTOMS, type ScaleSymptom } from '@/rules';
 import { useHistory } from '@/store/member';
+import { useToday } from '@/store/today';
 
 import { TrendChart } from './TrendChart';
 import { TrendKey } from './TrendKey';
@@ -20,6 +21,7 @@ const CHECKS_PER_PAGE = 12;
 
 export function Trends(): ReactElement | null {
   const history = useHistory();
+  const today = useToday();
   const [symptom, setSymptom] = useState<ScaleSymptom>('tenderness');
   const [asTable, setAsTable] = useState(false);
   const [pagesBack, setPagesBack] = useState(0);
@@ -29,7 +31,7 @@ export function Trends(): ReactElement | null {
   const [first, last] = [checks[0], checks.at(-1)];
   if (!first || !last) return null;
 
-  const trend = trendOf(checks, history);
+  const trend = trendOf(checks, knownOn(history, today));
   return (
     <Section title={t('history.trends.title')} icon="analytics-outline">
       <Card gap="md">

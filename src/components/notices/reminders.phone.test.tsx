@@ -83,6 +83,7 @@ test('her reminder goes when she signs out, and the next member’s when her acc
   await waitFor(() => expect(phone.scheduled).toEqual([]));
 });
 
+// What the system does with a moment that has passed depends on the Platform.
 test('a reminder that is merely late survives a launch, and the first release’s repeating one is replaced', async () => {
   const repeating = { type: 'monthly', day: 1, hour: 0, minute: 0 };
   const date = `${localDateOf(new Date()).slice(0, 7)}-01`;

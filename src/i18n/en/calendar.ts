@@ -60,7 +60,7 @@ export const calendar = {
     },
     firstDay: {
       title: 'Which day did this period begin?',
-      message: 'Your profile says {{start}}. If so, the days between are logged too.',
+      message: 'Your profile says {{start}}. If it began then, the days between are logged too.',
       yes: '{{start}}',
       no: '{{date}}',
     },
@@ -76,5 +76,12 @@ export const calendar = {
       yes: 'Yes, a period',
       no: 'No, spotting',
     },
+  },
+  learned: {
+    title: 'Your cycle looks like {{learned}} days',
+    text: 'That is the middle length of your recent cycles. Your profile says {{current}}. Changing it moves the estimates ahead, and leaves past checks as they are.',
+    accept: 'Use {{learned}} days',
+    decline: 'Keep {{current}} days',
+    saved: 'Cycle length set to {{learned}} days',
   },
 } as const;

@@ -60,11 +60,4 @@ export const findings = {
     up: '{{symptom}} up from {{from}} to {{to}}',
     down: '{{symptom}} down from {{from}} to {{to}}',
   },
-  learned: {
-    title: 'Your cycle looks like {{learned}} days',
-    text: 'That is the middle length of your recent cycles. Your profile says {{current}}. Changing it moves the estimates ahead, and leaves past checks as they are.',
-    accept: 'Use {{learned}} days',
-    decline: 'Keep {{current}} days',
-    saved: 'Cycle length set to {{learned}} days',
-  },
 } as const;

@@ -11,11 +11,11 @@ import {
   mergeProfile,
   missingProfileFields,
   learnedCycleLength,
-  periodStarts,
   phaseBands,
   readCycle,
 } from '..';
 import { aCheck, aCompletedCheck, aHistory, aLog, aProfile, logsFrom } from '../../../testing/builders';
+import { periodStarts } from '../../../testing/stories';
 import { timingOn } from './cycle';
 
 const profile = { cycleLength: 28, periodLength: 5, lastPeriodStart: '2027-03-01' };

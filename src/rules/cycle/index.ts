@@ -9,7 +9,7 @@ export { summariseLogs } from './logSummary';
 export { monthAdvisories } from './monthAdvisories';
 export { cyclePatterns, patternStories, type Observation, type ObservedCycle, type PatternStory } from './patterns';
 export * from './periodDates';
-export { knownOn, knownProfile, learnedCycleLength, periodStarts } from './periods';
+export { knownOn, knownProfile, learnedCycleLength } from './periods';
 export { plannedReminders } from './reminders';
 export { completePatch, mergeProfile, STATUS_FIELDS } from './statements';
 export { hadPeriodsOn } from './status';

@@ -74,10 +74,6 @@ export function finishedLength(start: number, next: number | undefined): number 
   return next !== undefined && next - start <= LIMITS.cycleLength.max ? next - start : null;
 }
 
-export function periodStarts(profile: CycleProfile, cycleLogs: readonly CycleLog[]): LocalDate[] {
-  return startDays(profile, cycleLogs).map(dateOfDay);
-}
-
 const shortened = cachedOn((_logs: CycleLog[]) => new Map<number, CycleLog[]>());
 
 /** Without the logs and starts dated after that day, such as those made while the clock was ahead. */

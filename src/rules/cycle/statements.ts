@@ -64,14 +64,8 @@ function statusEntries(stored: Profile, patch: Patch, today: LocalDate): Patch {
   if (STATUS_FIELDS.every((field) => status[field] === stored[field])) return {};
 
   const listed = patch.statusSpans?.find((span) => span.date === date && !span.mistaken);
-  if (listed?.periodStatus === periodStatus && listed.pauseReason === pauseReason) {
-    // A phone has worked out the entries. A later status that it had not seen stays hers, unless it would end menopause.
-    const since = stored.periodStatusSince ?? '';
-    const overtaken = since > listed.date && !patch.statusSpans?.some((span) => span.date === since);
-    return overtaken && periodStatus !== 'menopause'
-      ? Object.fromEntries(STATUS_FIELDS.map((field) => [field, stored[field]]))
-      : status;
-  }
+  // A phone has worked out the entries itself, perhaps over several changes.
+  if (listed?.periodStatus === periodStatus && listed.pauseReason === pauseReason) return status;
 
   // The same status with another date is a correction.
   const standing = [...earlierSpans(stored).map((span) => span.date), isNew && stored.periodStatusSince];
