@@ -15,10 +15,11 @@ import { promisify } from 'node:util';
 import { ROOT } from '../../scripts/lib/paths';
 import { addDaysTo } from '../../src/rules';
 import { aCheck, aLog } from '../../testing/builders';
+import { RELEASED_MEMBER, releasedServerScript } from '../../testing/released';
 import { buildServer } from '../app';
 import { SQLITE_FILE } from '../db/sqlite';
 import { clientOf } from '../testing/client';
-import { formatOneSample, scratchDatabase } from '../testing/databases';
+import { scratchDatabase } from '../testing/databases';
 import { makeMember, newEmail, PASSWORD, pullAll, pushAll, readCode } from '../testing/members';
 import { describeEngines } from '../testing/suites';
 import { backUp } from './backUp';
@@ -142,7 +143,7 @@ describeEngines((engine) => {
   });
 
   test('the commands back up format 1 without upgrading it, and restore it with its picture', async () => {
-    await database.run(formatOneSample(engine));
+    await database.run(releasedServerScript(engine));
     const command = (...args) =>
       promisify(execFile)(process.execPath, [join(ROOT, 'scripts/bin.js'), ...args], { env: database.env });
     await command('backup', file);
@@ -153,7 +154,7 @@ describeEngines((engine) => {
     else await database.run('drop schema public cascade; create schema public');
     expect((await command('restore', file, '--without-log')).stdout).toContain('Restored.');
     await start();
-    const sample = await callerOf({ email: 'sample@example.com' });
+    const sample = await callerOf({ email: RELEASED_MEMBER.email });
     expect((await sample.call('GET /avatar')).bytes.toString('hex', 0, 3)).toBe('ffd8ff');
     expect((await sample.call('GET /redemptions')).body).toHaveLength(1);
   });

@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { RELEASED_MEMBER, releasedServerScript } from '../../testing/released';
 import { buildServer } from '../app';
 import { clientOf } from '../testing/client';
-import { formatOneSample, scratchDatabase } from '../testing/databases';
+import { scratchDatabase } from '../testing/databases';
 import { PASSWORD, pullAll } from '../testing/members';
 import { checkWithPoints } from '../testing/records';
 import { describeEngines } from '../testing/suites';
@@ -13,26 +14,35 @@ describeEngines((engine) => {
   let database;
   beforeEach(async () => {
     database = await scratchDatabase(engine);
-    await database.run(formatOneSample(engine));
+    await database.run(releasedServerScript(engine));
   });
   afterEach(() => database.drop());
 
   test('a stored database of format 1 opens with everything in it, and takes more', async () => {
+    const stored = await database.dump();
     const app = await buildServer(database.options);
-    const signIn = await clientOf(app)('POST /auth/signin', { email: 'sample@example.com', password: PASSWORD });
+    const migrated = await database.dump();
+    // Sessions and throttles end with time.
+    for (const table of ['members', 'journal', 'avatars', 'content', 'rewards', 'redemptions']) {
+      for (const row of stored[table]) expect(migrated[table]).toContainEqual(expect.objectContaining(row));
+    }
+    const journalText = stored.journal.map(({ body, revisions }) => (body ?? '') + (revisions ?? '')).join('');
+    expect(Number(migrated.members[0].stored_bytes)).toBe(Buffer.byteLength(journalText) + 200 * stored.journal.length);
+
+    const signIn = await clientOf(app)('POST /auth/signin', { email: RELEASED_MEMBER.email, password: PASSWORD });
     const call = clientOf(app, signIn.body.token);
-    expect((await call('GET /profile')).body).toMatchObject({ username: 'Sample', birthYear: 1988 });
+    expect((await call('GET /profile')).body).toMatchObject({ username: 'ana_check', birthYear: 1984 });
     expect((await call('GET /avatar')).bytes.toString('hex', 0, 3)).toBe('ffd8ff');
     expect((await call('GET /redemptions')).body).toMatchObject([{ status: 'requested', cost: 50 }]);
-    expect((await call('GET /quizzes')).body).toMatchObject([{ title: 'Basics' }]);
     expect(await pullAll({ call })).toMatchObject({
-      checks: [{ recommendation: 'see_clinician' }],
-      cycleLogs: [{ note: 'Edited' }],
-      quizAttempts: [{ score: 1 }],
+      checks: [{ recommendation: 'routine' }, { lesions: { length: 4 } }, { goneLesionIds: { length: 1 } }],
+      cycleLogs: { length: 7 },
+      clinicianContacts: [{ date: '2026-10-09' }],
+      quizAttempts: [{ score: 5 }],
     });
 
     await call('POST /sync', checkWithPoints());
-    expect((await call('GET /points')).body.balance).toBe(65);
+    expect((await call('GET /points')).body.balance).toBe(235);
     await app.close();
   });
 
@@ -70,7 +80,7 @@ describeEngines((engine) => {
       mailFrom: 'a@mail.test',
     });
     await app.close();
-    expect(await database.query('select id from rewards')).toEqual([{ id: 'sample-bookmark' }]);
+    expect(await database.query('select id from rewards')).toHaveLength(3);
     expect(await database.query('select id from rewards where retired_at is null')).toEqual([]);
   });
 });

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -82,10 +82,4 @@ function scratchSqlite(): ScratchDatabase {
 
 export async function scratchDatabase(engine: Engine): Promise<ScratchDatabase> {
   return engine === 'SQLite' ? scratchSqlite() : scratchPostgres(process.env.TEST_DATABASE_URL ?? '');
-}
-
-/** A script that makes a database as version 0.1 left it. */
-export function formatOneSample(engine: Engine): string {
-  const sample = readFileSync(join(__dirname, '../db/format1.sample.sql'), 'utf8');
-  return engine === 'SQLite' ? sample : sample.replace(' blob ', ' bytea ').replace(" x'", " '\\x");
 }

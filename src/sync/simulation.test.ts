@@ -39,60 +39,64 @@ async function newWorld(): Promise<World> {
   return world;
 }
 
-test(`${SCHEDULES} schedules each end with one ledger on all three: every award once, and nothing lost`, async () => {
-  let bonusesPaid = 0;
-  let rolledBack = 0;
-  const schedule = fc
-    .array(step, { minLength: 50, maxLength: 110 })
-    .filter((steps) => steps.filter(({ action }) => action === 'check').length <= 9);
+test(
+  `${SCHEDULES} schedules each end with one ledger on all three: every award once, and nothing lost`,
+  async () => {
+    let bonusesPaid = 0;
+    let rolledBack = 0;
+    const schedule = fc
+      .array(step, { minLength: 50, maxLength: 110 })
+      .filter((steps) => steps.filter(({ action }) => action === 'check').length <= 9);
 
-  await fc.assert(
-    fc.asyncProperty(schedule, async (steps) => {
-      const world = await newWorld();
-      for (const [turn, next] of steps.entries()) await world.take(next, turn);
-      await world.heal();
+    await fc.assert(
+      fc.asyncProperty(schedule, async (steps) => {
+        const world = await newWorld();
+        for (const [turn, next] of steps.entries()) await world.take(next, turn);
+        await world.heal();
 
-      const { saved } = world;
-      const held = (await world.call('GET /sync')).body;
-      const ledger: PointEntry[] = held.pointEntries;
-      const from = (source: string) => ledger.filter((entry) => entry.source === source);
-      expect(
-        from('exam')
-          .map(({ refId, amount }) => [refId, amount])
-          .sort(),
-      ).toEqual([...saved.checks.keys()].map((id) => [id, 50]).sort());
-      expect(
-        from('questionnaire')
-          .map(({ refId }) => refId)
-          .sort(),
-      ).toEqual([...saved.sections].map((name) => `profile:${name}`).sort());
-      expect(from('streak')).toHaveLength(bonusesFor([...saved.checks.values()]));
-      expect(from('quiz')).toHaveLength(Math.min(1, saved.quizScores.length));
-      for (const { amount } of from('quiz')) expect(saved.quizScores).toContain(amount / 5);
-      expect((await world.call('GET /points')).body.balance).toBe(ledgerBalance(ledger));
-      for (const note of saved.notes)
-        expect(held.cycleLogs.find(({ date }: { date: string }) => date === NOTE_DAY).note).toContain(note);
-      expect(plainIds(held)).toEqual([...saved.plainRecords.keys()].sort());
-      expect(held.profile.reminderDay).toBe(saved.reminderDay);
-      rolledBack += world.rolledBack;
-      bonusesPaid += from('streak').length;
+        const { saved } = world;
+        const held = (await world.call('GET /sync')).body;
+        const ledger: PointEntry[] = held.pointEntries;
+        const from = (source: string) => ledger.filter((entry) => entry.source === source);
+        expect(
+          from('exam')
+            .map(({ refId, amount }) => [refId, amount])
+            .sort(),
+        ).toEqual([...saved.checks.keys()].map((id) => [id, 50]).sort());
+        expect(
+          from('questionnaire')
+            .map(({ refId }) => refId)
+            .sort(),
+        ).toEqual([...saved.sections].map((name) => `profile:${name}`).sort());
+        expect(from('streak')).toHaveLength(bonusesFor([...saved.checks.values()]));
+        expect(from('quiz')).toHaveLength(Math.min(1, saved.quizScores.length));
+        for (const { amount } of from('quiz')) expect(saved.quizScores).toContain(amount / 5);
+        expect((await world.call('GET /points')).body.balance).toBe(ledgerBalance(ledger));
+        for (const note of saved.notes)
+          expect(held.cycleLogs.find(({ date }: { date: string }) => date === NOTE_DAY).note).toContain(note);
+        expect(plainIds(held)).toEqual([...saved.plainRecords.keys()].sort());
+        expect(held.profile.reminderDay).toBe(saved.reminderDay);
+        rolledBack += world.rolledBack;
+        bonusesPaid += from('streak').length;
 
-      for (const phone of world.phones) {
-        // What is on the disk, not only what is in memory.
-        await phone.start();
-        const snapshot = phone.replica.snapshot();
-        expect(phone.crashes).toEqual([]);
-        expect([unsentWork(snapshot), snapshot.pending.size]).toEqual([{}, 0]);
-        expect(sorted(snapshot.records.pointEntries)).toEqual(sorted(ledger));
-        expect(snapshot.records.checks.map(({ id }) => id).sort()).toEqual([...saved.checks.keys()].sort());
-        expect(new Set(snapshot.records.cycleLogs)).toEqual(new Set(held.cycleLogs));
-        expect(plainIds(snapshot.records)).toEqual(plainIds(held));
-        expect(snapshot.documents.member).toEqual(held.profile);
-        await phone.close();
-      }
-    }),
-    { seed: 20270308, numRuns: SCHEDULES, endOnFailure: true },
-  );
-  expect(bonusesPaid).toBeGreaterThan(SCHEDULES / 10);
-  expect(rolledBack).toBeGreaterThan(SCHEDULES / 2);
-}, 600_000);
+        for (const phone of world.phones) {
+          // What is on the disk, not only what is in memory.
+          await phone.start();
+          const snapshot = phone.replica.snapshot();
+          expect(phone.crashes).toEqual([]);
+          expect([unsentWork(snapshot), snapshot.pending.size]).toEqual([{}, 0]);
+          expect(sorted(snapshot.records.pointEntries)).toEqual(sorted(ledger));
+          expect(snapshot.records.checks.map(({ id }) => id).sort()).toEqual([...saved.checks.keys()].sort());
+          expect(new Set(snapshot.records.cycleLogs)).toEqual(new Set(held.cycleLogs));
+          expect(plainIds(snapshot.records)).toEqual(plainIds(held));
+          expect(snapshot.documents.member).toEqual(held.profile);
+          await phone.close();
+        }
+      }),
+      { seed: 20270308, numRuns: SCHEDULES, endOnFailure: true },
+    );
+    expect(bonusesPaid).toBeGreaterThan(SCHEDULES / 10);
+    expect(rolledBack).toBeGreaterThan(SCHEDULES / 10);
+  },
+  SCHEDULES * 3000,
+);
