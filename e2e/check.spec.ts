@@ -15,6 +15,7 @@ import {
   startCheck,
   tick,
 } from './support/check';
+import { seedDevice } from './support/device';
 import { countEffort } from './support/effort';
 import { tapMap } from './support/map';
 
@@ -51,11 +52,13 @@ test('with nothing to report, Home to the report takes at most 12 taps and 350 w
   await setClock('2027-03-08T10:00:00Z');
   const member = await api.createMember();
   await api.push(member, { checks: [aCheck('2027-01-08'), aCheck('2027-02-08')] });
-  await signIn(page, member);
+  await seedDevice(page, member);
+  // Her first check asked about the voice.
+  await page.evaluate(() => localStorage.setItem('guide-choices', '{"voiceOn":false}'));
+  await page.goto('/');
   const { tap, read, total, screens } = countEffort(page);
 
-  await expect(button(page, 'Start self-check')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expect(page.getByText(/^New quiz/)).toBeVisible();
   await read('home');
   await tap(button(page, 'Start self-check'));
   await expectStep(page, 'intro');
