@@ -31,13 +31,13 @@ export default function NoticedScreen(): ReactElement {
   const draft = useDraft((state) => state.sightingDraft);
   const history = useHistory();
   const { ending, failure, end } = useEndings('sightingDraft', leavingWords);
-  const onMap = draft?.step === 'map';
+  const agenda = draft && agendaFor(draft, history)[draft.side];
+  const lacks = agenda ? sightingLacks(draft, agenda.lumps) : 'side';
+  const onMap = draft?.step === 'map' && lacks !== 'which';
   const scroller = useTopOfEach(onMap);
 
   if (ending && !draft) return <Screen>{null}</Screen>;
 
-  const agenda = draft && agendaFor(draft, history)[draft.side];
-  const lacks = agenda ? sightingLacks(draft, agenda.lumps) : 'side';
   const onward: ButtonProps =
     draft?.signs.includes('lump') && !onMap
       ? { icon: 'arrow-forward', label: t('common.next'), onPress: () => goTo('map') }

@@ -85,12 +85,11 @@ test('with nothing to report, Home to the report takes at most 12 taps and 350 w
 
   const counts = Object.entries(screens).map(([name, words]) => `${name} ${words.length}`);
   console.log(`${total().taps} taps and ${total().words} words: ${counts.join(', ')}`);
-  if (process.env.SHOTS_DIR)
-    console.log(
-      Object.values(screens)
-        .map((w) => w.join(' '))
-        .join('\n'),
-    );
+  console.log(
+    Object.values(screens)
+      .map((w) => w.join(' '))
+      .join('\n'),
+  );
   expect(total().taps).toBeLessThanOrEqual(12);
   expect(total().words).toBeLessThanOrEqual(350);
   for (const name of ['intro', 'report']) expect(screens[name].join(' ')).toContain('does not diagnose');
@@ -110,7 +109,7 @@ test('questions start blank, advise at once, and ask for details only after a ye
   await expect(question(page, 'tenderness')).toContainText('Baseline: mild · Last time: moderate');
   await expect(page.locator('[aria-checked=true]')).toHaveCount(0);
   await expect(question(page, 'fluid').or(question(page, 'newLumps'))).toHaveCount(0);
-  await expect(checkStatus(page)).toHaveText('To answer: signs, how it feels');
+  await expect(checkStatus(page)).toHaveText('Unanswered: changes, symptoms');
   await expect(button(page, 'Next')).toBeDisabled();
 
   await signTile(page, 'heat').click();
@@ -131,7 +130,7 @@ test('questions start blank, advise at once, and ask for details only after a ye
   await signTile(page, 'lump').click();
   await choice(question(page, 'tenderness'), 'Moderate').click();
   await choice(question(page, 'pain'), 'Mild').click();
-  await expect(checkStatus(page)).toHaveText('To answer: how many lumps, swelling');
+  await expect(checkStatus(page)).toHaveText('Unanswered: how many lumps, swelling');
   await button(page, 'Texture note').click();
   await page.keyboard.type('Ropy 🙁');
   await page.setViewportSize({ width: 390, height: 480 });

@@ -24,8 +24,8 @@ test('discharge entered by mistake is corrected days later, with no second award
   await expect(dialog.getByTestId('flag-advice')).toContainText('Fluid from the nipple');
   await dialog.getByRole('button').first().click();
 
-  await expect(page.getByText('Keep checking monthly')).toBeVisible();
-  await expect(page.getByText(/corrected/i)).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Keep checking monthly' })).toBeVisible();
+  await expect(page.getByRole('main').getByText(/corrected/i)).toBeVisible();
   await expect
     .poll(async () => (await api.pull(member)).checks.find((check) => check.corrects === mistaken.id))
     .toMatchObject({

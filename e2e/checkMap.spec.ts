@@ -92,7 +92,7 @@ test('she is first asked about each lump and sign that was there, and no size is
   const earlier = question(page, 'earlier');
   await expect(earlier).toContainText('First noticed 5 Jan 2027');
   await expect(earlier).toContainText('12 mm on 20 Feb 2027');
-  await expect(checkStatus(page)).toContainText('To answer: what is still there');
+  await expect(checkStatus(page)).toContainText('Unanswered: what is still there');
   await answerQuestions(page, { discharge: true }, 'gone');
   await choice(earlier.getByRole('radiogroup', { name: 'Lump 2' }), 'Larger or different').click();
   await shoot(page, 'check-earlier');

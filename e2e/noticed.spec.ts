@@ -14,11 +14,7 @@ import {
 import { countEffort } from './support/effort';
 import { tapMap } from './support/map';
 
-test('a lump takes at most 7 taps, offline and before any check, and her next check asks about it', async ({
-  page,
-  member,
-  api,
-}) => {
+test('a lump takes at most 7 taps, offline and before any check', async ({ page, member, api }) => {
   const { tap, total } = countEffort(page);
   await signIn(page, member);
   await button(page, 'I noticed something').waitFor();

@@ -39,7 +39,7 @@ export function IntroStep(): ReactElement {
         </Row>
         {checks.length === 0 && <AppText color="muted">{t('check.intro.first')}</AppText>}
       </Card>
-      <Notice text={t('common.notDiagnosis')} />
+      <Notice text={t('check.intro.disclaimer')} />
       <UnpaidCheckNote />
     </>
   );

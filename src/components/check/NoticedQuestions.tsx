@@ -11,6 +11,7 @@ import {
   carriedMark,
   editMark,
   identifyLump,
+  isUrgentSign,
   MARK_OUTCOMES,
   moveSighting,
   newSighting,
@@ -67,7 +68,8 @@ interface QuestionProps {
 function WhichLump({ draft, lumps }: QuestionProps): ReactElement {
   const state = useSideState(draft.side);
   const carried = draft.lesions.find((mark) => mark.continues);
-  const identify = (lump: FollowedLump | null): void => editSighting((current) => identifyLump(current, lump, newId()));
+  const identify = (lump: FollowedLump | null): void =>
+    editSighting((current) => identifyLump({ ...current, step: 'signs' }, lump, newId()));
   return (
     <Column>
       <AppText variant="subheading" level={2}>
@@ -111,6 +113,10 @@ function WhichLump({ draft, lumps }: QuestionProps): ReactElement {
 
 export function NoticedSigns({ draft, lumps }: QuestionProps): ReactElement {
   const state = useSideState(draft.side);
+  const urgent = draft.signs.some(isUrgentSign);
+  // It dates from her first sign, not from a side that she chose on another day.
+  const dated = (current: SightingDraft): SightingDraft =>
+    current.signs.length > 0 ? current : newSighting(current.id, current.side, now(), today());
   return (
     <>
       <SignGrid
@@ -118,15 +124,16 @@ export function NoticedSigns({ draft, lumps }: QuestionProps): ReactElement {
         state={state}
         signs={signsAskedOn(state)}
         picked={draft.signs}
-        onPick={(sign, present) => editSighting((current) => noticeSign(current, sign, present))}
+        onPick={(sign, present) => editSighting((current) => noticeSign(dated(current), sign, present))}
       />
       {draft.signs.length === 0 && (
         <AppText variant="secondary" color="muted">
           {t('check.noticed.notListed')}
         </AppText>
       )}
+      {urgent && <SightingAdvice draft={draft} />}
       {draft.signs.includes('lump') && lumps.length > 0 && <WhichLump draft={draft} lumps={lumps} />}
-      <SightingAdvice draft={draft} />
+      {!urgent && <SightingAdvice draft={draft} />}
       {draft.signs.includes('fluid') && (
         <FluidQuestions fluid={draft.fluid} onChange={(fluid) => editSighting((current) => ({ ...current, fluid }))} />
       )}

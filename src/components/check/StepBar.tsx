@@ -44,7 +44,7 @@ export function missingInWords(draft: Draft, side: Side, agenda: Agenda): string
   const everyScale = SCALE_SYMPTOMS.every((symptom) => open.includes(symptom));
   const names = open.map((question) => {
     if (!isScale(question)) return t(`check.missing.names.${question}`);
-    return t(everyScale ? 'check.scales.title' : `common.symptoms.${question}`).toLowerCase();
+    return t(everyScale ? 'check.missing.names.scales' : `common.symptoms.${question}`).toLowerCase();
   });
   return open.length > 0 ? t('check.missing.some', { names: [...new Set(names)].join(', ') }) : null;
 }

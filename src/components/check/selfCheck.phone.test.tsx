@@ -43,7 +43,7 @@ async function answerNothingFound() {
 
 /** From the end of the right side, with nothing found on the left. */
 async function goOnToReview() {
-  for (const step of ['Left side: guide', 'Left side: questions', 'Review your answers']) {
+  for (const step of ['Left side: guide', 'Left side: questions', 'Your answers']) {
     await press('Next');
     await atStep(step);
     if (step.endsWith('questions')) await answerNothingFound();

@@ -4,9 +4,7 @@ import { prepareGuide } from '@/components/guide/prepareGuide';
 /** In the order in which she is likely to need them. */
 const CHORES = [
   () => require('react-native-gesture-handler'),
-  () => require('@/components/guide/GuideStep'),
-  () => require('@/components/check/QuestionsStep'),
-  () => require('@/components/check/MapStep'),
+  () => require('@/components/check/StepContent'),
   () => require('@shopify/flash-list'),
   () => require('@/components/history/Trends'),
   () => require('@/components/report/ReportView'),

@@ -1,4 +1,4 @@
-import { useContext, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MAX_TEXT_SCALE, useColors } from '@/theme';
@@ -21,6 +21,10 @@ export function TextField({ label, hint, error, accessory, children, style, ...p
   const box = useFieldStyle(Boolean(error));
   const frame = useRef<View>(null);
   const setFieldInUse = useContext(FieldInUseContext);
+  // Such a field can take the focus before its frame exists.
+  useEffect(() => {
+    if (props.autoFocus) setFieldInUse(frame.current);
+  }, [props.autoFocus, setFieldInUse]);
   return (
     <View ref={frame} collapsable={false}>
       <FieldFrame label={label} hint={hint} error={error}>

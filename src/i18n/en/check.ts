@@ -13,16 +13,17 @@ export const check = {
     'left-video': 'Left side: guide',
     'left-questions': 'Left side: questions',
     'left-map': 'Left side: body map',
-    review: 'Review your answers',
+    review: 'Your answers',
   },
   intro: {
-    lead: 'Find a mirror\nand room to lie down',
+    lead: 'Find a mirror,\nsomewhere private',
+    disclaimer: 'This app does not diagnose or replace professional care. Ask a clinician before medical decisions.',
     order: { right: 'Right first', left: 'Then left' },
     first:
       'This first check becomes your baseline: what is usual for you. Stop whenever you like; each answer is saved.',
   },
   signs: {
-    title: 'Any of these?',
+    title: 'Any changes?',
     titleBesides: 'Anything new?',
     anotherLump: 'Another\nlump',
     none: 'None of these',
@@ -33,7 +34,7 @@ export const check = {
     which: 'You answered yes to “{{name}}”. Pick which it was.',
   },
   scales: {
-    title: 'How it feels',
+    title: 'Any symptoms?',
     none: 'None of the three',
     counts: {
       tenderness: 'Soreness when you touch or press.',
@@ -172,14 +173,14 @@ export const check = {
     },
   },
   missing: {
-    some: 'To answer: {{names}}',
-    names: { earlier: 'what is still there', signs: 'signs', newLumps: 'how many lumps' },
+    some: 'Unanswered: {{names}}',
+    names: { earlier: 'what is still there', signs: 'changes', scales: 'symptoms', newLumps: 'how many lumps' },
   },
   review: {
     edit: 'Edit',
     editStep: 'Edit {{step}}',
     map: 'Body map',
-    nothing: 'Nothing to report',
+    nothing: 'Nothing noticed',
     nothingElse: 'Nothing besides the marks below',
     further: 'Another new lump, not on the map',
     answer: 'Answer what is missing',

@@ -21,7 +21,7 @@ export const signs = {
     counts_flat: 'Anywhere on the skin or the scar.',
   },
   shape: {
-    name: 'New size\nor shape',
+    name: 'New size or shape',
     tile: 'New size\nor shape',
     counts: 'A change in outline. A difference that you have always had does not count.',
   },

@@ -60,3 +60,10 @@ test('changing sides keeps the signs that apply there, and no mark', () => {
   const draft = addMark(noticed('lump', 'nipple_in'), aLesion('right'));
   expect(moveSighting(draft, 'left', 'flat')).toMatchObject({ side: 'left', signs: ['lump'], lesions: [] });
 });
+
+test('she is asked which lump it is when a check has recorded one since she marked it', () => {
+  const left = { ...addMark(noticed('lump'), aLesion('right')), step: 'map' };
+  const { lumps } = agendaFor(left, withCheck(aHistory(), TODAY, { right: { newLump: true } })).right;
+  expect(sightingLacks(left, lumps)).toBe('which');
+  expect(identifyLump(left, null, nextId()).lesions).toEqual(left.lesions);
+});

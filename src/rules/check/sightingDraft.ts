@@ -29,16 +29,16 @@ export function identifyLump(draft: SightingDraft, lump: FollowedLump | null, ne
   return { ...unmarked(draft), lesions: [continuationOf(lump, newId, undefined)] };
 }
 
-/** The first thing that the current step still needs. */
+/** The first thing that the current step still needs. A lump recorded elsewhere meanwhile reopens "which". */
 export function sightingLacks(
   { signs, lesions, lumpIsNew, step }: SightingDraft,
   followed: FollowedLump[],
 ): 'signs' | 'which' | 'outcome' | 'mark' | null {
   if (signs.length === 0) return 'signs';
   if (lesions.some((mark) => mark.continues && !mark.outcome)) return 'outcome';
-  if (!signs.includes('lump') || lesions.length > 0) return null;
-  if (step === 'map') return 'mark';
-  return followed.length > 0 && !lumpIsNew ? 'which' : null;
+  if (!signs.includes('lump')) return null;
+  if (followed.length > 0 && !lumpIsNew && !lesions.some((mark) => mark.continues)) return 'which';
+  return step === 'map' && lesions.length === 0 ? 'mark' : null;
 }
 
 /** It keeps the day on which she noticed it, whenever she finishes. */
