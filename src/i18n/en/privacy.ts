@@ -34,7 +34,7 @@ export const privacy = {
         'The server’s mail provider receives your e-mail address and the messages that carry your codes.',
         'If this copy of the app was built with crash reports, Sentry receives the kind of error, its time and place in the code, the app’s version and the kind of device. It also sees the network address that the report comes from. A report holds no error message, health entry, note or e-mail address.',
         'A website sees your visit when you open a source link, or play a video that is hosted there.',
-        'A summary for your clinician leaves the app only when you copy, print or share it.',
+        'A summary for your clinician leaves the app only when you copy, print or share it. The same holds for a file from Export my data, in Profile.',
       ],
     },
     {
@@ -47,7 +47,8 @@ export const privacy = {
       title: 'Removing your records',
       paragraphs: [
         'Signing out erases your records from the phone, if all have been sent. Otherwise they stay until you sign in again, or erase them from the Sign in screen.',
-        'Delete account, in Profile, removes your account and all its records from the server and from that phone. Your other phones are signed out when they next connect, and Sign in then offers to erase what they hold. A backup of the server keeps its copy until whoever runs the server deletes that backup.',
+        'Delete account, in Profile, removes your account and all its records from the server and from that phone. Your other phones erase theirs when the app next connects. A backup of the server keeps its copy until whoever runs the server deletes that backup.',
+        'So that restoring a backup cannot bring back a deleted account or an old password, the server keeps your account’s random id with the times at which you joined, changed your password and deleted it. This outlasts the account, and holds no address or health record.',
       ],
     },
   ],
