@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { PasswordField } from '@/components/auth/AuthFields';
-import { SubmitButton } from '@/components/auth/SubmitButton';
+import { NewPassword } from '@/components/auth/NewPassword';
 import { useServerForm } from '@/components/auth/useServerForm';
 import { AppText } from '@/components/ui/AppText';
 import { textFieldProps } from '@/components/ui/form';
@@ -30,20 +30,7 @@ export default function ChangePasswordScreen(): ReactElement {
         label={t('auth.change.current')}
         hint={t('auth.change.forgotten')}
       />
-      <PasswordField
-        {...textFieldProps(form, 'password')}
-        isNew
-        label={t('recovery.newPassword')}
-        enterKeyHint="go"
-        onSubmitEditing={form.submitForm}
-      />
-      <SubmitButton
-        call={call}
-        changesAccount
-        icon="key-outline"
-        label={t('auth.change.title')}
-        onPress={form.submitForm}
-      />
+      <NewPassword form={form} call={call} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { LIMITS, type AuthAnswer } from '@/rules';
 
-import { ApiError, type FailureCode } from './client';
+import { ApiError, hasFailed } from './client';
 import { serverClient } from './connection';
 
 export interface Credentials {
@@ -18,9 +18,6 @@ interface AuthBodies {
   signout: undefined;
 }
 
-export const failedWith = (error: unknown, ...codes: FailureCode[]): error is ApiError =>
-  error instanceof ApiError && codes.includes(error.code);
-
 /** `token` is the one that the previous step of the flow gave. */
 export function callAuth<Step extends keyof AuthBodies>(
   step: Step,
@@ -36,7 +33,7 @@ export async function resendCode(token: string): Promise<number> {
     await callAuth('resend', undefined, token);
     return Date.now();
   } catch (error) {
-    if (!failedWith(error, 'resend_too_soon')) throw error;
+    if (!(error instanceof ApiError) || error.code !== 'resend_too_soon') throw error;
     return Date.now() - (LIMITS.resendSeconds - (error.retryAfterSeconds ?? LIMITS.resendSeconds)) * 1000;
   }
 }
@@ -58,7 +55,7 @@ export async function evenIfUnanswered<Result>(
   try {
     return await step;
   } catch (error) {
-    const result = failedWith(error, 'offline', 'unauthorized') && (await findOut());
+    const result = hasFailed(error, 'offline', 'unauthorized') && (await findOut());
     if (!result) throw error;
     return result;
   }
@@ -70,7 +67,7 @@ export async function trySignIn(credentials: Credentials): Promise<AuthAnswer | 
     const answer = await callAuth('signin', credentials);
     return answer.verified && answer;
   } catch (error) {
-    if (failedWith(error, 'wrong_credentials')) return false;
+    if (hasFailed(error, 'wrong_credentials')) return false;
     throw error;
   }
 }

@@ -1,5 +1,6 @@
 /** What accounts that are not signed in have left on this phone: tokens to revoke, and records. */
-import { callAuth, failedWith, wasDeleted } from '@/api/auth';
+import { callAuth, wasDeleted } from '@/api/auth';
+import { hasFailed } from '@/api/client';
 import { queryClient } from '@/api/connection';
 
 import { memberLink } from './member';
@@ -22,7 +23,7 @@ function editEndedTokens(edit: (tokens: string[]) => string[]): Promise<void> {
 
 async function revoke(token: string): Promise<void> {
   await callAuth('signout', undefined, token).catch((error) => {
-    if (!failedWith(error, 'unauthorized')) throw error;
+    if (!hasFailed(error, 'unauthorized')) throw error;
   });
   await editEndedTokens((tokens) => tokens.filter((other) => other !== token));
 }

@@ -1,5 +1,6 @@
 /** Recovering a password, and changing one. */
-import { callAuth, evenIfUnanswered, failedWith, resendCode, trySignIn } from '@/api/auth';
+import { callAuth, evenIfUnanswered, resendCode, trySignIn } from '@/api/auth';
+import { hasFailed } from '@/api/client';
 
 import { useAccount, type SignInNotice } from './account';
 import { revokeLater } from './leftovers';
@@ -21,7 +22,7 @@ export async function resendRecoveryCode(recovery: Recovery): Promise<void> {
   try {
     await setRecovery({ ...recovery, codeSentAt: await resendCode(recovery.token) });
   } catch (error) {
-    if (!failedWith(error, 'unauthorized')) throw error;
+    if (!hasFailed(error, 'unauthorized')) throw error;
     await startRecovery(recovery.email);
   }
 }
@@ -38,7 +39,7 @@ export async function finishRecovery(
       return session;
     });
   } catch (error) {
-    if (!failedWith(error, 'unauthorized')) throw error;
+    if (!hasFailed(error, 'unauthorized')) throw error;
     notice = 'recoveryEnded';
   }
   useAccount.setState({ notice });

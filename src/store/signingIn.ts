@@ -1,5 +1,6 @@
 /** Signing up, signing in and confirming the address. */
-import { callAuth, evenIfUnanswered, failedWith, resendCode, trySignIn, type Credentials } from '@/api/auth';
+import { callAuth, evenIfUnanswered, resendCode, trySignIn, type Credentials } from '@/api/auth';
+import { hasFailed } from '@/api/client';
 import type { AuthAnswer } from '@/rules';
 
 import { enter, isCurrent, leave, useAccount, type Door } from './account';
@@ -36,7 +37,7 @@ async function whileUnconfirmed(step: (session: Session) => Promise<void>): Prom
   try {
     await step(session);
   } catch (error) {
-    if (failedWith(error, 'unauthorized') && isCurrent(session)) {
+    if (hasFailed(error, 'unauthorized') && isCurrent(session)) {
       unconfirmed = null;
       await leave(async () => ({ notice: 'confirmationEnded', door: 'sign-in', email: session.email }));
     }

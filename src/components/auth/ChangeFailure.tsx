@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { failedWith } from '@/api/auth';
+import { hasFailed } from '@/api/client';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
 import { t } from '@/i18n';
@@ -8,7 +8,7 @@ import { describeError } from '@/i18n/errors';
 
 /** For a call that changes her account, where no answer does not mean that nothing changed. */
 export function ChangeFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
-  if (!failedWith(error, 'offline', 'timeout')) return <ErrorNotice error={error} onRetry={onRetry} />;
+  if (!hasFailed(error, 'offline', 'timeout')) return <ErrorNotice error={error} onRetry={onRetry} />;
   return (
     <Notice
       tone="warning"

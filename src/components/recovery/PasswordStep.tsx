@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 
-import { CodeField, PasswordField } from '@/components/auth/AuthFields';
+import { CodeField } from '@/components/auth/AuthFields';
+import { NewPassword } from '@/components/auth/NewPassword';
 import { ResendButton } from '@/components/auth/ResendButton';
-import { SubmitButton } from '@/components/auth/SubmitButton';
 import { useServerForm } from '@/components/auth/useServerForm';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -29,20 +29,7 @@ export function PasswordStep({ recovery }: { recovery: Recovery }): ReactElement
     <>
       <AppText color="muted">{sentTo}</AppText>
       <CodeField {...textFieldProps(form, 'code')} />
-      <PasswordField
-        {...textFieldProps(form, 'password')}
-        isNew
-        label={t('recovery.newPassword')}
-        enterKeyHint="go"
-        onSubmitEditing={form.submitForm}
-      />
-      <SubmitButton
-        call={call}
-        changesAccount
-        icon="key-outline"
-        label={t('auth.change.title')}
-        onPress={form.submitForm}
-      />
+      <NewPassword form={form} call={call} />
       <ResendButton sentAt={recovery.codeSentAt} resend={() => resendRecoveryCode(recovery)} onSent={call.reset} />
       <Button variant="plain" label={t('auth.code.otherAddress')} onPress={() => setRecovery(null)} />
     </>

@@ -19,13 +19,13 @@ export const auth = {
   },
   code: {
     title: 'Confirm your e-mail',
-    sentTo: 'If {{email}} is new here, our e-mail holds a 6-digit code. It lasts 15 minutes.',
+    sentTo: 'If {{email}} has no account yet, we have mailed it a 6-digit code. It lasts 15 minutes.',
     label: 'Code',
     submit: 'Confirm',
     resend: 'Resend',
     resendIn: 'Resend in {{seconds}} s',
     resent: 'Look for a new e-mail.',
-    hasAccount: 'An address that already has an account gets no code.',
+    hasAccount: 'Already have an account? Then no code comes.',
     otherAddress: 'Use another address',
   },
   change: {
