@@ -104,8 +104,8 @@ test('a published video replaces the bundled one, which plays while the other ha
   const address = await host.listen({ host: '127.0.0.1', port: 0 });
   try {
     const chapters = [
-      { startSeconds: 30, title: 'Feel', caption: 'Feel with care.' },
       { startSeconds: 0, title: 'Look', caption: 'Look with care.' },
+      { startSeconds: 30, title: 'Feel', caption: 'Feel with care.' },
     ];
     await api.admin('POST', '/videos', { side: 'right', title: 'Right', url: `${address}/right.mp4`, chapters });
     await api.admin('POST', '/videos', { side: 'left', title: 'Left', url: `${address}/hangs.mp4`, chapters });

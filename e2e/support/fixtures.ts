@@ -2,7 +2,7 @@ import { test as base, expect, type BrowserContext, type Page } from '@playwrigh
 import { Api, type Member } from '../../testing/api';
 import { startStandIn, type RunningServer } from '../../testing/server';
 import { Guard } from './guard';
-import { paceTaps } from './taps';
+import { doubleEveryPress } from './taps';
 
 interface Fixtures {
   /** A stand-in of this test's own, so that no switch, member or content reaches another test. */
@@ -33,7 +33,7 @@ export const test = base.extend<Fixtures>({
     async ({ context }, use) => {
       const guard = new Guard();
       guard.watch(context);
-      await paceTaps(context);
+      await doubleEveryPress(context);
       await use(guard);
       expect(guard.faults(), 'outside contacts and uncaught errors').toEqual([]);
     },
@@ -49,7 +49,7 @@ export const test = base.extend<Fixtures>({
     use(async () => {
       const context = await browser.newContext();
       guard.watch(context);
-      await paceTaps(context);
+      await doubleEveryPress(context);
       devices.contexts.push(context);
       if (devices.clockOffset !== undefined) await context.clock.setSystemTime(Date.now() + devices.clockOffset);
       return context.newPage();

@@ -15,7 +15,7 @@ export async function paceTaps(context: BrowserContext): Promise<void> {
     });
     const date = (event: Event) => {
       ahead = page.nextTapAfterMs ? latest + page.nextTapAfterMs - realTime.call(event) : ahead + 1000;
-      page.nextTapAfterMs = undefined;
+      delete page.nextTapAfterMs;
       latest = event.timeStamp;
     };
     window.addEventListener('pointerdown', date, true);
@@ -42,13 +42,16 @@ export async function doubleEveryPress(context: BrowserContext): Promise<void> {
       document.elementFromPoint(clientX, clientY)?.closest(CONTROL)?.dispatchEvent(second);
     };
     for (const move of ['pointerdown', 'keydown', 'click']) window.addEventListener(move, tapAgain, true);
+    let isSecondHalf = false;
+    window.addEventListener('pointerdown', () => (isSecondHalf = 'nextTapAfterMs' in window), true);
     const note = (event: MouseEvent) => {
       const name = (event.target as Element).closest(CONTROL)?.ariaLabel;
-      if (event.detail === 0 || !name || new RegExp(repeatable).test(name)) return;
+      if (isSecondHalf || event.detail === 0 || !name || new RegExp(repeatable).test(name)) return;
       first = event;
       setTimeout(() => first === event && tapAgain(), 200);
     };
-    window.addEventListener('click', note, true);
+    // Playwright stops its trial clicks at the window.
+    document.addEventListener('click', note, true);
   }, REPEATABLE.source);
   await paceTaps(context);
 }
