@@ -16,7 +16,7 @@ import {
   tick,
 } from './support/check';
 import { seedDevice } from './support/device';
-import { countEffort } from './support/effort';
+import { countEffort, countUsualCheck } from './support/effort';
 import { tapMap } from './support/map';
 
 test('acceptance 3: with two lesions reported and one marked, 1 remains and Next is disabled', async ({
@@ -56,32 +56,16 @@ test('with nothing to report, Home to the report takes at most 12 taps and 350 w
   // Her first check asked about the voice.
   await page.evaluate(() => localStorage.setItem('guide-choices', '{"voiceOn":false}'));
   await page.goto('/');
-  const { tap, read, total, screens } = countEffort(page);
+  const effort = countEffort(page);
+  const { read, total, screens } = effort;
 
   await expect(page.getByText(/^New quiz/)).toBeVisible();
   await read('home');
-  await tap(button(page, 'Start self-check'));
-  await expectStep(page, 'intro');
-  await read('intro');
-  await shoot(page, 'check-intro');
-  await auditScreen(page);
-  await tap(button(page, 'Begin'));
-  for (const side of SIDES) {
-    await expectStep(page, `${side}-video`);
-    await read(`${side} video`);
-    await tap(button(page, 'Next'));
-    await expect(button(page, 'Texture note')).toBeInViewport({ ratio: 1 });
-    await read(`${side} questions`);
-    await shoot(page, 'check-blank');
-    await tap(tick(page, 'None of these'));
-    await tap(tick(page, 'None of the three'));
-    await tap(button(page, 'Next'));
-  }
-  await expectStep(page, 'review');
-  await read('review');
-  await tap(button(page, 'Finish'));
-  await expect(page.getByText(/\+50/).last()).toBeVisible();
-  await read('report');
+  await countUsualCheck(page, effort, async (step) => {
+    await shoot(page, `check-${step}`);
+    if (step === 'intro') await auditScreen(page);
+    if (step.endsWith('questions')) await expect(button(page, 'Texture note')).toBeInViewport({ ratio: 1 });
+  });
 
   const counts = Object.entries(screens).map(([name, words]) => `${name} ${words.length}`);
   console.log(`${total().taps} taps and ${total().words} words: ${counts.join(', ')}`);

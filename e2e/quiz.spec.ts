@@ -37,6 +37,7 @@ test('a quiz explains each answer, pays the first attempt, and then is only prac
   expect(await serverLedger(api, member)).toEqual([['quiz', 10]]);
 
   await api.admin('DELETE', `/quizzes/${quiz.id}`);
+  await expect(button(page, /^Know the basics/)).toBeHidden();
   await page.goto(`/quiz/${quiz.id}`);
   await expect(page.getByRole('heading', { name: '2 of 3 correct' })).toBeVisible();
   await expect(button(page, 'Practise again')).toBeHidden();

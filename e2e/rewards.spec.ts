@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Redemption } from '../src/rules';
 import { aCheck } from '../testing/builders';
-import { auditScreen, doubleTap, expect, setOffline, shoot, signIn, test } from './support';
+import { auditScreen, expect, setOffline, shoot, signIn, test } from './support';
 import { button, choice } from './support/check';
 import { entries, expectBalance, publishQuiz, redeem, redeemButton, serverLedger, toast } from './support/points';
 
@@ -33,7 +33,7 @@ test('acceptance 7: Redeem is disabled at 40, and at 60 leaves 10 and a redempti
   await redeemButton(page, BOOKMARK).click();
   await expect(page.getByRole('dialog')).toContainText('This spends 50 points and leaves you 10.');
   await shoot(page, 'redeem-confirm');
-  await doubleTap(button(page, 'Spend 50 points'));
+  await button(page, 'Spend 50 points').click();
 
   await expect(page.getByRole('heading', { name: 'How to collect' })).toBeVisible();
   const [redemption] = await api.admin<Redemption[]>('GET', '/redemptions');

@@ -1,4 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { SIDES, type CheckStep } from '../../src/rules';
+import { button, expectStep, tick } from './check';
 
 /** Runs in the page: the words of the dialog or screen in front, scrolled or not, without initials and the guide's captions. */
 function wordsShown(): string[] {
@@ -32,4 +34,27 @@ export function countEffort(page: Page) {
     },
     total: () => ({ taps, words: Object.values(screens).flat().length }),
   };
+}
+
+/** Counts a check with nothing to report, from Home to its report. `look` runs as she arrives on each step. */
+export async function countUsualCheck(
+  page: Page,
+  { tap, read }: ReturnType<typeof countEffort>,
+  look?: (step: CheckStep) => Promise<void>,
+) {
+  async function pass(step: CheckStep, ...controls: Locator[]) {
+    await expectStep(page, step);
+    await read(step);
+    await look?.(step);
+    for (const control of controls) await tap(control);
+  }
+  await tap(button(page, 'Start self-check'));
+  await pass('intro', button(page, 'Begin'));
+  for (const side of SIDES) {
+    await pass(`${side}-video`, button(page, 'Next'));
+    await pass(`${side}-questions`, tick(page, 'None of these'), tick(page, 'None of the three'), button(page, 'Next'));
+  }
+  await pass('review', button(page, 'Finish'));
+  await expect(page.getByTestId('earned-points')).toContainText('+50');
+  await read('report');
 }

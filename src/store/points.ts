@@ -64,6 +64,14 @@ export function useEntriesOfCheck(checkId: string): PointEntry[] {
   }, [entries, checks, checkId]);
 }
 
+/** Her ledger's present version of each, without those that will not be paid. */
+export function awardsAsTheyStand(claimed: readonly PointEntry[]): PointEntry[] {
+  const snapshot = useMember.getState();
+  return claimed
+    .flatMap((claim) => snapshot.records.pointEntries.filter((entry) => awardKey(entry) === awardKey(claim)))
+    .filter((entry) => ['synced', 'pending'].includes(entryState(snapshot, entry)));
+}
+
 export const useHasUntoldAwards = (): boolean => useMember(({ documents }) => documents.untoldAwards.length > 0);
 
 /** Gives each bonus or refund that came with a sync, once. */

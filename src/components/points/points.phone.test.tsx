@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { aCheck } from '../../../testing/builders';
 import { launchApp, phone, setOnline, standIn } from '../../../testing/phone';
@@ -36,4 +36,16 @@ test('she is told before a sixth check in a month that it earns nothing', async 
   await launchApp({ member, path: '/points' });
   await press('Do a self-check, Earns points again next month');
   expect(await screen.findByText(/This check earns no points, as 5 already have this month/)).toBeOnTheScreen();
+});
+
+test('a corrected check shows the points of its first version, and no cheer beside advice to see a clinician', async () => {
+  const api = await standIn();
+  const member = await api.createMember();
+  const first = aCheck(localDateOf(new Date()));
+  const corrected = aCheck(first.localDate, { corrects: first.id, right: { discharge: true } });
+  await api.push(member, { checks: [first, corrected] });
+  await launchApp({ member, path: `/report/${corrected.id}` });
+  const points = within(await screen.findByTestId('earned-points'));
+  expect(points.getAllByText(/^\+50 · Self-check/)).toHaveLength(1);
+  expect(points.UNSAFE_queryAllByProps({ name: 'star' })).toHaveLength(0);
 });
