@@ -49,7 +49,7 @@ test('a lump found between checks is booked, cleared, quiet for three months, an
   await press(page, 'I have contacted a clinician');
   await page.getByLabel('Appointment (optional)', { exact: true }).fill('2027-03-16');
   await doubleTap(button(page, 'Save'));
-  await expect(following).toContainText('Appointment on Tuesday 16 March');
+  await expect(following).toContainText('Appointment on 16 March');
   await expect(banner).toBeHidden();
 
   await openOn('2027-03-17');
@@ -117,7 +117,7 @@ test('a step is about what she picks, works offline, and can be repeated, declin
   await auditScreen(page);
   await shoot(page, 'home-banner');
   await doubleTap(button(page, /^My clinician knows/));
-  await expect(shown(page, 'following')).toContainText('Tests or result on Tuesday 1 June');
+  await expect(shown(page, 'following')).toContainText('Tests or result on 1 June');
 
   await setOffline(page, true);
   await press(page, 'I have contacted a clinician');

@@ -111,6 +111,9 @@ export function CareStepForm({ about, step }: { about: string[]; step: CareStep 
       .map(({ firstNoticed }) => firstNoticed)
       .sort()
       .at(-1) ?? today;
+  const laterStep = pickedIn(values)
+    .flatMap(({ steps }) => steps.slice(-1))
+    .find(({ date }) => date > (values.date ?? today));
   // Two runs of logged days have the same name.
   const labelOf = (concern: Concern): string =>
     [concernName(concern, profile), ...(concern.side ? [] : [dayInWords(concern.firstNoticed, today)])].join(', ');
@@ -164,6 +167,7 @@ export function CareStepForm({ about, step }: { about: string[]; step: CareStep 
           label={t(`concerns.step.date.${values.step}`)}
           value={values.date}
           latest={today}
+          hint={laterStep && t('concerns.step.notLatest', { date: dayInWords(laterStep.date, today) })}
           error={
             faults.date &&
             t(`concerns.step.faults.date.${faults.date}`, { date: formatDate(earliest < today ? earliest : today) })

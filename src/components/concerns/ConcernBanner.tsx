@@ -1,11 +1,14 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { t } from '@/i18n';
 import { useConcerns } from '@/store/concerns';
 import { useToday } from '@/store/today';
+import { space } from '@/theme';
 
 import { NamedRow } from './ConcernRow';
 import { callToAct, statusOf } from './concernWords';
@@ -26,18 +29,18 @@ export function ConcernBanner(): ReactElement | null {
   const asking = shown.every((concern) => concern.asking);
   return (
     <Notice tone="danger" title={title} testID="red-flag-banner">
+      <AppText variant="secondary">{text}</AppText>
       {shown.map((concern) => (
-        <Fragment key={concern.id}>
+        <Column key={concern.id} style={styles.concern}>
           <NamedRow concern={concern} line={statusOf(concern, today)} />
           <KnowsButton concern={concern} />
-        </Fragment>
+        </Column>
       ))}
       {hidden > 0 && (
         <AppText variant="secondary" bold>
           {t('concerns.banner.more', { count: hidden })}
         </AppText>
       )}
-      <AppText variant="secondary">{text}</AppText>
       <Button
         variant="outlined"
         tone="danger"
@@ -47,3 +50,5 @@ export function ConcernBanner(): ReactElement | null {
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ concern: { marginVertical: space.xs } });

@@ -22,6 +22,7 @@ import {
   type LocalDate,
   type TimelineEntry,
 } from '@/rules';
+import { useDraft } from '@/store/draft';
 import { useToday } from '@/store/today';
 import { space, type ColorName } from '@/theme';
 
@@ -101,6 +102,8 @@ interface EntryProps {
 
 function Entry({ when, line, onWithdraw }: EntryProps): ReactElement {
   const { icon, ink, source, what, note, checkId, withdrawing } = line;
+  // What she has noticed but not yet saved is taken back where she entered it.
+  const isUnsaved = useDraft(({ sightingDraft }) => sightingDraft?.id === withdrawing?.ids[0]);
   const caption = [when, source].filter(Boolean).join(' · ');
   const content = (
     <>
@@ -127,7 +130,7 @@ function Entry({ when, line, onWithdraw }: EntryProps): ReactElement {
   return (
     <View style={styles.entry}>
       {content}
-      {withdrawing && (
+      {withdrawing && !isUnsaved && (
         <Touchable
           label={t('concerns.withdraw.action', { entry: `${what}, ${when}` })}
           onPress={() => onWithdraw(withdrawing)}

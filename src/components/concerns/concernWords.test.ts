@@ -17,7 +17,7 @@ const rashAgain = (step) => withCheck(withStep(rash, '2027-02-09', step), '2027-
 test.each([
   ['First noticed 8 February', withLump(marked, '2027-03-08', 'same')],
   ['Gone on 8 March, but still to be mentioned', withLump(marked, '2027-03-08', 'gone')],
-  ['Appointment on Tuesday 16 March', booked],
+  ['Appointment on 16 March', booked],
   ['Examined on 16 February', examined],
   [
     'Larger than when it was examined on 16 February: about 30 mm, from about 12',

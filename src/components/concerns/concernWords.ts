@@ -100,7 +100,7 @@ export function stageInWords({ steps }: Concern, today: LocalDate): string {
   if (!step) return '';
   return t(`concerns.status.${stageOf(step)}`, {
     date: dayInWords(step.date, today),
-    ...(step.nextDate && { context: 'next', next: dayInWords(step.nextDate, today, 'weekday') }),
+    ...(step.nextDate && { context: 'next', next: dayInWords(step.nextDate, today) }),
   });
 }
 

@@ -5,7 +5,6 @@ import { t } from '@/i18n';
 import { withdraw } from '@/replica/careEdits';
 import { saveEdit } from '@/store/saving';
 
-import { ConcernAdvice } from './ConcernAdvice';
 import { adviceLostBy } from './confirmLostAdvice';
 
 export interface Withdrawing {
@@ -19,10 +18,10 @@ export async function askToWithdraw({ what, ids }: Withdrawing): Promise<boolean
   const answer = await ask({
     title: t(`concerns.withdraw.${what}.title`),
     message: t(`concerns.withdraw.${what}.message`),
-    children: lost.length > 0 && (
+    children: lost && (
       <>
         <AppText centered>{t('concerns.lostAdvice.message')}</AppText>
-        <ConcernAdvice concerns={lost} />
+        {lost}
       </>
     ),
     answers: [{ value: 'withdraw', label: t('concerns.withdraw.confirm'), variant: 'outlined', tone: 'danger' }],

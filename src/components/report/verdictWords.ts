@@ -92,7 +92,15 @@ export function verdictInWords(report: Report, history: HealthHistory, today: Lo
   }
   if (standing === 'following') {
     const caution = `${t('report.verdict.sooner')} ${nextCheck(report, history, today)}.`;
-    return { title, account: scalesInWords(report, false), nextStep: keepingInTouch(report), caution };
+    return {
+      title,
+      account: sentences(
+        scalesInWords(report, false),
+        report.recommendation === 'routine' && t('report.verdict.noSign'),
+      ),
+      nextStep: keepingInTouch(report),
+      caution,
+    };
   }
   if (standing === 'monitor') {
     return {

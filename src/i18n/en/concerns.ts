@@ -125,9 +125,10 @@ export const concerns = {
     steps: { contacted: 'Called or booked', seen: 'Seen a clinician', declined: 'Decided not to go' },
     result: 'What were you told?',
     date: { contacted: 'Date you contacted them', seen: 'Date you were seen', declined: 'Date you decided' },
+    notLatest: 'Your step of {{date}} is later, so it stays your latest. Withdraw it if it is wrong.',
     appointment: 'Appointment (optional)',
     nextVisit: 'Next visit or result (optional)',
-    reminder: 'You get a discreet reminder the day before.',
+    reminder: 'With notifications on, you get a discreet reminder the day before.',
     note: 'In your own words (optional)',
     saved: 'Step recorded',
     nothingOpen: 'Nothing is waiting for a clinician. You can still contact one about anything that concerns you.',
@@ -184,5 +185,6 @@ export const concerns = {
     title: 'This removes a warning',
     message: 'Go on only if the earlier entry was a mistake. Otherwise this advice still holds.',
     confirm: 'It was a mistake',
+    watch: 'An answer was well above your baseline. Contact a clinician if it does not settle, or gets worse.',
   },
 } as const;

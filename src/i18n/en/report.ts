@@ -17,7 +17,7 @@ export const report = {
     known: 'A clinician knows of it',
     nextCheck: 'Next check: {{date}}',
     callToday: 'Next step: call today, {{date}}',
-    callThatDay: 'Next step, as of {{date}}: call them',
+    callThatDay: 'Next step: call on {{date}}',
     lump: 'Most lumps are not cancer, but feel alone cannot tell.',
     watch: 'Next step: see whether it has settled on {{date}}',
     ifUnsettled: 'Contact a clinician if it is still there then, or sooner if it gets worse.',

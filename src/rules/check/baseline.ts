@@ -4,8 +4,6 @@ import { checkById } from './order';
 import type { BaselineReset, BaselineSnapshot, SelfCheck } from './types';
 import type { HealthHistory, Instant } from '../types';
 
-export { checkBefore, checkById } from './order';
-
 export type CheckHistory = Pick<HealthHistory, 'checks' | 'baselineResets'>;
 
 // The id settles a tie, so that every phone picks the same reset.

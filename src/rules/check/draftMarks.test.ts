@@ -5,7 +5,7 @@ import {
   completeDraft,
   countLumps,
   denySigns,
-  earlierMarks,
+  stillPresent,
   editMark,
   firstNoticedFault,
   hasFurtherLump,
@@ -132,7 +132,7 @@ test('of six lumps that are still there, one that has changed is never the one l
   const draft = aDraft(TODAY, {}, history);
   const later = after(reviewEarlierLump(draft, agendaFor(draft, history).right.lumps[5], 'changed', nextId()), history);
   expect(later.checks[1].lesions.map(({ outcome }) => outcome)).toEqual(['same', 'same', 'same', 'same', 'changed']);
-  expect(earlierMarks(later)).toHaveLength(6);
+  expect(stillPresent(later)).toHaveLength(6);
 });
 
 test('no run of edits gives a check that is refused, loses a lump or changes the number that she saw', () => {

@@ -1,4 +1,4 @@
-export { checkById, currentBaseline } from './baseline';
+export { currentBaseline } from './baseline';
 export * from './adviceSoFar';
 export * from './agenda';
 export * from './draft';
@@ -7,6 +7,7 @@ export * from './draftMarks';
 export * from './mapGeometry';
 export * from './markPosition';
 export * from './markSize';
+export { checkById, latestCheckDate, originalId } from './order';
 export { advisoryLevel, answerAdvisories, findingOf, isInformation, reasonsFor, recommend } from './recommendation';
 export {
   baselineResetNeedsWarning,
@@ -20,3 +21,4 @@ export * from './reopening';
 export * from './sightingDraft';
 export * from './steps';
 export * from './types';
+export { verdictOf } from './verdict';

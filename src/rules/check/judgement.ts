@@ -1,5 +1,7 @@
 /** What a check's answers call for beside her history. Completing a check, its report and her concerns all ask here. */
 import type { Advisory, Reason } from '../concerns/types';
+import type { FollowUp } from '../cycle/types';
+import { inForce } from '../inForce';
 import type { HealthHistory } from '../types';
 import { baselineFor, snapshotOf } from './baseline';
 import { checksJustBefore, originalId } from './order';
@@ -29,11 +31,11 @@ function baselineOf(check: Answers, history: HealthHistory): BaselineSnapshot | 
   return baseline && snapshotOf(baseline);
 }
 
-function saidItSettled(check: SelfCheck, { checks, followUps }: HealthHistory): boolean {
-  const answers = followUps.filter(
-    ({ checkId }) => checkId && originalId(checks, checkId) === originalId(checks, check.id),
-  );
-  return answers.length > 0 && answers.every(({ answer }) => answer !== 'still_there');
+/** Where two phones answered differently, "still there" stands. */
+export function followUpOf({ id }: SelfCheck, history: HealthHistory): FollowUp | null {
+  const { checks, followUps } = inForce(history);
+  const answers = followUps.filter(({ checkId }) => checkId && originalId(checks, checkId) === originalId(checks, id));
+  return answers.find(({ answer }) => answer === 'still_there') ?? answers[0] ?? null;
 }
 
 function judgement(baseline: BaselineSnapshot | null, reasons: Reason[], advisories: Advisory[]): Judgement {
@@ -50,7 +52,8 @@ export function judge(check: Answers, history: HealthHistory): Judgement {
   const baseline = check.baseline ?? baselineOf(check, history);
   const before = checksJustBefore(history.checks, check.corrects ?? check.id, check.completedAt).map((previous) => {
     const reread = recommend(previous, previous.baseline ?? baselineOf(previous, history), null);
-    const recommendation = saidItSettled(previous, history) ? 'routine' : firmerOf(previous.recommendation, reread);
+    const settled = (followUpOf(previous, history)?.answer ?? 'still_there') !== 'still_there';
+    const recommendation = settled ? 'routine' : firmerOf(previous.recommendation, reread);
     return { findings: previous.findings, recommendation };
   });
   return judgement(

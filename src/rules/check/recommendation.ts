@@ -105,7 +105,7 @@ export function isQuiet({ findings }: Answered): boolean {
 }
 
 /** The same for one finding, wherever it was worked out. */
-export function findingKey({ code, side, symptom }: Reason | Advisory): string {
+function findingKey({ code, side, symptom }: Reason | Advisory): string {
   return [code, side, symptom].filter(Boolean).join(':');
 }
 

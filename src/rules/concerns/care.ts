@@ -26,7 +26,7 @@ export function repeatOfLastStep(concern: Concern, today: LocalDate): StepFields
   if (last.step !== 'seen' && !isBooked) return null;
   // It keeps its date: she has not been seen again.
   const { id: _id, createdAt: _createdAt, ...fields } = last;
-  return { ...fields, flagKeys: concern.keys };
+  return { ...fields, flagKeys: concern.sightings.filter(needsAction).map(({ key }) => key) };
 }
 
 export interface CareNotice {

@@ -1,6 +1,5 @@
 /** Every change that she has reported, with what has been done about it. */
 import { compareText, originalId } from '../check/order';
-import type { Lesion } from '../check/types';
 import { flaggedEpisodes } from '../cycle/logAdvisories';
 import { dateOfDay } from '../dates';
 import { inForce } from '../inForce';
@@ -15,11 +14,12 @@ import type { CheckSoFar, Occasion, Trail } from './trail';
 import { CONCERN_STATES, EPISODE_KINDS, type Concern } from './types';
 
 function episodeTrails(history: HealthHistory): Trail[] {
+  const listed = new Set(history.clinicianContacts.flatMap(({ flagKeys }) => flagKeys));
   return flaggedEpisodes(history).flatMap(({ code, days, heldFrom }): Trail[] => {
     const kind = EPISODE_KINDS.find((candidate) => candidate === code);
     const dates = days.map(dateOfDay);
     // A step of the first release names one day, and covers the whole run.
-    const aliases = dates.map((date) => [`log:${code}:${date}`]);
+    const aliases = dates.map((date) => `log:${code}:${date}`).flatMap((key) => (listed.has(key) ? [[key]] : []));
     const traces = dates.map((date) => ({ key: `day:${code}:${date}`, date, source: 'log' as const, aliases }));
     return kind
       ? [{ id: `${kind}-${dates[0]}`, kind, side: null, gone: null, traces, heldFrom: dateOfDay(heldFrom) }]
@@ -63,9 +63,4 @@ export const stillPresent = cachedOn((history: HealthHistory): Concern[] =>
     .filter(({ gone }) => !gone)
     .flatMap((trail) => concernFrom(trail, inForce(history).clinicianContacts, ''))
     .filter(({ present, kind, mark }) => present && (kind !== 'lump' || mark)),
-);
-
-/** The latest mark of every lump that she has not called gone, whichever record or phone it came from. */
-export const earlierMarks = cachedOn((history: HealthHistory): Lesion[] =>
-  stillPresent(history).flatMap(({ mark, firstNoticed }) => (mark ? { ...mark, firstNoticed } : [])),
 );

@@ -1,8 +1,6 @@
-export { idsToFollow, latestCheckDate, originalId } from '../check/order';
-export { verdictOf, withVerdict, type Verdict } from '../check/verdict';
 export { inForce } from '../inForce';
 export { careNotices, repeatOfLastStep, sightingOfChange, type CareNotice, type StepFields } from './care';
-export { earlierMarks, readConcerns, stillPresent } from './concerns';
+export { readConcerns, stillPresent } from './concerns';
 export { nextLumpNumber } from './lumps';
 export { awaitsMore, changeIn, isLumpOrSign, levelOf, needsAction, sizeBefore, stageOf } from './state';
 export { likelyDateOf, noticedAfter, readStep, takesNextDate, type StepEntry } from './stepEntry';

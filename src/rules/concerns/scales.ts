@@ -1,63 +1,65 @@
 /** Follows each scale, side by side, through the readings that call for a clinician. */
-import { judge, judgementOf } from '../check/judgement';
+import { followUpOf, judge, judgementOf } from '../check/judgement';
 import { originalId } from '../check/order';
-import { findingOf, isQuiet } from '../check/recommendation';
-import type { HealthHistory } from '../types';
-import { trailFor, type CheckSoFar, type Trail } from './trail';
+import { distinctFindings, findingOf, isQuiet } from '../check/recommendation';
+import { SCALE_SYMPTOMS, type ScaleSymptom } from '../check/types';
+import { SIDES, type HealthHistory, type Side } from '../types';
+import { trailFor, type CheckSoFar, type Trace, type Trail } from './trail';
 import type { Advisory, Reason, ScaleCause } from './types';
 
-const CAUSES: readonly string[] = ['repeated_pain', 'severe_symptom', 'one_sided_swelling'] satisfies ScaleCause[];
+type Finding = Reason | Advisory;
+type Cause = Omit<Finding, 'code'> & { code: ScaleCause };
+
+const isRaised = (findings: Finding[], side: Side, symptom: ScaleSymptom): boolean =>
+  findings.some((one) => one.code === 'above_baseline' && one.side === side && one.symptom === symptom);
+
+/** Those of a check's findings that make one reading call for a clinician. */
+function causesOf(findings: Finding[], side: Side, symptom: ScaleSymptom): Cause[] {
+  return findings.flatMap(({ code, ...about }): Cause[] => {
+    if (code === 'monitor_twice') return isRaised(findings, side, symptom) ? [{ code }] : [];
+    const applies =
+      (code === 'repeated_pain' && symptom === 'pain') ||
+      (code === 'one_sided_swelling' && symptom === 'swelling') ||
+      (code === 'severe_symptom' && symptom === about.symptom);
+    return applies && about.side === side ? [{ code, ...about }] : [];
+  });
+}
 
 export function scaleTrails(history: HealthHistory, draft: CheckSoFar | null): Trail[] {
-  const { checks, followUps } = history;
   const trails = new Map<string, Trail>();
-
-  for (const check of draft ? [...checks, draft] : checks) {
+  for (const check of draft ? [...history.checks, draft] : history.checks) {
     // Most checks end here, which keeps launch quick however many there are.
     if (isQuiet(check)) continue;
-    const keyId = originalId(checks, check.corrects ?? check.id);
-    const verdict = judgementOf(check, history);
-    // Two phones that were offline never saw each other's checks, so each is read again beside its neighbours.
-    const merged = judge(check, history);
-    const reasons = [...verdict.reasons, ...merged.reasons];
-    const advisories = [...verdict.advisories, ...merged.advisories];
+    const keyId = originalId(history.checks, check.corrects ?? check.id);
+    const followUp = followUpOf(check, history);
+    // Two phones that were offline never saw each other's checks, so each is also read again beside its neighbours.
+    const findings = distinctFindings(
+      [judgementOf(check, history), judge(check, history)].flatMap((one): Finding[] => [
+        ...one.reasons,
+        ...one.advisories,
+      ]),
+    ).filter(({ code }) => !(code === 'one_sided_swelling' && check === draft && draft.swellingOpen));
 
-    const raised = reasons.filter(({ code }) => code === 'above_baseline');
-    const twice = advisories.some(({ code }) => code === 'monitor_twice');
-    const causes: (Reason | Advisory)[] = [
-      ...[...reasons, ...advisories].filter(({ code }) => CAUSES.includes(code)),
-      ...(twice ? raised.map((reason) => ({ ...reason, code: 'monitor_twice' as const })) : []),
-    ];
-    for (const { code, side, symptom: named } of causes) {
-      if (!side || (code === 'one_sided_swelling' && check === draft && draft.swellingOpen)) continue;
-      const symptom = named ?? (code === 'repeated_pain' ? 'pain' : 'swelling');
-      const { traces } = trailFor(trails, { kind: symptom, side });
-      const key = `${keyId}:${symptom}:${side}`;
-      const { why = [], aliases: [oldKeys = []] = [] } = (traces.at(-1)?.key === key && traces.pop()) || {};
-      const oldKey = code === 'monitor_twice' ? [keyId, code] : [keyId, code, side, named].filter(Boolean);
-      traces.push({
-        key,
-        date: check.localDate,
-        source: check === draft ? 'draft' : 'check',
-        recordId: check.id,
-        value: findingOf(check, side)[symptom],
-        why: [...new Set([...why, code as ScaleCause])],
-        aliases: [[...oldKeys, oldKey.join(':')]],
-      });
-    }
-
-    for (const { id, date, checkId, answer } of followUps) {
-      if (answer !== 'still_there' || !checkId || originalId(checks, checkId) !== keyId) continue;
-      for (const { side, symptom } of verdict.reasons) {
-        if (!symptom) continue;
-        const key = `${id}:${symptom}:${side}`;
-        trailFor(trails, { kind: symptom, side }).traces.push({
-          key,
-          date,
-          source: 'follow_up',
-          recordId: id,
-          why: ['not_settled'],
-        });
+    for (const side of SIDES) {
+      for (const symptom of SCALE_SYMPTOMS) {
+        const add = (id: string, trace: Omit<Trace, 'key'>): void => {
+          trailFor(trails, { kind: symptom, side }).traces.push({ key: `${id}:${symptom}:${side}`, ...trace });
+        };
+        const causes = causesOf(findings, side, symptom);
+        if (causes.length > 0) {
+          add(keyId, {
+            date: check.localDate,
+            source: check === draft ? 'draft' : 'check',
+            recordId: check.id,
+            value: findingOf(check, side)[symptom],
+            why: causes.map(({ code }) => code),
+            // The first release had a flag for each cause.
+            aliases: [causes.map((cause) => [keyId, cause.code, cause.side, cause.symptom].filter(Boolean).join(':'))],
+          });
+        }
+        if (followUp?.answer === 'still_there' && isRaised(findings, side, symptom)) {
+          add(followUp.id, { date: followUp.date, source: 'follow_up', recordId: followUp.id, why: ['not_settled'] });
+        }
       }
     }
   }

@@ -1,7 +1,5 @@
 /** When to ask "Has it settled?", and about what. */
-import { judgementOf } from '../check/judgement';
-import { originalId } from '../check/order';
-import type { SelfCheck } from '../check/types';
+import { followUpOf, judgementOf } from '../check/judgement';
 import { addDaysTo, dateOfDay, dayNumber } from '../dates';
 import { inForce } from '../inForce';
 import { LIMITS } from '../limits';
@@ -25,13 +23,6 @@ export interface OpenFollowUp extends Pick<FollowUp, 'checkId'> {
    * passed, so she is asked about those.
    */
   stage: 'early' | 'no_period' | 'due' | 'missed';
-}
-
-/** Where two phones answered differently, "still there" stands. */
-export function followUpOf({ id }: SelfCheck, history: HealthHistory): FollowUp | null {
-  const { checks, followUps } = inForce(history);
-  const answers = followUps.filter(({ checkId }) => checkId && originalId(checks, checkId) === originalId(checks, id));
-  return answers.find(({ answer }) => answer === 'still_there') ?? answers[0] ?? null;
 }
 
 type Moment = Pick<OpenFollowUp, 'askOn' | 'stage'>;
