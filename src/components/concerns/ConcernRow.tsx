@@ -35,7 +35,6 @@ interface NamedRowProps {
 
 /** A concern's picture and name over a line about it. It opens the concern's page. */
 export function NamedRow({ concern, line, detail, ink = 'text', icon }: NamedRowProps): ReactElement {
-  const largeText = useLargeText();
   const name = concernName(concern, useProfile());
   const largeText = useLargeText();
   return (

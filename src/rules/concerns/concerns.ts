@@ -6,7 +6,7 @@ import { inForce } from '../inForce';
 import { cachedOn } from '../lookup';
 import type { HealthHistory, LocalDate } from '../types';
 import { lumpTrails } from './lumps';
-import { occasionsOf } from './occasions';
+import { eventful, occasionsOf } from './occasions';
 import { scaleTrails } from './scales';
 import { signTrails } from './signs';
 import { concernFrom } from './state';
@@ -29,7 +29,7 @@ function episodeTrails(history: HealthHistory): Trail[] {
 
 function trailsOf(history: HealthHistory, draft: CheckSoFar | null): Trail[] {
   const { checks, sightings } = history;
-  const occasions: Occasion[] = [...occasionsOf(checks)(sightings)];
+  const occasions: Occasion[] = [...eventful(occasionsOf(checks)(sightings))];
   if (draft) occasions.push({ ...draft, source: 'draft', keyId: originalId(checks, draft.corrects ?? draft.id) });
   const trails = [...lumpTrails(occasions, history), ...signTrails(occasions), ...scaleTrails(history, draft)];
   // A correction under way repeats the sightings of its check.

@@ -1,5 +1,5 @@
 import { originalId } from '../check/order';
-import type { SelfCheck, Sighting } from '../check/types';
+import { SIGN_FIELDS, type SelfCheck, type Sighting } from '../check/types';
 import { cachedOn } from '../lookup';
 import type { Occasion } from './trail';
 
@@ -28,3 +28,16 @@ export const occasionsOf = cachedOn((checks: SelfCheck[]) =>
     }),
   ),
 );
+
+function saysAnything({ lesions, goneLesionIds = [], findings }: Occasion): boolean {
+  const inAnswers = (answers: Occasion['findings'][number]): boolean =>
+    Boolean(answers.signs?.length || answers.signOutcomes || answers.lesionsReported || answers.furtherLump) ||
+    SIGN_FIELDS.some((field) => answers[field]);
+  return lesions.length + goneLesionIds.length > 0 || findings.some(inAnswers);
+}
+
+/** Those that mention a lump or a sign, and the one after each, whose silence can mean that it has gone. */
+export const eventful = cachedOn((occasions: Occasion[]) => {
+  const says = occasions.map(saysAnything);
+  return occasions.filter((_, index) => says[index] || says[index - 1]);
+});
