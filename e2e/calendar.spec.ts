@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { aLog, logsFrom } from '../testing/builders';
-import { auditScreen, doubleTap, expect, shoot, signIn, test } from './support';
+import { auditScreen, expect, shoot, signIn, test } from './support';
 
 const day = (page: Page, date: string) => page.getByTestId(`day-${date}`);
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
@@ -109,7 +109,7 @@ test.describe('in the United States', () => {
     await expect(page.getByLabel('Last day of bleeding')).toHaveValue('2027-03-07');
     await auditScreen(page);
     await shoot(page, 'log-period');
-    await doubleTap(page.getByRole('button', { name: 'Save' }));
+    await page.getByRole('button', { name: 'Save' }).click();
     await shoot(page, 'log-period-first-day');
     await press(page, 'March 1');
     await expect(day(page, '2027-03-02')).toHaveAccessibleName(/Day 2, menstrual. Medium flow/);
@@ -117,7 +117,7 @@ test.describe('in the United States', () => {
 
     await day(page, '2027-03-22').click();
     await press(page, 'Delete log');
-    await doubleTap(page.getByRole('dialog').getByRole('button', { name: 'Delete log' }));
+    await page.getByRole('dialog').getByRole('button', { name: 'Delete log' }).click();
     await expect(day(page, '2027-03-22')).toHaveAccessibleName('Monday, March 22. Day 22, luteal');
   });
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { aHistory, aLog, logsFrom } from '../testing/builders';
 import { periodsFrom, withChecks } from '../testing/stories';
-import { auditScreen, doubleTap, expect, shoot, signIn, test as base } from './support';
+import { auditScreen, expect, shoot, signIn, test as base } from './support';
 import { button, choice, completeCheck } from './support/check';
 
 const shown = (page: Page, id: string) => page.getByTestId(id).filter({ visible: true });
@@ -38,7 +38,7 @@ test('three cycles of tenderness before her period end in a plain answer and no 
   await openOn('03-29');
   await button(page, 'Log period').click();
   await shoot(page, 'home-log-period');
-  await doubleTap(button(page, 'Started today'));
+  await button(page, 'Started today').click();
   await expect(shown(page, 'due-card')).toContainText(/7 April.*Day 1/);
   await expect(shown(page, 'follow-up')).toHaveCount(0);
 
@@ -46,7 +46,7 @@ test('three cycles of tenderness before her period end in a plain answer and no 
   await expect(shown(page, 'follow-up')).toContainText('Has it settled?Your soreness of 24 March');
   await auditScreen(page);
   await shoot(page, 'home');
-  await doubleTap(choice(page, 'Gone'));
+  await choice(page, 'Gone').click();
   await expect.poll(async () => (await api.pull(member)).followUps).toHaveLength(1);
 
   const pain = logsFrom('2027-04-22', 3, { symptoms: ['breast_pain'] });

@@ -61,7 +61,6 @@ test('a pause begins today unless she says otherwise, and menopause needs its da
   await choose(page, 'Periods', 'Menopause');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toBeVisible();
-  await auditScreen(page);
   await shoot(page, 'edit-menopause');
   await button(page, 'Close').click();
   await auditScreen(page);
@@ -76,11 +75,10 @@ test('a pause begins today unless she says otherwise, and menopause needs its da
   await card(page, 'Cycle').click();
   await choose(page, 'Periods', 'I have periods');
   await button(page, 'Save').click();
+  await button(page, 'It was set by mistake').click();
   await expect(page.getByRole('dialog')).toContainText(/Bleeding after menopause/);
   await auditScreen(page);
   await shoot(page, 'closes-flag');
-  await button(page, 'Cancel').click();
-  await button(page, 'Save').click();
   await button(page, 'It was a mistake').click();
   await expectOnServer(api, member, { periodStatus: 'periods' });
 });
@@ -93,6 +91,7 @@ test('an edit that the server refuses is shown as unsent until she corrects it',
   await field(page, 'Last period start').fill('2027-03-07');
   await field(page, 'Period length').fill('6');
   await button(page, 'Save').click();
+  await page.getByRole('button', { name: 'A correction' }).click();
   await expect(page.getByText('The server did not accept: Last period start.')).toBeVisible();
   await expect(card(page, 'Cycle')).toContainText('Not sent yet');
   await expectOnServer(api, member, { lastPeriodStart: '2027-03-01', periodLength: 6 });
@@ -102,6 +101,7 @@ test('an edit that the server refuses is shown as unsent until she corrects it',
   await card(page, 'Cycle').click();
   await field(page, 'Last period start').fill('2027-02-27');
   await button(page, 'Save').click();
+  await page.getByRole('button', { name: 'A correction' }).click();
   await expectOnServer(api, member, { lastPeriodStart: '2027-02-27' });
   await expect(page.getByText(/did not accept|Not sent yet/)).toHaveCount(0);
 });

@@ -15,8 +15,9 @@ import { synchronize } from './synchronize';
 
 const TODAY = '2026-12-20';
 /** No two edits share a moment. */
-let clock = Date.now();
-const now = () => new Date((clock += 60_000)).toISOString();
+const now = () => new Date().toISOString();
+/** The server orders edits by their millisecond, and trusts no clock that runs ahead of its own. */
+const laterMoment = () => new Promise((resolve) => setTimeout(resolve, 10));
 let server: Awaited<ReturnType<typeof buildServer>>;
 let address: string;
 
@@ -76,6 +77,7 @@ describe.each(['first', 'second'])('when two phones were apart and the %s syncs 
     const [a, b] = await twoPhones({ lastPeriodStart: '2026-01-01' });
     await a.apply(editProfile(pause));
     await a.apply(editProfile({ periodStatus: 'periods', pauseReason: null, periodStatusSince: '2026-06-01' }));
+    await laterMoment();
     await b.apply(editProfile({ ...pause, pauseReason: 'contraception', periodStatusSince: '2026-11-01' }));
     await inOrder(a, b);
     for (const phone of [a, b]) expect(periodsIn(phone.history().profile)).toEqual([true, false, true, false]);

@@ -46,15 +46,27 @@ function storyInWords({ pattern, dates }: PatternStory, tellsOn: LocalDate | nul
 
 const isLabelled = ({ kind }: CyclicalHint): boolean => kind === 'likely' || kind === 'unconfirmed';
 
-/** A pattern that has followed her cycle needs no further check to confirm the label. */
-function Hint({ hint, stories }: { hint: CyclicalHint; stories: PatternStory[] }): ReactElement {
-  const story = stories.find(({ symptom }) => (symptom === 'swelling') === (hint.symptom === 'swelling'));
-  const kind = isLabelled(hint) && story?.pattern === 'follows_cycle' ? 'likely' : hint.kind;
-  const words = { symptom: t(`common.symptoms.${hint.symptom}`), date: hint.date ? formatDate(hint.date) : '' };
+/** Each label, then each reason once. */
+function Hints({ hints, stories }: { hints: CyclicalHint[]; stories: PatternStory[] }): ReactElement {
+  const sentences = hints.map((hint) => {
+    // A pattern that has followed her cycle needs no further check to confirm the label.
+    const story = stories.find(({ symptom }) => (symptom === 'swelling') === (hint.symptom === 'swelling'));
+    const kind = isLabelled(hint) && story?.pattern === 'follows_cycle' ? 'likely' : hint.kind;
+    const isShared = hints.some((other) => other !== hint && other.kind === hint.kind && other.date === hint.date);
+    const symptom = t(isShared ? 'cycle.hints.both' : `common.symptoms.${hint.symptom}`);
+    return t(`cycle.hints.${kind}`, { symptom, date: hint.date ? formatDate(hint.date) : '' });
+  });
   return (
     <Column gap="xs" testID="cyclical-hints">
-      {isLabelled(hint) && <Tag tone="luteal" icon="sync" label={t('cycle.hints.label', words)} />}
-      <AppText variant="secondary">{t(`cycle.hints.${kind}`, words)}</AppText>
+      {hints.filter(isLabelled).map(({ symptom }) => (
+        <Tag
+          key={symptom}
+          tone="luteal"
+          icon="sync"
+          label={t('cycle.hints.label', { symptom: t(`common.symptoms.${symptom}`) })}
+        />
+      ))}
+      <AppText variant="secondary">{[...new Set(sentences)].join(' ')}</AppText>
     </Column>
   );
 }
@@ -73,6 +85,7 @@ export function CycleCard({ check }: { check: SelfCheck }): ReactElement {
   }
 
   const stories = patternStories(history, today, check.localDate);
+  const texts = stories.map((story) => storyInWords(story, tellingDay(story, history, today, check.localDate)));
   const hints = cyclicalHints(check, history, today);
   return (
     <Card gap="md" testID="cycle">
@@ -80,20 +93,20 @@ export function CycleCard({ check }: { check: SelfCheck }): ReactElement {
         <StatBlock label={t('cycle.title')} value={cycleInWords(cycle)} />
         {stories.length === 0 && <CycleStrip cycle={cycle} />}
       </Column>
-      {stories.map((story) => (
+      {stories.map((story, index) => (
         <Column key={story.symptom} testID={`cycle-pattern-${story.symptom}`}>
           <AppText bold level={2}>
             {patternTitle(story)}
           </AppText>
-          <AppText variant="secondary" color="muted">
-            {storyInWords(story, tellingDay(story, history, today, check.localDate))}
-          </AppText>
+          {texts[index] !== texts[index - 1] && (
+            <AppText variant="secondary" color="muted">
+              {texts[index]}
+            </AppText>
+          )}
           <PatternPicture story={story} />
         </Column>
       ))}
-      {hints.map((hint) => (
-        <Hint key={hint.symptom} hint={hint} stories={stories} />
-      ))}
+      {hints.length > 0 && <Hints hints={hints} stories={stories} />}
       {(hints.some(isLabelled) || stories.some(({ pattern }) => pattern === 'follows_cycle')) && (
         <AppText variant="caption" color="muted">
           {t('cycle.hints.limit')}
