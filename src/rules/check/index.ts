@@ -4,6 +4,7 @@ export * from './agenda';
 export * from './draft';
 export { completeDraft, correctsNothing } from './draftCompletion';
 export * from './draftMarks';
+export { followUpOf } from './judgement';
 export * from './mapGeometry';
 export * from './markPosition';
 export * from './markSize';

@@ -10,8 +10,6 @@ import { isThere, patternStories, type Observation, type PatternStory } from './
 import { knownOn, startDays, startsAround } from './periods';
 import { PATTERN_SYMPTOMS, type CycleHistory, type FollowUp, type PatternSymptom } from './types';
 
-export { followUpOf };
-
 const DAYS_TO_SETTLE = 14;
 
 export interface OpenFollowUp extends Pick<FollowUp, 'checkId'> {

@@ -3,7 +3,7 @@ export { cyclicalHints } from './cyclicalHints';
 export { isEmptyLog, isPeriodFlow, logOn, mergeDayLog } from './dayLogs';
 export { nextDueDate } from './dueDate';
 export * from './flowQuestions';
-export { followUpOf, openFollowUp, tellingDay, type OpenFollowUp } from './followUp';
+export { openFollowUp, tellingDay, type OpenFollowUp } from './followUp';
 export { advisoriesRaised, logAdvisories } from './logAdvisories';
 export { summariseLogs } from './logSummary';
 export { monthAdvisories } from './monthAdvisories';
