@@ -66,4 +66,9 @@ test('on a small phone she places marks by tap and by keyboard, and only a drag 
   await auditScreen(page);
   await button(page, 'Put it here').press('Enter');
   await expect(markCard(page, 3)).toContainText(/lower, toward the breastbone/i);
+
+  await button(page, 'Remove lump 3').click();
+  const toast = (await page.getByRole('status').filter({ hasText: 'Undo' }).boundingBox())!;
+  const scroller = (await page.locator('[tabindex="0"]').filter({ has: map }).boundingBox())!;
+  expect(toast.y, 'the toast covers nothing').toBeGreaterThanOrEqual(scroller.y + scroller.height);
 });
