@@ -66,6 +66,9 @@ test('closing the app during Finish leaves the draft or the check, never neither
   const resume = page.getByRole('button', { name: /^Resume check/ });
   if (await resume.isVisible()) {
     await resume.click();
+    // The step that she was on may not have reached the disk either.
+    const onward = page.getByRole('button', { name: /^(Next|Finish)/ });
+    if ((await onward.innerText()).includes('Next')) await onward.click();
     await page.getByRole('button', { name: /^Finish/ }).click();
   }
   await expectOneCheckPaidOnce(api, member);

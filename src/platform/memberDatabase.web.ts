@@ -23,7 +23,12 @@ async function claimStorage(): Promise<void> {
 export async function openMemberDatabase(userId: string): Promise<SQLiteDatabase> {
   await claimStorage();
   const [file] = await databaseFiles(userId);
-  return openDatabaseAsync(file, { useNewConnection: true });
+  const database = await openDatabaseAsync(file, { useNewConnection: true });
+  const read = database.getAllAsync.bind(database);
+  // Here a failed query says only "Error finalizing statement". Run again as a script, it names the cause, such as damage.
+  const getAllAsync = (source: string): Promise<unknown[]> =>
+    read(source).catch((error) => database.execAsync(source).then(() => Promise.reject(error)));
+  return Object.assign(database, { getAllAsync });
 }
 
 async function deleteFile(file: string): Promise<void> {
