@@ -2,7 +2,14 @@
 import { array, boolean, number, object, string, type AnyObjectSchema, type AnySchema } from 'yup';
 
 import { DEFAULT_PROFILE, ERROR_CODES, REDEMPTION_STATUSES, REJECTION_CODES } from '../../src/rules';
-import { choice, instantSchema, profileSchema, RECORD_SCHEMAS, rewardSchema } from '../../src/rules/schemas';
+import {
+  choice,
+  instantSchema,
+  profileSchema,
+  quizSchema,
+  RECORD_SCHEMAS,
+  rewardSchema,
+} from '../../src/rules/schemas';
 
 const text = string().defined();
 const flag = boolean().required();
@@ -72,7 +79,7 @@ export const ANSWERS = {
     page: page.default(undefined),
   }),
   pull: page,
-  changes: object({ format: count, mark: text, quizzes: text }),
+  changes: object({ format: count, mark: text, quizzes: array(itemAnswer(quizSchema)) }),
   points: object({ balance: count, entries: listOf(RECORD_SCHEMAS.pointEntries) }),
   reward: rewardSchema.shape({ id: text, redeemedThisMonth: count }),
   adminReward: rewardSchema.shape({ id: text, retired: flag }),

@@ -50,8 +50,8 @@ describeEngines((engine) => {
       await server.admin('POST /admin/quizzes', QUIZ);
       for (const app of idle) {
         const { body } = await app.woken;
-        expect(listMark((await app.call('GET /quizzes')).body)).toBe(body.quizzes);
-        expect(body.quizzes).not.toBe(quizzes);
+        expect(body.quizzes[0]).toMatchObject(QUIZ);
+        expect((await app.call('GET /quizzes')).body).toEqual(body.quizzes);
       }
     } finally {
       await other.close();

@@ -6,9 +6,10 @@ import { randomBytes } from 'node:crypto';
 
 import { object, string, type InferType } from 'yup';
 
-import { CHANGES_HOLD_MS, DATA_FORMAT, listMark, type ChangesAnswer } from '../../src/rules';
+import { CHANGES_HOLD_MS, DATA_FORMAT, listMark, type ChangesAnswer, type Quiz } from '../../src/rules';
 import { idSchema } from '../../src/rules/schemas';
 import { bearerToken, digest } from '../auth/secrets';
+import { listItems, toItem } from '../content/items';
 import type { Context } from '../context';
 import type { Database } from '../db/tables';
 import { ANSWERS } from '../http/answers';
@@ -20,7 +21,7 @@ const SESSIONS_AT_ONCE = 500;
 
 const seenQuery = object({ mark: string().max(100).default(''), quizzes: string().max(100).default(''), by: idSchema });
 
-type Marks = Omit<ChangesAnswer, 'format'>;
+type News = Omit<ChangesAnswer, 'format'>;
 
 interface Waiter {
   tokenHash: string;
@@ -28,7 +29,7 @@ interface Waiter {
   /** By `performance.now()`, which no change of the clock moves. */
   until: number;
   /** With null when her session has ended. */
-  release: (marks: Marks | null) => void;
+  release: (news: News | null) => void;
 }
 
 /** Wakes her open apps, except the one named `by`, whose own answer brings it up to date. */
@@ -38,15 +39,14 @@ export async function noteChange(db: Database, memberId: string, by = ''): Promi
   await db.updateTable('members').set({ change_mark: mark }).where('id', '=', memberId).execute();
 }
 
-function isNews({ seen }: Waiter, { mark, quizzes }: Marks): boolean {
+function isNews({ seen }: Waiter, mark: string): boolean {
   const isOwn = seen.by !== undefined && mark.startsWith(`${seen.by}/`);
-  return quizzes !== seen.quizzes || (mark !== seen.mark && !isOwn);
+  return mark !== seen.mark && !isOwn;
 }
 
 async function sweep(db: Database, waiters: Waiter[]): Promise<void> {
-  const quizzes = listMark(
-    await db.selectFrom('content').select('id').where('kind', '=', 'quizzes').where('retired_at', 'is', null).execute(),
-  );
+  const quizzes = (await listItems(db, 'quizzes')).filter((row) => !row.retired_at).map(toItem) as Quiz[];
+  const quizzesMark = listMark(quizzes);
   for (let start = 0; start < waiters.length; start += SESSIONS_AT_ONCE) {
     const group = waiters.slice(start, start + SESSIONS_AT_ONCE);
     const tokenHashes = group.map(({ tokenHash }) => tokenHash);
@@ -62,7 +62,9 @@ async function sweep(db: Database, waiters: Waiter[]): Promise<void> {
     for (const waiter of group) {
       const mark = markOf.get(waiter.tokenHash) ?? null;
       if (mark === null) waiter.release(null);
-      else if (now >= waiter.until || isNews(waiter, { mark, quizzes })) waiter.release({ mark, quizzes });
+      // The list goes with the news, or every open app would ask for it at once.
+      else if (waiter.seen.quizzes !== quizzesMark) waiter.release({ mark, quizzes });
+      else if (now >= waiter.until || isNews(waiter, mark)) waiter.release({ mark });
     }
   }
 }
@@ -70,7 +72,7 @@ async function sweep(db: Database, waiters: Waiter[]): Promise<void> {
 export function changesRoute(api: Api, { db, log, outage }: Context): void {
   const waiting = new Set<Waiter>();
   /** Each app asks again, and so meets whatever is wrong. */
-  const releaseAll = (): void => waiting.forEach(({ seen, release }) => release(seen));
+  const releaseAll = (): void => waiting.forEach(({ seen, release }) => release({ mark: seen.mark }));
 
   let sweeping = false;
   const timer = setInterval(() => {
@@ -93,7 +95,7 @@ export function changesRoute(api: Api, { db, log, outage }: Context): void {
       schema: { summary: 'Wait until her data or the quizzes change', querystring: seenQuery, answer: ANSWERS.changes },
     },
     async (request, reply): Promise<ChangesAnswer> => {
-      const marks = await new Promise<Marks | null>((resolve) => {
+      const news = await new Promise<News | null>((resolve) => {
         const waiter: Waiter = {
           tokenHash: digest(bearerToken(request)),
           seen: request.query,
@@ -101,10 +103,10 @@ export function changesRoute(api: Api, { db, log, outage }: Context): void {
           release: (found) => void (waiting.delete(waiter) && resolve(found)),
         };
         waiting.add(waiter);
-        reply.raw.once('close', () => waiter.release(waiter.seen));
+        reply.raw.once('close', () => waiter.release({ mark: waiter.seen.mark }));
       });
-      if (!marks) throw signedOut();
-      return { format: DATA_FORMAT, mark: marks.mark, quizzes: marks.quizzes };
+      if (!news) throw signedOut();
+      return { format: DATA_FORMAT, ...news };
     },
   );
 }

@@ -18,9 +18,6 @@ export async function transact(sql: Sql, work: () => Promise<void>): Promise<voi
   }
 }
 
-/**
- * expo-sqlite gives only SQLite's words. A faulty statement gets words of its own, so the bare "logic error" is
- * SQLCipher's, after a page has failed its check. A full disk, a lock or an unreadable key is not damage.
- */
+/** expo-sqlite gives only SQLite's words. A full disk, a lock or an unreadable key is not damage. */
 export const isDamage = (error: unknown): boolean =>
-  /^SyntaxError|file is not a database|malformed|unsupported file format|SQL logic error/.test(String(error));
+  /^SyntaxError|file is not a database|malformed|unsupported file format/.test(String(error));

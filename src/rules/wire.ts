@@ -103,8 +103,8 @@ export interface PullAnswer extends RecordLists {
 export const CHANGES_HOLD_MS = 50_000;
 
 export interface ChangesAnswer extends Pick<PullAnswer, 'format' | 'mark'> {
-  /** The `listMark` of the published quizzes. */
-  quizzes: string;
+  /** Only when they are not those that the app holds. */
+  quizzes?: Quiz[];
 }
 
 /** A short text that tells whether two lists hold the same items in the same states, in any order: a sum of FNV-1a hashes. */

@@ -5,7 +5,7 @@ import { aDraft } from '../../testing/builders';
 import { aReplica, cleanups, serve } from '../../testing/simulation/setUp';
 import { ApiError, createClient, type ApiClient } from '../api/client';
 import { finishCheck } from '../replica/edits';
-import { CHANGES_HOLD_MS, DATA_FORMAT, DEFAULT_PROFILE, listMark } from '../rules';
+import { CHANGES_HOLD_MS, DATA_FORMAT, DEFAULT_PROFILE } from '../rules';
 import { pullList } from './lists';
 import { Scheduler } from './scheduler';
 
@@ -52,7 +52,7 @@ describe('on a moving clock', () => {
 
   const PAGE = { cursor: '0', more: false, format: DATA_FORMAT, mark: '', profile: DEFAULT_PROFILE };
   const after = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
-  const quiet = () => after(CHANGES_HOLD_MS).then(() => ({ format: DATA_FORMAT, mark: '', quizzes: listMark([]) }));
+  const quiet = () => after(CHANGES_HOLD_MS).then(() => ({ format: DATA_FORMAT, mark: '' }));
   const failing = (code: ApiError['code'], ms = 0) => after(ms).then(() => Promise.reject(new ApiError(code)));
 
   async function openApp(changes: () => Promise<unknown>, sync: () => Promise<unknown> = async () => PAGE) {

@@ -4,7 +4,6 @@ import type { Replica } from '@/replica/replica';
 import { CHANGES_HOLD_MS, listMark, type ChangesAnswer } from '@/rules';
 
 import { syncPicture } from './avatar';
-import { pullList } from './lists';
 import { synchronize } from './synchronize';
 
 const FIRST_RETRY_MS = 2000;
@@ -91,22 +90,17 @@ export class Scheduler {
     }
   }
 
-  private seen(): ChangesAnswer {
-    const { serverFormat, changeMark, quizzes } = this.replica.snapshot().documents;
-    return { format: serverFormat ?? 0, mark: changeMark, quizzes: quizzes ? listMark(quizzes) : '' };
-  }
-
   private async followNextChange(signal: AbortSignal): Promise<void> {
     const { replica, api } = this;
-    const { mark, quizzes } = this.seen();
-    const query = `mark=${encodeURIComponent(mark)}&quizzes=${quizzes}&by=${replica.instanceId}`;
-    const news = await api<ChangesAnswer>(`/changes?${query}`, { held: { ms: CHANGES_HOLD_MS, signal } });
+    const seen = replica.snapshot().documents;
+    const query = `mark=${encodeURIComponent(seen.changeMark)}&quizzes=${seen.quizzes ? listMark(seen.quizzes) : ''}`;
+    const { format, mark, quizzes } = await api<ChangesAnswer>(`/changes?${query}&by=${replica.instanceId}`, {
+      held: { ms: CHANGES_HOLD_MS, signal },
+    });
 
-    const seen = this.seen();
-    await Promise.all([
-      news.quizzes !== seen.quizzes && pullList(replica, api, 'quizzes'),
-      (news.mark !== seen.mark || news.format !== seen.format) && this.syncNow(),
-    ]);
+    if (quizzes) await replica.apply(() => ({ documents: { quizzes } }));
+    const { changeMark, serverFormat } = replica.snapshot().documents;
+    if (mark !== changeMark || format !== serverFormat) await this.syncNow();
     // This makes a call only if an earlier transfer failed.
     void syncPicture(replica, api);
   }
