@@ -6,7 +6,7 @@ import { finishCheck, recordSighting } from '@/replica/edits';
 import type { Edit } from '@/replica/replica';
 import { carryDraftTo, correctionOf, newDraft, type Draft, type SelfCheck, type SightingDraft } from '@/rules';
 
-import { memberLink } from './member';
+import { memberLink, useMember } from './member';
 import { saveEdit } from './saving';
 
 /** What she has begun and not finished: a check, and something that she noticed. */
@@ -60,7 +60,8 @@ export function startDraft(): void {
 }
 
 export function startCorrection(check: SelfCheck): void {
-  if (!useDraft.getState().draft) keep({ draft: correctionOf(check, newId(), now()) });
+  const { checks } = useMember.getState().history;
+  if (!useDraft.getState().draft) keep({ draft: correctionOf(check, checks, newId(), now()) });
 }
 
 export function editDraft(edit: (draft: Draft) => Draft): void {

@@ -2,8 +2,9 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { Platform } from 'react-native';
 
 import { shownAt } from '@/components/bodyMap/mapViews';
-import { pointAt } from '@/rules';
+import { pointAt, type SelfCheck } from '@/rules';
 
+import { aCheck } from '../../../testing/builders';
 import { launchApp, phone, pickDate, pressBack, standIn } from '../../../testing/phone';
 
 const MAP = { width: 360, height: 300 };
@@ -19,9 +20,10 @@ async function answer(question: string, label: string) {
   await act(async () => fireEvent.press(within(card).getByLabelText(label)));
 }
 
-async function openQuestions() {
+async function openQuestions(checks: SelfCheck[] = []) {
   const api = await standIn();
   const member = await api.createMember();
+  await api.push(member, { checks });
   const app = await launchApp({ member });
   await press('Start self-check');
   await press('Begin');
@@ -103,6 +105,16 @@ test('a whole check with a lump that she taps, drags, sizes and dates', async ()
       },
     ]),
   );
+});
+
+test('a sixth lump is reported beside five that are still there', async () => {
+  await openQuestions([aCheck('2026-01-08', { right: { lesionsReported: 5 } })]);
+  for (const same of screen.getAllByLabelText('No change')) await act(async () => fireEvent.press(same));
+  await tick('Another lump');
+  await tick('None of the three');
+  expect(screen.getByText(/^The map holds 5 lumps a side/)).toBeOnTheScreen();
+  await goOnToReview();
+  expect(screen.getByText('Another new lump, not on the map')).toBeOnTheScreen();
 });
 
 test('an answer that a full disk refuses is shown as unsaved, and Retry saves it', async () => {

@@ -98,5 +98,8 @@ export function completeDraft(draft: Draft, history: HealthHistory, now: Instant
 export function correctsNothing(draft: Draft, history: HealthHistory): boolean {
   const corrected = checkCorrectedBy(draft, history);
   const contents = (one: Draft): string => JSON.stringify([findingsSoFar(one), one.lesions, one.goneIds]);
-  return corrected !== null && contents(draft) === contents(correctionOf(corrected, draft.id, draft.startedAt));
+  return (
+    corrected !== null &&
+    contents(draft) === contents(correctionOf(corrected, history.checks, draft.id, draft.startedAt))
+  );
 }

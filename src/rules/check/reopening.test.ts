@@ -134,7 +134,7 @@ describe('a correction', () => {
   const february = withCheck(aHistory(), '2027-02-08', { right: { signs: ['lump', 'rash'] } });
   const history = withCheck(february, '2027-03-08', { right: { newLump: true }, left: { signs: ['fluid'] } });
   const latest = history.checks[1];
-  const draft = correctionOf(latest, nextId(), noonOf('2027-03-10'));
+  const draft = correctionOf(latest, history.checks, nextId(), noonOf('2027-03-10'));
   const saved = (edited, before = history) =>
     inForce({ ...before, checks: [...before.checks, complete(edited, before)] });
 
@@ -172,8 +172,16 @@ describe('a correction', () => {
     expect(firstUnfinishedStep(draft, agendaFor(draft, later))).toBeUndefined();
   });
 
+  test('does not turn a size that the first release copied into a measurement', () => {
+    const first = aLesion('right', { sizeMm: 12 });
+    const checks = [first, aLesion('right', { sizeMm: 12, continues: first.id, outcome: 'same' })].map((mark, month) =>
+      aCheck(`2027-0${month + 1}-08`, { right: { lesionsReported: 1 }, lesions: [mark] }),
+    );
+    expect(correctionOf(checks[1], checks, nextId(), noonOf(TODAY)).lesions).toMatchObject([{ sizeMm: null }]);
+  });
+
   test('of her first check is her baseline', () => {
-    const first = denySigns(correctionOf(february.checks[0], nextId(), noonOf(TODAY)), 'right', []);
+    const first = denySigns(correctionOf(february.checks[0], february.checks, nextId(), noonOf(TODAY)), 'right', []);
     expect(saved(first, february).checks).toMatchObject([
       { id: first.id, isBaseline: true, recommendation: 'routine' },
     ]);

@@ -34,11 +34,20 @@ function reopened(givenOn: (side: Side) => Given, marks: Lesion[]): Pick<Draft, 
   return { answers: bySide((side) => answersFrom(givenOn(side), sides[side])), lesions: marks.map(withSlot) };
 }
 
+/** The first release filled in last time's size for a lump that was still there. */
+function withoutCopiedSizes(marks: Lesion[], checks: SelfCheck[]): Lesion[] {
+  const earlierSizes = new Map(checks.flatMap((check) => check.lesions).map(({ id, sizeMm }) => [id, sizeMm]));
+  const isCopy = ({ outcome, sizeMm, continues = '' }: Lesion): boolean =>
+    outcome === 'same' && sizeMm === earlierSizes.get(continues);
+  return marks.map((mark) => (isCopy(mark) ? { ...mark, sizeMm: null } : mark));
+}
+
 /** Its marks keep their ids, so that whatever names one of them still does. */
-export function correctionOf(check: SelfCheck, id: string, now: Instant): Draft {
+export function correctionOf(check: SelfCheck, checks: SelfCheck[], id: string, now: Instant): Draft {
+  const marks = check.follows ? check.lesions : withoutCopiedSizes(check.lesions, checks);
   return {
     ...newDraft(id, now, check.localDate),
-    ...reopened((side) => findingOf(check, side), check.lesions),
+    ...reopened((side) => findingOf(check, side), marks),
     step: 'review',
     corrects: check.id,
     goneIds: check.goneLesionIds ?? [],
@@ -49,15 +58,9 @@ export function correctionOf(check: SelfCheck, id: string, now: Instant): Draft 
 export function readStoredDraft(stored: Draft | YesOrNoDraft, checks: SelfCheck[]): Draft {
   if (!('markOutcomes' in stored)) return stored;
   const { answers, markOutcomes, lesions, ...rest } = stored;
-  const earlierSizes = new Map(checks.flatMap((check) => check.lesions).map(({ id, sizeMm }) => [id, sizeMm]));
-  // Such a draft filled in last time's size for a lump that was still there.
-  const withOwnSize = (mark: Lesion): Lesion =>
-    mark.outcome === 'same' && mark.sizeMm === earlierSizes.get(mark.continues ?? '')
-      ? { ...mark, sizeMm: null }
-      : mark;
   return {
     ...rest,
-    ...reopened((side) => answers[side], lesions.map(withOwnSize)),
+    ...reopened((side) => answers[side], withoutCopiedSizes(lesions, checks)),
     goneIds: Object.keys(markOutcomes).filter((id) => markOutcomes[id] === 'gone'),
   };
 }
