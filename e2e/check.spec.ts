@@ -69,11 +69,6 @@ test('with nothing to report, Home to the report takes at most 12 taps and 350 w
 
   const counts = Object.entries(screens).map(([name, words]) => `${name} ${words.length}`);
   console.log(`${total().taps} taps and ${total().words} words: ${counts.join(', ')}`);
-  console.log(
-    Object.values(screens)
-      .map((w) => w.join(' '))
-      .join('\n'),
-  );
   expect(total().taps).toBeLessThanOrEqual(12);
   expect(total().words).toBeLessThanOrEqual(350);
   for (const name of ['intro', 'report']) expect(screens[name].join(' ')).toContain('does not diagnose');

@@ -7,7 +7,9 @@ import { asRecorded, inForce } from '../inForce';
 import { cachedOn } from '../lookup';
 import type { HealthHistory } from '../types';
 import { historyBefore } from './agenda';
+import { findingsSoFar } from './draftCompletion';
 import { fieldOfSign, isSign } from './questions';
+import { isQuiet } from './recommendation';
 import { sightingSoFar } from './sightingDraft';
 import type { Draft, SightingDraft } from './types';
 
@@ -20,7 +22,10 @@ const ofDraft = cachedOn((draft: Draft) =>
   ),
 );
 
-export const concernsOfDraft = (draft: Draft, history: HealthHistory): Concern[] => ofDraft(draft)(history);
+export function concernsOfDraft(draft: Draft, history: HealthHistory): Concern[] {
+  // Most answers end here, without a pass over her years.
+  return isQuiet({ findings: findingsSoFar(draft) }) ? [] : ofDraft(draft)(history);
+}
 
 /** Her history as if she had saved what she has noticed so far. */
 export function withSighting(history: HealthHistory, draft: SightingDraft | null): HealthHistory {
