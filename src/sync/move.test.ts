@@ -34,6 +34,13 @@ test('two stranded phones move all that they hold into her new account, with not
   const [first, second] = lost.phones;
   const day = { date: today, flow: 'none', symptoms: [] };
   await first.apply(editProfile({ birthYear: 1985, reminderDay: 17 }));
+  for (const fields of [
+    { lastPeriodStart: '2025-01-01' },
+    { periodStatus: 'paused', pauseReason: 'pregnancy', periodStatusSince: '2025-02-01' },
+    { periodStatus: 'periods', pauseReason: null, periodStatusSince: '2026-03-01', lastPeriodStart: '2026-03-01' },
+  ]) {
+    await first.apply(editProfile(fields));
+  }
   await first.apply(finishCheck(aDraft(today)));
   await first.apply(saveDayLog({ ...day, note: 'Sent' }, null));
   await pushUsername(first, lost.api, 'ana_check');
@@ -59,6 +66,8 @@ test('two stranded phones move all that they hold into her new account, with not
     username: 'ana_check',
     birthYear: 1985,
     reminderDay: 5,
+    statedStarts: [{ date: '2025-01-01' }, { date: '2026-03-01' }],
+    statusSpans: [{ pauseReason: 'pregnancy' }, { periodStatus: 'periods' }],
   });
   expect(queued[1]).toMatchObject({ draft, pictureEdit: { jpeg: 'AAAA' } });
 });
