@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { Api, type Member } from '../../testing/api';
-import { startStandIn, type RunningServer } from '../../testing/server';
+import type { RunningServer } from '../../testing/server';
+import { hostStandIn } from '../../testing/standIn';
 import { Guard } from './guard';
 import { doubleEveryPress } from './taps';
 
@@ -21,7 +22,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   server: async ({}, use) => {
-    const server = await startStandIn();
+    const server = await hostStandIn();
     await use(server);
     await server.stop();
   },

@@ -2,18 +2,18 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { DIST } from '../lib/paths';
 import { testDatabaseUrl } from '../lib/postgres';
-import { readTool, runTool } from '../lib/tools';
+import { readToolWhenIdle, runTool } from '../lib/tools';
 import { buildWeb } from '../lib/webBuild';
 
 const TYPESCRIPT_PROJECTS = ['.', 'server', 'scripts'];
 
 const STAGES = {
-  lint: () => readTool('eslint', ['.', '--max-warnings=0']),
+  lint: () => readToolWhenIdle('eslint', ['.', '--max-warnings=0']),
 
   async types(): Promise<void> {
     // Generates the types of the routes.
-    await readTool('expo', ['customize', 'tsconfig.json']);
-    for (const project of TYPESCRIPT_PROJECTS) await readTool('tsc', ['--noEmit', '--project', project]);
+    await readToolWhenIdle('expo', ['customize', 'tsconfig.json']);
+    for (const project of TYPESCRIPT_PROJECTS) await readToolWhenIdle('tsc', ['--noEmit', '--project', project]);
   },
 
   async jest(): Promise<void> {
@@ -25,25 +25,24 @@ const STAGES = {
   web: buildWeb,
 
   phones: () =>
-    readTool('expo', [
-      ...['export', '--platform', 'ios', '--platform', 'android', '--output-dir', path.join(DIST, 'phones')],
-      // React Native ships no Hermes compiler for Linux on Arm.
-      ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
-    ]),
+    readToolWhenIdle(
+      'expo',
+      [
+        ...['export', '--platform', 'ios', '--platform', 'android', '--output-dir', path.join(DIST, 'phones')],
+        // One worker, so that the second platform finds what the first has compiled.
+        '--max-workers=1',
+        // React Native ships no Hermes compiler for Linux on Arm.
+        ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
+      ],
+      { EXPORTING_BOTH_PHONES: '1' },
+    ),
 
   browser: () => runTool('playwright', ['test', '--forbid-only']),
 };
 type Stage = keyof typeof STAGES;
 
-/** Rounds follow one another, and the lanes of a round run side by side. Tests that wait on a clock get a round alone. */
-const ROUNDS: Stage[][][] = [
-  [
-    ['web', 'types'],
-    ['phones', 'lint'],
-  ],
-  [['jest']],
-  [['browser']],
-];
+/** The lanes run side by side. The first holds the tests that wait on a clock, and the others take what time it leaves. */
+const LANES: Stage[][] = [['web', 'jest', 'browser'], ['phones'], ['types', 'lint']];
 
 async function runStage(stage: Stage): Promise<{ line: string; passed: boolean }> {
   console.log(`Running ${stage}…`);
@@ -67,7 +66,7 @@ export async function main(names: string[]): Promise<void> {
   const runLane = async (lane: Stage[]): Promise<void> => {
     for (const stage of lane) if (names.length === 0 || names.includes(stage)) results.push(await runStage(stage));
   };
-  for (const round of ROUNDS) await Promise.all(round.map(runLane));
+  await Promise.all(LANES.map(runLane));
 
   console.log(`\n${results.map(({ line }) => line).join('\n')}`);
   if (results.some(({ passed }) => !passed)) process.exitCode = 1;

@@ -4,7 +4,7 @@ import { build } from 'esbuild';
 import { dependencies } from '../../package.json';
 import { DIST, ROOT, SERVER_DIR } from './paths';
 
-type Entry = 'main' | 'standIn';
+type Entry = 'main' | 'standIn' | 'app';
 
 /** Bundles each entry into one file that needs only the package's native `dependencies`, with the desk beside it. */
 async function bundleInto(outdir: string, entries: Entry[]): Promise<void> {
@@ -29,7 +29,7 @@ async function bundleInto(outdir: string, entries: Entry[]): Promise<void> {
   });
 }
 
-export const buildServer = (): Promise<void> => bundleInto(SERVER_DIR, ['main', 'standIn']);
+export const buildServer = (): Promise<void> => bundleInto(SERVER_DIR, ['main', 'standIn', 'app']);
 
 /** Runs a fresh bundle in this process, so that a signal meant for it reaches it. Tests may be using the usual one. */
 export async function runServer(entry: Entry, args: string[] = []): Promise<void> {

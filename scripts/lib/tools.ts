@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
+import { constants, setPriority } from 'node:os';
 import path from 'node:path';
 import { ROOT } from './paths';
 
@@ -18,6 +19,8 @@ export type Settings = Record<string, string | undefined>;
 /** Expo's commands need none of its hosted services. */
 const EXPO_ALONE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
+const OUT_OF_SIGHT: SpawnOptions['stdio'] = ['ignore', 'pipe', 'pipe'];
+
 function startTool(
   tool: Tool,
   args: string[],
@@ -35,12 +38,22 @@ export async function runTool(tool: Tool, args: string[], settings?: Settings): 
   if (code !== 0) throw new Error(`${tool} ${args.join(' ')} failed.`);
 }
 
-/** Runs a tool out of sight and gives what it printed. If it fails, the error holds all of its output. */
-export async function readTool(tool: Tool, args: string[], settings?: Settings): Promise<string> {
-  const child = startTool(tool, args, settings, ['ignore', 'pipe', 'pipe']);
+async function outputOf(child: ChildProcess, command: string): Promise<string> {
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream?.setEncoding('utf8').on('data', (text) => (output += text));
   const [code] = await once(child, 'close');
-  if (code !== 0) throw new Error(`${output}\n${tool} ${args.join(' ')} failed.`);
+  if (code !== 0) throw new Error(`${output}\n${command} failed.`);
   return output;
+}
+
+/** Runs a tool out of sight and gives what it printed. If it fails, the error holds all of its output. */
+export function readTool(tool: Tool, args: string[], settings?: Settings): Promise<string> {
+  return outputOf(startTool(tool, args, settings, OUT_OF_SIGHT), [tool, ...args].join(' '));
+}
+
+/** As `readTool`, but on processor time that nothing else wants. */
+export function readToolWhenIdle(tool: Tool, args: string[], settings?: Settings): Promise<string> {
+  const child = startTool(tool, args, settings, OUT_OF_SIGHT);
+  if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+  return outputOf(child, [tool, ...args].join(' '));
 }

@@ -6,7 +6,7 @@ import { DIST, ROOT, WEB_DIR } from './paths';
 import { readTool } from './tools';
 
 const SOURCES = [
-  ...['index.ts', 'app', 'src', 'assets', 'public'],
+  ...['index.ts', 'app', 'src', 'assets', 'public', 'scripts/metro'],
   ...['app.config.ts', 'babel.config.js', 'metro.config.js', 'package.json', 'package-lock.json'],
 ];
 const FINGERPRINT_FILE = path.join(DIST, 'web.fingerprint');

@@ -1,8 +1,9 @@
 import { act, cleanupAsync, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Api, type Member } from '../api';
-import { startStandIn, type RunningServer } from '../server';
+import type { RunningServer } from '../server';
 import { storedMeta, storedSession } from '../session';
+import { hostStandIn } from '../standIn';
 import { phoneFetch } from './network';
 import { phone, system } from './state';
 import { clearTimers } from './timers';
@@ -27,7 +28,7 @@ let server: Promise<RunningServer> | undefined;
 
 /** This test's own stand-in server, started at the first call. */
 export async function standIn(): Promise<Api> {
-  return new Api((await (server ??= startStandIn())).url, realFetch);
+  return new Api((await (server ??= hostStandIn())).url, realFetch);
 }
 
 async function closeApp(): Promise<void> {
