@@ -67,6 +67,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: `Literal[value=${COLOUR}]`, message: 'Colours come from src/theme.ts.' },
+        {
+          selector: 'Program:not(:has([callee.name="useAnnouncement"])) JSXAttribute[name.name="aria-live"]',
+          message: 'A phone ignores aria-live, so call useAnnouncement too.',
+        },
       ],
     },
   },

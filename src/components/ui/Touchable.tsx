@@ -30,7 +30,8 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
-      onPress={(event) => acceptTap(tapOf(event), repeatable ? id : undefined) && onPress()}
+      // A browser follows a link by itself, unless it is told not to.
+      onPress={(event) => (acceptTap(tapOf(event), repeatable ? id : undefined) ? onPress() : event.preventDefault())}
       {...(needsSpaceKey && spaceKeyProps(onPress))}
       {...props}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
