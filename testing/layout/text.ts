@@ -13,12 +13,20 @@ const FONTS = { [fonts.regular]: openFont('400Regular'), [fonts.bold]: openFont(
 const INTER_LINE = 1.21;
 
 /** In ems. An icon is square. */
-function advance(text: string, family = ''): number {
+function measure(text: string, family: string): number {
   const font = FONTS[family as keyof typeof FONTS];
   if (!font) return [...text].length;
   const glyphs = [...text].map((character) => font.charToGlyph(character));
   const kerning = (index: number): number => (index ? font.getKerningValue(glyphs[index - 1], glyphs[index]) : 0);
   return glyphs.reduce((sum, glyph, index) => sum + glyph.advanceWidth + kerning(index), 0) / font.unitsPerEm;
+}
+
+const measured = new Map<string, number>();
+
+function advance(text: string, family: string): number {
+  const key = `${family} ${text}`;
+  if (!measured.has(key)) measured.set(key, measure(text, family));
+  return measured.get(key)!;
 }
 
 /** What stays together on a line. */
