@@ -145,6 +145,7 @@ test('a step is about what she picks, works offline, and can be repeated, declin
   await press(page, /^No longer followed/);
   await expect(button(page, /decided not to go/)).toBeVisible();
   await auditScreen(page);
+  await shoot(page, 'past-concerns');
   await press(page, /decided not to go/);
   await press(page, /^Withdraw: Decided not to go/);
   await doubleTap(button(dialog, 'Withdraw it'));

@@ -63,7 +63,7 @@ test('a baseline reset warns of findings and changes no report, and a withdrawal
   await button(dialog, 'Withdraw it').click();
   await expect(page.getByText('You withdrew this check')).toBeVisible();
   await press(page, 'See your checks');
-  await expect(shown(page, 'check-card')).toHaveText([/8 March 2027.*Baseline/]);
+  await expect(button(page, /^Report of/)).toHaveText([/8 March 2027.*Baseline/]);
   await expect.poll(async () => (await api.pull(member)).withdrawals).toHaveLength(1);
   expect(await api.call('GET', '/points', member.token)).toEqual(points);
 
