@@ -8,7 +8,6 @@ import {
   sectionAwards,
   sightingSoFar,
   type Draft,
-  type LocalDate,
   type Profile,
   type SightingDraft,
 } from '@/rules';
@@ -58,12 +57,6 @@ export const resetBaseline =
   (checkId: string): Edit =>
   (_snapshot, stamps) => ({
     write: [rowOf('baselineResets', { id: stamps.newId(), checkId, createdAt: stamps.now() }, 'pending')],
-  });
-
-export const recordContact =
-  (date: LocalDate, flagKeys: string[]): Edit =>
-  (_snapshot, stamps) => ({
-    write: [rowOf('clinicianContacts', { id: stamps.newId(), date, flagKeys, createdAt: stamps.now() }, 'pending')],
   });
 
 export const declineCycleLength =
