@@ -13,6 +13,7 @@ import { Standalone } from '@/components/shell/Standalone';
 import { StartFailure } from '@/components/shell/StartFailure';
 import { SwitcherCover } from '@/components/shell/SwitcherCover';
 import { SystemColors } from '@/components/shell/SystemColors';
+import { WithHistory } from '@/components/shell/WithHistory';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
@@ -21,6 +22,7 @@ import { t } from '@/i18n';
 import { reportCrash } from '@/platform/crashReports';
 import { useFontsSettled } from '@/platform/fonts';
 import { useAccount } from '@/store/account';
+import { askForHistory } from '@/store/preview';
 import { watchToday } from '@/store/today';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -49,9 +51,7 @@ function StartUpGate(): ReactElement {
     <QueryClientProvider client={queryClient}>
       <AppStack />
       <BetaNotice />
-      <AfterLaunch>
-        <Services />
-      </AfterLaunch>
+      <WithHistory><AfterLaunch><Services /></AfterLaunch></WithHistory>
       <StatusBar style="auto" />
     </QueryClientProvider>
   );
@@ -68,6 +68,8 @@ export default function RootLayout(): ReactElement {
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => reportCrash(error), [error]);
+  // If a preview was the cause, her history replaces it.
+  useEffect(() => askForHistory(), []);
   return (
     <SystemColors>
       <Standalone>

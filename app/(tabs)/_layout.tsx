@@ -2,6 +2,7 @@ import { Redirect, Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { TAB_ICONS, TabBar } from '@/components/shell/TabBar';
+import { homeFirst } from '@/components/shell/WithHistory';
 import { useAccount } from '@/store/account';
 
 export default function TabsLayout(): ReactElement {
@@ -9,7 +10,7 @@ export default function TabsLayout(): ReactElement {
   if (offerSetup) return <Redirect href="/profile-setup" />;
 
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs screenLayout={homeFirst} screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {Object.keys(TAB_ICONS).map((name) => (
         <Tabs.Screen key={name} name={name} />
       ))}

@@ -15,6 +15,7 @@ import { NewQuizCard } from '@/components/quiz/NewQuizCard';
 import { RedemptionNotices } from '@/components/rewards/RedemptionNotices';
 import { SetupOffer } from '@/components/setup/SetupOffer';
 import { SyncNotice } from '@/components/shell/SyncNotice';
+import { WithHistory } from '@/components/shell/WithHistory';
 import { AppText } from '@/components/ui/AppText';
 import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Screen } from '@/components/ui/Screen';
@@ -28,11 +29,11 @@ export default function HomeScreen(): ReactElement {
       <FollowUpQuestion />
       <DueCard />
       <NoticedButton />
-      <SyncNotice />
-      <RedemptionNotices />
+      <WithHistory><SyncNotice />
+<RedemptionNotices /></WithHistory>
       <Following />
       <SetupOffer />
-      <LatestCheck />
+      <WithHistory><LatestCheck />
       <HabitCards />
       <BelowTheFold>
         <NewQuizCard />
@@ -43,7 +44,7 @@ export default function HomeScreen(): ReactElement {
       </AfterLaunch>
       <AppText variant="caption" color="muted">
         {t('home.notDiagnosis')}
-      </AppText>
+      </AppText></WithHistory>
     </Screen>
   );
 }

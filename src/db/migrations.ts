@@ -12,6 +12,7 @@ const MIGRATIONS: readonly string[] = [
    );
    CREATE INDEX pending_records ON records (kind, key) WHERE sync_state = 'pending';
    CREATE TABLE documents (name TEXT PRIMARY KEY, body TEXT NOT NULL);`,
+  'CREATE TABLE digest (id INTEGER PRIMARY KEY CHECK (id = 1), app_version TEXT NOT NULL, body TEXT NOT NULL);',
 ];
 
 export class NewerDatabaseError extends Error {

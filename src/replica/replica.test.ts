@@ -64,7 +64,7 @@ test('damage that only a save meets costs nothing, even if the first rebuild fai
 
   const fresh = openTestDatabase();
   const files = [{ ...openTestDatabase(), runAsync: () => Promise.reject(new Error('disk is full')) }, fresh];
-  const replica = await openReplica(openTestDatabase(file), stamps, undefined, async () => files.shift()!);
+  const replica = await openReplica(openTestDatabase(file), stamps, { freshFile: async () => files.shift()! });
   const before = replica.snapshot();
   const save = () => replica.apply(() => ({ documents: { declinedCycleLength: 30 } }));
   await expect(save()).rejects.toThrow('disk is full');
@@ -74,7 +74,7 @@ test('damage that only a save meets costs nothing, even if the first rebuild fai
 });
 
 test('a database newer than the app is refused untouched', async () => {
-  await runOnFile('CREATE TABLE later (x); PRAGMA user_version = 2');
+  await runOnFile('CREATE TABLE later (x); PRAGMA user_version = 99');
   const before = readFileSync(file);
   await expect(open()).rejects.toThrow(NewerDatabaseError);
   expect(readFileSync(file).equals(before)).toBe(true);

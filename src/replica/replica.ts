@@ -1,9 +1,11 @@
 import { prepareDatabase } from '@/db/database';
+import { writeDigest } from '@/db/digest';
 import { readDocuments, writeDocuments } from '@/db/documents';
 import { readPendingRows, readRecords, removeRecords, writeRecords } from '@/db/records';
 import { isDamage, transact, type Sql } from '@/db/sql';
 import { RECORD_KINDS, type Instant, type LocalDate } from '@/rules';
 
+import { digestToKeep, readPreview, type Preview } from './preview';
 import { rowOf } from './recordKinds';
 import { applyChange, makeSnapshot, pendingRowOf, type Change, type Snapshot } from './snapshot';
 
@@ -23,15 +25,19 @@ export interface Replica {
   instanceId: string;
   snapshot: () => Snapshot;
   apply: (edit: Edit) => Promise<Change>;
+  /** For a database whose digest is missing or out of date, which may see no change before the next launch. */
+  renewDigest: () => Promise<void>;
   close: () => Promise<void>;
 }
 
-function commit(sql: Sql, { write = [], remove = [], documents = {} }: Change): Promise<void> {
-  return transact(sql, async () => {
-    if (remove.length > 0) await removeRecords(sql, remove);
-    if (write.length > 0) await writeRecords(sql, write);
-    await writeDocuments(sql, documents);
-  });
+export interface ReplicaOptions {
+  onChange?: (snapshot: Snapshot) => void;
+  /** When a save meets damage, all that memory holds is written to this, and nothing is lost. */
+  freshFile?: () => Promise<Sql>;
+  /** Whose rules make the digest. Without it, each change leaves none. */
+  appVersion?: string;
+  /** Called first, if there is a digest that holds today. Her records are read once it resolves. */
+  onPreview?: (preview: Preview) => Promise<void>;
 }
 
 /** The change that makes this snapshot out of an empty database. */
@@ -45,17 +51,27 @@ function wholeOf(snapshot: Snapshot): Change {
   return { write, documents: snapshot.documents };
 }
 
-async function readSnapshot(sql: Sql): Promise<Snapshot> {
-  return makeSnapshot(...(await Promise.all([readRecords(sql), readPendingRows(sql), readDocuments(sql)])));
-}
-
-/** When a save meets damage, all that memory holds is written to a `freshFile`, and nothing is lost. */
 export async function openReplica(
   connection: Sql,
   stamps: Stamps,
-  onChange?: (snapshot: Snapshot) => void,
-  freshFile?: () => Promise<Sql>,
+  { onChange, freshFile, appVersion = '', onPreview }: ReplicaOptions = {},
 ): Promise<Replica> {
+  async function readSnapshot(sql: Sql): Promise<Snapshot> {
+    const documents = readDocuments(sql);
+    const preview = onPreview && (await readPreview(sql, documents, appVersion, stamps.today()));
+    if (preview) await onPreview(preview);
+    return makeSnapshot(...(await Promise.all([readRecords(sql), readPendingRows(sql), documents])));
+  }
+
+  function commit(sql: Sql, { write = [], remove = [], documents = {} }: Change, after: Snapshot): Promise<void> {
+    return transact(sql, async () => {
+      if (remove.length > 0) await removeRecords(sql, remove);
+      if (write.length > 0) await writeRecords(sql, write);
+      await writeDocuments(sql, documents);
+      await writeDigest(sql, appVersion, appVersion ? digestToKeep(after, stamps.today()) : null);
+    });
+  }
+
   const database = await prepareDatabase(connection);
   let snapshot = await database.inTurn(readSnapshot).catch(async (error) => {
     await database.close().catch(() => undefined);
@@ -66,12 +82,12 @@ export async function openReplica(
   let isDamaged = false;
   async function save(sql: Sql, change: Change, after: Snapshot): Promise<void> {
     try {
-      if (!isDamaged) return await commit(sql, change);
+      if (!isDamaged) return await commit(sql, change, after);
     } catch (error) {
       if (!freshFile || !isDamage(error)) throw error;
       isDamaged = true;
     }
-    if (freshFile) await commit(await database.replace(freshFile), wholeOf(after));
+    if (freshFile) await commit(await database.replace(freshFile), wholeOf(after), after);
     isDamaged = false;
   }
 
@@ -88,5 +104,7 @@ export async function openReplica(
       return change;
     });
 
-  return { instanceId: stamps.newId(), snapshot: () => snapshot, apply, close: database.close };
+  const renewDigest = (): Promise<void> => database.inTurn((sql) => commit(sql, {}, snapshot));
+
+  return { instanceId: stamps.newId(), snapshot: () => snapshot, apply, renewDigest, close: database.close };
 }

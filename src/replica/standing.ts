@@ -1,6 +1,7 @@
 /** Where her points stand: what the server has paid, and what it will make of this phone's claims. */
 import { earningDays, reckonChecks, whyUnpaid } from '@/rules';
 import type { EarningDays, LocalDate, PointEntry, PointSource, RejectionCode, UnpaidReason } from '@/rules';
+import { cachedLatest } from '@/rules/lookup';
 
 import { pendingRowOf, type Snapshot } from './snapshot';
 
@@ -18,15 +19,11 @@ export type EntryState = 'synced' | 'pending' | RejectionCode;
 
 /** Computes again only when one of the parts that points rest on is replaced, and not for each answer in a draft. */
 function cachedOnPoints<Value>(compute: (snapshot: Snapshot) => Value): (snapshot: Snapshot) => Value {
-  const cache = new WeakMap<PointEntry[], { parts: unknown[]; value: Value }>();
+  const slotFor = cachedLatest((_entries: PointEntry[], ..._parts: unknown[]): { value?: Value } => ({}));
   return (snapshot) => {
     const { records, pending, documents } = snapshot;
-    const parts = [records.checks, pending, documents.member?.createdAt];
-    const held = cache.get(records.pointEntries);
-    if (held?.parts.every((part, index) => part === parts[index])) return held.value;
-    const value = compute(snapshot);
-    cache.set(records.pointEntries, { parts, value });
-    return value;
+    const slot = slotFor(records.pointEntries, records.checks, pending, documents.member?.createdAt);
+    return (slot.value ??= compute(snapshot));
   };
 }
 

@@ -2,6 +2,7 @@
 export * from './check';
 export * from './concerns';
 export * from './cycle';
+export * from './digest';
 export * from './points';
 export * from './types';
 export * from './wire';

@@ -10,6 +10,20 @@ export function cachedOn<Key extends object, Value extends object>(compute: (key
   };
 }
 
+/** As `cachedOn`, for a value that rests on more than its key: the latest is kept until one of the rest is replaced. */
+export function cachedLatest<Key extends object, Rest extends unknown[], Value>(
+  compute: (key: Key, ...rest: Rest) => Value,
+): (key: Key, ...rest: Rest) => Value {
+  const cache = new WeakMap<Key, { rest: Rest; value: Value }>();
+  return (key, ...rest) => {
+    const held = cache.get(key);
+    if (held?.rest.every((part, index) => part === rest[index])) return held.value;
+    const value = compute(key, ...rest);
+    cache.set(key, { rest, value });
+    return value;
+  };
+}
+
 /** How many items at the head of a sorted list pass the test, by binary search. */
 export function countWhile<Item>(sorted: readonly Item[], passes: (item: Item) => boolean): number {
   let low = 0;

@@ -107,12 +107,15 @@ function handleUnauthorized(session: Session): void {
   void leave(async () => ({ notice: 'expired' }));
 }
 
-export async function enter(session: Session, justVerified = false): Promise<void> {
+const followPreview = (canShow: boolean): void => useAccount.setState({ stage: canShow ? 'member' : 'starting' });
+
+export async function enter(session: Session, { justVerified = false, preview = false } = {}): Promise<void> {
   if (!session.verified || !session.userId) return useAccount.setState({ stage: 'unverified', session, notice: null });
 
   useAccount.setState({ ...STARTING, session });
   try {
-    await openMember(session.userId, session.token, () => handleUnauthorized(session));
+    await openMember(session.userId, session.token, {
+ onUnauthorized: () => handleUnauthorized(session), onPreviewing: preview && !session.isNew ? followPreview : undefined });
     const lostUserId = session.isNew ? await findLostAccount() : null;
     if (session.isNew && !lostUserId && isCurrent(session)) await storedSession.write({ ...session, isNew: false });
     const offerSetup = justVerified && missingProfileFields(useMember.getState().history.profile).length > 0;
@@ -138,12 +141,13 @@ async function openSignedOut(): Promise<void> {
   useAccount.setState({ stage: 'signedOut', ...(resumes && { recovery, email: recovery.email, door: 'recover' }) });
 }
 
-export async function startApp(): Promise<void> {
+/** With `preview`, Home is drawn from her digest, and her records are read once a screen asks for them. */
+export async function startApp({ preview = false } = {}): Promise<void> {
   useAccount.setState(STARTING);
   try {
     await loadAppMeta(forgetEarlierInstall);
     const session = await storedSession.read();
-    await (session ? enter(session) : openSignedOut());
+    await (session ? enter(session, { preview }) : openSignedOut());
   } catch (startError) {
     useAccount.setState({ stage: 'failed', startError });
   }
@@ -163,7 +167,7 @@ export async function answerMoveOffer(accepted: boolean): Promise<void> {
   if (!isCurrent(session)) return;
   const settled = { ...session, isNew: false };
   await storedSession.write(settled);
-  await enter(settled, offerSetup);
+  await enter(settled, { justVerified: offerSetup });
 }
 
 /** Rejects, and leaves her signed in, while answers that only memory holds cannot be saved. */

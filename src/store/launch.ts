@@ -4,6 +4,6 @@ import { removeTemporaryFiles } from '@/platform/temporaryFiles';
 import { startApp } from './account';
 import { loadGuideChoices } from './guideChoices';
 
-void startApp();
+void startApp({ preview: true });
 void loadGuideChoices();
 removeTemporaryFiles();

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { ApiError, type ApiClient } from '@/api/client';
-import type { HealthHistory, Profile } from '@/rules';
+import type { Digest, HealthHistory, Profile } from '@/rules';
 import type { Replica } from '@/replica/replica';
 import { EMPTY_SNAPSHOT, type Snapshot } from '@/replica/snapshot';
 
@@ -12,8 +12,8 @@ export interface MemberLink {
   api: ApiClient;
 }
 
-/** The signed-in member's data, and empty while nobody is signed in. */
-export const useMember = create<Snapshot>(() => EMPTY_SNAPSHOT);
+/** The signed-in member's data, and empty while nobody is signed in. With a digest, it is only a `Preview`. */
+export const useMember = create<Snapshot & { digest?: Digest }>(() => EMPTY_SNAPSHOT);
 
 export const useHistory = (): HealthHistory => useMember((snapshot) => snapshot.history);
 export const useProfile = (): Profile => useMember((snapshot) => snapshot.history.profile);
@@ -22,7 +22,7 @@ let link: MemberLink | null = null;
 
 export function setMemberLink(next: MemberLink | null): void {
   link = next;
-  useMember.setState(next?.replica.snapshot() ?? EMPTY_SNAPSHOT);
+  useMember.setState(next?.replica.snapshot() ?? EMPTY_SNAPSHOT, true);
 }
 
 export const currentLink = (): MemberLink | null => link;

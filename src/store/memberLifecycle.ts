@@ -2,6 +2,7 @@ import { queryClient, serverClient } from '@/api/connection';
 import { eraseMemberDatabase, openMemberDatabase } from '@/platform/memberDatabase';
 import { newId, now, today } from '@/platform/stamps';
 import { removeTemporaryFiles } from '@/platform/temporaryFiles';
+import type { Preview } from '@/replica/preview';
 import { openReplica } from '@/replica/replica';
 import { EMPTY_SNAPSHOT, type Snapshot } from '@/replica/snapshot';
 
@@ -9,6 +10,7 @@ import { loadDrafts, NO_DRAFTS, saveDraft, useDraft, type Drafts } from './draft
 import { currentLink, setMemberLink, useMember } from './member';
 import { openMemberReplica } from './memberReplica';
 import { forgetOutbox, noteOutbox, noteStreak } from './outbox';
+import { showPreview } from './preview';
 import { keepInSync, requestSync, syncNow } from './syncing';
 
 let stopSyncing: (() => void) | undefined;
@@ -22,20 +24,42 @@ function noteProgress(userId: string, snapshot: Snapshot, before: Snapshot): voi
   if (snapshot.history.checks !== before.history.checks) noteStreak(snapshot, today()).catch(() => undefined);
 }
 
+interface Opening {
+  onUnauthorized: () => void;
+  /** Asks for a preview. Told when Home can be drawn from one, and when it no longer can. */
+  onPreviewing?: (canShow: boolean) => void;
+}
+
 /** Opens her data. On a new phone this waits for her history, since Home without her red flags would mislead. */
-export async function openMember(userId: string, token: string, onUnauthorized: () => void): Promise<void> {
+export async function openMember(userId: string, token: string, { onUnauthorized, onPreviewing }: Opening): Promise<void> {
   await closeMember();
-  const replica = await openMemberReplica(userId, (snapshot) => {
+  function onChange(snapshot: Snapshot): void {
     if (currentLink()?.replica !== replica) return;
     noteProgress(userId, snapshot, useMember.getState());
     useMember.setState(snapshot);
+  }
+  function onPreview(preview: Preview): Promise<void> {
+    const asked = showPreview(preview);
+    loadDrafts(preview.documents);
+    onPreviewing?.(true);
+    return asked;
+  }
+  const replica = await openMemberReplica(userId, { onChange, onPreview: onPreviewing && onPreview }).catch((error) => {
+    onPreviewing?.(false);
+    setMemberLink(null);
+    loadDrafts(NO_DRAFTS);
+    throw error;
   });
   const api = serverClient(token, () => currentLink()?.replica === replica && onUnauthorized());
   const snapshot = replica.snapshot();
+  // The records behind a preview may have been damaged, and then Home waits as on a new phone.
+  if (!snapshot.documents.restored) onPreviewing?.(false);
   setMemberLink({ userId, replica, api });
   loadDrafts(unsavedDrafts.get(userId) ?? snapshot.documents);
   if (unsavedDrafts.delete(userId)) await saveDraft();
   noteProgress(userId, snapshot, EMPTY_SNAPSHOT);
+  // Without one, the next launch only waits for her history.
+  replica.renewDigest().catch(() => undefined);
   stopSyncing = keepInSync();
 
   if (snapshot.documents.restored) requestSync();

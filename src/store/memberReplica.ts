@@ -1,8 +1,8 @@
 import { isDamage, type Sql } from '@/db/sql';
+import { appVersion } from '@/platform/appVersion';
 import { openMemberDatabase, setMemberDatabaseAside } from '@/platform/memberDatabase';
 import { newId, now, today } from '@/platform/stamps';
-import { openReplica, type Replica } from '@/replica/replica';
-import type { Snapshot } from '@/replica/snapshot';
+import { openReplica, type Replica, type ReplicaOptions } from '@/replica/replica';
 
 import { memberLink } from './member';
 import { notedUnsentWork } from './outbox';
@@ -18,7 +18,7 @@ async function noteRebuild(userId: string, replica: Replica, wasDamaged: boolean
 }
 
 /** Opens her database. A damaged one is set aside for an empty one, which the next sync fills. */
-export async function openMemberReplica(userId: string, onChange: (snapshot: Snapshot) => void): Promise<Replica> {
+export async function openMemberReplica(userId: string, { onChange, onPreview }: Pick<ReplicaOptions, 'onChange' | 'onPreview'>): Promise<Replica> {
   let wasDamaged = false;
   let isHandedOver = false;
   const freshFile = async (): Promise<Sql> => {
@@ -27,7 +27,7 @@ export async function openMemberReplica(userId: string, onChange: (snapshot: Sna
     return openMemberDatabase(userId);
   };
   const open = (sql: Sql): Promise<Replica> =>
-    openReplica(sql, { now, today, newId }, (snapshot) => isHandedOver && onChange(snapshot), freshFile);
+    openReplica(sql, { now, today, newId }, { onChange: (snapshot) => isHandedOver && onChange?.(snapshot), freshFile, appVersion: appVersion(), onPreview });
   const replica = await open(await openMemberDatabase(userId)).catch(async (error) => {
     if (!isDamage(error)) throw error;
     return open(await freshFile());

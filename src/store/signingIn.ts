@@ -22,7 +22,7 @@ async function adopt(email: string, { token, verified, userId }: AuthAnswer, jus
   }
   await setRecovery(null);
   await storedSession.write(session);
-  await enter(session, justVerified);
+  await enter(session, { justVerified });
 }
 
 export async function authenticate(step: 'signup' | 'signin', credentials: Credentials): Promise<void> {

@@ -20,7 +20,7 @@ export function Following(): ReactElement {
 
   // One answer is about one visit, so it takes only the concerns that share a step.
   const due = followed.filter(({ asking, state }) => asking && state === 'waiting');
-  const asked = due.filter(({ steps }) => steps.at(-1) === due[0]?.steps.at(-1));
+  const asked = due.filter(({ steps }) => steps.at(-1)?.id === due[0]?.steps.at(-1)?.id);
   return (
     <Section title={t('concerns.following')} icon="pulse">
       <Card gap="md" testID="following">

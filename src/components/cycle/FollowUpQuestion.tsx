@@ -10,8 +10,8 @@ import { formatDate } from '@/i18n/dates';
 import { newId } from '@/platform/stamps';
 import { withdraw } from '@/replica/careEdits';
 import { answerFollowUp } from '@/replica/periodEdits';
-import { FOLLOW_UP_ANSWERS, openFollowUp, type FollowUpAnswer } from '@/rules';
-import { useHistory } from '@/store/member';
+import { FOLLOW_UP_ANSWERS, followUpAbout, type FollowUpAnswer } from '@/rules';
+import { useSchedule } from '@/store/preview';
 import { saveEdit } from '@/store/saving';
 import { useToday } from '@/store/today';
 
@@ -21,7 +21,8 @@ import { symptomsInWords } from './cycleWords';
 /** "Has it settled?", once its day has come. A check asks sooner, where its own advice rests on the answer. */
 export function FollowUpQuestion({ inCheck = false }: { inCheck?: boolean }): ReactElement | null {
   const today = useToday();
-  const open = openFollowUp(useHistory(), today);
+  const schedule = useSchedule();
+  const open = followUpAbout(schedule.unsettled, schedule, today);
   const save = useMutation({
     mutationFn: async (answer: FollowUpAnswer) => {
       const id = newId();

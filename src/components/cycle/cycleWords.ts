@@ -2,8 +2,8 @@ import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import {
   cycleOfCheck,
+  dueDateAfter,
   followUpOf,
-  nextDueDate,
   readConcerns,
   type Concern,
   type CyclePattern,
@@ -11,6 +11,7 @@ import {
   type HealthHistory,
   type LocalDate,
   type PatternSymptom,
+  type Schedule,
   type SelfCheck,
 } from '@/rules';
 
@@ -23,9 +24,9 @@ export function cycleInWords(cycle: CycleReading): string {
 }
 
 /** "2 April", "Due today" or "Due since 2 April". */
-export function dueInWords(history: HealthHistory, today: LocalDate): string {
-  if (history.checks.length === 0) return t('home.due.now');
-  const due = nextDueDate(history, today);
+export function dueInWords(schedule: Schedule, today: LocalDate): string {
+  if (!schedule.hasChecked) return t('home.due.now');
+  const due = dueDateAfter(schedule.latestCheck, schedule, today);
   if (due === today) return t('home.due.today');
   if (due > today) return formatDate(due, 'dayMonth');
   return t('home.due.since', { date: formatDate(due, due.startsWith(today.slice(0, 4)) ? 'dayMonth' : 'short') });

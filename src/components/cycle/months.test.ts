@@ -13,6 +13,7 @@ import {
   nextDueDate,
   plannedReminders,
   readConcerns,
+  scheduleOf,
   verdictOf,
 } from '@/rules';
 
@@ -61,7 +62,7 @@ test('every month has a due date, on which Home, the report and the reminder agr
           month: monthOf(due),
           overdue: due < today,
           reminder: plannedReminders(history, today).find(({ kind }) => kind === 'check').date,
-          words: dueInWords(history, today),
+          words: dueInWords(scheduleOf(history, today), today),
         }).toEqual({
           month: addMonthsTo(monthOf(latest), 1),
           overdue: false,

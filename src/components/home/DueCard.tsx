@@ -16,7 +16,7 @@ import { Row } from '@/components/ui/Layout';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { addDaysTo, cycleToday, hasPeriods, periodUnderWay, type CycleReading, type LocalDate } from '@/rules';
-import { useHistory } from '@/store/member';
+import { isPreviewing, previewEnded, useSchedule } from '@/store/preview';
 import { useToday } from '@/store/today';
 import { space } from '@/theme';
 
@@ -33,6 +33,7 @@ async function askAboutPeriod(began: LocalDate | null, today: LocalDate): Promis
     title: began ? t('cycle.period.began', { date: formatDate(began, 'dayMonth') }) : t('cycle.period.when'),
     answers: [...starts, { value: 'dates', label: t('cycle.period.otherDays') }],
   });
+  if (isPreviewing()) await previewEnded();
   if (answer === 'dates') router.push('/log-period');
   else if (answer) await logPeriod(answer, today);
 }
@@ -57,15 +58,15 @@ function Figure({ label, value, spoken = value }: { label: string; value: string
 
 /** When her check is due and where she is in her cycle, with the way to act on each. */
 export function DueCard(): ReactElement {
-  const history = useHistory();
+  const schedule = useSchedule();
   const today = useToday();
-  const logging = useMutation({ mutationFn: () => askAboutPeriod(periodUnderWay(history, today), today) });
-  const cycle = cycleToday(history, today);
+  const logging = useMutation({ mutationFn: () => askAboutPeriod(periodUnderWay(schedule, today), today) });
+  const cycle = cycleToday(schedule, today);
 
   return (
     <Card testID="due-card">
       <Row spread wrap>
-        <Figure label={t('home.due.label')} value={dueInWords(history, today)} />
+        <Figure label={t('home.due.label')} value={dueInWords(schedule, today)} />
         {cycle && (
           <Figure
             label={t('cycle.title')}
@@ -76,7 +77,7 @@ export function DueCard(): ReactElement {
       </Row>
       <View>
         {cycle && <CycleStrip cycle={cycle} />}
-        {hasPeriods(history.profile) && (
+        {hasPeriods(schedule.profile) && (
           <Row spread wrap style={styles.period}>
             <AppText variant="caption" color="muted">
               {periodInWords(cycle)}

@@ -10,6 +10,8 @@ import { DOORS, useAccount } from '@/store/account';
 import { useAppMeta } from '@/store/appMeta';
 import { palettes, useColors } from '@/theme';
 
+import { homeFirst } from './WithHistory';
+
 /** Full screen rather than a sheet, so that a swipe cannot drop a form and the keyboard's offset holds. */
 const MODAL = { presentation: 'fullScreenModal', gestureEnabled: false } as const;
 
@@ -34,7 +36,7 @@ export function AppStack(): ReactElement {
   const { primary, background, card, text, border } = colors;
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, primary, background, card, text, border } }}>
-      <Stack screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}>
+      <Stack screenLayout={homeFirst} screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}>
         <Stack.Protected guard={stage === 'member'}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="profile-setup" options={{ gestureEnabled: false }} />

@@ -21,7 +21,7 @@ export function StartFailure(): ReactElement {
   return (
     <Standalone>
       <EmptyState icon="alert-circle-outline" title={t('shell.start.title')} text={causeOf(error)}>
-        <Button icon="refresh" label={t('common.retry')} onPress={startApp} />
+        <Button icon="refresh" label={t('common.retry')} onPress={() => startApp()} />
         {error instanceof ApiError && <Button variant="plain" label={t('shell.start.signOut')} onPress={signOut} />}
       </EmptyState>
     </Standalone>

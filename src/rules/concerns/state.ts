@@ -89,6 +89,8 @@ export function isRepeatOf(step: ClinicianContact, earlier: ClinicianContact | u
   return (['date', 'step', 'result', 'nextDate', 'note'] as const).every((field) => step[field] === earlier?.[field]);
 }
 
+export const isTimeToAsk = (askOn: Concern['askOn'], today: LocalDate): boolean => askOn !== null && askOn <= today;
+
 const keyGroups = ({ key, aliases = [] }: Trace): string[][] => [[key], ...aliases];
 
 /** `allSteps` run oldest first. A trail with no sighting is no concern. */
@@ -142,7 +144,7 @@ export function concernFrom(
       feel: sightings.findLast(({ mark }) => mark?.feel)?.mark?.feel,
       fluid: sightings.findLast(({ fluid }) => fluid)?.fluid,
       askOn,
-      asking: askOn !== null && askOn <= today,
+      asking: isTimeToAsk(askOn, today),
     },
   ];
 }

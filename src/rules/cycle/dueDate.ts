@@ -7,11 +7,12 @@ import type { HealthHistory, LocalDate, LocalMonth } from '../types';
 import { cycleOnDay } from './cycle';
 import { hasFlowOn } from './loggedDays';
 import { knownOn } from './periods';
+import type { CycleHistory } from './types';
 
 const CHECK_DAYS = { first: 7, last: 12 };
 const DAYS_BETWEEN_CHECKS = 14;
 
-function checkDayIn(month: LocalMonth, history: HealthHistory, today: LocalDate, latest: LocalDate | null): LocalDate {
+function checkDayIn(month: LocalMonth, history: CycleHistory, today: LocalDate, latest: LocalDate | null): LocalDate {
   const { profile, cycleLogs } = knownOn(history, today);
   const first = dayNumber(`${month}-01`);
   const fixedDay = dateOfDay(first + profile.reminderDay - 1);
@@ -27,9 +28,12 @@ function checkDayIn(month: LocalMonth, history: HealthHistory, today: LocalDate,
 }
 
 /** In the month after her latest check. A date that has passed stays due until she checks, and her first is due now. */
-export function nextDueDate(history: HealthHistory, today: LocalDate): LocalDate {
-  const latest = latestCheckDate(inForce(history).checks, today);
+export function dueDateAfter(latest: LocalDate | null, history: CycleHistory, today: LocalDate): LocalDate {
   return latest ? checkDayIn(addMonthsTo(monthOf(latest), 1), history, today, latest) : today;
+}
+
+export function nextDueDate(history: HealthHistory, today: LocalDate): LocalDate {
+  return dueDateAfter(latestCheckDate(inForce(history).checks, today), history, today);
 }
 
 /** Her day in each of so many months, should she not check meanwhile: from the due month, or this one if that has passed. */

@@ -69,25 +69,21 @@ export function tellingDay(
   return days.find((day) => day > until) ?? null;
 }
 
-function afterRaisedScale(history: HealthHistory, today: LocalDate): OpenFollowUp | null {
+/** A report of which nothing has yet said whether it settled. */
+export type Unsettled = Omit<OpenFollowUp, keyof Moment>;
+
+function raisedScale(history: HealthHistory): Unsettled | null {
   const check = history.checks.at(-1);
   if (!check || followUpOf(check, history)) return null;
   const raised = judgementOf(check, history).reasons.filter(({ code }) => code === 'above_baseline');
   const symptoms = PATTERN_SYMPTOMS.filter((name) =>
     raised.some(({ symptom }) => (symptom === 'swelling') === (name === 'swelling')),
   );
-  if (symptoms.length === 0) return null;
-
-  const { id: checkId, localDate: reportedOn } = check;
-  const beforePeriod = timingOn(dayNumber(reportedOn), knownOn(history, today)) === 'before';
-  const moment =
-    (beforePeriod && afterNextPeriod(reportedOn, history, today)) ||
-    onDate(addDaysTo(reportedOn, DAYS_TO_SETTLE), today);
-  return { checkId, symptoms, reportedOn, raised: true, ...moment };
+  return symptoms.length > 0 ? { checkId: check.id, symptoms, reportedOn: check.localDate, raised: true } : null;
 }
 
-function forPattern(history: HealthHistory, today: LocalDate): OpenFollowUp | null {
-  const awaited = patternStories(history, today).flatMap((story) => {
+function wantedForPattern(history: HealthHistory, today: LocalDate): Unsettled[] {
+  return patternStories(history, today).flatMap((story) => {
     const report = story.pattern === 'too_early' && awaitingAnswer(story);
     if (!report || history.followUps.some(({ date }) => date > report.date && date <= today)) return [];
     const sameCycle = story.cycles.find(({ observations }) => observations.includes(report))?.observations ?? [];
@@ -95,19 +91,38 @@ function forPattern(history: HealthHistory, today: LocalDate): OpenFollowUp | nu
       .filter(isThere('before'))
       .flatMap((seen) => seen.checkId ?? [])
       .at(-1);
-    const moment = afterNextPeriod(report.date, history, today);
-    return moment ? { symptom: story.symptom, reportedOn: report.date, checkId, ...moment } : [];
+    return { checkId, symptoms: [story.symptom], reportedOn: report.date, raised: false };
   });
-  const [first] = awaited.sort((a, b) => dayNumber(a.askOn) - dayNumber(b.askOn));
+}
+
+/** A raised scale is asked about alone. */
+export function unsettledReports(recorded: HealthHistory, today: LocalDate): Unsettled[] {
+  const history = inForce(recorded);
+  const raised = raisedScale(history);
+  return raised ? [raised] : wantedForPattern(history, today);
+}
+
+function momentToAsk({ raised, reportedOn }: Unsettled, history: CycleHistory, today: LocalDate): Moment | null {
+  const afterPeriod = afterNextPeriod(reportedOn, history, today);
+  if (!raised) return afterPeriod;
+  const beforePeriod = timingOn(dayNumber(reportedOn), knownOn(history, today)) === 'before';
+  return (beforePeriod && afterPeriod) || onDate(addDaysTo(reportedOn, DAYS_TO_SETTLE), today);
+}
+
+/** The soonest question, about every report that shares its day. */
+export function followUpAbout(reports: Unsettled[], history: CycleHistory, today: LocalDate): OpenFollowUp | null {
+  const questions = reports.flatMap((report) => {
+    const moment = momentToAsk(report, history, today);
+    return moment ? { ...report, ...moment } : [];
+  });
+  const [first] = questions.sort((a, b) => dayNumber(a.askOn) - dayNumber(b.askOn));
   if (!first) return null;
-  const together = awaited.filter(({ askOn }) => askOn === first.askOn);
-  const { reportedOn, askOn, stage } = first;
+  const together = questions.filter(({ askOn }) => askOn === first.askOn);
   const checkId = together.find((one) => one.checkId)?.checkId;
-  return { checkId, symptoms: together.map(({ symptom }) => symptom), reportedOn, raised: false, askOn, stage };
+  return { ...first, checkId, symptoms: together.flatMap(({ symptoms }) => symptoms) };
 }
 
 /** The one question that is waiting, whether or not its day has come. */
-export function openFollowUp(recorded: HealthHistory, today: LocalDate): OpenFollowUp | null {
-  const history = inForce(recorded);
-  return afterRaisedScale(history, today) ?? forPattern(history, today);
+export function openFollowUp(history: HealthHistory, today: LocalDate): OpenFollowUp | null {
+  return followUpAbout(unsettledReports(history, today), history, today);
 }

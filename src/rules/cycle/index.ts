@@ -1,9 +1,9 @@
 export { cycleOfCheck, cycleOn, cycleToday, periodUnderWay, phaseBands, readCycle } from './cycle';
 export { cyclicalHints } from './cyclicalHints';
 export { isEmptyLog, isPeriodFlow, logOn, mergeDayLog } from './dayLogs';
-export { nextDueDate } from './dueDate';
+export { dueDateAfter, nextDueDate } from './dueDate';
 export * from './flowQuestions';
-export { openFollowUp, tellingDay, type OpenFollowUp } from './followUp';
+export { followUpAbout, openFollowUp, tellingDay, type OpenFollowUp } from './followUp';
 export { advisoriesRaised, logAdvisories } from './logAdvisories';
 export { summariseLogs } from './logSummary';
 export { monthAdvisories } from './monthAdvisories';

@@ -4,6 +4,7 @@ import { LIMITS } from '../limits';
 import { cachedOn, countWhile } from '../lookup';
 import { hasPeriods } from '../profile';
 import type { LocalDate, Profile } from '../types';
+import { isPeriodFlow } from './dayLogs';
 import { CLEAR_DAYS, flowDays, runsOf } from './loggedDays';
 import { spanOn } from './status';
 import type { CycleHistory, CycleLog, CycleProfile } from './types';
@@ -95,6 +96,18 @@ export function knownOn<History extends CycleHistory>(history: History, date: Lo
     };
   }
   return { ...history, profile, cycleLogs };
+}
+
+/** The logs that place every day from that one on: her flow since the last logged period but one, without notes. */
+export function flowLogsFor(date: LocalDate, { profile, cycleLogs }: CycleHistory): CycleLog[] {
+  const starts = new Set(startDays(profile, cycleLogs));
+  const first = onsetsOf(cycleLogs)
+    .filter((onset) => starts.has(onset) && onset <= dayNumber(date))
+    .at(-2);
+  return cycleLogs
+    .slice(countWhile(cycleLogs, (log) => dayNumber(log.date) < (first ?? -Infinity)))
+    .filter(isPeriodFlow)
+    .map((log) => ({ id: log.id, date: log.date, flow: log.flow, symptoms: [], note: '' }));
 }
 
 /** Her profile as the screens show it: `lastPeriodStart` is her latest known start, stated or logged. */
