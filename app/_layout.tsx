@@ -51,7 +51,11 @@ function StartUpGate(): ReactElement {
     <QueryClientProvider client={queryClient}>
       <AppStack />
       <BetaNotice />
-      <WithHistory><AfterLaunch><Services /></AfterLaunch></WithHistory>
+      <WithHistory>
+        <AfterLaunch>
+          <Services />
+        </AfterLaunch>
+      </WithHistory>
       <StatusBar style="auto" />
     </QueryClientProvider>
   );

@@ -29,22 +29,26 @@ export default function HomeScreen(): ReactElement {
       <FollowUpQuestion />
       <DueCard />
       <NoticedButton />
-      <WithHistory><SyncNotice />
-<RedemptionNotices /></WithHistory>
+      <WithHistory>
+        <SyncNotice />
+        <RedemptionNotices />
+      </WithHistory>
       <Following />
       <SetupOffer />
-      <WithHistory><LatestCheck />
-      <HabitCards />
-      <BelowTheFold>
-        <NewQuizCard />
-      </BelowTheFold>
-      <AfterLaunch>
-        <ReminderCard />
-        <SuggestedArticle />
-      </AfterLaunch>
-      <AppText variant="caption" color="muted">
-        {t('home.notDiagnosis')}
-      </AppText></WithHistory>
+      <WithHistory>
+        <LatestCheck />
+        <HabitCards />
+        <BelowTheFold>
+          <NewQuizCard />
+        </BelowTheFold>
+        <AfterLaunch>
+          <ReminderCard />
+          <SuggestedArticle />
+        </AfterLaunch>
+        <AppText variant="caption" color="muted">
+          {t('home.notDiagnosis')}
+        </AppText>
+      </WithHistory>
     </Screen>
   );
 }

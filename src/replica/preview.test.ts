@@ -70,7 +70,9 @@ const EDITS = {
   check: (one) => adding((history, today) => withCheck(history, addDaysTo(today, one.skew), one.answers)),
   period: ({ skew }) => adding((_, today) => aHistory({ cycleLogs: periodsFrom(addDaysTo(today, skew - 3), 1) })),
   pain: ({ days }) =>
-    adding((_, today) => aHistory({ cycleLogs: logsFrom(addDaysTo(today, -days), days, { symptoms: ['breast_pain'] }) })),
+    adding((_, today) =>
+      aHistory({ cycleLogs: logsFrom(addDaysTo(today, -days), days, { symptoms: ['breast_pain'] }) }),
+    ),
   step: ({ result }) => adding((history, today) => withStep(history, today, result ? { step: 'seen', result } : {})),
   notice: () => adding((history, today) => withNoticed(history, today, 'left', ['lump'])),
   withdraw: () => adding((history, today) => withWithdrawn(history, today, history.checks.at(-1) ?? { id: '' })),
@@ -135,7 +137,8 @@ test('after any life, on any later day, the first frame says what her whole hist
 });
 
 test('the digest of 1,200 checks, and of a lump followed for years, is as small as that of a year', async () => {
-  const sizeOf = async (history) => JSON.stringify((await (await restoredPhone(history)).phone.launch()).preview.digest).length;
+  const sizeOf = async (history) =>
+    JSON.stringify((await (await restoredPhone(history)).phone.launch()).preview.digest).length;
   const first = addDaysTo(START, -30 * 60);
   let followed = withStep(withLump(aHistory(), first, 'new'), first, { step: 'seen', result: 'nothing_needed' });
   for (let month = 1; month <= 60; month++) followed = withLump(followed, addDaysTo(first, 30 * month), 'same');

@@ -43,7 +43,11 @@ export const allConcerns = cachedLatest(
 const abridgedSchedule = cachedLatest((history: HealthHistory, today: LocalDate) => {
   const whole = scheduleOf(history, today);
   const known = knownOn(history, today);
-  const [earliest = today] = [today, whole.latestCheck ?? today, ...whole.unsettled.map((one) => one.reportedOn)].sort();
+  const [earliest = today] = [
+    today,
+    whole.latestCheck ?? today,
+    ...whole.unsettled.map((one) => one.reportedOn),
+  ].sort();
   return {
     schedule: { ...whole, cycleLogs: flowLogsFor(earliest, known) },
     isDatedAhead:

@@ -115,7 +115,9 @@ export async function enter(session: Session, { justVerified = false, preview = 
   useAccount.setState({ ...STARTING, session });
   try {
     await openMember(session.userId, session.token, {
- onUnauthorized: () => handleUnauthorized(session), onPreviewing: preview && !session.isNew ? followPreview : undefined });
+      onUnauthorized: () => handleUnauthorized(session),
+      onPreviewing: preview && !session.isNew ? followPreview : undefined,
+    });
     const lostUserId = session.isNew ? await findLostAccount() : null;
     if (session.isNew && !lostUserId && isCurrent(session)) await storedSession.write({ ...session, isNew: false });
     const offerSetup = justVerified && missingProfileFields(useMember.getState().history.profile).length > 0;

@@ -31,7 +31,11 @@ interface Opening {
 }
 
 /** Opens her data. On a new phone this waits for her history, since Home without her red flags would mislead. */
-export async function openMember(userId: string, token: string, { onUnauthorized, onPreviewing }: Opening): Promise<void> {
+export async function openMember(
+  userId: string,
+  token: string,
+  { onUnauthorized, onPreviewing }: Opening,
+): Promise<void> {
   await closeMember();
   function onChange(snapshot: Snapshot): void {
     if (currentLink()?.replica !== replica) return;

@@ -18,7 +18,10 @@ async function noteRebuild(userId: string, replica: Replica, wasDamaged: boolean
 }
 
 /** Opens her database. A damaged one is set aside for an empty one, which the next sync fills. */
-export async function openMemberReplica(userId: string, { onChange, onPreview }: Pick<ReplicaOptions, 'onChange' | 'onPreview'>): Promise<Replica> {
+export async function openMemberReplica(
+  userId: string,
+  { onChange, onPreview }: Pick<ReplicaOptions, 'onChange' | 'onPreview'>,
+): Promise<Replica> {
   let wasDamaged = false;
   let isHandedOver = false;
   const freshFile = async (): Promise<Sql> => {
@@ -27,7 +30,11 @@ export async function openMemberReplica(userId: string, { onChange, onPreview }:
     return openMemberDatabase(userId);
   };
   const open = (sql: Sql): Promise<Replica> =>
-    openReplica(sql, { now, today, newId }, { onChange: (snapshot) => isHandedOver && onChange?.(snapshot), freshFile, appVersion: appVersion(), onPreview });
+    openReplica(
+      sql,
+      { now, today, newId },
+      { onChange: (snapshot) => isHandedOver && onChange?.(snapshot), freshFile, appVersion: appVersion(), onPreview },
+    );
   const replica = await open(await openMemberDatabase(userId)).catch(async (error) => {
     if (!isDamage(error)) throw error;
     return open(await freshFile());

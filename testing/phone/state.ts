@@ -16,6 +16,8 @@ const factorySettings = () => ({
   databases: new Map<string, string>(),
   /** Every write to a database or to AsyncStorage fails while this is set. */
   diskFull: false,
+  /** Reading her records waits for this, and fails with any error that it gives. */
+  beforeReadingRecords: undefined as Promise<Error | undefined> | undefined,
   answer: 'granted' as Exclude<Permission, 'ask'>,
   permissions: { notifications: 'ask', photos: 'ask' } as Record<'notifications' | 'photos', Permission>,
   /** What she picks from her library; null cancels. */

@@ -37,6 +37,11 @@ function connect(file: string): Sql {
       if (phone.diskFull && /\b(insert|update|delete)\b/i.test(String(args[0]))) {
         throw new Error('database or disk is full');
       }
+      if (phone.beforeReadingRecords && String(args[0]).includes('group_concat')) {
+        const fault = await phone.beforeReadingRecords;
+        phone.beforeReadingRecords = undefined;
+        if (fault) throw fault;
+      }
       return call(...args);
     },
   ]);

@@ -70,7 +70,8 @@ function scalesInWords({ check, reasons }: Report, raised: boolean): string {
 
 /** An older report keeps to its month, since the date that was due then is no longer known. */
 function nextCheck({ check }: Report, history: HealthHistory, today: LocalDate): string {
-  if (history.checks.at(-1) === check) return t('report.verdict.nextCheck', { date: dueInWords(scheduleOf(history, today), today) });
+  if (history.checks.at(-1) === check)
+    return t('report.verdict.nextCheck', { date: dueInWords(scheduleOf(history, today), today) });
   return t('report.verdict.nextCheck', { date: formatMonth(addMonthsTo(monthOf(check.localDate), 1)) });
 }
 

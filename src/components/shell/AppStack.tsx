@@ -36,7 +36,10 @@ export function AppStack(): ReactElement {
   const { primary, background, card, text, border } = colors;
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, primary, background, card, text, border } }}>
-      <Stack screenLayout={homeFirst} screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}>
+      <Stack
+        screenLayout={homeFirst}
+        screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
+      >
         <Stack.Protected guard={stage === 'member'}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="profile-setup" options={{ gestureEnabled: false }} />
