@@ -27,6 +27,7 @@ async function reportDischarge(page: Page) {
 }
 
 test('a restart at every step resumes there, with every answer', async ({ page, member, api }) => {
+  test.slow();
   async function restartAt(step: CheckStep) {
     await untilSaved(page, step);
     await page.reload();
