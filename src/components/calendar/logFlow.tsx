@@ -20,13 +20,14 @@ import {
   menopauseBefore,
   type CycleLog,
   type Flow,
+  type FlowQuestion,
   type LocalDate,
   type PeriodChange,
 } from '@/rules';
 import { useMember } from '@/store/member';
 import { saveEdit } from '@/store/saving';
 
-type Question = 'stopped' | 'shortCycle' | 'firstDay' | 'samePeriod';
+type Question = 'stopped' | FlowQuestion['about'];
 
 /** Neither answer is put forward. Null when she cancels. */
 async function askAboutBleeding(question: Question, date: LocalDate, start = date): Promise<boolean | null> {
@@ -57,6 +58,12 @@ async function understand(date: LocalDate, spotting = false): Promise<(PeriodCha
   const yes = await askAboutBleeding(question.about, date, 'start' in question ? question.start : date);
   if (yes === null) return null;
   if (question.about === 'shortCycle') return { spotting: !yes };
+  if (question.about === 'returned') {
+    return {
+      spotting,
+      patch: yes ? { periodStatus: 'periods', pauseReason: null, periodStatusSince: date } : undefined,
+    };
+  }
   return { spotting, flowOn: yes ? datesFrom(question.unloggedFrom, addDaysTo(date, -1)) : [] };
 }
 
@@ -91,6 +98,7 @@ export async function logPeriod(first: LocalDate, last: LocalDate, flow?: Flow):
   const restore = restoreBleeding(flowOn, useMember.getState().history.cycleLogs);
   const logged = t('cycle.period.logged', { date: formatDate(flowOn[0] ?? first, 'dayMonth') });
   return saveAndAdvise(changePeriod({ ...meaning, flowOn }, flow, meaning.spotting), () =>
-    confirmWithUndo(logged, restore),
+    // Undo takes back flow, and not a change of status.
+    meaning.patch ? showToast(logged) : confirmWithUndo(logged, restore),
   );
 }

@@ -1,25 +1,29 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { StatBlock } from '@/components/ui/StatBlock';
 import { Tag } from '@/components/ui/Tag';
+import { Touchable } from '@/components/ui/Touchable';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import {
   cycleOfCheck,
   cyclicalHints,
   hadPeriodsOn,
-  patternStories,
-  tellingDay,
+  patternSymptomOf,
+  reportedPatterns,
   type CyclicalHint,
   type LocalDate,
-  type PatternStory,
+  type ReportedPattern,
   type SelfCheck,
 } from '@/rules';
 import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
+import { space } from '@/theme';
 
 import { CycleStrip } from './CycleStrip';
 import { cycleInWords, patternTitle } from './cycleWords';
@@ -34,23 +38,57 @@ function datesInWords(dates: LocalDate[]): string {
   return named.length > 0 ? t('cycle.patterns.and', { most: named.join(', '), last }) : last;
 }
 
-function storyInWords({ pattern, dates }: PatternStory, tellsOn: LocalDate | null): string {
+function storyInWords({ pattern, dates, tells }: ReportedPattern): string {
   const words = { dates: datesInWords(dates) };
   const sentences: string[] = [t(`cycle.patterns.${pattern}.text`, words)];
   if (pattern === 'too_early' && dates.length > 0) sentences.push(t('cycle.patterns.once', words));
-  if (pattern === 'too_early' && tellsOn) {
-    sentences.push(t('cycle.patterns.tellingDay', { date: formatDate(tellsOn, 'dayMonth') }));
+  if (tells) {
+    const date = formatDate(tells.date, 'dayMonth');
+    sentences.push(t(tells.ifItReturns ? 'cycle.patterns.ifItReturns' : 'cycle.patterns.tellingDay', { date }));
   }
   return sentences.join(' ');
+}
+
+/** One that is no news is a line, which opens. */
+function Pattern({ story, above }: { story: ReportedPattern; above?: ReportedPattern }): ReactElement {
+  const [opened, setOpened] = useState(false);
+  const title = patternTitle(story);
+  const text = storyInWords(story);
+  return (
+    <Column testID={`cycle-pattern-${story.symptom}`}>
+      {story.isNews ? (
+        <AppText bold level={2}>
+          {title}
+        </AppText>
+      ) : (
+        <Touchable label={title} aria-expanded={opened} onPress={() => setOpened(!opened)} style={styles.fold}>
+          <AppText bold style={styles.title}>
+            {title}
+          </AppText>
+          <Icon name={opened ? 'chevron-up' : 'chevron-down'} size={20} color="muted" />
+        </Touchable>
+      )}
+      {(story.isNews || opened) && (
+        <>
+          {!(above?.isNews && storyInWords(above) === text) && (
+            <AppText variant="secondary" color="muted">
+              {text}
+            </AppText>
+          )}
+          <PatternPicture story={story} />
+        </>
+      )}
+    </Column>
+  );
 }
 
 const isLabelled = ({ kind }: CyclicalHint): boolean => kind === 'likely' || kind === 'unconfirmed';
 
 /** Each label, then each reason once. */
-function Hints({ hints, stories }: { hints: CyclicalHint[]; stories: PatternStory[] }): ReactElement {
+function Hints({ hints, stories }: { hints: CyclicalHint[]; stories: ReportedPattern[] }): ReactElement {
   const sentences = hints.map((hint) => {
     // A pattern that has followed her cycle needs no further check to confirm the label.
-    const story = stories.find(({ symptom }) => (symptom === 'swelling') === (hint.symptom === 'swelling'));
+    const story = stories.find(({ symptom }) => symptom === patternSymptomOf(hint.symptom));
     const kind = isLabelled(hint) && story?.pattern === 'follows_cycle' ? 'likely' : hint.kind;
     const isShared = hints.some((other) => other !== hint && other.kind === hint.kind && other.date === hint.date);
     const symptom = t(isShared ? 'cycle.hints.both' : `common.symptoms.${hint.symptom}`);
@@ -84,30 +122,20 @@ export function CycleCard({ check }: { check: SelfCheck }): ReactElement {
     );
   }
 
-  const stories = patternStories(history, today, check.localDate);
-  const texts = stories.map((story) => storyInWords(story, tellingDay(story, history, today, check.localDate)));
+  const stories = reportedPatterns(check, history, today);
+  const news = stories.filter(({ isNews }) => isNews);
   const hints = cyclicalHints(check, history, today);
   return (
     <Card gap="md" testID="cycle">
       <Column gap="xs">
         <StatBlock label={t('cycle.title')} value={cycleInWords(cycle)} />
-        {stories.length === 0 && <CycleStrip cycle={cycle} />}
+        {news.length === 0 && <CycleStrip cycle={cycle} />}
       </Column>
       {stories.map((story, index) => (
-        <Column key={story.symptom} testID={`cycle-pattern-${story.symptom}`}>
-          <AppText bold level={2}>
-            {patternTitle(story)}
-          </AppText>
-          {texts[index] !== texts[index - 1] && (
-            <AppText variant="secondary" color="muted">
-              {texts[index]}
-            </AppText>
-          )}
-          <PatternPicture story={story} />
-        </Column>
+        <Pattern key={story.symptom} story={story} above={stories[index - 1]} />
       ))}
       {hints.length > 0 && <Hints hints={hints} stories={stories} />}
-      {(hints.some(isLabelled) || stories.some(({ pattern }) => pattern === 'follows_cycle')) && (
+      {(hints.some(isLabelled) || news.some(({ pattern }) => pattern === 'follows_cycle')) && (
         <AppText variant="caption" color="muted">
           {t('cycle.hints.limit')}
         </AppText>
@@ -120,3 +148,8 @@ export function CycleCard({ check }: { check: SelfCheck }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  fold: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1 },
+});

@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { t } from '@/i18n';
-import { phaseBands, type CycleReading } from '@/rules';
+import { isLate, phaseBands, type CycleReading } from '@/rules';
 import { radius, tintOf, useColors } from '@/theme';
 
 const POINTER = 6;
 
-/** One cycle's phases with a pointer at her day. While her period is late, the pointer waits at the end. */
-export function CycleStrip({ cycle }: { cycle: CycleReading }): ReactElement {
+/** One cycle's phases with a pointer at her day. While her period is late, the pointer waits at the end; after that her day is unknown. */
+export function CycleStrip({ cycle }: { cycle: CycleReading }): ReactElement | null {
   const colors = useColors();
+  if (cycle.estimated && !isLate(cycle)) return null;
   const day = cycle.estimated ? cycle.cycleLength : cycle.cycleDay;
   return (
     <View aria-hidden style={styles.strip}>

@@ -10,13 +10,14 @@ import { formatDate } from '@/i18n/dates';
 import { newId } from '@/platform/stamps';
 import { withdraw } from '@/replica/careEdits';
 import { answerFollowUp } from '@/replica/periodEdits';
-import { FOLLOW_UP_ANSWERS, followUpAbout, type FollowUpAnswer } from '@/rules';
+import { FOLLOW_UP_ANSWERS, followUpAbout, newPatterns, type FollowUpAnswer } from '@/rules';
+import { useMember } from '@/store/member';
 import { useSchedule } from '@/store/preview';
 import { saveEdit } from '@/store/saving';
 import { useToday } from '@/store/today';
 
 import { confirmWithUndo } from './confirmWithUndo';
-import { symptomsInWords } from './cycleWords';
+import { patternTitle, symptomsInWords } from './cycleWords';
 
 /** "Has it settled?", once its day has come. A check asks sooner, where its own advice rests on the answer. */
 export function FollowUpQuestion({ inCheck = false }: { inCheck?: boolean }): ReactElement | null {
@@ -27,7 +28,8 @@ export function FollowUpQuestion({ inCheck = false }: { inCheck?: boolean }): Re
     mutationFn: async (answer: FollowUpAnswer) => {
       const id = newId();
       await saveEdit(answerFollowUp(id, answer));
-      confirmWithUndo(t('cycle.followUp.saved'), withdraw([id]));
+      const [shown] = newPatterns(useMember.getState().history, today, open?.reportedOn ?? today);
+      confirmWithUndo(shown ? patternTitle(shown) : t('cycle.followUp.saved'), withdraw([id]));
     },
   });
   if (!open) return null;

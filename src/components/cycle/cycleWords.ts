@@ -2,8 +2,9 @@ import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import {
   cycleOfCheck,
-  dueDateAfter,
+  dueCheck,
   followUpOf,
+  newPatterns,
   readConcerns,
   type Concern,
   type CyclePattern,
@@ -23,10 +24,11 @@ export function cycleInWords(cycle: CycleReading): string {
   return cycle.estimated ? t('cycle.sinceStart', { count: cycle.daysSinceStart }) : positionInWords(cycle);
 }
 
-/** "2 April", "Due today" or "Due since 2 April". */
+/** "2 April", "By 28 April", "Due today" or "Due since 2 April". */
 export function dueInWords(schedule: Schedule, today: LocalDate): string {
   if (!schedule.hasChecked) return t('home.due.now');
-  const due = dueDateAfter(schedule.latestCheck, schedule, today);
+  const { date: due, awaitsPeriod } = dueCheck(schedule.latestCheck, schedule, today);
+  if (awaitsPeriod) return t('home.due.by', { date: formatDate(due, 'dayMonth') });
   if (due === today) return t('home.due.today');
   if (due > today) return formatDate(due, 'dayMonth');
   return t('home.due.since', { date: formatDate(due, due.startsWith(today.slice(0, 4)) ? 'dayMonth' : 'short') });
@@ -39,7 +41,7 @@ export function symptomsInWords([first, second]: PatternSymptom[] = []): string 
 export const patternTitle = ({ symptom, pattern }: CyclePattern): string =>
   t(`cycle.patterns.${pattern}.title`, { symptom: symptomsInWords([symptom]) });
 
-/** For a report's "Since then": whether it settled, and a period that has moved the check in its cycle. */
+/** For a report's "Since then": a period that has moved the check in its cycle, whether it settled, and what that showed. */
 export function cycleSinceThen(check: SelfCheck, history: HealthHistory, today: LocalDate): string[] {
   const lines: string[] = [];
   const cycle = cycleOfCheck(check, history, today);
@@ -58,5 +60,6 @@ export function cycleSinceThen(check: SelfCheck, history: HealthHistory, today: 
     const words = { date: formatDate(followUp.date, 'dayMonth'), symptom: symptomsInWords(followUp.symptoms) };
     lines.push(t(`cycle.followUp.sinceThen.${followUp.answer}`, words));
   }
-  return lines;
+  const shown = followUp ? newPatterns(history, today, check.localDate, followUp.date) : [];
+  return [...lines, ...shown.map((pattern) => `${patternTitle(pattern)}.`)];
 }

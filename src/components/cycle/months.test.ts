@@ -1,6 +1,7 @@
 /** Months of use at random: cycles of 21 to 45 days, with periods that come late or go unlogged. */
 import fc from 'fast-check';
 
+import { trendOf } from '@/components/history/trendPoints';
 import { formatDate } from '@/i18n/dates';
 import {
   addDaysTo,
@@ -8,6 +9,7 @@ import {
   cyclePatterns,
   cycleToday,
   daysBetween,
+  dueCheck,
   logOn,
   monthOf,
   nextDueDate,
@@ -55,20 +57,30 @@ test('every month has a due date, on which Home, the report and the reminder agr
   fc.assert(
     fc.property(lives, (life) => {
       let history = { ...historyOf(life), checks: [aCheck(FIRST)] };
+      let yesterdays = FIRST;
+      const moved = [];
       for (let today = FIRST; today < '2027-09-01'; today = addDaysTo(today, 1)) {
-        const due = nextDueDate(history, today);
         const latest = history.checks.at(-1).localDate;
+        const { date: due, awaitsPeriod } = dueCheck(latest, history, today);
         expect({
           month: monthOf(due),
           overdue: due < today,
+          byTheRule: awaitsPeriod ? nextDueDate(history, today) <= due : nextDueDate(history, today) === due,
           reminder: plannedReminders(history, today).find(({ kind }) => kind === 'check').date,
           words: dueInWords(scheduleOf(history, today), today),
         }).toEqual({
           month: addMonthsTo(monthOf(latest), 1),
           overdue: false,
+          byTheRule: true,
           reminder: due,
-          words: due === today ? 'Due today' : formatDate(due, 'dayMonth'),
+          words: due === today ? 'Due today' : `${awaitsPeriod ? 'By ' : ''}${formatDate(due, 'dayMonth')}`,
         });
+        // Unless she logs flow, the date moves at most once in its month.
+        if (monthOf(due) === monthOf(yesterdays) && due !== yesterdays && !logOn(history.cycleLogs, today)) {
+          expect(moved).not.toContain(monthOf(due));
+          moved.push(monthOf(due));
+        }
+        yesterdays = due;
         if (due !== today) continue;
 
         if (life.profile.checkTiming === 'cycle' && !due.endsWith('28')) {
@@ -127,4 +139,10 @@ test('no pattern softens advice: the same answers get the same advice with no cy
     { seed: 14, numRuns: 100 },
   );
   expect(patterns.size).toBe(4);
+});
+
+test('a check made while her period is late is charted at the end of the cycle, not in its period', () => {
+  const checks = [aCheck('2027-03-30', { cycleDay: 2, cycleEstimated: true })];
+  const { points, bands } = trendOf(checks, aHistory({ checks }));
+  expect([points[0].across, bands.at(-1)]).toEqual([29.5 / 30, { phase: 'luteal', firstDay: 16, lastDay: 30 }]);
 });

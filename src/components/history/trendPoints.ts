@@ -1,5 +1,6 @@
 import {
   cycleOfCheck,
+  dayCountedOn,
   dayNumber,
   hasPeriods,
   phaseBands,
@@ -26,12 +27,12 @@ export interface Trend {
 const DATE_MARGIN = 0.05;
 
 function byCycleDay(entries: TrendEntry[], { profile }: HealthHistory): Omit<Trend, 'entries'> {
-  const days = Math.max(profile.cycleLength, ...entries.map(({ cycle }) => cycle?.cycleDay ?? 0));
+  const days = Math.max(profile.cycleLength, ...entries.map(({ cycle }) => (cycle ? dayCountedOn(cycle) : 0)));
   const bands = phaseBands(profile.cycleLength, profile.periodLength).map((band) =>
     band.lastDay === profile.cycleLength ? { ...band, lastDay: days } : band,
   );
   const points = entries.flatMap((entry) =>
-    entry.cycle ? [{ ...entry, across: (entry.cycle.cycleDay - 0.5) / days }] : [],
+    entry.cycle ? [{ ...entry, across: (dayCountedOn(entry.cycle) - 0.5) / days }] : [],
   );
   return { bands, points };
 }

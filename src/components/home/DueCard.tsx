@@ -15,7 +15,15 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Row } from '@/components/ui/Layout';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import { addDaysTo, cycleToday, hasPeriods, periodUnderWay, type CycleReading, type LocalDate } from '@/rules';
+import {
+  addDaysTo,
+  cycleToday,
+  dueCheck,
+  hasPeriods,
+  periodUnderWay,
+  type CycleReading,
+  type LocalDate,
+} from '@/rules';
 import { isPreviewing, previewEnded, useSchedule } from '@/store/preview';
 import { useToday } from '@/store/today';
 import { space } from '@/theme';
@@ -67,7 +75,7 @@ export function DueCard(): ReactElement {
     <Card testID="due-card">
       <Row spread wrap>
         <Figure label={t('home.due.label')} value={dueInWords(schedule, today)} />
-        {cycle && (
+        {cycle && !cycle.estimated && (
           <Figure
             label={t('cycle.title')}
             value={t('cycle.day', { day: cycle.daysSinceStart + 1 })}
@@ -75,6 +83,9 @@ export function DueCard(): ReactElement {
           />
         )}
       </Row>
+      {dueCheck(schedule.latestCheck, schedule, today).awaitsPeriod && (
+        <AppText variant="secondary">{t('home.due.awaitsPeriod')}</AppText>
+      )}
       <View>
         {cycle && <CycleStrip cycle={cycle} />}
         {hasPeriods(schedule.profile) && (

@@ -58,6 +58,12 @@ export const calendar = {
       yes: 'Yes, they had stopped',
       no: 'No, they had not',
     },
+    returned: {
+      title: 'Have your periods come back?',
+      message: 'Your profile says that they are paused. A yes starts your cycle on {{date}}.',
+      yes: 'Yes, this is a period',
+      no: 'No, still paused',
+    },
     firstDay: {
       title: 'Which day did this period begin?',
       message: 'Your profile says {{start}}. If it began then, the days between are logged too.',

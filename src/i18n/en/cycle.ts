@@ -33,6 +33,7 @@ export const cycle = {
     },
     once: 'It came before your period of {{dates}}, and had gone after.',
     tellingDay: 'Answer again just after your period, about {{date}}.',
+    ifItReturns: 'If it comes before your next period, record it, and answer again about {{date}}.',
     and: '{{most}} and {{last}}',
     andEarlier: '{{dates}} and earlier',
   },

@@ -5,6 +5,8 @@ export const home = {
     label: 'Next check',
     now: 'Due now',
     today: 'Due today',
+    by: 'By {{date}}',
+    awaitsPeriod: 'Log your period once it has come. Your check then moves to just after it.',
     since: 'Due since {{date}}',
   },
   notDiagnosis: 'This app does not diagnose.',

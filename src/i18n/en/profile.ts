@@ -31,7 +31,7 @@ export const profile = {
   hints: {
     birthYear: 'For information that fits your age, {{min}} or over.',
     periodStatus: 'The app works with or without them.',
-    periodStatusSince: 'When the pause began. A rough date will do.',
+    periodStatusSince: 'When the pause began, after your last period had ended. A rough date will do.',
     menopauseSince:
       'When your periods had ended for good. A rough date will do. If you log bleeding from this day on, the app tells you to see a clinician.',
     lastPeriodStart: 'The first day of bleeding. A best guess will do.',

@@ -90,6 +90,10 @@ export function isLate({ estimated, daysSinceStart }: CycleReading): boolean {
   return estimated && daysSinceStart < LIMITS.cycleLength.max;
 }
 
+/** Her cycle day, which does not wrap while a period is late. */
+export const dayCountedOn = (cycle: CycleReading): number =>
+  isLate(cycle) ? cycle.daysSinceStart + 1 : cycle.cycleDay;
+
 export function timingOn(day: number, { profile, cycleLogs }: CycleHistory): Timing {
   const cycle = cycleOnDay(day, profile, cycleLogs);
   if (!cycle) return 'neither';

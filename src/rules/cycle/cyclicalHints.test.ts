@@ -41,6 +41,15 @@ describe('the cyclical label', () => {
     expect([after({}), after(tender)]).toEqual([['likely'], ['other_phase']]);
   });
 
+  test('is withdrawn by her answer that it was still there after her period', () => {
+    const answered = (answer, symptoms) => {
+      const followUps = [{ id: 'f', date: '2027-05-01', createdAt: noonOf('2027-05-01'), answer, symptoms }];
+      return kindsOf(story({ '03-22': tender, '04-20': tender }, { followUps }));
+    };
+    expect(answered('still_there', ['soreness'])).toEqual(['other_phase']);
+    expect([answered('still_there', ['swelling']), answered('gone')]).toEqual([['unconfirmed'], ['unconfirmed']]);
+  });
+
   test.each([
     ['is given to a check begun and finished in one luteal phase', 2, '04-13', ['likely']],
     ['is kept from a check begun in another phase', 2, '04-12', []],

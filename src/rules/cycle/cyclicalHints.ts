@@ -3,9 +3,10 @@ import { judgementOf } from '../check/judgement';
 import { checkById } from '../check/order';
 import { findingOf } from '../check/recommendation';
 import type { SelfCheck } from '../check/types';
-import { addDaysTo, daysBetween, localDateOf, YEAR_DAYS } from '../dates';
+import { addDaysTo, dayNumber, daysBetween, localDateOf, YEAR_DAYS } from '../dates';
 import type { HealthHistory, LocalDate } from '../types';
-import { cycleOfCheck, isLate, phaseOf, profileHeldAt } from './cycle';
+import { cycleOfCheck, dayCountedOn, isLate, phaseOf, profileHeldAt, timingOn } from './cycle';
+import { answersAbout, patternSymptomOf } from './patterns';
 import type { CycleReading, CyclicalHint, Phase } from './types';
 
 const CYCLICAL_SYMPTOMS = ['tenderness', 'swelling'] as const;
@@ -16,23 +17,9 @@ const CYCLICAL_SYMPTOMS = ['tenderness', 'swelling'] as const;
  */
 function phaseThroughout({ startedAt, completedAt }: SelfCheck, cycle: CycleReading): Phase | null {
   const daysOpen = Math.max(0, daysBetween(localDateOf(new Date(startedAt)), localDateOf(new Date(completedAt))));
-  const lastDay = isLate(cycle) ? cycle.daysSinceStart + 1 : cycle.cycleDay;
+  const lastDay = dayCountedOn(cycle);
   const phaseOn = (day: number): Phase => phaseOf(day, cycle.cycleLength, cycle.periodLength);
   return lastDay > daysOpen && phaseOn(lastDay - daysOpen) === phaseOn(lastDay) ? phaseOn(lastDay) : null;
-}
-
-/** Her baseline however old, and a year either way: the check after her period confirms the label or withdraws it. */
-function checksToCompare(
-  check: SelfCheck,
-  baselineId: string,
-  { checks }: HealthHistory,
-  today: LocalDate,
-): SelfCheck[] {
-  const [first, last] = [addDaysTo(check.localDate, -YEAR_DAYS), addDaysTo(check.localDate, YEAR_DAYS)];
-  const baseline = checkById(checks, baselineId);
-  const isNear = (date: LocalDate): boolean =>
-    date >= first && date <= last && (date <= today || date <= check.localDate);
-  return checks.filter((other) => other === baseline || isNear(other.localDate));
 }
 
 export function cyclicalHints(check: SelfCheck, history: HealthHistory, today: LocalDate): CyclicalHint[] {
@@ -43,6 +30,13 @@ export function cyclicalHints(check: SelfCheck, history: HealthHistory, today: L
   const expectedLength = profileHeldAt(check, history.profile).cycleLength;
   if (!isLuteal && phaseOf(cycle.cycleDay, expectedLength, cycle.periodLength) !== 'luteal') return [];
 
+  // Her baseline however old, and a year either way: what she says after her period confirms the label or withdraws it.
+  const [first, last] = [addDaysTo(check.localDate, -YEAR_DAYS), addDaysTo(check.localDate, YEAR_DAYS)];
+  const isNear = (date: LocalDate): boolean =>
+    date >= first && date <= last && (date <= today || date <= check.localDate);
+  const baselineCheck = checkById(history.checks, baseline.id);
+  const compared = history.checks.filter((other) => other === baselineCheck || isNear(other.localDate));
+
   return CYCLICAL_SYMPTOMS.flatMap((symptom): CyclicalHint[] => {
     if (check.findings.some((finding) => finding[symptom] === 0)) return [];
     if (check.findings.some((finding) => finding[symptom] > findingOf(baseline, finding.side)[symptom])) {
@@ -51,9 +45,14 @@ export function cyclicalHints(check: SelfCheck, history: HealthHistory, today: L
     if (!isLuteal) return [{ symptom, kind: 'period_late' }];
     if ((cycle.estimated && !isLate(cycle)) || !phaseThroughout(check, cycle)) return [];
 
+    const unsettled = answersAbout(patternSymptomOf(symptom), history).find(
+      ({ answer, date }) => answer === 'still_there' && isNear(date) && timingOn(dayNumber(date), history) !== 'before',
+    );
+    if (unsettled) return [{ symptom, kind: 'other_phase', date: unsettled.date }];
+
     // A check whose phase is in doubt can withdraw the label, but cannot confirm it.
     let confirmed = false;
-    for (const other of checksToCompare(check, baseline.id, history, today)) {
+    for (const other of compared) {
       const shows = other.findings.some((finding) => finding[symptom] > 0);
       const otherCycle: CycleReading | null = shows || !confirmed ? cycleOfCheck(other, history, today) : null;
       if (!otherCycle) continue;

@@ -1,4 +1,4 @@
-import { nextDueDate } from '..';
+import { nextDueDate, plannedReminders } from '..';
 import { aCheck, aHistory, aProfile, logsFrom } from '../../../testing/builders';
 
 const byCycle = { checkTiming: 'cycle' };
@@ -30,4 +30,20 @@ test.each([
   const checks = checked.map((day) => aCheck(`2027-${day}`));
   const history = aHistory({ profile: aProfile({ reminderDay: 15, ...fields }), checks, cycleLogs });
   expect(nextDueDate(history, `2027-${today}`)).toBe(`2027-${due}`);
+});
+
+test.each([
+  ['the expected day, and the last in case no period is logged', [], '03-20', ['04-04', '04-28']],
+  ['one day once it is logged', period('03-31'), '04-01', ['04-06']],
+  ['only the last while it is awaited', [], '04-05', ['04-28']],
+])('by her cycle, April’s reminders are for %s', (_, cycleLogs, today, days) => {
+  const history = aHistory({ profile: aProfile(byCycle), checks: [aCheck('2027-03-08')], cycleLogs });
+  const dates = plannedReminders(history, `2027-${today}`).map(({ date }) => date.slice(5));
+  expect(dates.slice(0, days.length + 1)).toEqual([...days, expect.stringMatching(/^05/)]);
+});
+
+test('a late period does not set the follow-up’s notification a second time', () => {
+  const history = aHistory({ checks: [aCheck('2027-03-22', { both: { tenderness: 1 } })] });
+  const noticeOn = (today) => plannedReminders(history, today).find(({ kind }) => kind === 'follow_up')?.date;
+  expect([noticeOn('2027-03-22'), noticeOn('2027-04-03')]).toEqual(['2027-04-03', undefined]);
 });

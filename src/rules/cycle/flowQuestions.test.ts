@@ -33,6 +33,16 @@ test.each([
 });
 
 test.each([
+  ['breastfeeding', [], '09-10', 'returned'],
+  ['breastfeeding', ['09-08'], '09-10', null],
+  ['breastfeeding', [], '03-29', null],
+  ['pregnancy', [], '09-10', null],
+])('paused for %s, with flow on %j, the question about %s is %s', (pauseReason, logged, day, about) => {
+  const profile = aProfile({ periodStatus: 'paused', pauseReason, periodStatusSince: '2027-04-10' });
+  expect(flowQuestion(`2027-${day}`, { ...withFlow(...logged), profile })?.about ?? null).toBe(about);
+});
+
+test.each([
   ['03-07', [], '2027-03-01'],
   ['03-08', [], null],
   ['03-08', ['03-01', '03-07'], '2027-03-01'],

@@ -3,10 +3,10 @@ import { addDaysTo, dateOfDay, dayNumber, daysBetween, YEAR_DAYS } from '../date
 import { LIMITS } from '../limits';
 import { ageReachedIn, hasPeriods } from '../profile';
 import type { LocalDate, Profile } from '../types';
-import { CLEAR_DAYS, daysWithin, flowDays, hasFlowOn, LONGEST_USUAL_PERIOD, runsOf } from './loggedDays';
+import { bleedingDays, CLEAR_DAYS, daysWithin, flowDays, hasFlowOn, LONGEST_USUAL_PERIOD, runsOf } from './loggedDays';
 import { SAME_CYCLE_DAYS, startDays, startsAround } from './periods';
 import { restateStart } from './statements';
-import { spanOn } from './status';
+import { isPregnant, spanOn } from './status';
 import type { CycleHistory, CycleLog } from './types';
 
 const EARLIEST_USUAL_MENOPAUSE = 45;
@@ -40,6 +40,8 @@ export function wouldStartPeriod(date: LocalDate, { profile, cycleLogs }: CycleH
 export type FlowQuestion =
   /** It would make a cycle of under 21 days: is it a period? */
   | { about: 'shortCycle' }
+  /** A new bleed in her present pause: have her periods come back? In pregnancy it is advice that she needs. */
+  | { about: 'returned' }
   /** Did this period begin on `start`, stated or logged? If so, she bled on every day from `unloggedFrom`. */
   | { about: 'firstDay' | 'samePeriod'; start: LocalDate; unloggedFrom: LocalDate };
 
@@ -48,7 +50,11 @@ export function flowQuestion(date: LocalDate, history: CycleHistory): FlowQuesti
   const { profile, cycleLogs } = history;
   const day = dayNumber(date);
   const { start = -Infinity, next = Infinity } = startsAround(startDays(profile, cycleLogs), day);
-  if (!hasPeriods(spanOn(day, profile)) || start === day || hasFlowOn(day, cycleLogs)) return null;
+  const span = spanOn(day, profile);
+  if (span.periodStatus === 'paused' && span.last === Infinity && !isPregnant(span)) {
+    return daysWithin(bleedingDays(cycleLogs), day - CLEAR_DAYS, day).length === 0 ? { about: 'returned' } : null;
+  }
+  if (!hasPeriods(span) || start === day || hasFlowOn(day, cycleLogs)) return null;
 
   const lastFlow = daysWithin(flowDays(cycleLogs), start, day).at(-1);
   if (lastFlow === undefined && day - start <= DOUBTFUL_DAYS) {

@@ -1,12 +1,20 @@
 /** When to ask "Has it settled?", and about what. */
 import { followUpOf, judgementOf } from '../check/judgement';
+import { checkById } from '../check/order';
 import { addDaysTo, dateOfDay, dayNumber } from '../dates';
 import { inForce } from '../inForce';
 import { LIMITS } from '../limits';
 import type { HealthHistory, LocalDate } from '../types';
 import { cycleOnDay, timingOn } from './cycle';
 import { hasFlowOn } from './loggedDays';
-import { isThere, patternStories, type Observation, type PatternStory } from './patterns';
+import {
+  answersAbout,
+  isThere,
+  patternStories,
+  patternSymptomOf,
+  type Observation,
+  type PatternStory,
+} from './patterns';
 import { knownOn, startDays, startsAround } from './periods';
 import { PATTERN_SYMPTOMS, type CycleHistory, type FollowUp, type PatternSymptom } from './types';
 
@@ -30,7 +38,7 @@ type Moment = Pick<OpenFollowUp, 'askOn' | 'stage'>;
 const onDate = (askOn: LocalDate, today: LocalDate): Moment => ({ askOn, stage: askOn <= today ? 'due' : 'early' });
 
 /** The first day after the period that follows `date`. Null once there is no period to wait for. */
-function afterNextPeriod(date: LocalDate, history: CycleHistory, today: LocalDate): Moment | null {
+export function afterNextPeriod(date: LocalDate, history: CycleHistory, today: LocalDate): Moment | null {
   const known = knownOn(history, today);
   const { profile, cycleLogs } = known;
   const now = dayNumber(today);
@@ -51,22 +59,10 @@ function afterNextPeriod(date: LocalDate, history: CycleHistory, today: LocalDat
 }
 
 /** Her latest report before a period, in this cycle or the last, if nothing has yet said what became of it. */
-function awaitingAnswer({ cycles }: PatternStory): Observation | undefined {
+export function awaitingAnswer({ cycles }: PatternStory): Observation | undefined {
   const seen = cycles.slice(-2).flatMap(({ observations }) => observations);
   const latest = seen.filter((one) => one.timing === 'after' || isThere('before')(one)).at(-1);
   return latest?.timing === 'before' ? latest : undefined;
-}
-
-/** The day on which an answer would add to a pattern that it was too early to tell on `until`. */
-export function tellingDay(
-  story: PatternStory,
-  history: CycleHistory,
-  today: LocalDate,
-  until = today,
-): LocalDate | null {
-  const awaited = awaitingAnswer(story);
-  const days = [awaited?.date ?? until, until].flatMap((date) => afterNextPeriod(date, history, today)?.askOn ?? []);
-  return days.find((day) => day > until) ?? null;
 }
 
 /** A report of which nothing has yet said whether it settled. */
@@ -76,21 +72,22 @@ function raisedScale(history: HealthHistory): Unsettled | null {
   const check = history.checks.at(-1);
   if (!check || followUpOf(check, history)) return null;
   const raised = judgementOf(check, history).reasons.filter(({ code }) => code === 'above_baseline');
-  const symptoms = PATTERN_SYMPTOMS.filter((name) =>
-    raised.some(({ symptom }) => (symptom === 'swelling') === (name === 'swelling')),
-  );
+  const symptoms = PATTERN_SYMPTOMS.filter((name) => raised.some(({ symptom }) => patternSymptomOf(symptom) === name));
   return symptoms.length > 0 ? { checkId: check.id, symptoms, reportedOn: check.localDate, raised: true } : null;
 }
 
 function wantedForPattern(history: HealthHistory, today: LocalDate): Unsettled[] {
   return patternStories(history, today).flatMap((story) => {
     const report = story.pattern === 'too_early' && awaitingAnswer(story);
-    if (!report || history.followUps.some(({ date }) => date > report.date && date <= today)) return [];
+    if (!report || answersAbout(story.symptom, history).some(({ date }) => date > report.date && date <= today))
+      return [];
     const sameCycle = story.cycles.find(({ observations }) => observations.includes(report))?.observations ?? [];
-    const checkId = sameCycle
+    const check = sameCycle
       .filter(isThere('before'))
-      .flatMap((seen) => seen.checkId ?? [])
+      .flatMap((seen) => checkById(history.checks, seen.checkId ?? '') ?? [])
       .at(-1);
+    // A check's advice rests on its one answer, which a second question about another symptom must not overrule.
+    const checkId = check && !followUpOf(check, history) ? check.id : undefined;
     return { checkId, symptoms: [story.symptom], reportedOn: report.date, raised: false };
   });
 }

@@ -1,4 +1,4 @@
-import { cyclePatterns, openFollowUp, patternStories, readConcerns, tellingDay } from '..';
+import { cyclePatterns, openFollowUp, readConcerns, reportedPatterns } from '..';
 import { aCheck, aHistory, aLog, aProfile, nextId, noonOf, withCheck } from '../../../testing/builders';
 import { periodsFrom } from '../../../testing/stories';
 
@@ -65,15 +65,19 @@ test('each symptom has its own pattern, from records with no optional field, ove
   expect(cyclePatterns(history, '2027-03-21')).toEqual([]);
 });
 
-test('a pattern comes with its dates, and one that it is too early for with the day that would tell', () => {
-  expect(patternStories(story(twice), '2027-05-03')[0].dates).toEqual(['2027-03-29', '2027-04-26']);
-  for (const [days, today] of [
-    [{ '03-22': tender }, '2027-03-22'],
-    [{ '03-22': PAIN, '03-30': {} }, '2027-03-30'],
-  ]) {
-    const history = story(days);
-    expect(tellingDay(patternStories(history, today)[0], history, today)).toBe('2027-04-03');
-  }
+const tells = (day, ifItReturns) => ({ tells: { date: `2027-${day}`, ifItReturns } });
+
+test.each([
+  ['the day that would tell', { '03-22': tender }, { isNews: true, ...tells('04-03', false) }],
+  ['that day, for pain logged before the check', { '03-22': PAIN, '03-30': {} }, tells('04-03', false)],
+  ['that it must first return', { '03-22': tender, '04-05': {} }, { isNews: false, ...tells('05-01', true) }],
+  ['the dates of a pattern that a quiet check decides', twice, { isNews: true, dates: ['2027-03-29', '2027-04-26'] }],
+  ['no news in the next quiet check', { ...twice, '05-18': PAIN, '06-01': {} }, { isNews: false }],
+  ['the pattern whenever the check shows the symptom', { ...twice, '05-18': tender }, { isNews: true }],
+])('a report gives %s', (_, days, expected) => {
+  const history = story(days);
+  const check = history.checks.at(-1);
+  expect(reportedPatterns(check, history, check.localDate)).toMatchObject([expected]);
 });
 
 describe('"Has it settled?"', () => {
@@ -104,6 +108,13 @@ describe('"Has it settled?"', () => {
   ])('%s', (_, days, fields, today, expected) => {
     const open = openFollowUp(story(days, fields), `2027-${today}`);
     expect(open && [open.askOn.slice(5), open.stage]).toEqual(expected);
+  });
+
+  test('asks about mild swelling after raised tenderness, and that answer says nothing of the tenderness', () => {
+    const days = { '03-08': {}, '03-22': { both: { tenderness: 2, swelling: 1 } }, '04-03': 'gone' };
+    expect(openFollowUp(story(days), '2027-04-03')).toMatchObject({ symptoms: ['swelling'], stage: 'due' });
+    const answered = story({ ...days, '04-04': 'still_there' });
+    expect([readConcerns(answered, '2027-04-04'), openFollowUp(answered, '2027-04-04')]).toEqual([[], null]);
   });
 
   test.each([

@@ -1,6 +1,6 @@
 /** Whether her soreness and swelling have followed her cycle. This states her record, and no advice reads it. */
 import { currentBaseline } from '../check/baseline';
-import type { SelfCheck } from '../check/types';
+import type { ScaleSymptom, SelfCheck } from '../check/types';
 import { dateOfDay, dayNumber } from '../dates';
 import { inForce } from '../inForce';
 import { LIMITS } from '../limits';
@@ -9,7 +9,7 @@ import type { HealthHistory, LocalDate } from '../types';
 import { cycleOnDay, LUTEAL_DAYS, timingOn } from './cycle';
 import { daysWithin, hasFlowOn, painDays } from './loggedDays';
 import { finishedLength, knownOn, startDays } from './periods';
-import { PATTERN_SYMPTOMS, type CyclePattern, type PatternSymptom, type Timing } from './types';
+import { PATTERN_SYMPTOMS, type CyclePattern, type FollowUp, type PatternSymptom, type Timing } from './types';
 
 const CYCLES_READ = 6;
 const LONGEST_CYCLE = LIMITS.cycleLength.max;
@@ -39,7 +39,13 @@ export interface PatternStory extends CyclePattern {
 
 type Said = Pick<Observation, 'date' | 'found' | 'checkId'>;
 
-function foundIn({ findings }: SelfCheck, symptom: PatternSymptom): Observation['found'] {
+export const patternSymptomOf = (scale?: ScaleSymptom): PatternSymptom =>
+  scale === 'swelling' ? 'swelling' : 'soreness';
+
+export const answersAbout = (symptom: PatternSymptom, { followUps }: HealthHistory): FollowUp[] =>
+  followUps.filter(({ symptoms }) => symptoms?.includes(symptom) ?? true);
+
+export function foundIn({ findings }: SelfCheck, symptom: PatternSymptom): Observation['found'] {
   const sides = findings.filter((side) => (symptom === 'swelling' ? side.swelling : side.tenderness + side.pain) > 0);
   if (sides.length === 0) return 'absent';
   return sides.length < findings.length ? 'one_side' : 'present';
@@ -52,9 +58,7 @@ function saidSince(first: LocalDate, symptom: PatternSymptom, history: HealthHis
     baseline &&
     foundIn(baseline, symptom) !== 'absent' &&
     timingOn(dayNumber(baseline.localDate), history) !== 'before';
-  const followUps = history.followUps.filter(
-    ({ symptoms, answer }) => (symptoms?.includes(symptom) ?? true) && !(answer === 'usual' && usuallyThere),
-  );
+  const followUps = answersAbout(symptom, history).filter(({ answer }) => !(answer === 'usual' && usuallyThere));
   const logged = symptom === 'soreness' ? daysWithin(painDays(history.cycleLogs), dayNumber(first), Infinity) : [];
   return [
     ...history.checks

@@ -18,7 +18,8 @@ export function plannedReminders(history: HealthHistory, today: LocalDate): Remi
   const followUp = openFollowUp(history, today);
   const reminders: Reminder[] = [
     ...checkDaysAhead(history, today, MONTHS_AHEAD).map((date): Reminder => ({ kind: 'check', date })),
-    ...(followUp ? [{ kind: 'follow_up', date: followUp.askOn } as const] : []),
+    // By `no_period` its one notification has been sent, and the day would move on with every launch.
+    ...(followUp && followUp.stage !== 'no_period' ? [{ kind: 'follow_up', date: followUp.askOn } as const] : []),
     ...careNotices(history, today),
   ];
   return reminders.sort((a, b) => dayNumber(a.date) - dayNumber(b.date));

@@ -72,10 +72,10 @@ export interface CyclicalHint {
   symptom: 'tenderness' | 'swelling';
   /**
    * `likely` and `unconfirmed` (no check in another phase yet) carry the label. The rest say why it is withheld: it is
-   * above the baseline, a check in another phase showed it, or her period came so late that this check was not luteal.
+   * above the baseline, it was there in another phase, or her period came so late that this check was not luteal.
    */
   kind: 'likely' | 'unconfirmed' | 'recheck' | 'other_phase' | 'period_late';
-  /** For `other_phase`, that check's day. */
+  /** For `other_phase`, the day on which it was. */
   date?: LocalDate;
 }
 
