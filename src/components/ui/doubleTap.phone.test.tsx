@@ -13,6 +13,7 @@ function tap(name: string, afterMs: number, pageX = 100) {
 
 const touch = (pageX: number) => ({
   persist: () => undefined,
+  preventDefault: () => undefined,
   currentTarget: { measure: () => undefined },
   nativeEvent: { pageX, pageY: 500, timestamp: now },
 });
