@@ -53,6 +53,7 @@ test('three cycles of tenderness before her period end in a plain answer and no 
   await api.push(member, { checks: [checks[1]], cycleLogs: [...pain, ...periodsFrom('2027-04-26', 1)] });
   await openOn('05-02');
   await choice(page, 'Gone').click();
+  await expect(page.getByText('Your soreness has followed your cycle')).toBeVisible();
   await expect(shown(page, 'follow-up')).toHaveCount(0);
 
   await api.push(member, { checks: [checks[2]] });
@@ -98,17 +99,19 @@ test('a late period is counted on, keeps the label, and moves the check once it 
   api,
   setClock,
 }) => {
-  const member = await api.createMember({ profile });
+  const member = await api.createMember({ profile: { ...profile, checkTiming: 'cycle' } });
   await api.push(member, {
-    checks: withChecks(aHistory(), { '2027-03-24': tender }).checks,
-    cycleLogs: [aLog('2027-04-01', { symptoms: ['cramps'], note: 'Tired' })],
+    checks: withChecks(aHistory(), { '2027-03-21': tender }).checks,
+    cycleLogs: [aLog('2027-04-03', { symptoms: ['cramps'], note: 'Tired' })],
   });
-  await setClock('2027-04-02T15:00:00Z');
+  await setClock('2027-04-04T15:00:00Z');
   await signIn(page, member);
-  await expect(shown(page, 'due-card')).toContainText('32 days since your last period began');
+  await expect(shown(page, 'due-card')).toContainText(
+    /By 28 April.*once you log it.*34 days since your last period began/,
+  );
   await shoot(page, 'home-late');
   const id = await completeCheck(page, tender);
-  await expect(shown(page, 'cycle')).toContainText(/32 days since your last period began.*likely cyclical/);
+  await expect(shown(page, 'cycle')).toContainText(/34 days since your last period began.*likely cyclical/);
   await expect(page.getByText(/menstrual/i).filter({ visible: true })).toHaveCount(0);
 
   await page.goto('/self-check');

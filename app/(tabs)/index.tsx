@@ -16,10 +16,8 @@ import { RedemptionNotices } from '@/components/rewards/RedemptionNotices';
 import { SetupOffer } from '@/components/setup/SetupOffer';
 import { SyncNotice } from '@/components/shell/SyncNotice';
 import { WithHistory } from '@/components/shell/WithHistory';
-import { AppText } from '@/components/ui/AppText';
 import { BelowTheFold } from '@/components/ui/BelowTheFold';
 import { Screen } from '@/components/ui/Screen';
-import { t } from '@/i18n';
 
 export default function HomeScreen(): ReactElement {
   return (
@@ -45,9 +43,6 @@ export default function HomeScreen(): ReactElement {
           <ReminderCard />
           <SuggestedArticle />
         </AfterLaunch>
-        <AppText variant="caption" color="muted">
-          {t('home.notDiagnosis')}
-        </AppText>
       </WithHistory>
     </Screen>
   );

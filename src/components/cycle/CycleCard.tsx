@@ -52,7 +52,9 @@ function storyInWords({ pattern, dates, tells }: ReportedPattern): string {
 /** One that is no news is a line, which opens. */
 function Pattern({ story, above }: { story: ReportedPattern; above?: ReportedPattern }): ReactElement {
   const [opened, setOpened] = useState(false);
-  const title = patternTitle(story);
+  const title = story.isNews
+    ? patternTitle(story)
+    : t(`cycle.patterns.${story.pattern}.brief`, { symptom: t(`cycle.patterns.names.${story.symptom}`) });
   const text = storyInWords(story);
   return (
     <Column testID={`cycle-pattern-${story.symptom}`}>

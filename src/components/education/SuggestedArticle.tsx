@@ -18,7 +18,7 @@ export function SuggestedArticle({ topic }: { topic?: EducationTopic }): ReactEl
       <ListRow
         icon="reader-outline"
         title={first.article.title}
-        detail={t(`education.reasons.${topic ?? first.topic ?? 'everyone'}`)}
+        detail={topic && t(`education.reasons.${topic}`)}
         onPress={() => router.push({ pathname: '/education', params: topic && { topic } })}
       />
     </Card>

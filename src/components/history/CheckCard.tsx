@@ -61,7 +61,7 @@ export function CheckTags({ check }: { check: SelfCheck }): ReactElement {
   );
 }
 
-/** `summary` takes the place of the two sides. */
+/** `summary` takes the place of her cycle day and the two sides. */
 export function CheckCard({ check, summary }: { check: SelfCheck; summary?: string }): ReactElement {
   const history = useHistory();
   const { standing } = useMemo(() => verdictOf(check, history), [check, history]);
@@ -91,7 +91,7 @@ export function CheckCard({ check, summary }: { check: SelfCheck; summary?: stri
         <CheckTags check={check} />
         {pending && <Tag icon="cloud-upload-outline" label={t('common.pending')} />}
       </Row>
-      {cycle && (
+      {cycle && !summary && (
         <AppText variant="secondary" color="muted">
           {cycleInWords(cycle)}
         </AppText>

@@ -35,14 +35,16 @@ export function changeSummary({ check, concerns, gone, baseline, changes }: Repo
   const moved = groupBy(largestRiseFirst, scaleChangeInWords).map(([words, group]) => withSides(words, group));
   const noted = check.findings.filter(({ textureNote }) => textureNote.trim());
   const scalesAsUsual =
-    baseline && changes.length === 0 && concerns.every(({ kind, change }) => !change || isLumpOrSign(kind));
+    baseline &&
+    changes.every(({ from, to }) => to < from) &&
+    concerns.every(({ kind, change }) => !change || isLumpOrSign(kind));
 
   const sentences = [
     ...reported.flatMap(([label, group]) => (label ? sentence(label, named(group)) : [])),
     ...sentence(t('report.answers.gone'), named(gone)),
-    ...sentence(t('findings.changes.some'), moved),
+    ...(scalesAsUsual ? [] : sentence(t('findings.changes.some'), moved)),
     ...(noted.length > 0 ? [`${withSides(t('findings.names.texture_note'), noted)}.`] : []),
-    ...(scalesAsUsual ? [t('findings.changes.none')] : []),
+    ...(scalesAsUsual ? [t(changes.length > 0 ? 'findings.changes.lower' : 'findings.changes.none')] : []),
   ];
   return sentences.join(' ') || t('findings.changes.first');
 }

@@ -15,19 +15,24 @@ export const cycle = {
   },
   symptoms: { soreness: 'soreness', swelling: 'swelling', both: 'soreness and swelling' },
   patterns: {
+    names: { soreness: 'Soreness', swelling: 'Swelling' },
     one_sided: {
+      brief: '{{symptom}}: has been one-sided',
       title: 'Your {{symptom}} has been on one side',
       text: 'It was on one side only on {{dates}}. The app does not put a one-sided change down to your cycle.',
     },
     other_times_too: {
+      brief: '{{symptom}}: after periods too',
       title: 'Your {{symptom}} has not been only before periods',
       text: 'It was there just after a period, on {{dates}}.',
     },
     follows_cycle: {
+      brief: '{{symptom}}: has followed your cycle',
       title: 'Your {{symptom}} has followed your cycle',
       text: 'It came before your periods of {{dates}}, and had gone after each.',
     },
     too_early: {
+      brief: '{{symptom}}: no pattern yet',
       title: 'Too early to tell if your {{symptom}} follows your cycle',
       text: 'It takes two cycles to tell.',
     },

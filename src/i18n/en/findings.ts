@@ -55,6 +55,7 @@ export const findings = {
     sentence: '{{label}}: {{items}}.',
     first: 'There is no earlier baseline to compare this check with.',
     none: 'Tenderness, swelling and pain match your baseline.',
+    lower: 'Tenderness, swelling and pain: at or below baseline.',
     some: 'Since your baseline',
     more: 'and {{count}} more',
     up: '{{symptom}} up from {{from}} to {{to}}',

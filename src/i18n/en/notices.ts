@@ -8,7 +8,7 @@ export const notices = {
   /** Anyone near the phone can read these, so they name no body part, period or finding. */
   sent: {
     channel: 'Reminders and quizzes',
-    check: { title: 'Your monthly reminder', body: 'Take a few minutes for yourself today.' },
+    check: { title: 'Your monthly reminder', body: 'Open the app when you have a few minutes.' },
     follow_up: { title: 'One quick question', body: 'It takes one tap, when you have a moment.' },
     appointment: { title: 'A reminder for tomorrow', body: 'You have something planned. Open the app to get ready.' },
     how_did_it_go: { title: 'How did it go?', body: 'Add a note when you have a moment.' },
