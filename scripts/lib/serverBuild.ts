@@ -6,11 +6,12 @@ import { DIST, ROOT, SERVER_DIR } from './paths';
 
 type Entry = 'main' | 'standIn' | 'app';
 
-/** Bundles each entry into one file that needs only the package's native `dependencies`, with the desk beside it. */
+/** Bundles each entry into one file that needs only the package's native `dependencies`, beside the desk and the picture program. */
 async function bundleInto(outdir: string, entries: Entry[]): Promise<void> {
   await build({
     absWorkingDir: ROOT,
-    entryPoints: entries.map((entry) => `server/${entry}.ts`),
+    entryPoints: [...entries.map((entry) => `server/${entry}.ts`), 'server/avatar/squareApart.js'],
+    entryNames: '[name]',
     outdir,
     bundle: true,
     platform: 'node',

@@ -130,6 +130,7 @@ describeEngines((engine) => {
       ['not_an_image', Buffer.from('a shopping list')],
       ['not_an_image', Buffer.alloc(0)],
       ['not_an_image', photo.subarray(0, photo.length / 2)],
+      ['not_an_image', (await plain(2000, 2000).png().toBuffer()).subarray(0, 9000)],
       ['unsupported_image', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
       ['unsupported_image', await plain(8, 8).gif().toBuffer()],
       ['unsupported_image', Buffer.from('\0\0\0\x18ftypheic\0\0\0\0')],
