@@ -1,17 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { fieldsOf, type Questions } from '@/components/profile/topics';
 import { SetupFlow } from '@/components/setup/SetupFlow';
 import { completedSections, PROFILE_SECTIONS } from '@/rules';
 import { SETUP_STEPS } from '@/rules/setup';
 import { useSetupStepsLeft } from '@/store/identity';
 import { useProfile } from '@/store/member';
-
-const FOR_FIRST_CHECK: Record<'about' | 'cycle', Questions> = {
-  about: () => ['birthYear', 'rightSideState', 'leftSideState'],
-  cycle: (status) => [...fieldsOf('cycle', status), ...(status === 'periods' ? (['checkTiming'] as const) : [])],
-};
 
 /** Asks what her first check still needs or, with `?whole=1`, what her whole profile lacks. */
 export default function ProfileSetupScreen(): ReactElement {
@@ -20,10 +14,5 @@ export default function ProfileSetupScreen(): ReactElement {
   const stepsLeft = useSetupStepsLeft();
   const [left] = useState(whole ? PROFILE_SECTIONS.filter((section) => !completed.includes(section)) : stepsLeft);
 
-  return (
-    <SetupFlow
-      steps={left.length > 0 ? left : SETUP_STEPS}
-      questions={whole ? { cycle: FOR_FIRST_CHECK.cycle } : FOR_FIRST_CHECK}
-    />
-  );
+  return <SetupFlow steps={left.length > 0 ? left : SETUP_STEPS} />;
 }

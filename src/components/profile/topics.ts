@@ -29,9 +29,9 @@ export function fieldsOf(topic: Questions, periodStatus: PeriodStatus, timing?: 
   if (typeof topic === 'function') return [...topic(periodStatus)];
   const day: ProfileField[] = timing === 'cycle' ? ['checkTiming'] : ['checkTiming', 'reminderDay'];
   const fields: Record<Topic, ProfileField[]> = {
-    about: ['birthYear'],
+    about: ['birthYear', 'rightSideState', 'leftSideState'],
     cycle: ['periodStatus', ...CYCLE_FIELDS[periodStatus]],
-    history: ['familyHistory', 'priorBreastCondition', 'rightSideState', 'leftSideState'],
+    history: ['familyHistory', 'priorBreastCondition'],
     clinician: [...OPTIONAL_FIELDS],
     reminder: periodStatus === 'periods' ? [...day, 'reminderTime'] : ['reminderDay', 'reminderTime'],
   };

@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useOnline } from '@/api/connection';
 import type { FormValues } from '@/components/profile/formValues';
 import { TopicForm } from '@/components/profile/TopicForm';
-import { TOPIC_ICONS, type Questions } from '@/components/profile/topics';
+import { fieldsOf, TOPIC_ICONS, type Questions } from '@/components/profile/topics';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { goBack } from '@/components/ui/navigation';
@@ -20,9 +20,12 @@ import { IdentityStep } from './IdentityStep';
 
 interface SetupFlowProps {
   steps: readonly ('identity' | ProfileSection)[];
-  /** What a section asks, where that differs from its card on Profile. */
-  questions?: Partial<Record<ProfileSection, Questions>>;
 }
+
+const cycleAndTiming: Questions = (status) => [
+  ...fieldsOf('cycle', status),
+  ...(status === 'periods' ? (['checkTiming'] as const) : []),
+];
 
 function endSetup(leave: () => void): void {
   useAccount.setState({ offerSetup: false });
@@ -32,7 +35,7 @@ function endSetup(leave: () => void): void {
 const finishLater = (): void => endSetup(goBack);
 
 /** Each step is saved as she goes on, and what she has typed on a later one survives Back. */
-export function SetupFlow({ steps, questions }: SetupFlowProps): ReactElement {
+export function SetupFlow({ steps }: SetupFlowProps): ReactElement {
   const online = useOnline();
   const [index, setIndex] = useState(0);
   const [unsaved] = useState(() => new Map<ProfileSection, Partial<FormValues>>());
@@ -74,7 +77,7 @@ export function SetupFlow({ steps, questions }: SetupFlowProps): ReactElement {
     <TopicForm
       key={step}
       {...frame}
-      topic={questions?.[step] ?? step}
+      topic={step === 'cycle' ? cycleAndTiming : step}
       heading={<Section title={t(`profile.topics.${step}`)} icon={TOPIC_ICONS[step]} />}
       resume={unsaved.get(step)}
       onEdit={(values) => unsaved.set(step, values)}

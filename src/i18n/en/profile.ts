@@ -82,7 +82,7 @@ export const profile = {
     later: 'Finish later',
     skip: 'Skip this step',
     welcome: 'What should we call you?',
-    whoSees: 'Only staff who hand out rewards see it.',
+    whoSees: 'Only staff who hand out rewards see your name.',
     addPicture: 'Add a picture (optional)',
     chooseName: 'Choose a name',
     resume: 'Finish setting up',
