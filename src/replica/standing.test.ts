@@ -7,7 +7,7 @@ import { aReplica, apiOver } from '../../testing/simulation/setUp';
 import { synchronize } from '../sync/synchronize';
 import { finishCheck } from './edits';
 import { answerQuiz, quizStanding, quizzesOnPhone } from './quizzes';
-import { balanceOf, entryState, whyNextCheckIsUnpaid } from './standing';
+import { balanceOf, entryState, ledgerOf, monthsToBonus, whyNextCheckIsUnpaid } from './standing';
 
 jest.mock('@node-rs/argon2', () => ({ hash: async (text: string) => text }));
 
@@ -24,7 +24,7 @@ async function aPhone({ call }, today = TODAY) {
     ...replica,
     sync,
     check: () => replica.apply(finishCheck(aDraft(today))),
-    states: () => replica.snapshot().records.pointEntries.map((entry) => entryState(replica.snapshot(), entry)),
+    states: () => ledgerOf(replica.snapshot()).map((entry) => entryState(replica.snapshot(), entry)),
   };
 }
 
@@ -48,9 +48,9 @@ test('two offline phones keep every check, foretell what they can, and agree on 
         expect(phone.snapshot().records.checks).toHaveLength(all);
         expect(balanceOf(phone.snapshot())).toMatchObject({ spendable: 50 * Math.min(5, all), pending: 0 });
         expect(whyNextCheckIsUnpaid(phone.snapshot(), '2027-04-01')).toBeNull();
+        const unpaid = phone.states().filter((state) => state !== 'synced');
+        expect(unpaid).toEqual(Array(Math.max(0, all - 5)).fill('check_limit'));
       }
-      const unpaid = phones.flatMap((phone) => phone.states()).filter((state) => state !== 'synced');
-      expect(unpaid).toEqual(Array(Math.max(0, all - 5)).fill('check_limit'));
     }),
     {
       seed: 15,
@@ -63,16 +63,34 @@ test('two offline phones keep every check, foretell what they can, and agree on 
   );
 });
 
-test('a claim made with a wrong clock says why it is unpaid, until that no longer holds', async () => {
+test('a check made with a wrong clock says on every phone why it is unpaid, until that no longer holds', async () => {
   const member = await server.member();
   const [behind, ahead] = [await aPhone(member, '2026-03-08'), await aPhone(member, '2027-03-20')];
   await Promise.all([behind.check(), ahead.check()]);
   await ahead.sync();
   expect([behind.states(), ahead.states()]).toEqual([['before_account'], ['dated_ahead']]);
+  await behind.sync();
+  const third = await aPhone(member);
+  expect(third.states()).toEqual(['before_account', 'dated_ahead']);
 
   await server.setNow('2027-03-19T10:00:00Z');
-  await ahead.sync();
-  expect([ahead.states(), balanceOf(ahead.snapshot()).spendable]).toEqual([['synced'], 50]);
+  for (const phone of [ahead, third]) {
+    await phone.sync();
+    expect([phone.states(), balanceOf(phone.snapshot()).spendable]).toEqual([['synced', 'before_account'], 50]);
+  }
+});
+
+test('the streak bonus comes when it was promised, though a check is dated before her account', async () => {
+  const member = await server.member();
+  const progress = [];
+  for (const day of ['2027-02-08', TODAY, '2027-04-01', '2027-05-01']) {
+    if (day > TODAY) await server.setNow(`${day}T10:00:00Z`);
+    const phone = await aPhone(member, day);
+    await phone.check();
+    await phone.sync();
+    progress.push([monthsToBonus(phone.snapshot(), day), balanceOf(phone.snapshot()).bySource.streak]);
+  }
+  expect(progress.join(' ')).toBe('3,0 2,0 1,0 3,30');
 });
 
 describe('a quiz', () => {

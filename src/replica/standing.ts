@@ -1,5 +1,5 @@
 /** Where her points stand: what the server has paid, and what it will make of this phone's claims. */
-import { earningDays, reckonChecks, whyUnpaid } from '@/rules';
+import { earningDays, examAward, monthsToNextBonus, reckonChecks, whyUnpaid } from '@/rules';
 import type { EarningDays, LocalDate, PointEntry, PointSource, RejectionCode, UnpaidReason } from '@/rules';
 import { cachedLatest } from '@/rules/lookup';
 
@@ -16,6 +16,11 @@ export interface PointBalance {
 
 /** A code is the reason why the server refused the claim, or is going to. */
 export type EntryState = 'synced' | 'pending' | RejectionCode;
+
+export interface LedgerEntry extends PointEntry {
+  /** On the line for a check that is neither paid nor claimed on this phone. Such a line is never stored. */
+  unpaid?: UnpaidReason;
+}
 
 /** Computes again only when one of the parts that points rest on is replaced, and not for each answer in a draft. */
 function cachedOnPoints<Value>(compute: (snapshot: Snapshot) => Value): (snapshot: Snapshot) => Value {
@@ -38,7 +43,22 @@ const forecastOf = cachedOnPoints((snapshot) => {
   return reckonChecks(checks, daysOf(snapshot), { paidIds: new Set(paid.map(({ refId }) => refId)) });
 });
 
-export function entryState(snapshot: Snapshot, entry: PointEntry): EntryState {
+/** Her entries, and a line for each unpaid check from another phone, so that all her phones tell the same story. */
+export const ledgerOf = cachedOnPoints((snapshot): LedgerEntry[] => {
+  const { checks, pointEntries } = snapshot.records;
+  const entered = new Set(pointEntries.filter(({ source }) => source === 'exam').map(({ refId }) => refId));
+  const lines = checks
+    .filter(({ id, corrects }) => !corrects && !entered.has(id))
+    .map(({ id, completedAt }): LedgerEntry => {
+      // A date ahead of the server is the one reason that a phone does not foretell.
+      const unpaid = forecastOf(snapshot).unpaid.get(id) ?? 'dated_ahead';
+      return { ...examAward(id), id, createdAt: completedAt, unpaid };
+    });
+  return lines.length > 0 ? [...pointEntries, ...lines] : pointEntries;
+});
+
+export function entryState(snapshot: Snapshot, entry: LedgerEntry): EntryState {
+  if (entry.unpaid) return entry.unpaid;
   const claim = snapshot.pending.size > 0 && pendingRowOf(snapshot, 'pointEntries', entry);
   if (!claim) return 'synced';
   return (entry.source === 'exam' && forecastOf(snapshot).unpaid.get(entry.refId)) || (claim.refusal ?? 'pending');
@@ -46,6 +66,9 @@ export function entryState(snapshot: Snapshot, entry: PointEntry): EntryState {
 
 export const whyNextCheckIsUnpaid = (snapshot: Snapshot, today: LocalDate): UnpaidReason | null =>
   whyUnpaid(today, forecastOf(snapshot).tally, daysOf(snapshot));
+
+export const monthsToBonus = (snapshot: Snapshot, today: LocalDate): number =>
+  monthsToNextBonus(forecastOf(snapshot).tally.months, today);
 
 export const balanceOf = cachedOnPoints((snapshot): PointBalance => {
   const bySource = { exam: 0, questionnaire: 0, quiz: 0, streak: 0, redemption: 0 };

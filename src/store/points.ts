@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { balanceOf, entryState, whyNextCheckIsUnpaid, type EntryState, type PointBalance } from '@/replica/standing';
+import { balanceOf, entryState, ledgerOf, monthsToBonus, whyNextCheckIsUnpaid } from '@/replica/standing';
+import type { EntryState, LedgerEntry, PointBalance } from '@/replica/standing';
 import { awardKey, currentStreak, localDateOf, monthOf, streakRefId } from '@/rules';
 import type { LocalDate, PointEntry, SelfCheck, UnpaidReason } from '@/rules';
 import { cachedOn } from '@/rules/lookup';
@@ -8,9 +9,9 @@ import { cachedOn } from '@/rules/lookup';
 import { memberLink, useMember } from './member';
 import { useToday } from './today';
 
-export const useEntryState = (entry: PointEntry): EntryState => useMember((snapshot) => entryState(snapshot, entry));
+export const useEntryState = (entry: LedgerEntry): EntryState => useMember((snapshot) => entryState(snapshot, entry));
 
-export const useEntries = (): PointEntry[] => useMember(({ records }) => records.pointEntries);
+export const useEntries = (): LedgerEntry[] => useMember(ledgerOf);
 
 export const usePointBalance = (): PointBalance => useMember(balanceOf);
 
@@ -21,6 +22,11 @@ export function useStreak(): number {
   const checks = useEarningChecks();
   const today = useToday();
   return useMemo(() => currentStreak(checks, today), [checks, today]);
+}
+
+export function useMonthsToBonus(): number {
+  const today = useToday();
+  return useMember((snapshot) => monthsToBonus(snapshot, today));
 }
 
 export function useWhyNextCheckIsUnpaid(): UnpaidReason | null {
@@ -55,7 +61,7 @@ function originalIdOf(checkId: string, checks: SelfCheck[]): string {
 }
 
 /** The check's own entry, then any streak bonus that it brought. A correction shows those of the check that it corrects. */
-export function useEntriesOfCheck(checkId: string): PointEntry[] {
+export function useEntriesOfCheck(checkId: string): LedgerEntry[] {
   const entries = useEntries();
   const checks = useEarningChecks();
   return useMemo(() => {

@@ -8,8 +8,8 @@ import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
-import { monthsToNextBonus, PAID_CHECKS_A_MONTH, POINTS, PROFILE_SECTIONS, STREAK_BONUS_MONTHS } from '@/rules';
-import { useEntries, useStreak, useWhyNextCheckIsUnpaid } from '@/store/points';
+import { POINTS, PROFILE_SECTIONS, STREAK_BONUS_MONTHS } from '@/rules';
+import { useEntries, useMonthsToBonus, useWhyNextCheckIsUnpaid } from '@/store/points';
 import { space } from '@/theme';
 
 import { Goal } from './Goal';
@@ -17,7 +17,7 @@ import { SOURCE_ICONS } from './sourceIcons';
 
 export function EarnMore(): ReactElement {
   const isAtLimit = useWhyNextCheckIsUnpaid() === 'check_limit';
-  const monthsLeft = monthsToNextBonus(useStreak());
+  const monthsLeft = useMonthsToBonus();
   const sectionsLeft = PROFILE_SECTIONS.length - useEntries().filter(({ source }) => source === 'questionnaire').length;
 
   return (
@@ -26,10 +26,7 @@ export function EarnMore(): ReactElement {
         <ListRow
           icon={SOURCE_ICONS.exam}
           title={t('points.earn.exam')}
-          detail={t(isAtLimit ? 'points.earn.examAtLimit' : 'points.earn.examDetail', {
-            points: POINTS.exam,
-            limit: PAID_CHECKS_A_MONTH,
-          })}
+          detail={t(isAtLimit ? 'points.earn.examAtLimit' : 'points.earn.examDetail', { points: POINTS.exam })}
           onPress={() => router.push('/self-check')}
         />
         {sectionsLeft > 0 && (

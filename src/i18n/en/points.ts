@@ -45,7 +45,7 @@ export const points = {
   earn: {
     title: 'Earn more',
     exam: 'Do a self-check',
-    examDetail: '+{{points}} each, for up to {{limit}} a month',
+    examDetail: '+{{points}} for your monthly check',
     examAtLimit: 'Earns points again next month',
     questionnaire: 'Complete your profile',
     questionnaireDetail_one: '+{{points}} for the section that is left',

@@ -34,17 +34,24 @@ export function streakBonusesOwed(months: readonly LocalMonth[], paidRefIds: rea
   });
 }
 
-/** Months in a row with a check. This month is not skipped until it is over. */
+/** This month is not skipped until it is over. */
+function presentRun(months: readonly LocalMonth[], today: LocalDate): number {
+  const latest = monthOf(addDaysTo(today, ZONE_SLACK_DAYS));
+  const run = monthRuns(months.filter((month) => month <= latest)).at(-1) ?? [];
+  const lastMonth = addMonthsTo(monthOf(today), -1);
+  return run.some((month) => month >= lastMonth) ? run.length : 0;
+}
+
+/** Months in a row with a check. */
 export function currentStreak(checks: readonly Pick<SelfCheck, 'localDate' | 'corrects'>[], today: LocalDate): number {
   const lastDay = addDaysTo(today, ZONE_SLACK_DAYS);
   const months = checks
     .filter((check) => !check.corrects && check.localDate <= lastDay)
     .map((check) => monthOf(check.localDate));
-  const run = monthRuns(months).at(-1) ?? [];
-  const lastMonth = addMonthsTo(monthOf(today), -1);
-  return run.some((month) => month >= lastMonth) ? run.length : 0;
+  return presentRun(months, today);
 }
 
-export function monthsToNextBonus(streak: number): number {
-  return STREAK_BONUS_MONTHS - (streak % STREAK_BONUS_MONTHS);
+/** From a tally's months, which leave out checks that were dated by a wrong clock. */
+export function monthsToNextBonus(months: readonly LocalMonth[], today: LocalDate): number {
+  return STREAK_BONUS_MONTHS - (presentRun(months, today) % STREAK_BONUS_MONTHS);
 }
