@@ -12,7 +12,7 @@ import type { AwaitTurn } from './turns';
 const MOST_PIXELS = 70_000_000;
 
 /** The most that a decoder may hold of one picture. */
-const MOST_HELD_BYTES = 100e6;
+const MOST_HELD_BYTES = 75e6;
 /** About how many rows of a PNG are held while it shrinks, as measured. */
 const PNG_ROWS_HELD = 1500;
 const SMALL_PIXELS = 1024 ** 2;

@@ -17,11 +17,9 @@ const measure = async (upload) => sharp(upload, { limitInputPixels: false }).met
  */
 async function square(upload, longestSide) {
   const { width, height } = await measure(upload);
-  const short = Math.min(width, height);
-  const side = Math.min(longestSide, short);
-  // Cut first and turned last, so that no step holds more pixels than it must.
+  const side = Math.min(longestSide, width, height);
+  // Turned once it is small, since turning holds the whole picture.
   return sharp(upload, { failOn: 'error' })
-    .extract({ left: (width - short) >> 1, top: (height - short) >> 1, width: short, height: short })
     .resize(side, side)
     .autoOrient()
     .flatten({ background: '#ffffff' })
