@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ConcernPicture } from '@/components/shell/onDemand';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
@@ -12,7 +13,6 @@ import { useToday } from '@/store/today';
 import { space, type ColorName, type Tone } from '@/theme';
 
 import { concernName } from './concernName';
-import { ConcernPicture } from './ConcernPicture';
 import { statusOf } from './concernWords';
 import { openConcern } from './routes';
 
