@@ -28,7 +28,6 @@ const babelInputs = [
 config.cacheVersion = createHash('sha256').update(JSON.stringify(babelInputs)).digest('hex');
 
 config.transformer.minifierPath = require.resolve('./scripts/metro/minifier');
-if (process.env.EXPORTING_BOTH_PHONES) config.transformerPath = require.resolve('./scripts/metro/bothPhones');
 
 // Sentry's session replay is never used, so it is left out of the bundle.
 module.exports = withSentryResolver(config, false);

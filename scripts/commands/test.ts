@@ -25,17 +25,11 @@ const STAGES = {
   web: buildWeb,
 
   phones: () =>
-    readToolWhenIdle(
-      'expo',
-      [
-        ...['export', '--platform', 'ios', '--platform', 'android', '--output-dir', path.join(DIST, 'phones')],
-        // One worker, so that the second platform finds what the first has compiled.
-        '--max-workers=1',
-        // React Native ships no Hermes compiler for Linux on Arm.
-        ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
-      ],
-      { EXPORTING_BOTH_PHONES: '1' },
-    ),
+    readToolWhenIdle('expo', [
+      ...['export', '--platform', 'ios', '--platform', 'android', '--output-dir', path.join(DIST, 'phones')],
+      // React Native ships no Hermes compiler for Linux on Arm.
+      ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
+    ]),
 
   browser: () => runTool('playwright', ['test', '--forbid-only']),
 };

@@ -52,8 +52,8 @@ export function readTool(tool: Tool, args: string[], settings?: Settings): Promi
 }
 
 /** As `readTool`, but on processor time that nothing else wants. */
-export function readToolWhenIdle(tool: Tool, args: string[], settings?: Settings): Promise<string> {
-  const child = startTool(tool, args, settings, OUT_OF_SIGHT);
+export function readToolWhenIdle(tool: Tool, args: string[]): Promise<string> {
+  const child = startTool(tool, args, {}, OUT_OF_SIGHT);
   if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
   return outputOf(child, [tool, ...args].join(' '));
 }
