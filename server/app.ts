@@ -7,6 +7,7 @@ import { authRoutes } from './auth/routes';
 import { requireAdmin, requireMember } from './auth/guards';
 import { sweepHourly } from './auth/sweep';
 import { avatarRoutes } from './avatar/routes';
+import { replayIfBehind } from './backup/replay';
 import { contentAdminRoutes, contentRoutes } from './content/routes';
 import { addStarterArticles, retireSamples, seedContent } from './content/seed';
 import type { Context } from './context';
@@ -81,6 +82,7 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
     accountLog,
     log,
   };
+  await replayIfBehind(context);
 
   const app = Fastify({
     bodyLimit: BODY_BYTES.usual,

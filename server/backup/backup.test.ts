@@ -103,6 +103,10 @@ describeEngines((engine) => {
       0, 0,
     ]);
     expect([await isDeleted(lost), await isDeleted(passing)]).toEqual([false, true]);
+
+    rmSync(file);
+    await backUp(options, file);
+    expect(await goBack()).toMatchObject({ stranded: 0 });
   });
 
   test('an event waits while the log cannot be written, and a line that a crash cut short hides nothing', async () => {
@@ -129,7 +133,8 @@ describeEngines((engine) => {
     await expect(goBack()).rejects.toThrow('Line 2');
     rmSync(log);
     await expect(goBack()).rejects.toThrow('--without-log');
-    rmSync(log);
+    expect(readFileSync(log, 'utf8')).toBe('');
+    await expect(goBack()).rejects.toThrow('--without-log');
     await goBack({ withoutLog: true });
     expect((await clientOf(app, member.token)('GET /profile')).status).toBe(401);
 
@@ -138,6 +143,8 @@ describeEngines((engine) => {
       truncateSync(file, size);
       await expect(goBack()).rejects.toThrow('is damaged');
     }
+    writeFileSync(file, 'PGDMP');
+    await expect(goBack()).rejects.toThrow('pg_restore');
     expect(await database.dump()).toEqual(before);
     expect(readdirSync(options.dataDir).filter((name) => name.startsWith('unfinished'))).toEqual([]);
   });
@@ -167,6 +174,22 @@ describeEngines((engine) => {
     expect([(await signIn(gone)).status, (await other.call('GET /profile')).status]).toEqual([401, 401]);
     expect((await signIn(other)).status).toBe(200);
   });
+
+  test.each(['deleted', 'password'])(
+    'a server that starts behind a logged event (%s) catches up, once',
+    async (event) => {
+      await start();
+      const [affected, other] = [await makeMember(app), await makeMember(app)];
+      appendFileSync(log, `2027-01-06T10:00:00.000Z ${event} ${affected.userId}\n`);
+      await app.close().then(start);
+      const statusOf = async (token) => (await clientOf(app, token)('GET /profile')).status;
+      expect([(await signIn(affected)).status, await statusOf(other.token)]).toEqual([401, 401]);
+
+      const { token } = (await signIn(other)).body;
+      await app.close().then(start);
+      expect(await statusOf(token)).toBe(200);
+    },
+  );
 
   if (engine === 'SQLite') {
     test('the file of a running server is not replaced', async () => {

@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { readSettings } from '../settings';
 import { backUp } from './backUp';
+import { describeReplay } from './replay';
 import { finishRestore, restore } from './restore';
 
 const USAGE = `Usage: breast-health                      run the server
@@ -28,12 +29,5 @@ export async function runCommand(args: string[]): Promise<string> {
   }
   if (command !== 'restore' || extra || Boolean(file) === values['in-place']) throw new Error(USAGE);
 
-  const { events, deleted, passwordsDisabled, stranded } = await (file
-    ? restore(settings, file)
-    : finishRestore(settings));
-  return `Restored. Every session has ended.
-Events in the account log: ${events}
-Accounts deleted again: ${deleted}
-Passwords disabled, whose members need Forgot password: ${passwordsDisabled}
-Members who joined since, and need to sign up again: ${stranded}`;
+  return `Restored. ${describeReplay(await (file ? restore(settings, file) : finishRestore(settings)))}`;
 }

@@ -2,6 +2,7 @@ import { createReadStream, existsSync } from 'node:fs';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
@@ -19,12 +20,16 @@ type RestoreOptions = ServerOptions & { withoutLog?: boolean };
 
 async function eventsFor(options: RestoreOptions): Promise<AccountEvent[]> {
   const file = accountLogOf(options) ?? '';
-  if (existsSync(file)) return readEvents(file);
-  if (options.withoutLog) return [];
+  // A server that starts after the log is lost makes an empty one.
+  const events = existsSync(file) ? await readEvents(file) : [];
+  if (events.length > 0 || options.withoutLog) return events;
   throw new Error(
-    `There is no account log at ${file}. Set ACCOUNT_LOG to it. If it is lost, add --without-log: accounts deleted and passwords replaced since the backup will then come back.`,
+    `The account log at ${file} is missing or empty. Set ACCOUNT_LOG to the right one. If there is no other, add --without-log: accounts deleted and passwords replaced since the backup will then come back.`,
   );
 }
+
+const isPostgresDump = async (file: string): Promise<boolean> =>
+  (await text(createReadStream(file, { end: 4 }))) === 'PGDMP';
 
 async function isSound(file: string): Promise<boolean> {
   return withSqlite(file, async (db, connection) => {
@@ -74,12 +79,16 @@ async function replacePostgres(db: Database, file: string): Promise<void> {
 export async function restore(options: RestoreOptions, backup: string): Promise<Replayed> {
   const { databaseUrl, dataDir = tmpdir() } = options;
   if (!existsSync(backup)) throw new Error(`There is no file ${backup}.`);
-  const events = await eventsFor(options);
+  if (await isPostgresDump(backup))
+    throw new Error(
+      `${backup} is from pg_dump. Load it into an empty database with pg_restore, then restore --in-place.`,
+    );
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
 
   return withScratchFile(dataDir, async (file) => {
     await writeFile(file, createReadStream(backup), { flush: true });
     if (!(await isSound(file))) throw new Error(`${backup} is damaged, or is not a backup of this server.`);
+    const events = await eventsFor(options);
     const replayed = await withSqlite(file, async (copy) => {
       await migrate(copy);
       return copy.transaction().execute((trx) => replayLog(trx, events));
