@@ -71,3 +71,44 @@ test('two stranded phones move all that they hold into her new account, with not
   });
   expect(queued[1]).toMatchObject({ draft, pictureEdit: { jpeg: 'AAAA' } });
 });
+
+async function move(from, phone, api) {
+  await synchronize(phone, api);
+  await moveRecords(from.snapshot(), phone, api);
+  await synchronize(phone, api);
+}
+
+test('a phone that was behind moves first, and her later edit of a day still arrives', async () => {
+  const lost = await account();
+  const [behind, ahead] = lost.phones;
+  const day = { date: today, flow: 'none', symptoms: [] };
+  await behind.apply(saveDayLog({ ...day, note: 'Sore' }, null));
+  for (const phone of lost.phones) await synchronize(phone, lost.api);
+  await ahead.apply(saveDayLog({ ...day, flow: 'heavy', note: 'Bled' }, ahead.snapshot().history.cycleLogs[0]));
+  await synchronize(ahead, lost.api);
+
+  const { member, api, phones } = await account();
+  await move(behind, phones[0], api);
+  await move(ahead, phones[1], api);
+  expect((await pullAll(member)).cycleLogs).toMatchObject([{ flow: 'heavy', note: expect.stringContaining('Bled') }]);
+});
+
+test('a move that comes after she has set up the new account adds her earlier periods to her later answers', async () => {
+  const lost = await account();
+  const [stranded] = lost.phones;
+  await stranded.apply(editProfile({ birthYear: 1985, lastPeriodStart: '2026-01-01' }));
+  await stranded.apply(editProfile({ lastPeriodStart: '2026-02-01' }));
+  await pushUsername(stranded, lost.api, 'ana_check');
+  await synchronize(stranded, lost.api);
+
+  const { member, api, phones } = await account();
+  await member.call('PUT /profile', { birthYear: 1986, lastPeriodStart: '2026-03-01' });
+  await move(stranded, phones[0], api);
+  expect(phones[0].snapshot().history.profile).toMatchObject({
+    username: 'ana_check',
+    birthYear: 1986,
+    lastPeriodStart: '2026-03-01',
+    statedStarts: ['2026-01-01', '2026-02-01', '2026-03-01'].map((date) => ({ date })),
+  });
+  expect(JSON.stringify(phones[0].snapshot().history.profile)).not.toContain('mistaken');
+});

@@ -1,27 +1,22 @@
 /** A restore loses the accounts made since its backup. Such a member's phone gives her records to her new account. */
 import type { ApiClient } from '@/api/client';
-import { editProfile } from '@/replica/edits';
-import { rowOf } from '@/replica/recordKinds';
 import type { Edit, Replica } from '@/replica/replica';
-import { pendingRowOf, type Snapshot } from '@/replica/snapshot';
-import { DEFAULT_PROFILE, RECORD_KINDS, type Profile } from '@/rules';
+import type { Snapshot } from '@/replica/snapshot';
+import { isGeneratedUsername } from '@/rules/setup';
 
-import { pushUsername } from './profile';
+import { pushUsername, requeueProfile } from './profile';
+import { startOver } from './pull';
 
-/** What the new account already holds stands, as when another phone of hers has moved first. Points are paid anew. */
+/** All goes up as after any restore, and the server merges it with what the new account holds. Points are paid anew. */
 const takeOver =
   (lost: Snapshot): Edit =>
-  ({ records, documents }) => {
+  ({ documents }, stamps) => {
     const { draft, sightingDraft, quizAnswers, interruptedForm, picture, pictureEdit } = lost.documents;
     const hasPicture = documents.pictureEdit || documents.member?.avatarUri;
     return {
-      write: RECORD_KINDS.filter((kind) => kind !== 'pointEntries').flatMap((kind) => {
-        const held = new Set(records[kind].map(({ id }) => id));
-        return lost.records[kind]
-          .filter((record) => !held.has(record.id) || pendingRowOf(lost, kind, record))
-          .map((record) => rowOf(kind, record, 'pending'));
-      }),
+      write: startOver(lost, stamps).write,
       documents: {
+        ...requeueProfile(lost),
         draft: documents.draft ?? draft,
         sightingDraft: documents.sightingDraft ?? sightingDraft,
         quizAnswers: { ...documents.quizAnswers, ...quizAnswers },
@@ -37,13 +32,8 @@ export async function moveRecords(lost: Snapshot, replica: Replica, api: ApiClie
   // First, since a check dated before its account is not paid.
   if (member) await api('/account/inherit', { method: 'POST', body: { userId: member.userId } });
 
-  const { history, records } = replica.snapshot();
-  const unanswered = (Object.keys(DEFAULT_PROFILE) as (keyof Profile)[]).filter(
-    (field) => JSON.stringify(history.profile[field]) === JSON.stringify(DEFAULT_PROFILE[field]),
-  );
-  await replica.apply(editProfile(Object.fromEntries(unanswered.map((field) => [field, lost.history.profile[field]]))));
   await replica.apply(takeOver(lost));
   // Someone else may have taken the name since.
-  if (member && records.pointEntries.length === 0)
+  if (member && isGeneratedUsername(replica.snapshot().documents.member?.username ?? ''))
     await pushUsername(replica, api, member.username).catch(() => undefined);
 }
