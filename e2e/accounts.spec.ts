@@ -53,6 +53,7 @@ test('acceptance 2: signing in to an unverified account opens Code confirmation'
   await enterCredentials(page, account);
   await expect(heading(page, 'Confirm your e-mail')).toBeVisible();
   await expect(page.getByRole('tablist')).toBeHidden();
+  await expect(page.getByText(`If ${account.email} has no account yet, we have mailed`)).toBeVisible();
 
   // For an address that turns out to have an account, each way out takes the address along.
   await page.getByRole('button', { name: 'Sign in' }).click();

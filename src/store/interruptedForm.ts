@@ -35,10 +35,11 @@ export function reopenForm(open: (form: InterruptedForm) => void): () => void {
   return () => void (reopening = null);
 }
 
-/** What she had entered on this screen, given out once. */
-export function takeInterruptedForm(screen: string): object | null {
+/** What she had entered on this screen, given out once: of a screen's steps, to the first with those fields. */
+export function takeInterruptedForm(screen: string, values: object): object | null {
   if (reopening?.screen !== screen) return null;
   const { changes } = reopening;
+  if (!Object.keys(changes).some((field) => field in values)) return null;
   reopening = null;
   return changes;
 }

@@ -30,7 +30,7 @@ function useKeptPastSession<Values extends object>({
   const route = useRoute();
   const opened = useRef(false);
   useEffect(() => {
-    const kept = !opened.current && takeInterruptedForm(route.name);
+    const kept = !opened.current && takeInterruptedForm(route.name, values);
     opened.current = true;
     if (kept) setValues({ ...values, ...kept });
     if (!dirty) return;

@@ -31,7 +31,7 @@ export const notices = {
     action: 'Erase records on this phone',
     title: 'Erase the records on this phone?',
     message:
-      'This erases them for every account that has used this phone. An unfinished check, and anything not yet sent to the server, is lost for good. What the server holds comes back at the next sign-in.',
+      'This erases them for every account that has used this phone. An unfinished check, and anything not yet sent to the server, is lost for good. Only what the server still holds comes back at the next sign-in.',
     confirm: 'Erase',
     done: 'The records on this phone have been erased.',
     failed: 'The records could not be erased. If the app is open somewhere else, close it there, then try again.',
