@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { evenIfUnanswered, wasDeleted } from '@/api/auth';
 import { onConnectionChange } from '@/api/connection';
+import type { Snapshot } from '@/replica/snapshot';
 import { missingProfileFields } from '@/rules';
 import { moveRecords } from '@/sync/move';
 import { unsentWork } from '@/sync/synchronize';
@@ -104,6 +105,10 @@ export function leave(
 function handleUnauthorized(session: Session): void {
   if (!isCurrent(session)) return;
   keepOpenForm();
+  // A restore ends every session, so what the phone knew of the server may no longer hold.
+  currentLink()
+    ?.replica.apply(() => ({ documents: { serverFormat: null } }))
+    .catch(() => undefined);
   void leave(async () => ({ notice: 'expired' }));
 }
 
@@ -172,6 +177,12 @@ export async function answerMoveOffer(accepted: boolean): Promise<void> {
   await enter(settled, { justVerified: offerSetup });
 }
 
+/** After a 401, only a pull shows whether the server still has what was sent to it. */
+function mayHoldOnlyCopy(snapshot: Snapshot): boolean {
+  const { cursor, serverFormat } = snapshot.documents;
+  return Object.keys(unsentWork(snapshot)).length > 0 || (cursor !== null && serverFormat === null);
+}
+
 /** Rejects, and leaves her signed in, while answers that only memory holds cannot be saved. */
 export async function signOut(): Promise<void> {
   const { session } = useAccount.getState();
@@ -181,7 +192,7 @@ export async function signOut(): Promise<void> {
   if (session) await revokeLater(session.token);
   if (!isCurrent(session)) return;
   await leave(async () => {
-    if (link && Object.keys(unsentWork(link.replica.snapshot())).length > 0) return { notice: 'kept' };
+    if (link && mayHoldOnlyCopy(link.replica.snapshot())) return { notice: 'kept' };
     if (link) await eraseMember(link.userId);
     return {};
   });

@@ -149,6 +149,24 @@ test('a sign-out made offline revokes her token once the server is back, after a
   await expect(api.call('GET', '/profile', member.token)).rejects.toThrow('401');
 });
 
+test('after a 401, signing out erases nothing until a pull has shown what the server still holds', async () => {
+  const { app, member, endSession } = await signedIn();
+  await endSession().then(app.requestSync);
+  await expectSignIn(app, 'expired');
+  let isBusy = true;
+  interceptCalls('GET /sync', (send) => (isBusy ? Promise.reject(new Error()) : send()));
+  await app.authenticate('signin', member);
+  await app.signOut();
+  await expectSignIn(app, 'kept');
+  expect(phone.databases.size).toBe(1);
+
+  isBusy = false;
+  await app.authenticate('signin', member);
+  await app.syncNow();
+  await app.signOut();
+  expect(phone.databases.size).toBe(0);
+});
+
 test('calls of hers that hang neither hold up the next member nor sign her out when they end', async () => {
   const { api, app } = await signedIn();
   const [asked, released] = [gate(), gate()];
