@@ -193,7 +193,7 @@ describeEngines((engine) => {
 
   if (engine === 'SQLite') {
     test('the file of a running server is not replaced', async () => {
-      await start();
+      await makeMember(await start());
       await backUp(options, file);
       await expect(restore(options, file)).rejects.toThrow('Stop the server first');
     });
