@@ -53,7 +53,8 @@ test('four emoji are not a password of eight characters', () => {
 });
 
 test('a year of another calendar is not taken for a child’s', () => {
-  const check = (birthYear: number) => () => profileSchema('2027-01-06').validateSync({ birthYear });
+  const check = (birthYear: number) => () =>
+    profileSchema('2027-01-06').validateSync({ birthYear }, { abortEarly: false });
   expect(check(2528)).toThrow('too_big');
   expect(check(1364)).toThrow('too_small');
   expect(check(2015)).toThrow('not_adult');
