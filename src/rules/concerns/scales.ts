@@ -2,7 +2,8 @@
 import { followUpOf, judge, judgementOf } from '../check/judgement';
 import { originalId } from '../check/order';
 import { distinctFindings, findingOf, isQuiet } from '../check/recommendation';
-import { SCALE_SYMPTOMS, type ScaleSymptom } from '../check/types';
+import { SCALE_SYMPTOMS, type ScaleSymptom, type SelfCheck } from '../check/types';
+import { cachedOn } from '../lookup';
 import { SIDES, type HealthHistory, type Side } from '../types';
 import { trailFor, type CheckSoFar, type Trace, type Trail } from './trail';
 import type { Advisory, Reason, ScaleCause } from './types';
@@ -25,9 +26,11 @@ function causesOf(findings: Finding[], side: Side, symptom: ScaleSymptom): Cause
   });
 }
 
-export function scaleTrails(history: HealthHistory, draft: CheckSoFar | null): Trail[] {
-  const trails = new Map<string, Trail>();
-  for (const check of draft ? [...history.checks, draft] : history.checks) {
+type Reading = [scale: { kind: ScaleSymptom; side: Side }, trace: Trace];
+
+function readingsIn(checks: SelfCheck[], history: HealthHistory, draft: CheckSoFar | null): Reading[] {
+  const readings: Reading[] = [];
+  for (const check of checks) {
     // Most checks end here, which keeps launch quick however many there are.
     if (isQuiet(check)) continue;
     const keyId = originalId(history.checks, check.corrects ?? check.id);
@@ -43,7 +46,10 @@ export function scaleTrails(history: HealthHistory, draft: CheckSoFar | null): T
     for (const side of SIDES) {
       for (const symptom of SCALE_SYMPTOMS) {
         const add = (id: string, trace: Omit<Trace, 'key'>): void => {
-          trailFor(trails, { kind: symptom, side }).traces.push({ key: `${id}:${symptom}:${side}`, ...trace });
+          readings.push([
+            { kind: symptom, side },
+            { key: `${id}:${symptom}:${side}`, ...trace },
+          ]);
         };
         const causes = causesOf(findings, side, symptom);
         if (causes.length > 0) {
@@ -63,5 +69,15 @@ export function scaleTrails(history: HealthHistory, draft: CheckSoFar | null): T
       }
     }
   }
+  return readings;
+}
+
+// Each answer in a draft reads her concerns again.
+const savedReadings = cachedOn((history: HealthHistory) => readingsIn(history.checks, history, null));
+
+export function scaleTrails(history: HealthHistory, draft: CheckSoFar | null): Trail[] {
+  const trails = new Map<string, Trail>();
+  const readings = [...savedReadings(history), ...(draft ? readingsIn([draft], history, draft) : [])];
+  for (const [scale, trace] of readings) trailFor(trails, scale).traces.push(trace);
   return [...trails.values()];
 }
