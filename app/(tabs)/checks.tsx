@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StartCheckButton } from '@/components/check/StartCheckButton';
@@ -17,6 +17,9 @@ import { t } from '@/i18n';
 import { useConcerns } from '@/store/concerns';
 import { useMember } from '@/store/member';
 import { space } from '@/theme';
+
+/** The chart leaves room for no more, but the list would draw a screenful before showing any. */
+const FIRST_FRAME_CARDS = 2;
 
 function PastConcerns(): ReactElement | null {
   const count = useConcerns().filter(({ state }) => state === 'closed').length;
@@ -35,6 +38,7 @@ function PastConcerns(): ReactElement | null {
 
 export default function ChecksScreen(): ReactElement {
   const checks = useMember((snapshot) => snapshot.history.checks);
+  const shown = useDeferredValue(Infinity, FIRST_FRAME_CARDS);
   const title = <PageTitle title={t('history.title')} subtitle={t('history.subtitle')} />;
 
   if (checks.length === 0) {
@@ -52,7 +56,7 @@ export default function ChecksScreen(): ReactElement {
   return (
     <Screen list>
       <FlashList
-        data={[...checks].reverse()}
+        data={checks.slice(-shown).reverse()}
         keyExtractor={(check) => check.id}
         renderItem={({ item }) => (
           <View style={styles.item}>

@@ -4,7 +4,7 @@ import { needsAction } from '../concerns/state';
 import type { Concern } from '../concerns/types';
 import { concernsWithDraft } from '../concerns/withDraft';
 import { asRecorded, inForce } from '../inForce';
-import { cachedOn } from '../lookup';
+import { cachedLatest, cachedOn } from '../lookup';
 import type { HealthHistory } from '../types';
 import { historyBefore } from './agenda';
 import { findingsSoFar } from './draftCompletion';
@@ -28,11 +28,11 @@ export function concernsOfDraft(draft: Draft, history: HealthHistory): Concern[]
 }
 
 /** Her history as if she had saved what she has noticed so far. */
-export function withSighting(history: HealthHistory, draft: SightingDraft | null): HealthHistory {
+export const withSighting = cachedLatest((history: HealthHistory, draft: SightingDraft | null): HealthHistory => {
   const recorded = asRecorded(history.sightings);
   if (!draft || recorded.some(({ id }) => id === draft.id)) return history;
   return inForce({ ...history, sightings: [...recorded, sightingSoFar(draft)] });
-}
+});
 
 export function concernsOfSighting(draft: SightingDraft, history: HealthHistory): Concern[] {
   return raisedBy(draft.id, readConcerns(withSighting(history, draft), draft.localDate));

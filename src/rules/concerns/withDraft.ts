@@ -2,6 +2,7 @@ import { findingsSoFar } from '../check/draftCompletion';
 import { everyVersion } from '../check/order';
 import type { Draft, SelfCheck } from '../check/types';
 import { inForce } from '../inForce';
+import { cachedLatest } from '../lookup';
 import { SIDES, type HealthHistory, type LocalDate } from '../types';
 import { readConcerns } from './concerns';
 import { needsAction } from './state';
@@ -21,12 +22,14 @@ function asFarAsAnswered(draft: Draft): SelfCheck {
 }
 
 /** Her concerns with those of a check under way, under the keys that the finished check will use. */
-export function concernsWithDraft(history: HealthHistory, draft: Draft | null, today: LocalDate): Concern[] {
-  if (!draft || everyVersion(inForce(history).checks).some(({ id }) => id === draft.id))
-    return readConcerns(history, today);
-  const swellingOpen = SIDES.some((side) => draft.answers[side].swelling === null);
-  return readConcerns(history, today, { ...asFarAsAnswered(draft), swellingOpen });
-}
+export const concernsWithDraft = cachedLatest(
+  (history: HealthHistory, draft: Draft | null, today: LocalDate): Concern[] => {
+    if (!draft || everyVersion(inForce(history).checks).some(({ id }) => id === draft.id))
+      return readConcerns(history, today);
+    const swellingOpen = SIDES.some((side) => draft.answers[side].swelling === null);
+    return readConcerns(history, today, { ...asFarAsAnswered(draft), swellingOpen });
+  },
+);
 
 /**
  * The concerns whose advice a change would take away. A run of logged days that only begins on another day is still
