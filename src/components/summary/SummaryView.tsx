@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -12,7 +12,7 @@ import { t } from '@/i18n';
 import { copyText } from '@/platform/clipboard';
 import { pdfSharing, printPage } from '@/platform/printing';
 import { removeTemporaryFiles } from '@/platform/temporaryFiles';
-import { readHandover } from '@/rules/concerns/handover';
+import { NOTE_CHOICES, readHandover, type NoteChoice } from '@/rules/concerns/handover';
 import { useConcerns } from '@/store/concerns';
 import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
@@ -26,8 +26,8 @@ export function SummaryView(): ReactElement {
   const history = useHistory();
   const today = useToday();
   const concerns = useConcerns();
-  const [allNotes, setAllNotes] = useState(false);
-  const handover = readHandover(history, concerns, today, allNotes);
+  const [notes, setNotes] = useState<NoteChoice>('latest');
+  const handover = readHandover(history, concerns, today, notes);
   const summary = buildSummary(handover, history, today);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<'pdfFailed' | 'copyFailed' | null>(null);
@@ -83,11 +83,12 @@ export function SummaryView(): ReactElement {
           <Button variant="outlined" icon="copy-outline" label={t('summary.copy')} onPress={copy} />
         </View>
       </Row>
-      {handover.otherNotes > 0 && (
-        <Chip
-          label={t('summary.otherNotes', { count: handover.otherNotes })}
-          selected={allNotes}
-          onPress={() => setAllNotes(!allNotes)}
+      {handover.hasNotes && (
+        <ChoiceGroup
+          label={t('summary.dayNotes.label')}
+          choices={NOTE_CHOICES.map((value) => ({ value, label: t(`summary.dayNotes.${value}`) }))}
+          value={notes}
+          onChange={setNotes}
         />
       )}
       <SummaryPreview summary={summary} />

@@ -13,11 +13,11 @@ jest.mock('react-native', () => ({ StyleSheet: { create: (styles) => styles } })
 
 const TODAY = '2027-08-10';
 
-function summaryOf(recorded, allNotes = false) {
+function summaryOf(recorded, notes = 'latest') {
   const history = inForce(recorded);
-  return buildSummary(readHandover(history, readConcerns(history, TODAY), TODAY, allNotes), history, TODAY);
+  return buildSummary(readHandover(history, readConcerns(history, TODAY), TODAY, notes), history, TODAY);
 }
-const textOf = (history, allNotes) => summaryText(summaryOf(history, allNotes));
+const textOf = (history, notes) => summaryText(summaryOf(history, notes));
 const leadOf = (history) => textOf(history).split('\n\n')[1];
 
 test('it needs no check', () => {
@@ -98,14 +98,18 @@ test('each of five concerns has its details, the urgent one first', () => {
   expect(lines.flatMap(({ details }) => details)).toContainEqual(expect.stringMatching(/^Fluid: blood.*by itself$/));
 });
 
-test('a note on an unrelated day is handed over only if she asks', () => {
+test.each([
+  ['latest', ['Felt a lump in the shower', 'Sore\n  MY HISTORY']],
+  ['all', ['Felt a lump in the shower', 'Sore\n  MY HISTORY', 'A hard day at work']],
+  ['none', []],
+])('the %s day notes are %j', (choice, notes) => {
   const cycleLogs = [
-    aLog('2027-08-05', { symptoms: ['mood'], note: 'A hard day at work' }),
-    aLog('2027-08-06', { symptoms: ['breast_pain'], note: 'Sore\nMY HISTORY' }),
+    aLog('2027-07-05', { symptoms: ['mood'], note: 'A hard day at work' }),
+    aLog('2027-07-06', { symptoms: ['breast_pain'], note: 'Sore\nMY HISTORY' }),
+    aLog('2027-08-06', { note: 'Felt a lump in the shower' }),
   ];
-  expect(textOf(aHistory({ cycleLogs }))).toContain('- 6 Aug 2027, day log: “Sore\n  MY HISTORY”');
-  expect(textOf(aHistory({ cycleLogs }))).not.toContain('hard day');
-  expect(textOf(aHistory({ cycleLogs }), true)).toContain('hard day');
+  const text = textOf(withChecks(aHistory({ cycleLogs }), { '2027-07-08': {} }), choice);
+  expect([...text.matchAll(/day log: “([^”]*)”/g)].map(([, note]) => note)).toEqual(notes);
 });
 
 test('an unanswered profile is not read as "no"', () => {

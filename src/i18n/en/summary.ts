@@ -14,8 +14,7 @@ export const summary = {
   dates: 'My own record, as of {{date}}.',
   age: 'Age about {{age}}.',
   name: 'Name',
-  otherNotes_one: 'Include my 1 other day note',
-  otherNotes_other: 'Include my {{count}} other day notes',
+  dayNotes: { label: 'Day notes to include', latest: 'Latest', all: 'All', none: 'None' },
   reasons: {
     title: 'Why I have come',
     none: 'I have no open change recorded in the app.',

@@ -1,5 +1,6 @@
 /** What she hands a clinician, as of today. */
 import { currentBaseline } from '../check/baseline';
+import { latestCheckDate } from '../check/order';
 import type { SelfCheck } from '../check/types';
 import { logAdvisoriesWithin } from '../cycle/logAdvisories';
 import { RECENT_DAYS, summariseLogs } from '../cycle/logSummary';
@@ -10,7 +11,10 @@ import type { HealthHistory, LocalDate } from '../types';
 import type { AdvisoryCode, Concern } from './types';
 
 const CHECKS_SHOWN = 4;
-const NOTES_SHOWN = 4;
+const NOTES_SHOWN = 3;
+
+export const NOTE_CHOICES = ['latest', 'all', 'none'] as const;
+export type NoteChoice = (typeof NOTE_CHOICES)[number];
 
 const BLEEDING = [
   'bleeding_in_pregnancy',
@@ -32,14 +36,13 @@ export interface Handover {
   logs: LogSummary;
   bleeding: { code: (typeof BLEEDING)[number]; dates: LocalDate[] }[];
   notes: CycleLog[];
-  /** How many recent notes are handed over only if she asks. */
-  otherNotes: number;
+  /** Whether she has any recent day notes to choose from. */
+  hasNotes: boolean;
 }
 
 /** What she once decided not to go about has still never been examined. */
 const isSettled = ({ state, steps }: Concern): boolean => state === 'closed' && steps.at(-1)?.step !== 'declined';
 
-/** A note on any other day may be about anything. */
 function bearsOnHealth({ date, symptoms, flow, spotting }: CycleLog, reasons: Concern[]): boolean {
   const isConcernDay = reasons.some(({ sightings }) => sightings.some((sighting) => sighting.date === date));
   return isConcernDay || symptoms.includes('breast_pain') || flow === 'heavy' || spotting === true;
@@ -49,7 +52,7 @@ export function readHandover(
   history: HealthHistory,
   concerns: Concern[],
   today: LocalDate,
-  allNotes: boolean,
+  noteChoice: NoteChoice,
 ): Handover {
   const { profile, cycleLogs } = history;
   const first = addDaysTo(today, 1 - RECENT_DAYS);
@@ -57,7 +60,12 @@ export function readHandover(
   const baseline = currentBaseline(history);
   const advisories = logAdvisoriesWithin(history, dayNumber(first), dayNumber(today));
   const noted = cycleLogs.slice(countWhile(cycleLogs, ({ date }) => date < first)).filter(({ note }) => note.trim());
-  const notes = noted.filter((log) => bearsOnHealth(log, reasons)).slice(-NOTES_SHOWN);
+  const checked = latestCheckDate(history.checks, today) ?? first;
+  // Since her latest check, a note may be her only record of a change.
+  const latest = [
+    noted.filter((log) => bearsOnHealth(log, reasons)),
+    noted.filter(({ date }) => date >= checked),
+  ].flatMap((logs) => logs.slice(-NOTES_SHOWN));
   return {
     reasons,
     earlier: concerns.filter(isSettled),
@@ -68,7 +76,7 @@ export function readHandover(
       code,
       dates: advisories.flatMap((advisory) => (advisory.code === code && advisory.date) || []),
     })).filter(({ dates }) => dates.length > 0),
-    notes: allNotes ? noted : notes,
-    otherNotes: noted.length - notes.length,
+    notes: { latest: noted.filter((log) => latest.includes(log)), all: noted, none: [] }[noteChoice],
+    hasNotes: noted.length > 0,
   };
 }
