@@ -77,5 +77,5 @@ export function digestOf(
 /** The digest as it reads on that day, or null if only her whole history can tell. */
 export function digestOn(digest: Digest, today: LocalDate): Digest | null {
   if (today < digest.madeOn || (today > digest.madeOn && digest.isDatedAhead)) return null;
-  return { ...digest, concerns: digest.concerns.map((one) => ({ ...one, asking: isTimeToAsk(one.askOn, today) })) };
+  return { ...digest, concerns: digest.concerns.map((one) => ({ ...one, asking: isTimeToAsk(one, today) })) };
 }

@@ -24,6 +24,7 @@ import {
   CARE_STEPS,
   likelyDateOf,
   LIMITS,
+  newsAfter,
   noticedAfter,
   readStep,
   takesNextDate,
@@ -56,6 +57,14 @@ async function isSure({ step, date }: StepFields, concerns: Concern[], today: Lo
     answers: [{ value: 'sure', label: t(`concerns.step.${doubt}.confirm`), variant: 'outlined' }],
   });
   return answer !== null;
+}
+
+/** What a step dated in the past will leave as it is. */
+function backdatingHint(date: LocalDate, concerns: Concern[], today: LocalDate): string | undefined {
+  const [news] = concerns.flatMap((concern) => newsAfter(date, concern, today));
+  if (news) return t('concerns.step.newsSince', { date: dayInWords(news.date, today) });
+  const later = concerns.flatMap(({ steps }) => steps.slice(-1)).find((step) => step.date > date && step.date <= today);
+  return later && t('concerns.step.notLatest', { date: dayInWords(later.date, today) });
 }
 
 export function CareStepForm({ about, step }: { about: string[]; step: CareStep | null }): ReactElement {
@@ -111,9 +120,6 @@ export function CareStepForm({ about, step }: { about: string[]; step: CareStep 
       .map(({ firstNoticed }) => firstNoticed)
       .sort()
       .at(-1) ?? today;
-  const laterStep = pickedIn(values)
-    .flatMap(({ steps }) => steps.slice(-1))
-    .find(({ date }) => date > (values.date ?? today));
   // Two runs of logged days have the same name.
   const labelOf = (concern: Concern): string =>
     [concernName(concern, profile), ...(concern.side ? [] : [dayInWords(concern.firstNoticed, today)])].join(', ');
@@ -167,7 +173,7 @@ export function CareStepForm({ about, step }: { about: string[]; step: CareStep 
           label={t(`concerns.step.date.${values.step}`)}
           value={values.date}
           latest={today}
-          hint={laterStep && t('concerns.step.notLatest', { date: dayInWords(laterStep.date, today) })}
+          hint={backdatingHint(values.date ?? today, pickedIn(values), today)}
           error={
             faults.date &&
             t(`concerns.step.faults.date.${faults.date}`, { date: formatDate(earliest < today ? earliest : today) })

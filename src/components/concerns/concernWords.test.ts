@@ -8,9 +8,12 @@ import { adviceFor, statusOf } from './concernWords';
 const TODAY = '2027-03-10';
 const reportOf = (history) => readReport(history.checks.at(-1), history, readConcerns(history, TODAY));
 
+const SEVERE = { left: { pain: 3 } };
+const seen = (history) => withStep(history, '2027-02-16', { step: 'seen', result: 'nothing_needed' });
+const painFor = (days) => ({ cycleLogs: logsFrom('2027-02-01', days, { symptoms: ['breast_pain'] }) });
 const marked = withLump(aHistory(), '2027-02-08', 'new', 12);
 const booked = withStep(marked, '2027-02-09', { nextDate: '2027-03-16' });
-const examined = withStep(marked, '2027-02-16', { step: 'seen', result: 'nothing_needed' });
+const examined = seen(marked);
 const rash = withNoticed(aHistory(), '2027-02-08', 'left', ['rash']);
 const rashAgain = (step) => withCheck(withStep(rash, '2027-02-09', step), '2027-03-08', { left: { signs: ['rash'] } });
 
@@ -27,7 +30,12 @@ test.each([
   ['No change. You are booked for 16 March', rashAgain({ nextDate: '2027-03-16' })],
   ['No change since it was examined on 9 February', rashAgain({ step: 'seen', result: 'nothing_needed' })],
   ['Still there, and your appointment of 1 March has passed', rashAgain({ nextDate: '2027-03-01' })],
-  ['Severe on 8 March', withCheck(aHistory(), '2027-03-08', { left: { pain: 3 } })],
+  ['Severe on 8 March', withCheck(aHistory(), '2027-03-08', SEVERE)],
+  [
+    'Severe, in two checks in a row on 8 March. You were seen on 16 February',
+    withCheck(seen(withCheck(aHistory(), '2027-02-08', SEVERE)), '2027-03-08', SEVERE),
+  ],
+  ['Still there since it was examined on 16 February', { ...seen(aHistory(painFor(14))), ...painFor(20) }],
   ['Logged from 20 December 2026', aHistory({ cycleLogs: logsFrom('2026-12-20', 14, { symptoms: ['breast_pain'] }) })],
 ])('a concern reads: %s', (words, history) => {
   expect(statusOf(readConcerns(history, TODAY)[0], TODAY)).toBe(words);

@@ -78,7 +78,10 @@ function newsOf(concern: Concern, today: LocalDate): string {
   if (gone) return t('concerns.news.gone', { date: day(gone.date) });
   if (sighting.source === 'draft' && change === 'new') return t('concerns.news.inDraft');
   const words = sighting.source === 'log' ? t('concerns.news.stillThere') : changeInWords(concern, change, sighting);
-  if (sighting.why || (!step && isDifferent)) return t('concerns.news.on', { change: words, date: day(sighting.date) });
+  if (sighting.why || (!step && isDifferent)) {
+    const news = t('concerns.news.on', { change: words, date: day(sighting.date) });
+    return step?.step === 'seen' ? t('concerns.news.examined', { news, date: day(step.date) }) : news;
+  }
   if (!step) return t(`concerns.news.${sighting.source === 'log' ? 'logged' : 'first'}`, { date: day(firstNoticed) });
 
   if (step.nextDate && !isDifferent) {

@@ -42,6 +42,7 @@ export const concerns = {
   news: {
     first: 'First noticed {{date}}',
     on: '{{change}} on {{date}}',
+    examined: '{{news}}. You were seen on {{date}}',
     inDraft: 'In your unfinished check',
     logged: 'Logged from {{date}}',
     stillThere: 'Still there',
@@ -125,6 +126,7 @@ export const concerns = {
     steps: { contacted: 'Called or booked', seen: 'Seen a clinician', declined: 'Decided not to go' },
     result: 'What were you told?',
     date: { contacted: 'Date you contacted them', seen: 'Date you were seen', declined: 'Date you decided' },
+    newsSince: 'What you reported on {{date}} came after this day, so its warning stays until you tell them.',
     notLatest: 'Your step of {{date}} is later, so it stays your latest. Withdraw it if it is wrong.',
     appointment: 'Appointment (optional)',
     nextVisit: 'Next visit or result (optional)',

@@ -109,7 +109,7 @@ export interface SelfCheck {
 }
 
 /** What she noticed on one side, outside a check. Its `lump` is one that she follows if its mark continues another. */
-export interface Sighting extends Pick<SideFinding, 'side' | 'fluid'> {
+export interface Sighting extends Pick<SideFinding, 'side' | 'fluid' | 'signOutcomes'> {
   id: string;
   localDate: LocalDate;
   createdAt: Instant;

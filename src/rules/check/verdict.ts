@@ -72,6 +72,8 @@ function newestNewsFirst(a: ConcernThen, b: ConcernThen): number {
 export function verdictOf(check: SelfCheck, history: HealthHistory): Verdict {
   const then = check.concerns ? history : historyAt(check, history);
   const judgement = judgementOf(check, then);
-  const concerns = [...(check.concerns ?? concernsOnItsDay(check, then, false))].sort(newestNewsFirst);
+  // A day log does not say when it was entered, so it cannot be counted for a check that did not store its concerns.
+  const held = check.concerns ?? concernsOnItsDay(check, then, false).filter(({ side }) => side);
+  const concerns = [...held].sort(newestNewsFirst);
   return { ...judgement, concerns, standing: standingFrom(judgement, concerns) };
 }

@@ -11,6 +11,7 @@ import {
   readConcerns,
   readStep,
   repeatOfLastStep,
+  sightingOfChange,
   timelineOf,
 } from '..';
 import { aDraft, aHistory, aLesion, aLog, aProfile, noonOf, withCheck } from '../../../testing/builders';
@@ -80,6 +81,27 @@ describe('"My clinician knows"', () => {
     expect(repeatOfLastStep(read(again(sign, step, outcome))[0], TODAY) !== null).toBe(offered);
   });
 
+  test('does not cover her correcting "no change" to "worse"', () => {
+    const history = again('rash', CLEARED);
+    const known = withStep(history, TODAY, repeatOfLastStep(read(history)[0], TODAY));
+    const [check] = known.checks;
+    const corrected = { ...again('rash', CLEARED, 'changed').checks[0], corrects: check.id };
+    expect(states({ ...known, checks: [check, corrected] })).toEqual(['rash act']);
+  });
+
+  test.each([
+    ['2027-03-08', 2, true],
+    ['2027-03-08', 3, false],
+    ['2027-09-08', 2, false],
+  ])('for moderate pain cleared in February, and on %s at %s: %s', (date, pain, offered) => {
+    const twice = ['01', '02'].reduce(
+      (past, month) => withCheck(past, `2027-${month}-08`, { left: { pain: 2 } }),
+      aHistory(),
+    );
+    const [concern] = read(withCheck(withStep(twice, '2027-02-10', CLEARED), date, { left: { pain } }));
+    expect([concern.state, repeatOfLastStep(concern, date) !== null]).toEqual(['act', offered]);
+  });
+
   test('ends the banner without claiming a second visit, and is withdrawn with the step that it repeats', () => {
     const history = again('rash', CLEARED);
     const repeated = withStep(history, TODAY, repeatOfLastStep(read(history)[0], TODAY));
@@ -89,6 +111,12 @@ describe('"My clinician knows"', () => {
       repeated.clinicianContacts.map(({ id }) => id),
     );
   });
+});
+
+test.each(['lump', 'rash'])('"It has changed" records a %s as changed', (sign) => {
+  const history = withStep(withNoticed(aHistory(), '2027-02-01', 'left', [sign]), '2027-02-03', CLEARED);
+  const sightings = [...history.sightings, sightingOfChange(read(history)[0], 'changed', noonOf(TODAY), TODAY)];
+  expect(read({ ...history, sightings })).toMatchObject([{ state: 'act', latest: { outcome: 'changed' } }]);
 });
 
 describe('entering a step', () => {
@@ -131,6 +159,19 @@ describe('entering a step', () => {
     const grown = withLump(lump, '2027-03-08', 'changed', 30);
     const after = (date) => states(withStep(grown, TODAY, enter(grown, { ...CLEARED, date }).fields));
     expect([after('2027-03-07'), after('2027-03-08')]).toEqual([['lump act'], ['lump examined']]);
+  });
+
+  test('becomes her latest, whichever of two steps had the wrong clock', () => {
+    const entering = (history, today, entry) => withStep(history, today, enter(history, entry, today).fields);
+    const story = (cleared, called) =>
+      entering(withLump(entering(lump, cleared, CLEARED), '2027-03-08', 'changed', 30), called, {});
+    expect(states(story('2028-02-10', TODAY))).toEqual(['lump waiting']);
+    expect(states(story('2027-02-10', '2026-03-20'))).toEqual(['lump waiting']);
+  });
+
+  test('is asked for at once if her last was made with the clock ahead', () => {
+    const asks = (date) => read(withStep(lump, date))[0].asking;
+    expect(['2027-03-21', '2028-02-10'].map(asks)).toEqual([false, true]);
   });
 
   test('made today covers what travel has dated tomorrow', () => {

@@ -5,28 +5,33 @@ import { addDaysTo } from '../dates';
 import type { HealthHistory, Instant, LocalDate } from '../types';
 import { readConcerns } from './concerns';
 import { changeIn, isLumpOrSign, needsAction, stageOf } from './state';
-import type { ClinicianContact, Concern } from './types';
+import type { ClinicianContact, Concern, ConcernSighting } from './types';
 
 export type StepFields = Omit<ClinicianContact, 'id' | 'createdAt'>;
 
-/** Whether all that no step covers is a sign that she calls unchanged, or more days of the same logged run. */
-function isUnchanged({ kind, sightings }: Concern): boolean {
-  return sightings
-    .filter(needsAction)
-    .every(
-      (one) => one.source === 'log' || (isLumpOrSign(kind) && kind !== 'lump' && changeIn(one, sightings) === 'same'),
-    );
+/** A scale that comes back after longer than this is news, whatever its reading. */
+const SAME_SPELL_DAYS = 62;
+
+/** A sign that she calls unchanged, a scale that is no higher than last time, or another day of the same logged run. */
+function goesOnAsBefore(sighting: ConcernSighting, { kind, sightings }: Concern): boolean {
+  const { source, value, date } = sighting;
+  if (isLumpOrSign(kind)) return kind !== 'lump' && changeIn(sighting, sightings) === 'same';
+  if (value === undefined) return source === 'log';
+  const before = sightings[sightings.indexOf(sighting) - 1];
+  return before?.value !== undefined && value <= before.value && date <= addDaysTo(before.date, SAME_SPELL_DAYS);
 }
 
 /** "My clinician knows": her last step again, covering the newer sightings. Null where one tap is not enough. */
 export function repeatOfLastStep(concern: Concern, today: LocalDate): StepFields | null {
   const last = concern.steps.at(-1);
-  if (!last || concern.state !== 'act' || concern.level === 'urgent' || !isUnchanged(concern)) return null;
+  if (!last || concern.state !== 'act' || concern.level === 'urgent') return null;
+  const open = concern.sightings.filter(needsAction);
+  if (!open.every((one) => goesOnAsBefore(one, concern))) return null;
   const isBooked = stageOf(last) === 'contacted' && Boolean(last.nextDate && last.nextDate >= today);
   if (last.step !== 'seen' && !isBooked) return null;
   // It keeps its date: she has not been seen again.
   const { id: _id, createdAt: _createdAt, ...fields } = last;
-  return { ...fields, flagKeys: concern.sightings.filter(needsAction).map(({ key }) => key) };
+  return { ...fields, flagKeys: open.map(({ key }) => key) };
 }
 
 export interface CareNotice {
@@ -58,5 +63,6 @@ export function sightingOfChange(
   const lesions = mark
     ? [{ id, side, x: mark.x, y: mark.y, sizeMm: null, continues: mark.id, outcome: 'changed' as const }]
     : [];
-  return { id, localDate: today, createdAt: now, side, signs: [kind], lesions };
+  const outcome: Partial<Sighting> = kind === 'lump' ? {} : { signOutcomes: { [kind]: 'changed' } };
+  return { id, localDate: today, createdAt: now, side, signs: [kind], lesions, ...outcome };
 }

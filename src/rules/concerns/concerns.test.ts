@@ -96,6 +96,15 @@ describe('a lump that a step covers', () => {
     expect([concern.state, changeIn(concern.latest, concern.sightings)]).toEqual(['act', 'larger']);
   });
 
+  test('with no size when it was examined is held against the first that she gave', () => {
+    const cleared = withStep(withLump(aHistory(), '2027-02-08', 'new'), '2027-02-09', CLEARED);
+    const measured = (...sizes) =>
+      sizes.reduce((past, mm, index) => withLump(past, `2027-0${index + 3}-08`, 'same', mm), cleared);
+    expect(states(measured(10, 14))).toEqual(['lump examined']);
+    const [concern] = read(measured(10, 14, 15));
+    expect([concern.state, changeIn(concern.latest, concern.sightings)]).toEqual(['act', 'larger']);
+  });
+
   test('does not cover a new lump beside it', () => {
     expect(read(withLump(examined, '2027-04-08', 'new'))).toMatchObject([
       { number: 2, state: 'act' },

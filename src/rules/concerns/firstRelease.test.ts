@@ -1,5 +1,5 @@
 /** Records as the first release stored them: no named signs, sizes copied forward, and contacts that name its flags. */
-import { concernsWithDraft, currentBaseline, needsAction, inForce, readConcerns, verdictOf } from '..';
+import { concernsWithDraft, currentBaseline, needsAction, inForce, readConcerns, readReport, verdictOf } from '..';
 import { aCheck, aHistory, aLesion, logsFrom, nextId, noonOf, withCheck } from '../../../testing/builders';
 import { withStep } from '../../../testing/care';
 import { RELEASED_READINGS, RELEASED_TODAY, releasedPhoneDatabase } from '../../../testing/released';
@@ -59,6 +59,14 @@ test('a contact about a run of pain still covers all of that run', () => {
   const cycleLogs = logsFrom('2027-03-01', 30, { symptoms: ['breast_pain'] });
   const clinicianContacts = [contact('2027-03-18', ['log:lasting_pain:2027-03-18'])];
   expect(states(aHistory({ cycleLogs, clinicianContacts }))).toEqual(['lasting_pain waiting']);
+});
+
+test('pain logged late is named under "Since then", and leaves an old verdict as it was', () => {
+  const history = aHistory({ checks: [first], cycleLogs: logsFrom('2026-12-20', 14, { symptoms: ['breast_pain'] }) });
+  expect(readReport(first, history, readConcerns(history, '2027-08-01'))).toMatchObject({
+    standing: 'calm',
+    sinceThen: [{ kind: 'lasting_pain', state: 'act' }],
+  });
 });
 
 describe('a carried mark', () => {

@@ -3,7 +3,7 @@ export { careNotices, repeatOfLastStep, sightingOfChange, type CareNotice, type 
 export { readConcerns, stillPresent } from './concerns';
 export { nextLumpNumber } from './lumps';
 export { awaitsMore, changeIn, isLumpOrSign, levelOf, needsAction, sizeBefore, stageOf } from './state';
-export { likelyDateOf, noticedAfter, readStep, takesNextDate, type StepEntry } from './stepEntry';
+export { likelyDateOf, newsAfter, noticedAfter, readStep, takesNextDate, type StepEntry } from './stepEntry';
 export { timelineOf, type TimelineEntry } from './timeline';
 export * from './types';
 export { adviceLost, concernsWithDraft } from './withDraft';

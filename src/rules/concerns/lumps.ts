@@ -76,10 +76,8 @@ function markTrace(occasion: Occasion, mark: Lesion, earlier: Lesion | undefined
   // The first release, whose checks name none before them, copied the last size into a mark that had not changed.
   const copied = occasion.source === 'check' && !occasion.follows && outcome === 'same' && sizeMm === earlier?.sizeMm;
   return {
-    // A step that knew the lump as unchanged does not cover her saying, in a correction, that it is larger.
-    ...traceOn(occasion, `lump:${id}${outcome === 'changed' ? ':changed' : ''}`),
+    ...traceOn(occasion, `lump:${id}`, outcome),
     mark,
-    ...(outcome && { outcome }),
     ...(sizeMm !== null &&
       !copied && { size: { mm: sizeMm, date: occasion.localDate, ...(sizeLike && { like: sizeLike }) } }),
   };

@@ -30,9 +30,8 @@ export function signTrails(occasions: Occasion[]): Trail[] {
         const trail = trailFor(trails, { kind: sign, side });
         const outcome = signOutcomes?.[sign];
         trail.traces.push({
-          ...traceOn(occasion, `${sign}:${side}`),
+          ...traceOn(occasion, `${sign}:${side}`, outcome === 'gone' ? undefined : outcome),
           aliases: [[`${occasion.keyId}:${FIRST_RELEASE_NAMES[fieldOfSign(sign)]}:${side}`]],
-          ...(outcome && outcome !== 'gone' && { outcome }),
           ...(trail.gone && { wasGone: trail.gone }),
           ...(sign === 'fluid' && fluid && { fluid }),
         });

@@ -1,4 +1,5 @@
 /** What her steps make of a concern's sightings. */
+import { parentsFirst } from '../check/order';
 import { isUrgentSign, REPORTED_SIGNS, type ReportedSign } from '../check/types';
 import { addDaysTo } from '../dates';
 import { cachedOn } from '../lookup';
@@ -42,8 +43,13 @@ function keepsQuiet(step: ClinicianContact, date: LocalDate, lastCovered: LocalD
   return date >= addDaysTo(lastCovered, -1) && date <= (step.nextDate ?? addDaysTo(step.date, QUIET_DAYS));
 }
 
+/** The last size that a step covered or, if she had given none by then, the first that she gave afterwards. */
+function knownSize(sightings: ConcernSighting[]): LumpSize | undefined {
+  return (sightings.findLast(({ covered, size }) => covered && size) ?? sightings.find(({ size }) => size))?.size;
+}
+
 function withQuietOnes(sightings: ConcernSighting[], step: ClinicianContact): ConcernSighting[] {
-  const coveredSize = sightings.findLast(({ covered, size }) => covered && size)?.size;
+  const known = knownSize(sightings);
   let earlier: ConcernSighting | undefined;
   let mm = 0;
   return sightings.map((sighting) => {
@@ -51,15 +57,15 @@ function withQuietOnes(sightings: ConcernSighting[], step: ClinicianContact): Co
     mm = size?.mm ?? mm;
     if (covered) earlier = sighting;
     if (covered || !earlier || (outcome !== 'same' && outcome !== 'smaller')) return sighting;
-    const grown = coveredSize !== undefined && mm - coveredSize.mm >= GROWTH_MM;
+    const grown = known !== undefined && mm - known.mm >= GROWTH_MM;
     return { ...sighting, quiet: !grown && keepsQuiet(step, date, earlier.date) };
   });
 }
 
-/** The size to hold a sighting against: the last that a clinician was told of, or else the last that she gave. */
+/** The size to hold a sighting against: the known one once a clinician has been told, or else the last that she gave. */
 export function sizeBefore(sighting: ConcernSighting, sightings: ConcernSighting[]): LumpSize | undefined {
-  const sized = sightings.slice(0, sightings.indexOf(sighting)).filter(({ size }) => size);
-  return (sized.findLast(({ covered }) => covered) ?? sized.at(-1))?.size;
+  const earlier = sightings.slice(0, sightings.indexOf(sighting));
+  return earlier.some(({ covered }) => covered) ? knownSize(earlier) : earlier.findLast(({ size }) => size)?.size;
 }
 
 export function changeIn(sighting: ConcernSighting, sightings: ConcernSighting[]): Change {
@@ -89,7 +95,11 @@ export function isRepeatOf(step: ClinicianContact, earlier: ClinicianContact | u
   return (['date', 'step', 'result', 'nextDate', 'note'] as const).every((field) => step[field] === earlier?.[field]);
 }
 
-export const isTimeToAsk = (askOn: Concern['askOn'], today: LocalDate): boolean => askOn !== null && askOn <= today;
+/** A step dated after tomorrow had a wrong clock, which must not put the question off. */
+export function isTimeToAsk({ askOn, steps }: Pick<Concern, 'askOn' | 'steps'>, today: LocalDate): boolean {
+  const step = steps.at(-1);
+  return askOn !== null && step !== undefined && (askOn <= today || addDaysTo(step.date, -1) > today);
+}
 
 const keyGroups = ({ key, aliases = [] }: Trace): string[][] => [[key], ...aliases];
 
@@ -107,7 +117,10 @@ export function concernFrom(
     for (const key of listed.flat()) for (const step of byKey.get(key) ?? []) own.add(step);
     return { ...sighting, covered: listed.length > 0, quiet: false };
   });
-  const recorded = allSteps.filter((step) => own.has(step));
+  const byDate = allSteps.filter((step) => own.has(step));
+  const recorded = parentsFirst(byDate, ({ follows }) =>
+    follows ? byDate.filter(({ id }) => follows.includes(id)) : [],
+  );
   const repeats = recorded.filter((step, index) => isRepeatOf(step, recorded[index - 1]));
   const steps = recorded.filter((step) => !repeats.includes(step));
   const step = steps.at(-1);
@@ -144,7 +157,7 @@ export function concernFrom(
       feel: sightings.findLast(({ mark }) => mark?.feel)?.mark?.feel,
       fluid: sightings.findLast(({ fluid }) => fluid)?.fluid,
       askOn,
-      asking: isTimeToAsk(askOn, today),
+      asking: isTimeToAsk({ askOn, steps }, today),
     },
   ];
 }

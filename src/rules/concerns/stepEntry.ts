@@ -14,16 +14,14 @@ export function likelyDateOf(step: CareStep | null, concerns: Concern[], today: 
 }
 
 /**
- * What a step on that day covers: all that her phone has of the concern, except news that came after the day, such as
- * a lump that has grown since the visit. Travelling west can date a sighting after today.
+ * What a step on that day cannot cover: news that came after it, such as a lump that has grown since the visit.
+ * Travelling west can date a sighting after today.
  */
-function keysCoveredOn(date: LocalDate, concern: Concern, today: LocalDate): string[] {
-  const { sightings, level } = concern;
-  const isNews = (one: ConcernSighting): boolean => {
-    if (one.date <= date || date === today || one === sightings[0]) return false;
+export function newsAfter(date: LocalDate, { sightings, level }: Concern, today: LocalDate): ConcernSighting[] {
+  return sightings.filter((one, index) => {
+    if (one.date <= date || date === today || index === 0) return false;
     return level === 'urgent' || (one.source !== 'log' && !['same', 'smaller'].includes(changeIn(one, sightings)));
-  };
-  return sightings.filter((one) => !isNews(one)).map(({ key }) => key);
+  });
 }
 
 /** The concerns that she had not noticed by that day. Only a lump can have been examined before she recorded it. */
@@ -87,12 +85,15 @@ export function readStep(
   };
   const faults: StepFaults = Object.fromEntries(Object.entries(found).filter(([, fault]) => fault));
   if (!step || !date || Object.keys(faults).length > 0) return { faults };
+  const news = new Set(concerns.flatMap((concern) => newsAfter(date, concern, today)).map(({ key }) => key));
+  const follows = concerns.flatMap(({ steps, repeats }) => [...steps, ...repeats]).filter((one) => one.date > today);
   return {
     faults,
     fields: {
       step,
       date,
-      flagKeys: concerns.flatMap((concern) => keysCoveredOn(date, concern, today)),
+      flagKeys: concerns.flatMap(({ keys }) => keys).filter((key) => !news.has(key)),
+      ...(follows.length > 0 && { follows: [...new Set(follows.map(({ id }) => id))] }),
       ...(step === 'seen' && result && { result }),
       ...(takesNextDate(entry) && nextDate && { nextDate }),
       ...(note && { note }),

@@ -23,8 +23,10 @@ export interface Occasion extends Pick<SelfCheck, 'id' | 'localDate' | 'lesions'
   findings: (Partial<SideFinding> & Pick<SideFinding, 'side'>)[];
 }
 
-export function traceOn({ id, keyId, localDate, source }: Occasion, name: string): Trace {
-  return { key: `${keyId}:${name}`, date: localDate, source, recordId: id };
+/** A change has its own key: a step that knew a lump or sign as unchanged does not cover her correcting that. */
+export function traceOn({ id, keyId, localDate, source }: Occasion, name: string, outcome?: Trace['outcome']): Trace {
+  const key = `${keyId}:${name}${outcome === 'changed' ? ':changed' : ''}`;
+  return { key, date: localDate, source, recordId: id, ...(outcome && { outcome }) };
 }
 
 /** The one trail of that kind and side, begun if there is none yet. */

@@ -78,6 +78,8 @@ export interface ClinicianContact {
   nextDate?: LocalDate | null;
   /** What she was told, in her words. No rule reads it. */
   note?: string;
+  /** Earlier steps that were dated after the day on which she recorded this one, so that one clock was wrong. */
+  follows?: string[];
 }
 
 /** Takes back a check, a sighting or a care step. */

@@ -32,6 +32,9 @@ const coordinate = number().min(0).max(1).required();
 const cycleDay = number().integer().min(1).nullable().defined();
 const phase = choice(PHASES).nullable().defined();
 const signs = array(choice(SIGNS).required()).max(SIGNS.length);
+const signOutcomes = object(Object.fromEntries(REPORTED_SIGNS.map((sign) => [sign, choice(MARK_OUTCOMES)]))).default(
+  undefined,
+);
 const fluid = object({ colour: choice(FLUID_COLOURS), byItself: boolean() }).default(undefined);
 
 const findings = array(
@@ -47,9 +50,7 @@ const findings = array(
     lesionsReported: wholeNumber({ min: 0, max: LIMITS.lesionsPerSide }).required(),
     hotOrFever: boolean(),
     signs,
-    signOutcomes: object(Object.fromEntries(REPORTED_SIGNS.map((sign) => [sign, choice(MARK_OUTCOMES)]))).default(
-      undefined,
-    ),
+    signOutcomes,
     fluid,
     furtherLump: boolean(),
     state: choice(SIDE_STATES),
@@ -165,6 +166,7 @@ export const RECORD_SCHEMAS: Record<RecordKind, AnyObjectSchema> = {
     result: choice(VISIT_RESULTS),
     nextDate: localDateSchema.nullable(),
     note: typedText(LIMITS.careNote),
+    follows: array(id),
   }),
   sightings: object({
     id,
@@ -172,6 +174,7 @@ export const RECORD_SCHEMAS: Record<RecordKind, AnyObjectSchema> = {
     createdAt: instantSchema.required(),
     side: side.required(),
     signs: signs.min(1).required(),
+    signOutcomes,
     fluid,
     lesions: array(lesion.required()).max(LIMITS.lesionsPerSide).required(),
   }),
