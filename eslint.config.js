@@ -68,6 +68,11 @@ module.exports = defineConfig([
         'error',
         { selector: `Literal[value=${COLOUR}]`, message: 'Colours come from src/theme.ts.' },
         {
+          selector:
+            ':matches(JSXElement[openingElement.name.name!=/Text$/], JSXFragment) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A phone refuses text outside a Text.',
+        },
+        {
           selector: 'Program:not(:has([callee.name="useAnnouncement"])) JSXAttribute[name.name="aria-live"]',
           message: 'A phone ignores aria-live, so call useAnnouncement too.',
         },

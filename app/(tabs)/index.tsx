@@ -28,7 +28,7 @@ export default function HomeScreen(): ReactElement {
       <Following />
       <SetupOffer />
       <WithHistory>
-        <LowerHome />{' '}
+        <LowerHome />
       </WithHistory>
     </Screen>
   );
