@@ -14,7 +14,7 @@ test('a report opens with its verdict, and an old calm one stays calm beside wha
   await openLatest(page, api, history);
   const verdict = shown(page, 'recommendation-see_clinician');
   await expect(verdict).toContainText(
-    /Contact a clinician.*Lump 1, right side.*12 mm, from about 9.*9 August.*does not diagnose/,
+    /Contact a clinician.*Lump 1, right side.*12 mm, from about 9.*as soon as you can.*does not diagnose/,
   );
   await expect(verdict).toBeInViewport({ ratio: 1 });
   await expect(page.getByLabel('Tenderness, right side: Mild, up from none')).toBeVisible();

@@ -58,6 +58,19 @@ test.each([
   });
 });
 
+test('a report keeps "today" for what is urgent', () => {
+  const wordsFor = (signs) => {
+    const history = withCheck(aHistory(), TODAY, { left: { signs } });
+    return verdictInWords(reportOf(history), history, TODAY);
+  };
+  expect(wordsFor(['heat']).nextStep).toBe('Next step: call today, 10 March');
+  expect(wordsFor(['rash'])).toMatchObject({
+    title: 'Contact a clinician',
+    nextStep: 'Next step: book an appointment as soon as you can',
+    caution: 'Do not wait for your next check or mammogram.',
+  });
+});
+
 const USUAL = 'Tenderness, swelling and pain match your baseline.';
 test.each([
   [

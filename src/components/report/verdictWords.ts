@@ -113,12 +113,17 @@ export function verdictInWords(report: Report, history: HealthHistory, today: Lo
     };
   }
   const pressing = concerns.filter(({ act }) => act);
-  const advice = adviceFor(pressing);
-  const date = dayInWords(check.localDate, today);
+  const call = t(`report.verdict.${check.localDate === today ? 'callToday' : 'callThatDay'}`, {
+    date: dayInWords(check.localDate, today),
+  });
+  const advice =
+    standing === 'urgent'
+      ? { ...adviceFor(pressing), nextStep: call }
+      : { title, nextStep: t('report.verdict.book'), text: t('report.verdict.doNotWait') };
   return {
-    title: standing === 'urgent' ? advice.title : title,
+    title: advice.title,
     account: concerns.some(({ sighting }) => sighting?.why) ? '' : scalesInWords(report, true),
-    nextStep: t(`report.verdict.${check.localDate === today ? 'callToday' : 'callThatDay'}`, { date }),
+    nextStep: advice.nextStep,
     caution: sentences(
       advice.text,
       pressing.some(({ kind, change }) => kind === 'lump' && change === 'new') && t('report.verdict.lump'),

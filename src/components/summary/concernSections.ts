@@ -37,9 +37,9 @@ function readingOf({ sightings }: Concern): string {
   const value = sightings.findLast((sighting) => sighting.value !== undefined)?.value;
   const causes = new Set(sightings.flatMap(({ why = [] }) => why));
   return given([
-    value !== undefined && t(`common.scale.${value}`),
+    value !== undefined && t(`common.scale.${value}`).toLowerCase(),
     ...[...causes].map((cause) => cause !== 'severe_symptom' && t(`summary.reasons.causes.${cause}`)),
-  ]).join(', ');
+  ]).join('; ');
 }
 
 /** The first size and the latest ones. One that she gave several times running stands once, with its span. */
@@ -80,7 +80,7 @@ export function reasonsSection(concerns: Concern[], profile: Profile): SummarySe
     strong: true,
     details: given([
       courseOf(concern),
-      readingOf(concern),
+      labelled(t('summary.reasons.reading'), readingOf(concern)),
       labelled(t('summary.reasons.size'), sizesOf(concern)),
       labelled(t('summary.reasons.feel'), feelInWords(concern.feel).toLowerCase()),
       labelled(t('summary.reasons.fluid'), fluidInWords(concern.fluid).toLowerCase()),

@@ -1,5 +1,5 @@
 import { aHistory, aLog, aProfile, logsFrom } from '../../../testing/builders';
-import { withStep } from '../../../testing/care';
+import { withLump, withStep } from '../../../testing/care';
 import { aLumpSinceJuly, withChecks } from '../../../testing/stories';
 import { aLumpOverAYear, fiveConcerns, noticedBeforeAnyCheck } from '../../../testing/visits';
 import { inForce, readConcerns } from '../../rules';
@@ -51,6 +51,12 @@ test('"no change" does not hide that it grew the month before', () => {
     '2027-07-08': { earlier: 'same' },
   });
   expect(leadOf(history)).toContain('Worse or different on 8 Jun 2027. No change on 8 Jul 2027.');
+});
+
+test('a lump that creeps up by her own sizes is not handed over as unchanged', () => {
+  const first = withLump(aHistory(), '2027-05-08', 'new', 9);
+  const history = withLump(withLump(first, '2027-06-08', 'same', 12), '2027-07-08', 'same', 15);
+  expect(leadOf(history)).toContain('First noticed 8 May 2027. Larger on 8 Jul 2027.');
 });
 
 test.each([

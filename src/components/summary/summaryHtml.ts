@@ -29,7 +29,8 @@ const STYLE = markup`
   li, tr { break-inside: avoid; }
   table { width: 100%; border-collapse: collapse; }
   th, td { padding: 1pt 8pt 1pt 0; border-bottom: 0.5pt solid ${border}; text-align: left; vertical-align: top; overflow-wrap: normal; }
-  th, td:last-child { white-space: nowrap; }
+  th { white-space: nowrap; }
+  td:last-child:not(:empty) { min-width: 92pt; }
   tbody th { font-weight: normal; }
   .caption, footer { color: ${muted}; font-size: 8pt; }
   .caption { margin-top: 2pt; }

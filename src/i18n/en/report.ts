@@ -18,6 +18,8 @@ export const report = {
     nextCheck: 'Next check: {{date}}',
     callToday: 'Next step: call today, {{date}}',
     callThatDay: 'Next step: call on {{date}}',
+    book: 'Next step: book an appointment as soon as you can',
+    doNotWait: 'Do not wait for your next check or mammogram.',
     lump: 'Most lumps are not cancer, but feel alone cannot tell.',
     watch: 'Next step: see whether it has settled on {{date}}',
     ifUnsettled: 'Contact a clinician if it is still there then, or sooner if it gets worse.',

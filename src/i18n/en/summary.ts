@@ -37,6 +37,7 @@ export const summary = {
       monitor_twice: 'well above my baseline in two checks in a row',
       not_settled: 'had not settled when I was asked',
     },
+    reading: 'My rating',
     size: 'Size',
     sizeOn: '{{size}} on {{from}}',
     sizeSpan: '{{size}} from {{from}} to {{to}}',
@@ -83,7 +84,7 @@ export const summary = {
     title: 'Day logs, last {{days}} days',
     pain_one: 'Breast pain on 1 day',
     pain_other: 'Breast pain on {{count}} days',
-    luteal: '{{days}} luteal',
+    luteal: '{{days}} in the luteal phase',
     run: 'at most {{days}} in a row',
     bleeding: {
       bleeding_in_pregnancy: 'Bleeding in pregnancy',

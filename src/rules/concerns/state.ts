@@ -62,10 +62,13 @@ function withQuietOnes(sightings: ConcernSighting[], step: ClinicianContact): Co
   });
 }
 
-/** The size to hold a sighting against: the known one once a clinician has been told, or else the last that she gave. */
+/** The size to hold a sighting against: the known one after a step or while it creeps up, or else the last that she gave. */
 export function sizeBefore(sighting: ConcernSighting, sightings: ConcernSighting[]): LumpSize | undefined {
   const earlier = sightings.slice(0, sightings.indexOf(sighting));
-  return earlier.some(({ covered }) => covered) ? knownSize(earlier) : earlier.findLast(({ size }) => size)?.size;
+  const known = knownSize(earlier);
+  const last = earlier.findLast(({ size }) => size)?.size;
+  const creeps = known && last && sighting.size && known.mm < last.mm && last.mm < sighting.size.mm;
+  return creeps || earlier.some(({ covered }) => covered) ? known : last;
 }
 
 export function changeIn(sighting: ConcernSighting, sightings: ConcernSighting[]): Change {
