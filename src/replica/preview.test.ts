@@ -56,6 +56,7 @@ const homeFrom = (concerns, schedule, today) => ({
     }),
   followUp: rules.followUpAbout(schedule.unsettled, schedule, today),
   due: dueInWords(schedule, today),
+  dueCheck: rules.dueCheck(schedule.latestCheck, schedule, today),
   cycle: rules.cycleToday(schedule, today),
   period: rules.periodUnderWay(schedule, today),
 });
