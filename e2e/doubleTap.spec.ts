@@ -3,6 +3,7 @@ import { aCheck } from '../testing/builders';
 import { doubleTap, expect, signIn, test } from './support';
 import { button, choice, expectStep } from './support/check';
 import { publishQuiz, serverLedger } from './support/points';
+import { doubleEnter } from './support/taps';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -25,21 +26,27 @@ test('a double tap stores one contact, skips no guide and answers for one lump',
   await expect.poll(async () => (await api.pull(member)).clinicianContacts).toHaveLength(1);
 });
 
-test('a double tap skips no correction or score, and confirms no spending or deletion', async ({
+test('a double tap or key press skips no correction or score, and confirms no spending or deletion', async ({
   page,
   api,
   member,
 }) => {
-  const quiz = await publishQuiz(api, 'One question', 1);
+  const quiz = await publishQuiz(api, 'Two questions', 2);
   await api.admin('POST', '/rewards', { title: 'Pen', cost: 10, stock: 5 });
   await signIn(page, member, `/quiz/${quiz.id}`);
+  await choice(page, 'Not this one').click();
+  await doubleEnter(button(page, 'Check answer'));
+  await expect(page.getByRole('alert')).toContainText('The answer is: This one.');
+  await button(page, /^Next/).click();
   await choice(page, 'Not this one').click();
   await doubleTap(button(page, 'Check answer'), 120);
   await expect(page.getByRole('alert')).toContainText('The answer is: This one.');
   await doubleTap(button(page, 'See score'));
-  await expect(page.getByRole('heading', { name: '0 of 1 correct' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '0 of 2 correct' })).toBeVisible();
 
   await page.goto('/rewards');
+  await doubleEnter(button(page, /^Redeem Pen/));
+  await button(page, 'Cancel').click();
   await doubleTap(button(page, /^Redeem Pen/));
   await doubleTap(button(page, 'Spend 10 points'));
   await expect(page.getByTestId('claim-code')).toBeVisible();

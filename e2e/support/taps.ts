@@ -18,7 +18,7 @@ export async function paceTaps(context: BrowserContext): Promise<void> {
       delete page.nextTapAfterMs;
       latest = event.timeStamp;
     };
-    window.addEventListener('pointerdown', date, true);
+    for (const start of ['pointerdown', 'keydown']) window.addEventListener(start, date, true);
   });
 }
 
@@ -67,4 +67,13 @@ export async function doubleTap(control: Locator, gapMs = 250): Promise<void> {
   // The second is dated from the first, however busy the machine is.
   await page.evaluate((gap) => void ((window as PacedWindow).nextTapAfterMs = gap), gapMs);
   await tap();
+}
+
+/** Enter on a control, and again 200 ms later wherever the focus is by then. The second is then held down. */
+export async function doubleEnter(control: Locator): Promise<void> {
+  const page = control.page();
+  await control.press('Enter');
+  await page.evaluate(() => void ((window as PacedWindow).nextTapAfterMs = 200));
+  await page.keyboard.down('Enter');
+  await page.keyboard.press('Enter');
 }

@@ -55,9 +55,12 @@ export function Dialog({
               <Icon name={icon} size={48} color={tone} />
             </View>
           )}
-          <AppText variant="heading" level={2} centered>
-            {title}
-          </AppText>
+          {/* It takes the first focus, so that a key struck twice gives no answer. */}
+          <View tabIndex={-1} style={styles.title}>
+            <AppText variant="heading" level={2} centered>
+              {title}
+            </AppText>
+          </View>
           {message ? (
             <AppText color="muted" centered>
               {message}
@@ -73,5 +76,6 @@ export function Dialog({
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.md },
   card: { width: '100%', maxWidth: CONTENT_WIDTH - 2 * space.xl, paddingVertical: space.lg, borderRadius: radius.lg },
+  title: { outlineStyle: 'solid', outlineWidth: 0 },
   icon: { alignItems: 'center' },
 });

@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { spaceKeyProps } from '@/platform/spaceKey';
+import { keyProps } from '@/platform/keys';
 import { TOUCH_TARGET } from '@/theme';
 
 import { acceptTap, tapOf } from './doubleTap';
@@ -31,8 +31,8 @@ export function Touchable({
       role={role}
       aria-label={label}
       // A browser follows a link by itself, unless it is told not to.
-      onPress={(event) => (acceptTap(tapOf(event), repeatable ? id : undefined) ? onPress() : event.preventDefault())}
-      {...(needsSpaceKey && spaceKeyProps(onPress))}
+      onPress={(event) => (acceptTap(tapOf(event), id, repeatable) ? onPress() : event.preventDefault())}
+      {...keyProps(needsSpaceKey ? onPress : undefined)}
       {...props}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />

@@ -6,30 +6,38 @@ const DOUBLE_TAP_MS = 400;
 const SAME_SPOT = 24;
 
 export interface Tap {
-  x: number;
-  y: number;
+  /** A press by key or by screen reader has none. */
+  spot?: { x: number; y: number };
   /** When the finger touched, which on a busy phone is well before the app hears of it. */
   at: number;
 }
 
-/** Null for a press by key or by screen reader, which has no place on the screen. */
 export function tapOf(event?: GestureResponderEvent): Tap | null {
-  if (!event?.nativeEvent.pageX) return null;
-  const { pageX, pageY, timestamp } = event.nativeEvent;
-  return { x: pageX, y: pageY, at: timestamp ?? event.timeStamp };
+  if (!event) return null;
+  const { pageX, pageY, timestamp, touches } = event.nativeEvent;
+  const at = timestamp ?? event.timeStamp;
+  if (pageX) return { spot: { x: pageX, y: pageY }, at };
+  return touches ? null : { at };
 }
 
-let latest: (Tap & { repeater?: string }) | null = null;
+type Press = Tap & { control?: string };
+
+function isSamePlace(a: Press, b: Press): boolean {
+  if (!a.spot || !b.spot) return a.control === b.control;
+  return Math.hypot(a.spot.x - b.spot.x, a.spot.y - b.spot.y) < SAME_SPOT;
+}
+
+let latest: Press | null = null;
 
 /**
- * False for the second half of a double tap, whichever control is under the finger by then.
- * A control that is meant to be tapped again and again names itself as the `repeater`.
+ * False for the second half of a double tap, whichever control is under the finger by then, and for a key struck twice
+ * on one control. A `repeatable` control takes each of its own.
  */
-export function acceptTap(tap: Tap | null, repeater?: string): boolean {
-  if (tap && latest && !(repeater && repeater === latest.repeater)) {
-    const soon = Math.abs(tap.at - latest.at) < DOUBLE_TAP_MS;
-    if (soon && Math.hypot(tap.x - latest.x, tap.y - latest.y) < SAME_SPOT) return false;
+export function acceptTap(tap: Tap | null, control?: string, repeatable = false): boolean {
+  const press = tap && { ...tap, control };
+  if (press && latest && !(repeatable && control === latest.control)) {
+    if (Math.abs(press.at - latest.at) < DOUBLE_TAP_MS && isSamePlace(press, latest)) return false;
   }
-  latest = tap && { ...tap, repeater };
+  latest = press;
   return true;
 }
