@@ -27,26 +27,27 @@ export function Tile({ hint, picture, whole, role = 'checkbox', selected, ...pro
     backgroundColor: colors[selected ? 'primaryTint' : 'card'],
     borderColor: colors[selected ? 'primary' : 'outline'],
   };
-  const shape = [whole ? styles.whole : styles.half, !picture && styles.centred];
   return (
-    <Touchable
-      {...props}
-      label={props.label.replace('\n', ' ')}
-      role={role}
-      aria-checked={selected}
-      accessibilityHint={hint}
-      style={[styles.tile, shape, paint]}
-    >
-      {picture}
-      {selected && (
-        <View style={whole ? null : styles.tick}>
-          <Icon name="checkmark-circle" size={16} color="primary" />
-        </View>
-      )}
-      <AppText variant={whole ? 'body' : 'secondary'} color={selected ? 'primary' : 'text'} bold={selected || whole}>
-        {props.label}
-      </AppText>
-    </Touchable>
+    <View style={[styles.cell, whole && styles.whole]}>
+      <Touchable
+        {...props}
+        label={props.label.replace('\n', ' ')}
+        role={role}
+        aria-checked={selected}
+        accessibilityHint={hint}
+        style={[styles.tile, !picture && styles.centred, paint]}
+      >
+        {picture}
+        {selected && (
+          <View style={whole ? null : styles.tick}>
+            <Icon name="checkmark-circle" size={16} color="primary" />
+          </View>
+        )}
+        <AppText variant={whole ? 'body' : 'secondary'} color={selected ? 'primary' : 'text'} bold={selected || whole}>
+          {props.label}
+        </AppText>
+      </Touchable>
+    </View>
   );
 }
 
@@ -87,9 +88,14 @@ export function TileChoice<Value>({ label, choices, value, onChange }: TileChoic
   );
 }
 
+/** Each cell holds half the gap, so two fill a row exactly and neither can grow wider than the other. */
+const HALF_GAP = 3;
+
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
+  cell: { minWidth: '50%', maxWidth: '100%', flexGrow: 1, padding: HALF_GAP },
   tile: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
@@ -98,7 +104,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  half: { minWidth: '49%', maxWidth: '100%', flexGrow: 1 },
   whole: { width: '100%' },
   centred: { justifyContent: 'center' },
   tick: { position: 'absolute', top: 2, right: 2 },
