@@ -129,7 +129,7 @@ export function aDraft(date: LocalDate, answers: CheckAnswers = {}, history = aH
   for (const side of SIDES) {
     const report = { ...NOTHING_FOUND, ...answers.both, ...answers[side] };
     const { tenderness, swelling, pain, textureNote, fluid, signOutcomes } = report;
-    const { lumps, earlierSigns } = agenda[side];
+    const { lumps, earlierSigns, lastSeen } = agenda[side];
     const signs = signsMeantBy(report);
     draft = answerQuestion(denySigns(draft, side, []), side, {
       tenderness,
@@ -145,6 +145,7 @@ export function aDraft(date: LocalDate, answers: CheckAnswers = {}, history = aH
         side,
         sign,
         signOutcomes?.[sign] ?? (draft.answers[side].signs[sign] ? 'same' : 'gone'),
+        lastSeen[sign],
       );
     }
     for (const lump of lumps) draft = reviewEarlierLump(draft, lump, answers.earlier ?? 'same', nextId());

@@ -17,6 +17,7 @@ import {
   nearestMark,
   newMarksOn,
   outcomeOfLump,
+  outcomeOfSign,
   reviewEarlierLump,
   reviewEarlierSign,
   SIGN_OUTCOMES,
@@ -85,9 +86,9 @@ function EarlierLump({ lump }: { lump: FollowedLump }): ReactElement {
   );
 }
 
-function EarlierSign({ side, sign }: { side: Side; sign: ReportedSign }): ReactElement {
+function EarlierSign({ side, sign, seen }: { side: Side; sign: ReportedSign; seen?: string }): ReactElement {
   const state = useSideState(side);
-  const outcome = useDraftPart((draft) => draft.answers[side].signOutcomes[sign]);
+  const outcome = useDraftPart((draft) => outcomeOfSign(draft.answers[side], sign, seen));
   const name = signName(sign, state);
   return (
     <Card testID={`earlier-sign-${sign}`}>
@@ -96,7 +97,7 @@ function EarlierSign({ side, sign }: { side: Side; sign: ReportedSign }): ReactE
         label={name}
         choices={SIGN_OUTCOMES.map((value) => ({ value, label: t(`check.earlier.signOutcomes.${value}`) }))}
         value={outcome}
-        onChange={(given) => void giveAnswer((draft) => reviewEarlierSign(draft, side, sign, given))}
+        onChange={(given) => void giveAnswer((draft) => reviewEarlierSign(draft, side, sign, given, seen))}
       />
     </Card>
   );
@@ -104,7 +105,7 @@ function EarlierSign({ side, sign }: { side: Side; sign: ReportedSign }): ReactE
 
 /** Asks about each lump and sign that was last seen present on this side. */
 export function EarlierQuestions({ side }: { side: Side }): ReactElement | null {
-  const { lumps, earlierSigns } = useAgenda()[side];
+  const { lumps, earlierSigns, lastSeen } = useAgenda()[side];
   if (lumps.length + earlierSigns.length === 0) return null;
   return (
     <Column testID="question-earlier">
@@ -115,7 +116,7 @@ export function EarlierQuestions({ side }: { side: Side }): ReactElement | null 
         <EarlierLump key={lump.mark.id} lump={lump} />
       ))}
       {earlierSigns.map((sign) => (
-        <EarlierSign key={sign} side={side} sign={sign} />
+        <EarlierSign key={sign} side={side} sign={sign} seen={lastSeen[sign]} />
       ))}
     </Column>
   );

@@ -26,6 +26,8 @@ export interface SideAgenda {
   unmarkedLump: boolean;
   /** Last seen present, and so asked about one by one. */
   earlierSigns: ReportedSign[];
+  /** The key of each one's latest sighting. */
+  lastSeen: Partial<Record<ReportedSign, string>>;
   otherSigns: Sign[];
   /** The number that a mark of this draft has, or will have once saved. With no mark, the next one's. */
   numberOf: (mark?: DraftMark) => number;
@@ -33,14 +35,19 @@ export interface SideAgenda {
 
 export type Agenda = Record<Side, SideAgenda>;
 
-const withoutCheck = cachedOn((history: HealthHistory) =>
-  cachedOn(({ id, completedAt }: SelfCheck) =>
-    inForce({
+const beforeCheck = cachedOn((history: HealthHistory) =>
+  cachedOn((check: SelfCheck) => {
+    const { checks } = inForce(history);
+    const fromThenOn = checks.slice(checks.indexOf(check));
+    return inForce({
       ...history,
-      sightings: asRecorded(history.sightings).filter(({ createdAt }) => createdAt < completedAt),
-      withdrawals: [...history.withdrawals, { id, recordId: id, createdAt: completedAt }],
-    }),
-  ),
+      sightings: asRecorded(history.sightings).filter(({ createdAt }) => createdAt < check.completedAt),
+      withdrawals: [
+        ...history.withdrawals,
+        ...fromThenOn.map(({ id, completedAt }) => ({ id, recordId: id, createdAt: completedAt })),
+      ],
+    });
+  }),
 );
 
 export function checkCorrectedBy({ corrects }: Pick<Draft, 'corrects'>, history: HealthHistory): SelfCheck | null {
@@ -50,7 +57,7 @@ export function checkCorrectedBy({ corrects }: Pick<Draft, 'corrects'>, history:
 /** For a correction, her history as it was before that check. */
 export function historyBefore(draft: Pick<Draft, 'corrects'>, history: HealthHistory): HealthHistory {
   const corrected = checkCorrectedBy(draft, history);
-  return corrected ? withoutCheck(history)(corrected) : history;
+  return corrected ? beforeCheck(history)(corrected) : history;
 }
 
 function lumpsOn(side: Side, marks: DraftMark[], before: HealthHistory, history: HealthHistory): FollowedLump[] {
@@ -77,12 +84,9 @@ export function agendaFor(draft: Pick<Draft, 'corrects' | 'lesions'>, history: H
   return bySide((side) => {
     const marks = draft.lesions.filter((mark) => mark.side === side);
     const asked = signsAskedOn(history.profile[`${side}SideState`]);
-    const earlierSigns = REPORTED_SIGNS.filter(
-      (sign) =>
-        sign !== 'lump' &&
-        (!isSign(sign) || asked.includes(sign)) &&
-        stillPresent(before).some((concern) => concern.kind === sign && concern.side === side),
-    );
+    const present = stillPresent(before).filter((concern) => concern.side === side && concern.kind !== 'lump');
+    const lastSeen = Object.fromEntries(present.map((concern) => [concern.kind, concern.latest.key]));
+    const earlierSigns = REPORTED_SIGNS.filter((sign) => lastSeen[sign] && (!isSign(sign) || asked.includes(sign)));
     const numberAt = (slot: number): number => {
       // The marks of a check that she is correcting hold slots, but have their numbers already.
       const numbered = marks.filter((mark) => (mark.slot ?? slot) < slot && lumpNumberOf(mark, history));
@@ -92,6 +96,7 @@ export function agendaFor(draft: Pick<Draft, 'corrects' | 'lesions'>, history: H
       lumps: lumpsOn(side, marks, before, history),
       unmarkedLump: Boolean(latest && findingOf(latest, side).furtherLump),
       earlierSigns,
+      lastSeen,
       otherSigns: asked.filter((sign) => !earlierSigns.includes(sign)),
       numberOf: (mark) => (mark && lumpNumberOf(mark, history)) || numberAt(mark?.slot ?? freeSlot(marks)),
     };

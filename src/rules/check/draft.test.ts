@@ -95,6 +95,12 @@ describe('a sign that was last seen present', () => {
     });
   });
 
+  test('is asked about again if she reports it after her open check called it gone', () => {
+    const draft = aDraft(TODAY, {}, history);
+    expect(open(draft, history)).toEqual([]);
+    expect(open(draft, withCheck(history, '2027-03-19', { right: { signs: ['nipple_in'] } }))).toEqual(['earlier']);
+  });
+
   test('is not asked about once it has gone, nor a nipple once the side is flat', () => {
     expect(agendaFor(blank, withCheck(history, TODAY)).right.earlierSigns).toEqual([]);
     const { earlierSigns, otherSigns } = agendaFor(blank, {

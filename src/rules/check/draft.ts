@@ -102,10 +102,24 @@ export function denyOtherSigns(draft: Draft, side: Side): Draft {
   return answerQuestion(draft, side, { signs: { ...allNo(SIGNS), ...draft.answers[side].signs } });
 }
 
-export function reviewEarlierSign(draft: Draft, side: Side, sign: ReportedSign, outcome: MarkOutcome): Draft {
-  const { signs, signOutcomes } = draft.answers[side];
+/** `seen` is the key of the sign's latest sighting. */
+export function reviewEarlierSign(
+  draft: Draft,
+  side: Side,
+  sign: ReportedSign,
+  outcome: MarkOutcome,
+  seen?: string,
+): Draft {
+  const { signs, signOutcomes, answeredAfter } = draft.answers[side];
   return answerQuestion(draft, side, {
     signs: { ...signs, [sign]: outcome !== 'gone' },
     signOutcomes: { ...signOutcomes, [sign]: outcome },
+    answeredAfter: { ...answeredAfter, [sign]: seen },
   });
+}
+
+/** "Gone" stands only if she has not reported the sign since. Otherwise she is asked again. */
+export function outcomeOfSign(answers: SideAnswers, sign: ReportedSign, seen?: string): MarkOutcome | undefined {
+  const outcome = answers.signOutcomes[sign];
+  return outcome === 'gone' && (answers.answeredAfter?.[sign] ?? seen) !== seen ? undefined : outcome;
 }

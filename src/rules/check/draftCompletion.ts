@@ -34,13 +34,10 @@ export function findingsSoFar(draft: Draft): SideFinding[] {
   });
 }
 
-/** Past five, an unchanged lump gives way. It stays followed, and the next check asks about it again. */
+/** Every mark, even where lumps noticed between checks have taken a side past the five that it counts. */
 function recordedMarks(draft: Draft, side: Side, agenda: SideAgenda, day: LocalDate): Lesion[] {
-  const marks = marksOn(draft, side).sort((a, b) => agenda.numberOf(a) - agenda.numberOf(b));
-  const isOldNews = ({ outcome }: Lesion): number => Number(outcome === 'same' || outcome === 'smaller');
-  const kept = [...marks].sort((a, b) => isOldNews(a) - isOldNews(b)).slice(0, LIMITS.lesionsPerSide);
-  return marks
-    .filter((mark) => kept.includes(mark))
+  return marksOn(draft, side)
+    .sort((a, b) => agenda.numberOf(a) - agenda.numberOf(b))
     .map((mark) => {
       const lump = lumpContinuedBy(mark, agenda);
       return { ...finishedMark(mark, day), ...(lump && { continues: lump.mark.id }) };

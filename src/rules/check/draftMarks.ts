@@ -88,11 +88,9 @@ export function carriedMark({ lesions }: Marked, lump: FollowedLump): DraftMark 
   return lesions.find(({ continues }) => continues && lump.markIds.includes(continues));
 }
 
-/** Only "gone" ends a lump: one whose mark she has removed is asked about again. */
+/** Only "gone" ends a lump, and only if she has not reported it since. Otherwise she is asked again. */
 export function outcomeOfLump(draft: Draft, lump: FollowedLump): MarkOutcome | undefined {
-  return (
-    carriedMark(draft, lump)?.outcome ?? (draft.goneIds.some((id) => lump.markIds.includes(id)) ? 'gone' : undefined)
-  );
+  return carriedMark(draft, lump)?.outcome ?? (draft.goneIds.includes(lump.mark.id) ? 'gone' : undefined);
 }
 
 /** Its place and first notice go on. Its size and feel are hers to give again. */
@@ -119,7 +117,8 @@ export function mergeWithEarlierLump(draft: Draft, markId: string, lump: Followe
   if (!carried || !mark) return draft;
   const { side, x, y, sizeMm, sizeLike, feel } = mark;
   const { newLumps, signs } = draft.answers[side];
-  const merged = editMark(removeMark(draft, markId), carried.id, { x, y, sizeMm, sizeLike, feel });
+  const [firstNoticed] = [mark.firstNoticed, carried.firstNoticed].sort();
+  const merged = editMark(removeMark(draft, markId), carried.id, { x, y, sizeMm, sizeLike, feel, firstNoticed });
   return answerQuestion(countLumps(merged, side, newLumps - 1), side, { signs: { ...signs, lump: newLumps > 1 } });
 }
 

@@ -11,6 +11,8 @@ test.each([
   ['2 Centimetres', 20],
   ['7.5 mm', 8],
   ['1 inch', 25],
+  ['1-inch', 25],
+  ['one inch', 25],
   ['1/2 inch', 13],
   ['½ in', 13],
   ['1½ cm', 15],

@@ -24,7 +24,8 @@ function tidied(text: string): string {
   const words = plain.toLowerCase().replace(/\s+/g, ' ').trim().replace(/\.$/, '');
   return words
     .replace(/\bhalf (an? )?/, '1/2 ')
-    .replace(/\ban inch\b/, '1 inch')
+    .replace(/\b(an|one) inch\b/, '1 inch')
+    .replace(/(\d)-(?=[a-z])/, '$1 ')
     .replace(HEDGES, '');
 }
 

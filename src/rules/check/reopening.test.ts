@@ -172,6 +172,11 @@ describe('a correction', () => {
     expect(firstUnfinishedStep(draft, agendaFor(draft, later))).toBeUndefined();
   });
 
+  test('takes nothing from a later check that arrives while it is open', () => {
+    const later = withCheck(history, '2027-03-15', { left: { signs: ['lump', 'heat'] } });
+    expect(complete(draft, later)).toMatchObject({ findings: latest.findings, lesions: latest.lesions });
+  });
+
   test('does not turn a size that the first release copied into a measurement', () => {
     const first = aLesion('right', { sizeMm: 12 });
     const checks = [first, aLesion('right', { sizeMm: 12, continues: first.id, outcome: 'same' })].map((mark, month) =>

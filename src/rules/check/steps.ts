@@ -1,6 +1,6 @@
 /** The way through a check: what each step still lacks, and which steps she meets. */
 import { SIDES, type Side } from '../types';
-import { unnamedSigns } from './draft';
+import { outcomeOfSign, unnamedSigns } from './draft';
 import { marksOn, outcomeOfLump, remainingMarks, roomForNewLumps } from './draftMarks';
 import type { Agenda } from './agenda';
 import { SCALE_SYMPTOMS } from './questions';
@@ -14,12 +14,13 @@ export const sideOfStep = (step: CheckStep): Side | undefined => SIDES.find((sid
 
 export function unansweredQuestions(draft: Draft, side: Side, agenda: Agenda): RequiredQuestion[] {
   const answers = draft.answers[side];
-  const { lumps, earlierSigns, otherSigns } = agenda[side];
+  const { lumps, earlierSigns, lastSeen, otherSigns } = agenda[side];
   return REQUIRED_QUESTIONS.filter((question) => {
     switch (question) {
       case 'earlier':
         return (
-          lumps.some((lump) => !outcomeOfLump(draft, lump)) || earlierSigns.some((sign) => !answers.signOutcomes[sign])
+          lumps.some((lump) => !outcomeOfLump(draft, lump)) ||
+          earlierSigns.some((sign) => !outcomeOfSign(answers, sign, lastSeen[sign]))
         );
       case 'signs':
         return otherSigns.some((sign) => answers.signs[sign] === undefined) || unnamedSigns(answers).length > 0;

@@ -140,6 +140,8 @@ export interface SideAnswers extends Record<ScaleSymptom, Scale | null> {
   textureNote: string;
   signs: Partial<Record<ReportedSign, boolean>>;
   signOutcomes: NonNullable<SideFinding['signOutcomes']>;
+  /** For each outcome, the key of the sign's latest sighting when she gave it. */
+  answeredAfter?: Partial<Record<ReportedSign, string>>;
   fluid?: Fluid;
   /** How many lumps she counts besides those that she follows; 0 until she says. */
   newLumps: number;

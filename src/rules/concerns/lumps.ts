@@ -13,6 +13,13 @@ type Answers = Occasion['findings'][number];
 
 const unmarkedId = (keyId: string, side: Side, nth: number): string => `${keyId}-${side}-${nth}`;
 
+/** Call it for each check in turn. A lump that a full map cannot hold is the same one while she goes on reporting it. */
+function furtherLumps(): (keyId: string, answers: Answers) => string | undefined {
+  const latest: Partial<Record<Side, string>> = {};
+  return (keyId, { side, furtherLump }) =>
+    (latest[side] = furtherLump ? (latest[side] ?? unmarkedId(keyId, side, 0)) : undefined);
+}
+
 /** How many lumps she reported on a side beyond those that she marked. */
 function unmarkedCount(answers: Answers, marks: Lesion[]): number {
   const toMark = Math.max((answers.lesionsReported ?? 0) - marks.length, 0) + Number(answers.furtherLump ?? false);
@@ -35,11 +42,13 @@ const registerOf = cachedOn((checks: SelfCheck[]) =>
     const roots = new Map<string, string>();
     const lumpOf = (mark: Lesion): string => rootOf(mark.continues ?? mark.id, (id) => marks.get(id)?.continues, roots);
     const numbered: Record<Side, Set<string>> = { right: new Set(), left: new Set() };
+    const furtherIn = furtherLumps();
     for (const record of records) {
       for (const mark of record.lesions) numbered[mark.side].add(lumpOf(mark));
       if (!('findings' in record) || record.corrects) continue;
-      for (const { side, furtherLump } of record.findings) {
-        if (furtherLump) numbered[side].add(unmarkedId(record.id, side, 0));
+      for (const answers of record.findings) {
+        const further = furtherIn(record.id, answers);
+        if (further) numbered[answers.side].add(further);
       }
     }
     return { marks, lumpOf, numbered };
@@ -98,6 +107,7 @@ export function lumpTrails(occasions: Occasion[], { checks, sightings }: MarkHis
   const trails = new Map<string, Trail>();
   const goneMarks = new Map<string, Trail['gone']>();
   const unmarked = new Set<Trail>();
+  const furtherIn = furtherLumps();
 
   const add = (lumpId: string, side: Side, trace: Trace): Trail => {
     const number = numbers[side].indexOf(lumpId) + 1 || numbers[side].push(lumpId);
@@ -113,6 +123,7 @@ export function lumpTrails(occasions: Occasion[], { checks, sightings }: MarkHis
 
     for (const answers of occasion.findings) {
       const { side } = answers;
+      const further = occasion.source === 'noticed' ? undefined : furtherIn(occasion.keyId, answers);
       // No check can ask about a lump without a mark, so it lasts until one has room to mark it.
       if (occasion.source === 'check' && (answers.lesionsReported ?? 0) < LIMITS.lesionsPerSide) {
         for (const trail of unmarked) if (trail.side === side && unmarked.delete(trail)) trail.gone = gone;
@@ -130,7 +141,7 @@ export function lumpTrails(occasions: Occasion[], { checks, sightings }: MarkHis
           ? aliasesOf(occasion, answers, own.length + nth, fresh.length + nth)
           : [[`${occasion.keyId}:new_lump:${side}`]];
         const trace = { ...traceOn(occasion, `unmarked:${side}:${fresh.length + nth}`), aliases };
-        unmarked.add(add(unmarkedId(occasion.keyId, side, nth), side, trace));
+        unmarked.add(add((nth === 0 && further) || unmarkedId(occasion.keyId, side, nth), side, trace));
       }
     }
   }

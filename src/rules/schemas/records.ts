@@ -72,6 +72,10 @@ const lesion = object({
   firstNoticed: localDateSchema,
 });
 
+const MOST_NEW_MARKS = LIMITS.lesionsPerSide * SIDES.length;
+/** Lumps noticed between checks add to those that a check carries on. */
+const MOST_MARKS = 200;
+
 const checkSchema = object({
   id,
   status: choice(['completed']).required(),
@@ -84,7 +88,12 @@ const checkSchema = object({
   recommendation: choice(RECOMMENDATIONS).required(),
   findings,
   lesions: array(lesion.required())
-    .max(LIMITS.lesionsPerSide * SIDES.length)
+    .max(MOST_MARKS)
+    .test(
+      'max',
+      `\${path} may hold at most ${MOST_NEW_MARKS} new marks`,
+      (marks) => (marks ?? []).filter((mark) => !mark?.continues).length <= MOST_NEW_MARKS,
+    )
     .required(),
   cycleEstimated: boolean(),
   cycleProfile: object({
