@@ -91,8 +91,10 @@ describeEngines((engine) => {
           [upstream, client],
         ]) {
           from.on('data', (bytes) => (stalled ||= Boolean(stallsAt && bytes.includes(stallsAt))) || to.write(bytes));
-          from.on('error', () => {}).on('close', () => to.destroy());
+          from.on('error', () => {});
         }
+        // One way only, since a stalled server would not hang up.
+        client.on('close', () => upstream.destroy());
       });
       await once(proxy.listen(0, '127.0.0.1'), 'listening');
       url.host = `127.0.0.1:${proxy.address().port}`;
