@@ -30,7 +30,7 @@ function unreadable(upload: Buffer): Refusal {
 function bytesHeld({ width, height, channels, depth, format, isProgressive, chromaSubsampling }: Metadata): number {
   if (format === 'jpeg') return isProgressive ? width * height * channels * (chromaSubsampling === '4:2:0' ? 1 : 2) : 0;
   if (format === 'webp') return width * height * 4;
-  const rows = Math.max(PNG_ROWS_HELD, isProgressive ? height : 0);
+  const rows = PNG_ROWS_HELD + (isProgressive ? height : 0);
   return width * rows * channels * (depth === 'ushort' ? 2 : 1);
 }
 
