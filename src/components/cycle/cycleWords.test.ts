@@ -1,5 +1,5 @@
 import { aHistory, noonOf } from '../../../testing/builders';
-import { withChecks } from '../../../testing/stories';
+import { periodsFrom, withChecks } from '../../../testing/stories';
 import { cycleSinceThen } from './cycleWords';
 
 test.each([
@@ -15,4 +15,17 @@ test.each([
     { id: 'answer', date, createdAt: noonOf(date), checkId: check.id, symptoms: ['soreness'], answer },
   ];
   expect(cycleSinceThen(check, { ...history, followUps }, date)).toEqual(lines);
+});
+
+test('"Since then" names the pattern that her answer decided', () => {
+  const history = withChecks(aHistory({ cycleLogs: periodsFrom('2027-03-29', 1) }), {
+    '2027-03-24': { both: { tenderness: 1 } },
+  });
+  const [date, check] = ['2027-04-03', history.checks[0]];
+  const followUps = [
+    { id: 'answer', date, createdAt: noonOf(date), checkId: check.id, symptoms: ['soreness'], answer: 'still_there' },
+  ];
+  expect(cycleSinceThen(check, { ...history, followUps }, date).at(-1)).toBe(
+    'Your soreness has not been only before periods.',
+  );
 });
