@@ -99,7 +99,7 @@ const inks = { dark: inksOf(dark), light: inksOf(light) };
 export const useInks = (): Inks => (useColors() === dark ? inks.dark : inks.light);
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
-export const radius = { sm: 4, md: 8, lg: 12, xl: 16, chip: 20 } as const;
+export const radius = { sm: 4, md: 8, lg: 12, chip: 20 } as const;
 export const fonts = { regular: 'Inter-Regular', bold: 'Inter-SemiBold' } as const;
 
 export const TOUCH_TARGET = 44;

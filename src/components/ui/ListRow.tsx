@@ -11,19 +11,16 @@ interface ListRowProps {
   title: string;
   detail?: string;
   icon?: IconName;
-  danger?: boolean;
   onPress: () => void;
 }
 
 /** A row inside a card that leads somewhere. */
-export function ListRow({ title, detail, icon, danger, onPress }: ListRowProps): ReactElement {
+export function ListRow({ title, detail, icon, onPress }: ListRowProps): ReactElement {
   return (
     <Touchable label={detail ? `${title}, ${detail}` : title} onPress={onPress} style={styles.row}>
-      {icon && <Icon name={icon} color={danger ? 'danger' : 'primary'} />}
+      {icon && <Icon name={icon} color="primary" />}
       <View style={styles.words}>
-        <AppText bold color={danger ? 'danger' : 'text'}>
-          {title}
-        </AppText>
+        <AppText bold>{title}</AppText>
         {detail ? (
           <AppText variant="secondary" color="muted">
             {detail}

@@ -1,5 +1,5 @@
 import { cycleOnDay } from './cycle';
-import { daysWithin, heavyDays, painDays, runsOf } from './loggedDays';
+import { daysWithin, painDays, runsOf } from './loggedDays';
 import type { LogSummary } from './types';
 import type { CycleLog, CycleProfile } from './types';
 
@@ -31,7 +31,6 @@ export function summariseLogs(last: number, profile: CycleProfile, cycleLogs: Cy
     lutealPainDays,
     cyclesWithPain: cyclesWithPain.size,
     cycles: cycles.size,
-    heavyFlowDays: daysWithin(heavyDays(cycleLogs), first, last).length,
     longestPainRun: Math.max(0, ...runsOf(pain, 1).map((run) => run.length)),
   };
 }

@@ -86,7 +86,6 @@ export interface LogSummary {
   lutealPainDays: number;
   cyclesWithPain: number;
   cycles: number;
-  heavyFlowDays: number;
   longestPainRun: number;
 }
 
