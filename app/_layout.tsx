@@ -1,8 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 
+import { useColorScheme } from 'react-native';
 import { queryClient, watchConnection } from '@/api/connection';
 import { AfterLaunch } from '@/components/shell/AfterLaunch';
 import { BetaNotice } from '@/components/notices/BetaNotice';
@@ -12,7 +13,6 @@ import { Services } from '@/components/shell/onDemand';
 import { Standalone } from '@/components/shell/Standalone';
 import { StartFailure } from '@/components/shell/StartFailure';
 import { SwitcherCover } from '@/components/shell/SwitcherCover';
-import { SystemColors } from '@/components/shell/SystemColors';
 import { WithHistory } from '@/components/shell/WithHistory';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -24,8 +24,14 @@ import { useFontsSettled } from '@/platform/fonts';
 import { useAccount } from '@/store/account';
 import { askForHistory } from '@/store/preview';
 import { watchToday } from '@/store/today';
+import { PaletteContext, palettes } from '@/theme';
 
 export const unstable_settings = { anchor: '(tabs)' };
+
+/** Follows the system's appearance once for the whole app, which costs far less than once for each text. */
+function SystemColors({ children }: { children: ReactNode }): ReactElement {
+  return <PaletteContext value={palettes[useColorScheme() ?? 'light']}>{children}</PaletteContext>;
+}
 
 function StartUpGate(): ReactElement {
   const stage = useAccount((account) => account.stage);

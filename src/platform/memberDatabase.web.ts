@@ -1,7 +1,11 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { chooseDatabaseFile, databaseFiles, forgetDatabaseFile } from './databaseFiles';
-import { OpenElsewhereError } from './openElsewhereError';
+
+/** Another browser tab holds the database. */
+class OpenElsewhereError extends Error {
+  override name = 'OpenElsewhereError';
+}
 
 /** Long enough for the page that a reload replaced to let go. */
 const LOCK_WAIT_MS = 2000;

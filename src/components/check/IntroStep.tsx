@@ -3,17 +3,25 @@ import { StyleSheet } from 'react-native';
 
 import { MapThumbnail } from '@/components/bodyMap/BodyMap';
 import { FollowUpQuestion } from '@/components/cycle/FollowUpQuestion';
-import { UnpaidCheckNote } from '@/components/points/UnpaidCheckNote';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { t } from '@/i18n';
-import { cycleToday, SIDES } from '@/rules';
+import { cycleToday, PAID_CHECKS_A_MONTH, SIDES } from '@/rules';
 import { useHistory } from '@/store/member';
+import { useWhyNextCheckIsUnpaid } from '@/store/points';
 import { useToday } from '@/store/today';
 
 import { PeriodQuestion } from './PeriodQuestion';
+
+/** Tells her before she starts that this check will earn nothing. */
+function UnpaidCheckNote(): ReactElement | null {
+  const reason = useWhyNextCheckIsUnpaid();
+  if (!reason) return null;
+  const cause = reason === 'check_limit' ? 'limit' : 'clock';
+  return <Notice icon="star-outline" text={t(`points.unpaidCheck.${cause}`, { limit: PAID_CHECKS_A_MONTH })} />;
+}
 
 export function IntroStep(): ReactElement {
   const history = useHistory();

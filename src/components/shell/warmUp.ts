@@ -1,5 +1,14 @@
+import { queryClient } from '@/api/connection';
+import { BUNDLED_MEDIA } from '@/components/guide/bundledMedia';
+import { PUBLISHED_VIDEOS } from '@/components/guide/usePublishedVideo';
+import { holdMediaOffline } from '@/platform/offlineMedia';
 /* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate these at launch. */
-import { prepareGuide } from '@/components/guide/prepareGuide';
+
+/** Learns which videos to play before she gets to them, and readies the bundled ones for use without a connection. */
+function prepareGuide(): void {
+  void queryClient.prefetchQuery(PUBLISHED_VIDEOS);
+  void holdMediaOffline(Object.values(BUNDLED_MEDIA).flatMap((side) => Object.values(side)));
+}
 
 /** In the order in which she is likely to need them. */
 const CHORES = [
