@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cycleInWords, positionInWords } from '@/components/cycle/cycleWords';
+import { openDayLog } from '@/components/shell/routes';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,7 +11,6 @@ import { formatDate } from '@/i18n/dates';
 import type { CycleLog, CycleReading, LocalDate } from '@/rules';
 import { radius, space, tintOf, useColors } from '@/theme';
 
-import { openDayLog } from './openDayLog';
 import { PhaseStrip } from './PhaseStrip';
 
 interface DayCellProps {

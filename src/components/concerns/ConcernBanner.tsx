@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { openCareStep } from '@/components/shell/routes';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -13,7 +14,6 @@ import { space } from '@/theme';
 import { NamedRow } from './ConcernRow';
 import { callToAct, statusOf } from './concernWords';
 import { KnowsButton } from './KnowsButton';
-import { openCareStep } from './routes';
 
 /** Following lists any beyond these. */
 export const BANNER_ROWS = 3;

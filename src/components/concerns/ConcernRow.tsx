@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConcernPicture } from '@/components/shell/onDemand';
+import { openConcern } from '@/components/shell/routes';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
@@ -14,7 +15,6 @@ import { space, type ColorName, type Tone } from '@/theme';
 
 import { concernName } from './concernName';
 import { statusOf } from './concernWords';
-import { openConcern } from './routes';
 
 export const STATE_LOOKS: Record<ConcernState, { tone?: Tone; icon: IconName }> = {
   act: { tone: 'danger', icon: 'warning' },

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { placeInWords } from '@/components/bodyMap/markWords';
 import { feelInWords, fluidInWords, sizeInWords } from '@/components/check/signWords';
 import { SuggestedArticle } from '@/components/education/SuggestedArticle';
+import { openCareStep } from '@/components/shell/routes';
 import { SummaryButton } from '@/components/summary/SummaryButton';
 import { AppText } from '@/components/ui/AppText';
 import { ask } from '@/components/ui/ask';
@@ -27,7 +28,6 @@ import { ConcernPicture } from './ConcernPicture';
 import { STATE_LOOKS } from './ConcernRow';
 import { callToAct, dayInWords, stageInWords, statusOf } from './concernWords';
 import { KnowsButton } from './KnowsButton';
-import { openCareStep } from './routes';
 import { Timeline } from './Timeline';
 
 const PICTURE_SIZE = 104;

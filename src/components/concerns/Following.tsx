@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { openCareStep } from '@/components/shell/routes';
 import { SummaryButton } from '@/components/summary/SummaryButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,7 +10,6 @@ import { useConcerns } from '@/store/concerns';
 
 import { BANNER_ROWS } from './ConcernBanner';
 import { ConcernRow } from './ConcernRow';
-import { openCareStep } from './routes';
 
 /** Every open concern that the banner does not show, and the way to the summary, which needs none. */
 export function Following(): ReactElement {

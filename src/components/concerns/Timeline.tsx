@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { fluidInWords } from '@/components/check/signWords';
-import { openReport } from '@/components/history/openReport';
+import { openReport } from '@/components/shell/routes';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

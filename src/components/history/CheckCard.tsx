@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { signName } from '@/components/check/signWords';
 import { cycleInWords } from '@/components/cycle/cycleWords';
 import { STANDING_LOOKS } from '@/components/findings/standings';
+import { openReport } from '@/components/shell/routes';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
@@ -26,8 +27,6 @@ import {
 } from '@/rules';
 import { useHistory, useMember } from '@/store/member';
 import { useToday } from '@/store/today';
-
-import { openReport } from './openReport';
 
 /** A side in a few words: its most pressing answer, and how many other signs there were. */
 function sideInBrief(check: SelfCheck, side: Side): string {

@@ -4,13 +4,13 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
 import { PhaseBands } from '@/components/cycle/PhaseBands';
+import { openReport } from '@/components/shell/routes';
 import { ask } from '@/components/ui/ask';
 import { t } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { findingOf, SCALES, SIDES, type ScaleSymptom, type SelfCheck, type Side } from '@/rules';
 import { fonts, TOUCH_TARGET, useColors } from '@/theme';
 
-import { openReport } from './openReport';
 import { SideSeries } from './SideSeries';
 import type { Trend } from './trendPoints';
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cycleInWords } from '@/components/cycle/cycleWords';
+import { openReport } from '@/components/shell/routes';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Layout';
 import { StatBlock } from '@/components/ui/StatBlock';
@@ -11,7 +12,6 @@ import { formatDate } from '@/i18n/dates';
 import { findingOf, SIDES, type ScaleSymptom } from '@/rules';
 import { space, useColors } from '@/theme';
 
-import { openReport } from './openReport';
 import type { Trend } from './trendPoints';
 
 /** Each row carries its own labels, so it still reads when large text wraps it. */

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { AdviceCard } from '@/components/concerns/AdviceCard';
 import { NamedRow } from '@/components/concerns/ConcernRow';
-import { openCareStep } from '@/components/concerns/routes';
 import { STANDING_LOOKS } from '@/components/findings/standings';
+import { openCareStep } from '@/components/shell/routes';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { t } from '@/i18n';

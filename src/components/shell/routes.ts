@@ -1,6 +1,10 @@
 import { router } from 'expo-router';
 
-import type { CareStep } from '@/rules';
+import type { CareStep, LocalDate } from '@/rules';
+
+export const openReport = (id: string): void => router.push({ pathname: '/report/[id]', params: { id } });
+
+export const openDayLog = (date: LocalDate): void => router.push({ pathname: '/day/[date]', params: { date } });
 
 export const openConcern = (id: string): void => router.push({ pathname: '/concern/[id]', params: { id } });
 
