@@ -16,7 +16,7 @@ import { useToday } from '@/store/today';
 export default function AssessmentScreen(): ReactElement {
   const today = useToday();
   const profile = knownProfile(useHistory(), today);
-  const flagged = useConcerns().some(({ state }) => state === 'act' || state === 'waiting');
+  const hasConcern = useConcerns().some(({ state }) => state === 'act' || state === 'waiting');
   const assessment = assess(profile, today);
 
   return (
@@ -24,7 +24,7 @@ export default function AssessmentScreen(): ReactElement {
       <PageTitle title={t('shell.tabs.assessment')} subtitle={t('assessment.subtitle')} />
       <StandingAdvice />
       {assessment ? (
-        <Explanations assessment={assessment} flagged={flagged} />
+        <Explanations assessment={assessment} hasConcern={hasConcern} />
       ) : (
         <ProfileGuide missing={missingProfileFields(profile)} />
       )}

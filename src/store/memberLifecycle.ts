@@ -30,7 +30,7 @@ interface Opening {
   onPreviewing?: (canShow: boolean) => void;
 }
 
-/** Opens her data. On a new phone this waits for her history, since Home without her red flags would mislead. */
+/** Opens her data. On a new phone this waits for her history, since Home without her concerns would mislead. */
 export async function openMember(
   userId: string,
   token: string,

@@ -11,24 +11,24 @@ import { ExplanationCard, type ExplanationWords } from './ExplanationCard';
 
 interface ExplanationsProps {
   assessment: Assessment;
-  /** She has an open red flag, so whatever could read as a reason to wait is left out. */
-  flagged: boolean;
+  /** A concern still needs a clinician, so whatever could read as a reason to wait is left out. */
+  hasConcern: boolean;
 }
 
 const wordsFor = (factor: Factor): ExplanationWords => t(`assessment.factors.${factor}`, { returnObjects: true });
 
-export function Explanations({ assessment, flagged }: ExplanationsProps): ReactElement {
+export function Explanations({ assessment, hasConcern }: ExplanationsProps): ReactElement {
   const { personal, general, age, chances, needsOwnPlan } = assessment;
   return (
     <>
       <ExplanationCard
         {...OPENING}
         level={2}
-        {...t(flagged ? 'assessment.openingFlagged' : 'assessment.opening', { returnObjects: true })}
+        {...t(hasConcern ? 'assessment.openingWithConcern' : 'assessment.opening', { returnObjects: true })}
       />
       <Section title={t('assessment.personal')} icon="person-outline" />
       <ExplanationCard {...FACTORS.age} {...wordsFor('age')} because={t('assessment.yourAge', { age })}>
-        {!flagged && <AgeFigures chances={chances} />}
+        {!hasConcern && <AgeFigures chances={chances} />}
       </ExplanationCard>
       {personal.map((factor) => (
         <ExplanationCard key={factor} {...FACTORS[factor]} {...wordsFor(factor)} />

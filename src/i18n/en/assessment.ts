@@ -11,7 +11,7 @@ export const assessment = {
     title: 'Before you read on',
     gist: 'Most women have some risk factor, and most never get breast cancer. Yet about half of cases arise with no particular risk factor beyond sex and age. So a change matters, whatever you read here.',
   },
-  openingFlagged: {
+  openingWithConcern: {
     title: 'Before you read on',
     gist: 'Nothing on this page explains what you recorded or makes it safe to wait.',
     details: ['About half of breast cancers arise with no particular risk factor beyond sex and age.'],

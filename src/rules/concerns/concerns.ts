@@ -1,6 +1,6 @@
 /** Every change that she has reported, with what has been done about it. */
 import { compareText, originalId } from '../check/order';
-import { flaggedEpisodes } from '../cycle/logAdvisories';
+import { pressingEpisodes } from '../cycle/logAdvisories';
 import { dateOfDay } from '../dates';
 import { inForce } from '../inForce';
 import { cachedOn } from '../lookup';
@@ -15,7 +15,7 @@ import { CONCERN_STATES, EPISODE_KINDS, type Concern } from './types';
 
 function episodeTrails(history: HealthHistory): Trail[] {
   const listed = new Set(history.clinicianContacts.flatMap(({ flagKeys }) => flagKeys));
-  return flaggedEpisodes(history).flatMap(({ code, days, heldFrom }): Trail[] => {
+  return pressingEpisodes(history).flatMap(({ code, days, heldFrom }): Trail[] => {
     const kind = EPISODE_KINDS.find((candidate) => candidate === code);
     const dates = days.map(dateOfDay);
     // A step of the first release names one day, and covers the whole run.

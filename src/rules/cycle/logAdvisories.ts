@@ -26,7 +26,7 @@ const LASTING_PAIN_DAYS = 14;
 const MISSED_PERIOD_DAYS = 90;
 
 /** One stretch of logged days that earns an advisory. */
-export interface Episode {
+interface Episode {
   code: AdvisoryCode;
   /** The day on which the advisory first held. */
   heldFrom: number;
@@ -69,7 +69,7 @@ function cachedEpisodes(find: (profile: Profile, logs: CycleLog[]) => Episode[])
 }
 
 /** Those that call for an appointment. Apart from the rest, since Home needs only these at launch. */
-export const flaggedEpisodes = cachedEpisodes((profile, logs) => [
+export const pressingEpisodes = cachedEpisodes((profile, logs) => [
   ...runsOf(painDays(logs), 1).flatMap((run) => episode('lasting_pain', run, run[LASTING_PAIN_DAYS - 1])),
   ...bleedsWithoutPeriods(profile, logs),
 ]);
@@ -81,7 +81,7 @@ const informativeEpisodes = cachedEpisodes((profile, logs) =>
     .sort((a, b) => a.heldFrom - b.heldFrom),
 );
 
-export function advisoryOf({ code, heldFrom }: Pick<Episode, 'code' | 'heldFrom'>): Advisory {
+function advisoryOf({ code, heldFrom }: Pick<Episode, 'code' | 'heldFrom'>): Advisory {
   return { code, date: dateOfDay(heldFrom) };
 }
 
@@ -105,7 +105,7 @@ export function logAdvisoriesWithin(
   cycleProfile: CycleProfile = history.profile,
 ): Advisory[] {
   const held = ({ heldFrom, days }: Episode): boolean => heldFrom <= last && (days.at(-1) ?? heldFrom) >= first;
-  const episodes = [...flaggedEpisodes(history).filter(held), ...informativeEpisodes(history).filter(held)];
+  const episodes = [...pressingEpisodes(history).filter(held), ...informativeEpisodes(history).filter(held)];
   return mostPressingFirst([...episodes.map(advisoryOf), ...missedPeriods(last, cycleProfile, history)]);
 }
 
@@ -117,7 +117,7 @@ export function logAdvisories(history: CycleHistory, today: LocalDate): Advisory
 /** Those that a change to her logs or her profile brings about. In pregnancy, each further day of bleeding does. */
 export function advisoriesRaised(before: CycleHistory, after: CycleHistory, today: LocalDate): Advisory[] {
   const keysIn = (history: CycleHistory): [string, Advisory][] => {
-    const urgent = flaggedEpisodes(history).filter(({ code }) => code === 'bleeding_in_pregnancy');
+    const urgent = pressingEpisodes(history).filter(({ code }) => code === 'bleeding_in_pregnancy');
     return logAdvisories(history, today).map((advisory) => {
       const days = urgent.find(({ heldFrom }) => dateOfDay(heldFrom) === advisory.date)?.days.length;
       return [[advisory.code, advisory.date, days].join(), advisory];
