@@ -52,7 +52,7 @@ test('beside an open red flag the Assessment gives no comfort, and her articles 
   await api.push(member, { checks: [aCheck(today(), { left: { discharge: true } })] });
   await signIn(page, member, '/assessment');
 
-  await expect(page.getByTestId('flag-advice')).toContainText('Fluid from the nipple');
+  await expect(page.getByTestId('concern-advice')).toContainText('Fluid from the nipple');
   await expect(page.getByText(/Nothing on this page explains what you recorded/)).toBeVisible();
   await expect(page.getByText(/most never|7 in 8|From age/)).toHaveCount(0);
   await shoot(page, 'assessment-flagged');

@@ -92,14 +92,14 @@ test('questions start blank, advise at once, and ask for details only after a ye
   await expect(button(page, 'Next')).toBeDisabled();
 
   await signTile(page, 'heat').click();
-  await expect(page.getByTestId('flag-advice').getByText('Contact a clinician today')).toBeInViewport();
+  await expect(page.getByTestId('concern-advice').getByText('Contact a clinician today')).toBeInViewport();
   await tick(page, 'None of these').click();
   await expect(page.getByRole('dialog')).toContainText('Contact a clinician today');
   await button(page, 'Keep my answer').click();
   await expect(signTile(page, 'heat')).toBeChecked();
   await tick(page, 'None of these').click();
   await button(page, 'Change my answer').click();
-  await expect(page.getByTestId('flag-advice')).toHaveCount(0);
+  await expect(page.getByTestId('concern-advice')).toHaveCount(0);
   await signTile(page, 'heat').click();
   await signTile(page, 'heat').click();
   await expect(page.locator('[aria-checked=true]')).toHaveCount(0);

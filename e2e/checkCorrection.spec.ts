@@ -21,7 +21,7 @@ test('discharge entered by mistake is corrected days later, with no second award
   await button(page, 'Back to review').click();
   await doubleTap(button(page, 'Save correction'));
   const dialog = page.getByRole('dialog');
-  await expect(dialog.getByTestId('flag-advice')).toContainText('Fluid from the nipple');
+  await expect(dialog.getByTestId('concern-advice')).toContainText('Fluid from the nipple');
   await dialog.getByRole('button').first().click();
 
   await expect(page.getByRole('heading', { name: 'Keep checking monthly' })).toBeVisible();

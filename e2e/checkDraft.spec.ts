@@ -88,7 +88,7 @@ test('she can stay, keep the draft or discard it, and the advice is repeated', a
   await reportDischarge(page);
 
   await button(page, 'Close').click();
-  await expect(page.getByRole('dialog').getByTestId('flag-advice')).toContainText('Fluid from the nipple');
+  await expect(page.getByRole('dialog').getByTestId('concern-advice')).toContainText('Fluid from the nipple');
   await shoot(page, 'check-leave');
   await auditScreen(page);
   await button(page, 'Stay').click();
@@ -131,7 +131,7 @@ test('after 48 hours she is offered to continue or to start again', async ({ pag
 
   await reopenAt('2027-03-13T11:00:00Z');
   await button(page, 'Start again').click();
-  await expect(page.getByRole('dialog').getByTestId('flag-advice')).toContainText('Fluid from the nipple');
+  await expect(page.getByRole('dialog').getByTestId('concern-advice')).toContainText('Fluid from the nipple');
   await button(page, 'Discard and start again').click();
   await startCheck(page);
   await nextStep(page, 'right-questions');

@@ -22,7 +22,7 @@ test('a lump takes at most 7 taps, offline and before any check', async ({ page,
   await tap(button(page, 'I noticed something'));
   await tap(choice(page, 'Your left'));
   await tap(signTile(page, 'lump'));
-  await expect(page.getByTestId('flag-advice')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('concern-advice')).toBeInViewport({ ratio: 1 });
   await tap(button(page, 'Next'));
   await expect(button(page, 'Save')).toBeDisabled();
   await tap({ click: () => tapMap(page, 'left', pointAt('left', 2, 'midway')) });

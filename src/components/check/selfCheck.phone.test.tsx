@@ -70,7 +70,7 @@ test('a whole check with a lump that she taps, drags, sizes and dates', async ()
   await answerNothingFound();
   await tick('Lump or thickening');
   await answer('newLumps', '1');
-  expect(screen.getByTestId('flag-advice')).toBeOnTheScreen();
+  expect(screen.getByTestId('concern-advice')).toBeOnTheScreen();
 
   await press('Next');
   fireEvent(await screen.findByTestId('body-map'), 'layout', { nativeEvent: { layout: MAP } });

@@ -30,7 +30,7 @@ export function ConcernAdvice({ concerns, silent }: ConcernAdviceProps): ReactEl
   if (concerns.length === 0) return null;
 
   return (
-    <Notice tone="danger" title={title} alert={!silent} testID="flag-advice">
+    <Notice tone="danger" title={title} alert={!silent} testID="concern-advice">
       <FindingList lines={leading.map((name) => ({ text: name }))} />
       <AppText variant="secondary">{text}</AppText>
       {others.length > 0 && (
