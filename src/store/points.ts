@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { balanceOf, entryState, ledgerOf, monthsToBonus, whyNextCheckIsUnpaid } from '@/replica/standing';
 import type { EntryState, LedgerEntry, PointBalance } from '@/replica/standing';
-import { awardKey, currentStreak, localDateOf, monthOf, streakRefId } from '@/rules';
+import { awardKey, currentStreak, localDateOf, monthOf, originalId, streakRefId } from '@/rules';
 import type { LocalDate, PointEntry, SelfCheck, UnpaidReason } from '@/rules';
 import { cachedOn } from '@/rules/lookup';
 
@@ -53,19 +53,12 @@ export function earnedOn(entry: PointEntry, checks: SelfCheck[]): LocalDate {
   return checkBehind(entry, checks)?.localDate ?? localDateOf(new Date(entry.createdAt));
 }
 
-/** The first version of a check that may have been corrected any number of times. */
-function originalIdOf(checkId: string, checks: SelfCheck[]): string {
-  const versions = new Set([checkId]);
-  for (const id of versions) versions.add(checks.find((check) => check.id === id)?.corrects ?? id);
-  return [...versions].at(-1) ?? checkId;
-}
-
 /** The check's own entry, then any streak bonus that it brought. A correction shows those of the check that it corrects. */
 export function useEntriesOfCheck(checkId: string): LedgerEntry[] {
   const entries = useEntries();
   const checks = useEarningChecks();
   return useMemo(() => {
-    const id = originalIdOf(checkId, checks);
+    const id = originalId(checks, checkId);
     return entries.filter((entry) => checkBehind(entry, checks)?.id === id).sort((a, b) => b.amount - a.amount);
   }, [entries, checks, checkId]);
 }
