@@ -1,8 +1,8 @@
 /** The records that stand once her withdrawals and corrections are applied. */
-import { checksInForce, compareText } from './check/order';
+import { checksInForce } from './check/order';
 import type { SelfCheck } from './check/types';
 import type { Withdrawal } from './concerns/types';
-import { cachedOn } from './lookup';
+import { cachedOn, compareText } from './lookup';
 import type { HealthHistory, Instant, LocalDate } from './types';
 
 interface Entry {

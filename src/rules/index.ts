@@ -7,6 +7,7 @@ export * from './points';
 export * from './types';
 export * from './wire';
 export { LIMITS } from './limits';
+export { compareText } from './lookup';
 export { addDaysTo, addMonthsTo, dayNumber, daysBetween, isLocalDate, localDateOf, monthOf } from './dates';
 export { completedSections, DEFAULT_PROFILE, hasPeriods, missingProfileFields } from './profile';
 export { educationTopics } from './education/education';

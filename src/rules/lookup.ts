@@ -35,3 +35,6 @@ export function countWhile<Item>(sorted: readonly Item[], passes: (item: Item) =
   }
   return low;
 }
+
+/** For sorting dates, instants and ids, alike in every locale. */
+export const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);

@@ -1,4 +1,4 @@
-import { monthOf, type LocalDate, type LocalMonth, type PointEntry, type SelfCheck } from '@/rules';
+import { compareText, monthOf, type LocalDate, type LocalMonth, type PointEntry, type SelfCheck } from '@/rules';
 import { earnedOn } from '@/store/points';
 
 export interface DatedEntry {
@@ -13,7 +13,7 @@ export type LedgerItem = LocalMonth | DatedEntry;
 export function ledgerItems(entries: readonly PointEntry[], checks: SelfCheck[]): LedgerItem[] {
   const dated = entries
     .map((entry) => ({ entry, date: earnedOn(entry, checks) }))
-    .sort((a, b) => (a.date < b.date ? -1 : Number(a.date > b.date)))
+    .sort((a, b) => compareText(a.date, b.date))
     .reverse();
 
   const items: LedgerItem[] = [];

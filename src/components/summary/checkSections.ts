@@ -3,6 +3,7 @@ import { signName } from '@/components/check/signWords';
 import { cycleInWords } from '@/components/cycle/cycleWords';
 import { t } from '@/i18n';
 import {
+  compareText,
   cycleOfCheck,
   findingOf,
   reportedSigns,
@@ -70,7 +71,7 @@ export function notesSection(checks: SelfCheck[], logs: CycleLog[]): SummarySect
       // The newest and the oldest show how it has changed.
       return written.filter((_, index) => index === 0 || index === written.length - 1);
     }),
-  ].sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date));
+  ].sort((a, b) => compareText(b.date, a.date));
   return sectionOf(
     t('summary.notes.title'),
     linesOf(

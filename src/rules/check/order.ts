@@ -1,6 +1,6 @@
 /** The order in which she made her checks. Each names those that it follows, so a wrong clock cannot move it. */
 import { addDaysTo } from '../dates';
-import { cachedOn, countWhile } from '../lookup';
+import { cachedOn, compareText, countWhile } from '../lookup';
 import type { Instant, LocalDate } from '../types';
 import { RECOMMENDATIONS, type SelfCheck } from './types';
 
@@ -21,8 +21,6 @@ interface CheckOrder {
   positions: Map<Place, number>;
   checks: SelfCheck[];
 }
-
-export const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
 /** Keeps the given order, except that whatever an item comes after is moved ahead of it. */
 export function parentsFirst<Item>(items: readonly Item[], parentsOf: (item: Item) => readonly Item[]): Item[] {

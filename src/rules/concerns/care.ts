@@ -1,7 +1,7 @@
 /** What she can do next about a concern, and when to remind her. */
-import { compareText } from '../check/order';
 import { isSign, type Sighting } from '../check/types';
 import { addDaysTo } from '../dates';
+import { compareText } from '../lookup';
 import type { HealthHistory, Instant, LocalDate } from '../types';
 import { readConcerns } from './concerns';
 import { changeIn, isLumpOrSign, needsAction, stageOf } from './state';

@@ -1,9 +1,9 @@
 /** Every change that she has reported, with what has been done about it. */
-import { compareText, originalId } from '../check/order';
+import { originalId } from '../check/order';
 import { pressingEpisodes } from '../cycle/logAdvisories';
 import { dateOfDay } from '../dates';
 import { inForce } from '../inForce';
-import { cachedOn } from '../lookup';
+import { cachedOn, compareText } from '../lookup';
 import type { HealthHistory, LocalDate } from '../types';
 import { lumpTrails } from './lumps';
 import { eventful, occasionsOf } from './occasions';
