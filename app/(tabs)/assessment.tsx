@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
-import { knownProfile, missingProfileFields } from '@/rules';
+import { isUnresolved, knownProfile, missingProfileFields } from '@/rules';
 import { assess } from '@/rules/education/assessment';
 import { useConcerns } from '@/store/concerns';
 import { useHistory } from '@/store/member';
@@ -16,7 +16,7 @@ import { useToday } from '@/store/today';
 export default function AssessmentScreen(): ReactElement {
   const today = useToday();
   const profile = knownProfile(useHistory(), today);
-  const hasConcern = useConcerns().some(({ state }) => state === 'act' || state === 'waiting');
+  const hasConcern = useConcerns().some(({ state }) => isUnresolved(state));
   const assessment = assess(profile, today);
 
   return (

@@ -1,5 +1,5 @@
 /** A check's report: what held on its day and, apart from that, what has happened since. */
-import { stageOf } from '../concerns/state';
+import { isUnresolved, stageOf } from '../concerns/state';
 import type { Advisory, Concern, ConcernSighting, ConcernThen } from '../concerns/types';
 import { nextDueDate } from '../cycle/dueDate';
 import { openFollowUp } from '../cycle/followUp';
@@ -105,7 +105,7 @@ export function readReport(check: SelfCheck, recorded: HealthHistory, all: Conce
     ),
     sinceThen: all.filter((now) => {
       const then = concerns.find((cause) => cause.now === now);
-      return then ? hasMovedOn(then, now, check) : now.state === 'act' || now.state === 'waiting';
+      return then ? hasMovedOn(then, now, check) : isUnresolved(now.state);
     }),
   };
 }

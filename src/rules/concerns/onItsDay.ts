@@ -6,7 +6,7 @@ import { cachedOn } from '../lookup';
 import type { HealthHistory } from '../types';
 import { savedTrails } from './concerns';
 import { occasionsOf } from './occasions';
-import { changeIn, concernFrom, stageOf } from './state';
+import { changeIn, concernFrom, isUnresolved, stageOf } from './state';
 import type { Occasion, Trace } from './trail';
 import type { ConcernThen } from './types';
 
@@ -43,10 +43,7 @@ export function concernsOnItsDay(check: SelfCheck, history: HealthHistory, justM
     .flatMap((trail) =>
       concernFrom(justMade ? trail : { ...trail, traces: trail.traces.filter(cameBefore) }, steps, ''),
     )
-    .filter(
-      ({ state, sightings }) =>
-        state === 'act' || state === 'waiting' || sightings.some((one) => one.recordId === check.id),
-    )
+    .filter(({ state, sightings }) => isUnresolved(state) || sightings.some((one) => one.recordId === check.id))
     .map(({ id, kind, side, number, state, sightings, steps: own }) => {
       const step = own.at(-1);
       const sighting = sightings.findLast(({ recordId }) => recordId === check.id);

@@ -81,6 +81,9 @@ export function changeIn(sighting: ConcernSighting, sightings: ConcernSighting[]
 
 export const needsAction = ({ covered, quiet }: ConcernSighting): boolean => !covered && !quiet;
 
+/** A clinician has yet to see it, or to finish with it. */
+export const isUnresolved = (state: ConcernState): boolean => state === 'act' || state === 'waiting';
+
 function stateOf(sightings: ConcernSighting[], step: ClinicianContact | undefined, present: boolean): ConcernState {
   if (!step || sightings.some(needsAction)) return 'act';
   if (stageOf(step) === 'declined') return 'closed';

@@ -5,7 +5,7 @@ import { inForce } from '../inForce';
 import { cachedLatest } from '../lookup';
 import { SIDES, type HealthHistory, type LocalDate } from '../types';
 import { readConcerns } from './concerns';
-import { needsAction } from './state';
+import { isUnresolved, needsAction } from './state';
 import type { Concern } from './types';
 
 function asFarAsAnswered(draft: Draft): SelfCheck {
@@ -37,7 +37,7 @@ export const concernsWithDraft = cachedLatest(
  */
 export function adviceLost(before: Concern[], after: Concern[]): Concern[] {
   return before.filter(({ id, state, sightings }) => {
-    if (state !== 'act' && state !== 'waiting') return false;
+    if (!isUnresolved(state)) return false;
     const keys = new Set(sightings.filter((one) => state === 'waiting' || needsAction(one)).map(({ key }) => key));
     const remains = (other: Concern): boolean => other.id === id || other.keys.some((key) => keys.has(key));
     return !after.some((other) => (other.state === 'act' || other.state === state) && remains(other));
