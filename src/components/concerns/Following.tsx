@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
+import { askedTogether } from '@/rules';
 import { useConcerns } from '@/store/concerns';
 
 import { BANNER_ROWS } from './ConcernBanner';
@@ -18,9 +19,7 @@ export function Following(): ReactElement {
   );
   if (followed.length === 0) return <SummaryButton variant="plain" />;
 
-  // One answer is about one visit, so it takes only the concerns that share a step.
-  const due = followed.filter(({ asking, state }) => asking && state === 'waiting');
-  const asked = due.filter(({ steps }) => steps.at(-1)?.id === due[0]?.steps.at(-1)?.id);
+  const asked = askedTogether(followed);
   return (
     <Section title={t('concerns.following')} icon="pulse">
       <Card gap="md" testID="following">

@@ -34,6 +34,12 @@ export function repeatOfLastStep(concern: Concern, today: LocalDate): StepFields
   return { ...fields, flagKeys: open.map(({ key }) => key) };
 }
 
+/** What "How did it go?" is about. One answer tells of one visit, so it takes only the concerns that share a step. */
+export function askedTogether(concerns: Concern[]): Concern[] {
+  const due = concerns.filter(({ asking, state }) => asking && state === 'waiting');
+  return due.filter(({ steps }) => steps.at(-1)?.id === due[0]?.steps.at(-1)?.id);
+}
+
 export interface CareNotice {
   kind: 'appointment' | 'how_did_it_go';
   /** The day on which to notify her. */

@@ -1,5 +1,12 @@
 export { inForce } from '../inForce';
-export { careNotices, repeatOfLastStep, sightingOfChange, type CareNotice, type StepFields } from './care';
+export {
+  askedTogether,
+  careNotices,
+  repeatOfLastStep,
+  sightingOfChange,
+  type CareNotice,
+  type StepFields,
+} from './care';
 export { readConcerns, stillPresent } from './concerns';
 export { nextLumpNumber } from './lumps';
 export { awaitsMore, changeIn, isLumpOrSign, isUnresolved, levelOf, needsAction, sizeBefore, stageOf } from './state';
