@@ -3,21 +3,12 @@ import { queryClient } from '@/api/connection';
 import type { OpenRedemption } from '@/db/documents';
 import { timeZone } from '@/platform/stamps';
 import { balanceOf } from '@/replica/standing';
-import type { Redemption, Reward } from '@/rules';
+import { obstacleTo, type Redemption, type Reward } from '@/rules';
 import { acknowledgeRedemption, openRedemptionOf, redeem } from '@/sync/redemption';
 
 import { memberLink, useMember } from './member';
 import { downloadList } from './savedLists';
 import { requestSync, syncNow } from './syncing';
-
-type Obstacle = 'out_of_stock' | 'monthly_limit' | 'low_balance';
-
-/** Why the server would refuse, in the order that it checks. */
-export function obstacleTo(reward: Reward, spendable: number): Obstacle | null {
-  if (reward.stock === 0) return 'out_of_stock';
-  if (reward.redeemedThisMonth >= (reward.limitPerMonth ?? Infinity)) return 'monthly_limit';
-  return spendable < reward.cost ? 'low_balance' : null;
-}
 
 export const useOpenRedemptions = (): OpenRedemption[] => useMember(({ documents }) => documents.openRedemptions);
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { t } from '@/i18n';
+import { obstacleTo } from '@/rules';
 import { usePointBalance } from '@/store/points';
-import { obstacleTo } from '@/store/redeeming';
 import { useSavedList } from '@/store/savedLists';
 
 import { Goal } from './Goal';

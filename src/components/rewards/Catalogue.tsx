@@ -10,9 +10,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Layout';
 import { Tag } from '@/components/ui/Tag';
 import { t } from '@/i18n';
-import type { Reward } from '@/rules';
+import { obstacleTo, type Reward } from '@/rules';
 import { usePointBalance } from '@/store/points';
-import { obstacleTo } from '@/store/redeeming';
 import { useSavedList } from '@/store/savedLists';
 
 interface RewardCardProps {

@@ -2,7 +2,7 @@ import { completedSections } from '../profile';
 import type { Award } from './types';
 import type { PointEntry } from './types';
 import type { Profile } from '../types';
-import type { Quiz, QuizQuestion } from '../wire';
+import type { Quiz, QuizQuestion, Reward } from '../wire';
 
 /** By source. `quiz` is for each correct answer, `questionnaire` for each profile section. */
 export const POINTS = { exam: 50, questionnaire: 10, quiz: 5, streak: 30 } as const;
@@ -38,4 +38,13 @@ export function awardKey({ source, refId }: Pick<PointEntry, 'source' | 'refId'>
 
 export function ledgerBalance(entries: readonly Pick<PointEntry, 'amount'>[]): number {
   return entries.reduce((sum, entry) => sum + entry.amount, 0);
+}
+
+type Obstacle = 'out_of_stock' | 'monthly_limit' | 'low_balance';
+
+/** Why the server would refuse, in the order that it checks. */
+export function obstacleTo(reward: Reward, spendable: number): Obstacle | null {
+  if (reward.stock === 0) return 'out_of_stock';
+  if (reward.redeemedThisMonth >= (reward.limitPerMonth ?? Infinity)) return 'monthly_limit';
+  return spendable < reward.cost ? 'low_balance' : null;
 }
