@@ -11,6 +11,11 @@ export async function databaseFiles(userId: string): Promise<[inUse: string, oth
   return (await readSecret(choiceOf(userId))) === second ? [second, first] : [first, second];
 }
 
-export const chooseDatabaseFile = (userId: string, file: string): Promise<void> => writeSecret(choiceOf(userId), file);
+/** The next opening gives an empty database. Only the latest damaged file is kept. */
+export async function switchDatabaseFile(userId: string, deleteFile: (file: string) => Promise<void>): Promise<void> {
+  const [, other] = await databaseFiles(userId);
+  await deleteFile(other);
+  await writeSecret(choiceOf(userId), other);
+}
 
 export const forgetDatabaseFile = (userId: string): Promise<void> => removeSecret(choiceOf(userId));

@@ -3,7 +3,7 @@ import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'exp
 
 import type { Sql } from '@/db/sql';
 
-import { chooseDatabaseFile, databaseFiles, forgetDatabaseFile } from './databaseFiles';
+import { databaseFiles, forgetDatabaseFile, switchDatabaseFile } from './databaseFiles';
 import { readSecret, removeSecret, writeSecret } from './secrets';
 
 const keyNameOf = (userId: string): string => `breast-health.database-key.${userId}`;
@@ -46,12 +46,7 @@ export async function openMemberDatabase(userId: string): Promise<Sql> {
   return namingDamage(database);
 }
 
-/** The next opening gives an empty database. Only the latest damaged file is kept. */
-export async function setMemberDatabaseAside(userId: string): Promise<void> {
-  const [, other] = await databaseFiles(userId);
-  await deleteFile(other);
-  await chooseDatabaseFile(userId, other);
-}
+export const setMemberDatabaseAside = (userId: string): Promise<void> => switchDatabaseFile(userId, deleteFile);
 
 export async function eraseMemberDatabase(userId: string): Promise<void> {
   for (const file of await databaseFiles(userId)) await deleteFile(file);

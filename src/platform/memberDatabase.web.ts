@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import { chooseDatabaseFile, databaseFiles, forgetDatabaseFile } from './databaseFiles';
+import { databaseFiles, forgetDatabaseFile, switchDatabaseFile } from './databaseFiles';
 
 /** Another browser tab holds the database. */
 class OpenElsewhereError extends Error {
@@ -42,11 +42,7 @@ async function deleteFile(file: string): Promise<void> {
   await deleteDatabaseAsync(`${file}-journal`);
 }
 
-export async function setMemberDatabaseAside(userId: string): Promise<void> {
-  const [, other] = await databaseFiles(userId);
-  await deleteFile(other);
-  await chooseDatabaseFile(userId, other);
-}
+export const setMemberDatabaseAside = (userId: string): Promise<void> => switchDatabaseFile(userId, deleteFile);
 
 export async function eraseMemberDatabase(userId: string): Promise<void> {
   for (const file of await databaseFiles(userId)) await deleteFile(file);
