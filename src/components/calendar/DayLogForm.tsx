@@ -77,7 +77,7 @@ export function DayLogForm({ date, onOvertaken }: { date: LocalDate; onOvertaken
         >
           {!holdsMergedNotes && (
             <AppText variant="caption" color="muted">
-              {t('calendar.day.noteCount', { used: countCharacters(values.note), limit: LIMITS.dayNote })}
+              {t('common.characters', { length: countCharacters(values.note), limit: LIMITS.dayNote })}
             </AppText>
           )}
         </TextField>

@@ -68,7 +68,7 @@ function EarlierLump({ lump }: { lump: FollowedLump }): ReactElement {
     if (verdict === 'same') editDraft((draft) => mergeWithEarlierLump(draft, twin.id, lump));
   }
 
-  const name = t('check.lump', { number });
+  const name = t('findings.lump', { number });
   return (
     <Card testID="earlier-lump">
       <Subject

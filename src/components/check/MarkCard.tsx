@@ -36,7 +36,7 @@ export function MarkCard({ lump, day, onMove, onRemove, ...field }: MarkCardProp
       <Row gap="xs">
         <View style={styles.words}>
           <AppText variant="subheading" level={2}>
-            {t('check.lump', { number })}
+            {t('findings.lump', { number })}
           </AppText>
           <AppText variant="secondary" aria-live="polite">
             {place}

@@ -79,7 +79,7 @@ export function MarkEditor(props: MarkEditorProps): ReactElement {
   function remove(mark: DraftMark): void {
     onRemove(mark.id);
     showToast(t('check.map.removed', { number: numberOf(mark) }), 'trash-outline', {
-      label: t('check.map.undo'),
+      label: t('common.undo'),
       onPress: () => onPlace(mark),
     });
   }

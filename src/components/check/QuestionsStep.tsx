@@ -110,7 +110,7 @@ function TextureNote({ side }: { side: Side }): ReactElement {
       onChangeText={write}
     >
       <AppText variant="caption" color="muted">
-        {t('check.note.length', { length: countCharacters(note), limit: LIMITS.textureNote })}
+        {t('common.characters', { length: countCharacters(note), limit: LIMITS.textureNote })}
       </AppText>
       {lastNote ? (
         <AppText variant="caption" color="muted">

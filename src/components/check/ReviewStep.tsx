@@ -49,7 +49,7 @@ function answerLines(draft: Draft, side: Side, state: SideState, { lumps }: Side
   }
   if (hasFurtherLump(draft, side)) lines.push([t('check.review.further')]);
   for (const { number } of lumps.filter((lump) => outcomeOfLump(draft, lump) === 'gone')) {
-    lines.push([t('check.lump', { number }), t('check.earlier.outcomes.gone')]);
+    lines.push([t('findings.lump', { number }), t('check.earlier.outcomes.gone')]);
   }
   for (const symptom of SCALE_SYMPTOMS) {
     const level = answers[symptom];
@@ -61,7 +61,7 @@ function answerLines(draft: Draft, side: Side, state: SideState, { lumps }: Side
 
 function markLine(mark: Lesion & { number: number }, state: SideState): Line {
   return [
-    t('check.lump', { number: mark.number }),
+    t('findings.lump', { number: mark.number }),
     placeInWords(mark, state),
     mark.outcome && t(`check.earlier.outcomes.${mark.outcome}`),
     sizeInWords(mark),

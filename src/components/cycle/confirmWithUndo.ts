@@ -13,12 +13,12 @@ export function confirmWithUndo(text: string, undo: Edit): void {
       if (await confirmLostAdvice(undo)) await saveEdit(undo);
     } catch (error) {
       await ask({
-        title: t('cycle.undo.failed'),
+        title: t('cycle.undoFailed'),
         message: describeError(error),
         answers: [],
         cancelLabel: t('common.close'),
       });
     }
   }
-  showToast(text, undefined, { label: t('cycle.undo.label'), onPress });
+  showToast(text, undefined, { label: t('common.undo'), onPress });
 }

@@ -36,7 +36,6 @@ export const calendar = {
     symptoms: 'Symptoms',
     note: 'Note',
     noteHint: 'For you and your clinician. The app does not read it.',
-    noteCount: '{{used}} of {{limit}} characters',
     saved: 'Day log saved',
     future: 'This day has not come yet, so it cannot be logged.',
     deletion: {

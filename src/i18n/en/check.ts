@@ -122,9 +122,7 @@ export const check = {
     label: 'Texture note (optional)',
     hint: 'For you and your clinician. The app does not read it, so pick any lump or change above too.',
     placeholder: 'How it feels, in your own words',
-    length: '{{length}} of {{limit}} characters',
   },
-  lump: 'Lump {{number}}',
   lumpAt: 'Lump {{number}}: {{place}}',
   earlier: {
     title: 'Is it still there?',
@@ -154,7 +152,6 @@ export const check = {
     move: 'Move lump {{number}}',
     remove: 'Remove lump {{number}}',
     removed: 'Lump {{number}} removed',
-    undo: 'Undo',
     extra: {
       title: 'Is this another lump?',
       add: 'Add another lump',

@@ -17,6 +17,8 @@ export const common = {
   clear: 'Clear',
   clearField: 'Clear: {{label}}',
   done: 'Done',
+  undo: 'Undo',
+  characters: '{{length}} of {{limit}} characters',
   notDiagnosis:
     'This app does not diagnose. It supports professional care and does not replace it. Talk to a clinician before any medical decision.',
   unsaved: {

@@ -94,7 +94,7 @@ export const cycle = {
     flowHint: 'For each day that has none logged yet.',
     logged: 'Period logged from {{date}}',
   },
-  undo: { label: 'Undo', failed: 'That could not be undone' },
+  undoFailed: 'That could not be undone',
   question: {
     title: 'Has your period started?',
     hint: 'Your last began on {{date}}, {{count}} days ago.',
