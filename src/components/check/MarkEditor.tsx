@@ -15,6 +15,7 @@ import {
   nearestMark,
   type DraftMark,
   type LocalDate,
+  type MapPoint,
   type MarkPatch,
   type Side,
   type SideAgenda,
@@ -22,8 +23,6 @@ import {
 
 import { useSideState } from './agenda';
 import { MarkCard } from './MarkCard';
-
-type Point = Pick<DraftMark, 'x' | 'y'>;
 
 interface MarkEditorProps {
   side: Side;
@@ -48,10 +47,10 @@ export function MarkEditor(props: MarkEditorProps): ReactElement {
   useEffect(() => hideToast, []);
 
   const { numberOf } = agenda;
-  const place = (point: Point): void => onPlace({ id: newId(), side, ...point, sizeMm: null });
+  const place = (point: MapPoint): void => onPlace({ id: newId(), side, ...point, sizeMm: null });
 
   /** With every lump marked, a tap is another lump or a correction of the nearest, and only she knows which. */
-  async function askAboutTap(point: Point, nearest: DraftMark): Promise<void> {
+  async function askAboutTap(point: MapPoint, nearest: DraftMark): Promise<void> {
     const full = marks.length >= LIMITS.lesionsPerSide;
     const add = { value: 'add', label: t(full ? 'check.map.extra.further' : 'check.map.extra.add') };
     const move = { value: 'move', label: t('check.map.extra.moveHere', { number: numberOf(nearest) }) };
@@ -64,13 +63,13 @@ export function MarkEditor(props: MarkEditorProps): ReactElement {
     else if (answer) place(point);
   }
 
-  function tap(point: Point): void {
+  function tap(point: MapPoint): void {
     const nearest = nearestMark(marks, point);
     if (awaitsMark || !nearest) place(point);
     else void askAboutTap(point, nearest);
   }
 
-  function putInWords(point: Point): void {
+  function putInWords(point: MapPoint): void {
     if (worded?.mark) onEdit(worded.mark.id, point);
     else place(point);
     setWorded(null);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { wordingFor } from '@/components/bodyMap/markWords';
+import { scaleInSentence } from '@/components/findings/findingWords';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
@@ -35,7 +36,7 @@ function earlierAnswers(history: HealthHistory, side: Side, symptom: ScaleSympto
   });
   if (given.every(({ level }) => level === 0)) return '';
   return given
-    .map(({ which, level }) => t(`check.earlierAnswers.${which}`, { answer: t(`common.scale.${level}`).toLowerCase() }))
+    .map(({ which, level }) => t(`check.earlierAnswers.${which}`, { answer: scaleInSentence(level) }))
     .join(' · ');
 }
 

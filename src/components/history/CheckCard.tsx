@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { signName } from '@/components/check/signWords';
 import { cycleInWords } from '@/components/cycle/cycleWords';
+import { symptomInSentence } from '@/components/findings/findingWords';
 import { STANDING_LOOKS } from '@/components/findings/standings';
 import { openReport } from '@/components/shell/routes';
 import { AppText } from '@/components/ui/AppText';
@@ -46,7 +47,7 @@ function sideInBrief(check: SelfCheck, side: Side): string {
   if (finding[strongest] === 0) return t(finding.textureNote ? 'history.brief.note' : 'history.brief.nothing');
   return t('history.brief.symptom', {
     scale: t(`common.scale.${finding[strongest]}`),
-    symptom: t(`common.symptoms.${strongest}`).toLowerCase(),
+    symptom: symptomInSentence(strongest),
   });
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
 import { PhaseBands } from '@/components/cycle/PhaseBands';
+import { symptomInSentence } from '@/components/findings/findingWords';
 import { openReport } from '@/components/shell/routes';
 import { ask } from '@/components/ui/ask';
 import { t } from '@/i18n';
@@ -85,7 +86,7 @@ export function TrendChart({ trend, symptom }: { trend: Trend; symptom: ScaleSym
       accessible
       role="img"
       aria-label={t(trend.bands ? 'history.trends.chartByCycleDay' : 'history.trends.chartByDate', {
-        symptom: t(`common.symptoms.${symptom}`).toLowerCase(),
+        symptom: symptomInSentence(symptom),
       })}
       onLayout={({ nativeEvent }) => (drawnWidth.current = nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}

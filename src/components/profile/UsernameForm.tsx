@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { ApiError } from '@/api/client';
+import { hasFailed } from '@/api/client';
 import { useOnline } from '@/api/connection';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -27,7 +27,7 @@ interface UsernameFormProps extends FormFrame {
   heading?: (name: string) => ReactNode;
 }
 
-const isTaken = (error: unknown): boolean => error instanceof ApiError && error.code === 'name_taken';
+const isTaken = (error: unknown): boolean => hasFailed(error, 'name_taken');
 
 /** A screen that sets her username, for set-up and for Profile alike. */
 export function UsernameForm({ action, onSaved, heading, aside, ...frame }: UsernameFormProps): ReactElement {
