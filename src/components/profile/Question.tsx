@@ -6,12 +6,11 @@ import { DateField } from '@/components/ui/DateField';
 import { fieldError, textFieldProps } from '@/components/ui/form';
 import { TextField } from '@/components/ui/TextField';
 import { t } from '@/i18n';
-import { LIMITS, type PauseReason, type PeriodStatus } from '@/rules';
+import { LIMITS, type AskedField, type PauseReason, type PeriodStatus } from '@/rules';
 import { useToday } from '@/store/today';
 
 import { choicesFor } from './choices';
 import { withReason, withStatus, type FormValues, type NumberField } from './formValues';
-import type { ProfileField } from './topics';
 
 interface QuestionProps<Field> {
   formik: FormikProps<FormValues>;
@@ -40,7 +39,7 @@ function NumberQuestion({ formik, field }: QuestionProps<NumberField>): ReactEle
 }
 
 /** The control for one of the profile's fields. */
-export function Question({ formik, field }: QuestionProps<ProfileField>): ReactElement {
+export function Question({ formik, field }: QuestionProps<AskedField>): ReactElement {
   const today = useToday();
   const { values, initialValues } = formik;
   const words = { label: t(`profile.fields.${field}`), error: fieldError(formik, field) };

@@ -12,17 +12,17 @@ import { StatBlock } from '@/components/ui/StatBlock';
 import { Tag } from '@/components/ui/Tag';
 import { t } from '@/i18n';
 import { formatDate, formatTime } from '@/i18n/dates';
-import { isLocalDate, knownProfile, type Profile } from '@/rules';
+import { isLocalDate, knownProfile, type AskedField, type Profile } from '@/rules';
 import { useHistory, useMember } from '@/store/member';
 import { useSyncStatus } from '@/store/syncing';
 import { useToday } from '@/store/today';
 
 import { choicesFor } from './choices';
-import { fieldsOf, TOPIC_ICONS, type ProfileField, type Topic } from './topics';
+import { fieldsOf, TOPIC_ICONS, type Topic } from './topics';
 
 const isBlank = (answer: unknown): boolean => String(answer ?? '').trim() === '';
 
-function answerInWords(profile: Profile, field: ProfileField): string {
+function answerInWords(profile: Profile, field: AskedField): string {
   const answer = profile[field];
   if (isBlank(answer)) return t('profile.notSet');
   if (field === 'reminderTime') return formatTime(profile[field]);

@@ -8,7 +8,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { useUnsavedGuard } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
-import { knownProfile } from '@/rules';
+import { knownProfile, type AskedField } from '@/rules';
 import { useHistory } from '@/store/member';
 import { useToday } from '@/store/today';
 import { space } from '@/theme';
@@ -16,7 +16,7 @@ import { space } from '@/theme';
 import { changesOf, errorsOf, valuesOf, type FormValues } from './formValues';
 import { Question } from './Question';
 import { saveProfile } from './saveProfile';
-import { fieldsOf, type ProfileField, type Questions } from './topics';
+import { fieldsOf, type Questions } from './topics';
 
 /** What surrounds a form's questions. */
 export interface FormFrame extends Pick<ComponentProps<typeof Screen>, 'header' | 'top'> {
@@ -71,7 +71,7 @@ export function TopicForm({
   useEffect(() => void onEdit?.(Object.fromEntries(edits)));
   const leave = useUnsavedGuard({ ...formik, initialValues: opened, dirty: edits.length > 0 });
   const scroller = useRef<ScrollView>(null);
-  const tops = useRef(new Map<ProfileField, number>());
+  const tops = useRef(new Map<AskedField, number>());
   const fields = fieldsOf(topic, formik.values.periodStatus, formik.values.checkTiming);
 
   // An error out of sight would make the button seem dead.

@@ -1,11 +1,9 @@
 import { yesOrNo, type Choice } from '@/components/ui/ChoiceGroup';
 import { t } from '@/i18n';
-import { CHECK_TIMINGS, HORMONES, PAUSE_REASONS, PERIOD_STATUSES, SIDE_STATES } from '@/rules';
-
-import type { ProfileField } from './topics';
+import { CHECK_TIMINGS, HORMONES, PAUSE_REASONS, PERIOD_STATUSES, SIDE_STATES, type AskedField } from '@/rules';
 
 /** The answers to a field that she picks from a list, or null for one that she enters. */
-export function choicesFor(field: ProfileField): Choice<unknown>[] | null {
+export function choicesFor(field: AskedField): Choice<unknown>[] | null {
   switch (field) {
     case 'periodStatus':
       return PERIOD_STATUSES.map((value) => ({ value, label: t(`profile.statuses.${value}`) }));

@@ -5,6 +5,7 @@ import {
   asciiDigits,
   datesBeforeBirth,
   STATUS_FIELDS,
+  type AskedField,
   type LocalDate,
   type PauseReason,
   type PeriodStatus,
@@ -12,7 +13,7 @@ import {
 } from '@/rules';
 import { profileSchema } from '@/rules/schemas';
 
-import { fieldsOf, OPTIONAL_FIELDS, type ProfileField, type Questions } from './topics';
+import { fieldsOf, OPTIONAL_FIELDS, type Questions } from './topics';
 
 const NUMBER_FIELDS = ['birthYear', 'cycleLength', 'periodLength', 'reminderDay'] as const;
 export type NumberField = (typeof NUMBER_FIELDS)[number];
@@ -33,14 +34,14 @@ export function valuesOf(profile: Profile): FormValues {
   return { ...profile, ...(Object.fromEntries(texts) as Record<NumberField, string>) };
 }
 
-function answersOf(values: FormValues, fields: ProfileField[]): [ProfileField, unknown][] {
+function answersOf(values: FormValues, fields: AskedField[]): [AskedField, unknown][] {
   const numbers = NUMBER_FIELDS.map((field) => [field, readNumber(values[field])]);
-  const answers: Record<ProfileField, unknown> = { ...values, ...Object.fromEntries(numbers) };
+  const answers: Record<AskedField, unknown> = { ...values, ...Object.fromEntries(numbers) };
   return fields.map((field) => [field, answers[field]]);
 }
 
 /** The fault is shown on the date or, where the screen asks only for her birth year, on that. */
-function clashWithBirth(values: FormValues, asked: ProfileField[]): FormikErrors<FormValues> {
+function clashWithBirth(values: FormValues, asked: AskedField[]): FormikErrors<FormValues> {
   const inUse = fieldsOf('cycle', values.periodStatus);
   const [date] = datesBeforeBirth({ ...values, birthYear: readNumber(values.birthYear) }).filter((field) =>
     inUse.includes(field),
@@ -72,7 +73,7 @@ export function errorsOf(topic: Questions, values: FormValues, today: LocalDate)
 /** Only what she changed, so that another phone's edit that arrived while the form was open stands. */
 export function changesOf(topic: Questions, values: FormValues, opened: FormValues): Partial<Profile> {
   const fields = fieldsOf(topic, values.periodStatus, values.checkTiming);
-  const changed = (field: ProfileField): boolean => values[field] !== opened[field];
+  const changed = (field: AskedField): boolean => values[field] !== opened[field];
   return Object.fromEntries(
     answersOf(values, [...fields.filter(changed), ...(STATUS_FIELDS.some(changed) ? STATUS_FIELDS : [])]),
   );

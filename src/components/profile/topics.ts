@@ -4,9 +4,8 @@ import { PROFILE_SECTIONS, type AskedField, type CheckTiming, type PeriodStatus 
 /** Each has a card on Profile and a form. The profile's sections are also the steps of setup. */
 export const TOPICS = [...PROFILE_SECTIONS, 'clinician', 'reminder'] as const;
 export type Topic = (typeof TOPICS)[number];
-export type ProfileField = AskedField;
 /** A topic, or any other list of fields for her period status. */
-export type Questions = Topic | ((periodStatus: PeriodStatus) => ProfileField[]);
+export type Questions = Topic | ((periodStatus: PeriodStatus) => AskedField[]);
 
 export const TOPIC_ICONS: Record<Topic, IconName> = {
   about: 'person-outline',
@@ -16,19 +15,19 @@ export const TOPIC_ICONS: Record<Topic, IconName> = {
   reminder: 'alarm-outline',
 };
 
-export const OPTIONAL_FIELDS: ProfileField[] = ['familyDetails', 'priorConditionDetails', 'hormones', 'lastMammogram'];
+export const OPTIONAL_FIELDS: AskedField[] = ['familyDetails', 'priorConditionDetails', 'hormones', 'lastMammogram'];
 
-const CYCLE_FIELDS: Record<PeriodStatus, ProfileField[]> = {
+const CYCLE_FIELDS: Record<PeriodStatus, AskedField[]> = {
   periods: ['lastPeriodStart', 'cycleLength', 'periodLength'],
   paused: ['pauseReason', 'periodStatusSince'],
   menopause: ['periodStatusSince'],
 };
 
 /** What a topic asks of her, in order. */
-export function fieldsOf(topic: Questions, periodStatus: PeriodStatus, timing?: CheckTiming): ProfileField[] {
+export function fieldsOf(topic: Questions, periodStatus: PeriodStatus, timing?: CheckTiming): AskedField[] {
   if (typeof topic === 'function') return [...topic(periodStatus)];
-  const day: ProfileField[] = timing === 'cycle' ? ['checkTiming'] : ['checkTiming', 'reminderDay'];
-  const fields: Record<Topic, ProfileField[]> = {
+  const day: AskedField[] = timing === 'cycle' ? ['checkTiming'] : ['checkTiming', 'reminderDay'];
+  const fields: Record<Topic, AskedField[]> = {
     about: ['birthYear', 'rightSideState', 'leftSideState'],
     cycle: ['periodStatus', ...CYCLE_FIELDS[periodStatus]],
     history: ['familyHistory', 'priorBreastCondition'],
