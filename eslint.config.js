@@ -9,7 +9,7 @@ const inSrc = (...folders) => `^(@/|(\\.\\./)+(src/)?)(${folders.join('|')})(/|$
 
 const above = (...folders) => ({
   regex: inSrc(...folders),
-  message: 'Imports run one way: routes, components, store and sync, then db, api and platform, then rules.',
+  message: 'Imports run one way: routes, components, store and sync, replica, then db, api and platform, then rules.',
 });
 
 const layer = (folders, ...forbidden) => ({
@@ -85,8 +85,9 @@ module.exports = defineConfig([
     message: 'Screens reach the database through a store.',
   }),
   layer(['src/store', 'src/sync'], above('components')),
-  layer(['src/db', 'src/api', 'src/platform'], above('components', 'store', 'sync')),
-  layer(['src/rules'], above('components', 'store', 'sync', 'db', 'api', 'platform', 'i18n', 'theme'), {
+  layer(['src/replica'], above('components', 'store', 'sync')),
+  layer(['src/db', 'src/api', 'src/platform'], above('components', 'store', 'sync', 'replica')),
+  layer(['src/rules'], above('components', 'store', 'sync', 'replica', 'db', 'api', 'platform', 'i18n', 'theme'), {
     regex: '^(@/|react|expo|@expo|@react|node:)',
     message: 'The phone and the server share src/rules, so it imports nothing of either.',
   }),
