@@ -1,7 +1,6 @@
 import { cycleOnDay } from './cycle';
 import { daysWithin, painDays, runsOf } from './loggedDays';
-import type { LogSummary } from './types';
-import type { CycleLog, CycleProfile } from './types';
+import type { LogSummary, CycleLog, CycleProfile } from './types';
 
 /** About three cycles. */
 export const RECENT_DAYS = 90;

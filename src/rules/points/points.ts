@@ -1,6 +1,5 @@
 import { completedSections } from '../profile';
-import type { Award } from './types';
-import type { PointEntry } from './types';
+import type { Award, PointEntry } from './types';
 import type { Profile } from '../types';
 import type { Quiz, QuizQuestion, Reward } from '../wire';
 
