@@ -1,4 +1,4 @@
-/** Seeded schedules of lost replies, duplicates, restarts, offline spells, restored backups and mismatched versions. */
+/** Seeded schedules of lost replies, duplicates, restarts, offline spells, restores, lost accounts and mismatched versions. */
 import fc from 'fast-check';
 
 import { makeMember } from '../../server/testing/members';
@@ -26,7 +26,7 @@ function bonusesFor(dates: string[]): number {
 const sorted = (entries: PointEntry[]) => entries.toSorted((a, b) => awardKey(a).localeCompare(awardKey(b)));
 
 const host = new Host();
-beforeAll(() => host.start());
+beforeAll(() => host.start().then(() => host.backUp('beforeAnyMember')));
 afterAll(() => host.remove());
 
 async function newWorld(): Promise<World> {
@@ -44,6 +44,7 @@ test(
   async () => {
     let bonusesPaid = 0;
     let rolledBack = 0;
+    let moves = 0;
     const schedule = fc
       .array(step, { minLength: 50, maxLength: 110 })
       .filter((steps) => steps.filter(({ action }) => action === 'check').length <= 9);
@@ -77,6 +78,7 @@ test(
         expect(plainIds(held)).toEqual([...saved.plainRecords.keys()].sort());
         expect(held.profile.reminderDay).toBe(saved.reminderDay);
         rolledBack += world.rolledBack;
+        moves += Number(world.wasStranded);
         bonusesPaid += from('streak').length;
 
         for (const phone of world.phones) {
@@ -96,6 +98,7 @@ test(
       { seed: 20270308, numRuns: SCHEDULES, endOnFailure: true },
     );
     expect(bonusesPaid).toBeGreaterThan(SCHEDULES / 10);
+    expect(moves).toBeGreaterThan(SCHEDULES / 10);
     expect(rolledBack).toBeGreaterThan(SCHEDULES / 10);
   },
   SCHEDULES * 3000,

@@ -9,11 +9,12 @@ import { backUp } from '../../server/backup/backUp';
 import { restore } from '../../server/backup/restore';
 import { clientOf, type Call } from '../../server/testing/client';
 
+type Backup = 'beforeAnyMember' | 'latest';
+
 /** The real server on a SQLite file, with its operator's commands. */
 export class Host {
   app!: FastifyInstance;
   private readonly options = { dataDir: mkdtempSync(join(tmpdir(), 'host-')), standIn: true, rateLimits: false };
-  private readonly backup = join(this.options.dataDir, 'backup');
   private now: string | null = null;
 
   async start(): Promise<void> {
@@ -30,14 +31,15 @@ export class Host {
     return (...call) => clientOf(this.app, token)(...call);
   }
 
-  async backUp(): Promise<void> {
-    rmSync(this.backup, { force: true });
-    await backUp(this.options, this.backup);
+  async backUp(name: Backup): Promise<void> {
+    const file = join(this.options.dataDir, name);
+    rmSync(file, { force: true });
+    await backUp(this.options, file);
   }
 
-  async restore(): Promise<void> {
+  async restore(name: Backup): Promise<void> {
     await this.app.close();
-    await restore(this.options, this.backup);
+    await restore(this.options, join(this.options.dataDir, name));
     await this.start();
   }
 

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { ApiError, type ApiClient } from '../../src/api/client';
 import type { Sql } from '../../src/db/sql';
 import { openReplica, type Replica, type Stamps } from '../../src/replica/replica';
+import type { Snapshot } from '../../src/replica/snapshot';
+import { moveRecords } from '../../src/sync/move';
 import { synchronize } from '../../src/sync/synchronize';
 import { openTestDatabase } from '../sqlite';
 import type { Network } from './network';
@@ -18,8 +20,10 @@ export class Phone {
   api!: ApiClient;
   /** Failures that no fault of the schedule explains. */
   readonly crashes: unknown[] = [];
+  /** What it holds of an account that the server has lost, until all of that has moved. */
+  stranded: Snapshot | null = null;
 
-  private readonly disk = openTestDatabase();
+  private disk = openTestDatabase();
   private running = new Set<string>();
 
   constructor(
@@ -31,13 +35,14 @@ export class Phone {
   async start(): Promise<void> {
     const running = (this.running = new Set());
     const alive = () => this.running === running;
+    const { disk } = this;
     const sql: Sql = {
-      ...this.disk,
+      ...disk,
       execAsync: async (source) => {
         const fails = source === 'COMMIT' && this.diskFails;
         if (fails) this.diskFails = false;
         if (fails || !alive()) throw new DiskError();
-        await this.disk.execAsync(source);
+        await disk.execAsync(source);
       },
     };
     const stamps: Stamps = { now: this.now, today: () => this.now().slice(0, 10), newId: randomUUID };
@@ -55,8 +60,23 @@ export class Phone {
       .finally(() => running.delete(name));
   }
 
+  /** She signs in to a new account, which has a database of its own. */
+  async strand(): Promise<void> {
+    await this.start();
+    this.stranded = this.replica.snapshot();
+    this.disk = openTestDatabase();
+    this.diskFails = false;
+    await this.start();
+  }
+
   sync(): void {
-    this.run('sync', synchronize);
+    this.run('sync', async (replica, api) => {
+      await synchronize(replica, api);
+      if (!this.stranded) return;
+      await moveRecords(this.stranded, replica, api);
+      this.stranded = null;
+      await synchronize(replica, api);
+    });
   }
 
   close(): Promise<void> {

@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 
 import type { Call } from '../../server/testing/client';
-import type { TestMember } from '../../server/testing/members';
+import { makeMember, type TestMember } from '../../server/testing/members';
 import { deleteDayLog, saveDayLog } from '../../src/replica/dayLogEdits';
 import { editProfile, finishCheck } from '../../src/replica/edits';
 import { attemptQuiz } from '../../src/replica/quizzes';
@@ -44,6 +44,7 @@ export const step = fc.record({
     record: 4,
     reminder: 3,
     backUpOrRestore: 2,
+    loseAccount: 1,
     changeServer: 1,
     upgradeApp: 1,
   }),
@@ -63,6 +64,7 @@ export class World {
   private token: string;
   /** How many records the restores took from the server. */
   rolledBack = 0;
+  wasStranded = false;
   readonly network: Network;
   readonly phones: Phone[];
   /** What a phone told her was saved. */
@@ -96,7 +98,9 @@ export class World {
     const phone = this.phones[index];
     const { history } = phone.replica.snapshot();
     const logOn = (date: string) => history.cycleLogs.find((log) => log.date === date) ?? null;
-    const save = (edit: Edit, then = () => {}) => phone.run('edit', (replica) => replica.apply(edit).then(then));
+    // The offer to move her records comes before any other screen.
+    const save = (edit: Edit, then = () => {}) =>
+      phone.stranded || phone.run('edit', (replica) => replica.apply(edit).then(then));
 
     const actions = {
       deliver: () => this.network.deliver(pick, fate),
@@ -107,8 +111,16 @@ export class World {
       backUpOrRestore: async () => {
         // Restarting the server is slow, so only some schedules have a backup.
         if (!this.hasBackup && pick % 4 !== 0) return;
-        await (this.hasBackup ? this.restore() : this.host.backUp());
+        await (this.hasBackup ? this.restore() : this.host.backUp('latest'));
         this.hasBackup = !this.hasBackup;
+      },
+      loseAccount: async () => {
+        if (this.wasStranded || turn < 30 || pick % 2 !== 0) return;
+        this.wasStranded = true;
+        this.hasBackup = false;
+        await this.host.restore('beforeAnyMember');
+        this.token = (await makeMember(this.host.app, this.member.email)).token;
+        for (const each of this.phones) await each.strand();
       },
       changeServer: async () => {
         // Replacing a server breaks its connections.
@@ -182,7 +194,7 @@ export class World {
   private async restore() {
     const held = async () => parseInt((await this.call('GET /sync')).body.cursor, 10);
     const before = await held();
-    await this.host.restore();
+    await this.host.restore('latest');
     const { email, password } = this.member;
     this.token = (await this.host.client()('POST /auth/signin', { email, password })).body.token;
     this.rolledBack += before - (await held());
