@@ -60,4 +60,4 @@ export const localDateSchema = string()
 
 export const instantSchema = string()
   .meta({ format: 'date-time' })
-  .matches(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$/, 'invalid_date');
+  .matches(/^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$/, 'invalid_date');
