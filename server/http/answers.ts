@@ -79,7 +79,12 @@ export const ANSWERS = {
     page: page.default(undefined),
   }),
   pull: page,
-  changes: object({ format: count, mark: text, quizzes: array(itemAnswer(quizSchema)) }),
+  changes: object({
+    format: count,
+    mark: text,
+    newQuiz: itemAnswer(quizSchema).default(undefined),
+    quizzes: array(itemAnswer(quizSchema)),
+  }),
   points: object({ balance: count, entries: listOf(RECORD_SCHEMAS.pointEntries) }),
   reward: rewardSchema.shape({ id: text, redeemedThisMonth: count }),
   adminReward: rewardSchema.shape({ id: text, retired: flag }),

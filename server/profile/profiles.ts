@@ -14,14 +14,14 @@ import {
   type Profile,
 } from '../../src/rules';
 import { avatarUri } from '../avatar/avatars';
-import type { Context } from '../context';
 import { utcDateOf } from '../dates';
 import type { Database } from '../db/tables';
 import { Refusal, signedOut } from '../http/errors';
 import { noteChange } from '../sync/changes';
-import { withJournal } from '../sync/journal';
+import type { Journal } from '../sync/journal';
 
 type StoredProfile = Profile & Pick<MemberProfile, 'editedAt'>;
+export type ProfilePatch = Partial<StoredProfile>;
 
 export async function readProfile(db: Database, memberId: string): Promise<MemberProfile> {
   const row = await db
@@ -85,26 +85,24 @@ function latestEdits(
 
 /** Changes the given fields, and pays for each section that is complete for the first time. */
 export async function patchProfile(
-  context: Context,
-  memberId: string,
-  patch: Partial<Profile>,
-  times: EditTimes = {},
+  journal: Journal,
+  trx: Database,
+  { editedAt: times = {}, ...patch }: ProfilePatch,
 ): Promise<void> {
-  await withJournal(context, memberId, async (journal, trx) => {
-    const row = await trx.selectFrom('members').select('profile').where('id', '=', memberId).executeTakeFirstOrThrow();
-    const stored: StoredProfile = JSON.parse(row.profile);
-    const { fresh, editedAt } = latestEdits(patch, times, stored, context.now());
-    const profile = mergeProfile(stored, completePatch(stored, fresh, utcDateOf(context.now())));
-    checkWhole(profile, fresh);
-    await trx
-      .updateTable('members')
-      .set({ profile: JSON.stringify({ ...profile, editedAt }) })
-      .where('id', '=', memberId)
-      .execute();
-    await noteChange(trx, memberId);
+  const memberId = journal.member.id;
+  const row = await trx.selectFrom('members').select('profile').where('id', '=', memberId).executeTakeFirstOrThrow();
+  const stored: StoredProfile = JSON.parse(row.profile);
+  const { fresh, editedAt } = latestEdits(patch, times, stored, journal.now);
+  const profile = mergeProfile(stored, completePatch(stored, fresh, utcDateOf(journal.now)));
+  checkWhole(profile, fresh);
+  await trx
+    .updateTable('members')
+    .set({ profile: JSON.stringify({ ...profile, editedAt }) })
+    .where('id', '=', memberId)
+    .execute();
+  await noteChange(trx, memberId, journal.upload?.by);
 
-    const awards = sectionAwards(profile);
-    await journal.load({ pointEntries: awards.map(awardKey) });
-    for (const award of awards) journal.pay(award);
-  });
+  const awards = sectionAwards(profile);
+  await journal.load({ pointEntries: awards.map(awardKey) });
+  for (const award of awards) journal.pay(award);
 }

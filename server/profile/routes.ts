@@ -1,18 +1,21 @@
-import { lazy, object } from 'yup';
+import { lazy, object, type Lazy } from 'yup';
 
 import { profileSchema, usernameSchema } from '../../src/rules/schemas';
 import type { Context } from '../context';
 import { latestToday } from '../dates';
 import { ANSWERS, editTimes } from '../http/answers';
 import type { Api } from '../http/validation';
-import { patchProfile, readProfile } from './profiles';
+import { withJournal } from '../sync/journal';
+import { patchProfile, readProfile, type ProfilePatch } from './profiles';
 import { availability, rename } from './usernames';
 
 const named = object({ username: usernameSchema });
 
+export const profilePatch = ({ now }: Context): Lazy<ProfilePatch> =>
+  lazy(() => profileSchema(latestToday(now())).shape({ editedAt: editTimes }));
+
 export function profileRoutes(api: Api, context: Context): void {
-  const { db, now } = context;
-  const patch = lazy(() => profileSchema(latestToday(now())).shape({ editedAt: editTimes }));
+  const { db } = context;
 
   api.get('/profile', { schema: { summary: 'Her profile', answer: ANSWERS.profile } }, ({ member }) =>
     readProfile(db, member.id),
@@ -20,9 +23,9 @@ export function profileRoutes(api: Api, context: Context): void {
 
   api.put(
     '/profile',
-    { schema: { summary: 'Change the fields that are sent', body: patch, answer: ANSWERS.profile } },
-    async ({ member, body: { editedAt, ...fields } }) => {
-      await patchProfile(context, member.id, fields, editedAt);
+    { schema: { summary: 'Change the fields that are sent', body: profilePatch(context), answer: ANSWERS.profile } },
+    async ({ member, body }) => {
+      await withJournal(context, member.id, (journal, trx) => patchProfile(journal, trx, body));
       return readProfile(db, member.id);
     },
   );

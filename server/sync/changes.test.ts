@@ -23,6 +23,7 @@ describeEngines((engine) => {
     }
 
     try {
+      const holdingNone = quiet.call('GET /changes');
       const idle = await Promise.all(Array.from({ length: 150 }, () => wait(quiet)));
       await quiet.call('POST /sync', { ...checkWithPoints(), by: 'me' });
 
@@ -48,11 +49,12 @@ describeEngines((engine) => {
       expect(idle.filter((app) => app.answer)).toEqual([]);
 
       await server.admin('POST /admin/quizzes', QUIZ);
+      const published = (await quiet.call('GET /quizzes')).body;
       for (const app of idle) {
         const { body } = await app.woken;
-        expect(body.quizzes[0]).toMatchObject(QUIZ);
-        expect((await app.call('GET /quizzes')).body).toEqual(body.quizzes);
+        expect([body.newQuiz, body.quizzes]).toEqual([published[0], undefined]);
       }
+      expect((await holdingNone).body.quizzes).toEqual(expect.arrayContaining(published.slice(1)));
     } finally {
       await other.close();
     }

@@ -46,7 +46,7 @@ function isNews({ seen }: Waiter, mark: string): boolean {
 
 async function sweep(db: Database, waiters: Waiter[]): Promise<void> {
   const quizzes = (await listItems(db, 'quizzes')).filter((row) => !row.retired_at).map(toItem) as Quiz[];
-  const quizzesMark = listMark(quizzes);
+  const [quizzesMark, markBeforeNewest] = [quizzes, quizzes.slice(1)].map(listMark);
   for (let start = 0; start < waiters.length; start += SESSIONS_AT_ONCE) {
     const group = waiters.slice(start, start + SESSIONS_AT_ONCE);
     const tokenHashes = group.map(({ tokenHash }) => tokenHash);
@@ -62,8 +62,9 @@ async function sweep(db: Database, waiters: Waiter[]): Promise<void> {
     for (const waiter of group) {
       const mark = markOf.get(waiter.tokenHash) ?? null;
       if (mark === null) waiter.release(null);
-      // The list goes with the news, or every open app would ask for it at once.
-      else if (waiter.seen.quizzes !== quizzesMark) waiter.release({ mark, quizzes });
+      // Quizzes go with the news, or every open app would ask for them at once.
+      else if (waiter.seen.quizzes !== quizzesMark)
+        waiter.release(waiter.seen.quizzes === markBeforeNewest ? { mark, newQuiz: quizzes[0] } : { mark, quizzes });
       else if (now >= waiter.until || isNews(waiter, mark)) waiter.release({ mark });
     }
   }

@@ -13,6 +13,7 @@ import { findQuizzes } from '../content/items';
 import type { Context } from '../context';
 import type { Database } from '../db/tables';
 import { payChecks, whyCheckIsUnpaid } from '../points/checks';
+import { patchProfile, type ProfilePatch } from '../profile/profiles';
 import { applyDayLog } from './dayLogs';
 import { withJournal, type Journal } from './journal';
 
@@ -68,7 +69,12 @@ async function applyBatch(journal: Journal, trx: Database, batch: RecordLists, q
 }
 
 /** Stores a batch whole or not at all. */
-export async function push(context: Context, member: Member, batch: RecordLists, by?: string): Promise<PushAnswer> {
+export async function push(
+  context: Context,
+  member: Member,
+  batch: RecordLists,
+  { by, profile }: { by?: string; profile?: ProfilePatch },
+): Promise<PushAnswer> {
   const ids = (records: { id: string }[]): string[] => records.map((record) => record.id);
   const quizIds = batch.quizAttempts.map((attempt) => attempt.quizId);
   const quizzes = await findQuizzes(context.db, quizIds);
@@ -82,6 +88,8 @@ export async function push(context: Context, member: Member, batch: RecordLists,
       ...Object.fromEntries(PLAIN_KINDS.map((kind) => [kind, ids(batch[kind])])),
       pointEntries: batch.pointEntries.map(awardKey),
     });
+    // First, so that a section's claim finds its award.
+    if (profile) await patchProfile(journal, trx, profile);
     return applyBatch(journal, trx, batch, quizzes);
   });
 }

@@ -7,6 +7,7 @@ import { ANSWERS, recordLists } from '../http/answers';
 import { BODY_BYTES } from '../http/limits';
 import { parseInput, type Api } from '../http/validation';
 import { settleChecks } from '../points/checks';
+import { profilePatch } from '../profile/routes';
 import { readBatch } from './batch';
 import { changesRoute } from './changes';
 import { checkCursor, CURSOR_SHAPE, pull } from './pull';
@@ -19,21 +20,27 @@ const pushOptions = object({ since: string().strict().matches(CURSOR_SHAPE), by:
 
 export function syncRoutes(api: Api, context: Context): void {
   changesRoute(api, context);
+  const patch = profilePatch(context);
 
   api.post(
     '/sync',
     {
       bodyLimit: BODY_BYTES.sync,
-      schema: { summary: 'Upload records', accepts: recordLists.concat(pushOptions), answer: ANSWERS.push },
+      schema: {
+        summary: 'Upload records',
+        accepts: recordLists.concat(pushOptions).shape({ profile: patch }),
+        answer: ANSWERS.push,
+      },
     },
     async (request, reply) => {
       const { member } = request;
       const { batch, rejected } = readBatch(request);
       const options = (request.body ?? {}) as Record<string, unknown>;
       const { since, by } = parseInput(pushOptions, { since: options.since, by: options.by });
+      const profile = options.profile === undefined ? undefined : parseInput(patch, options.profile);
       if (since !== undefined) await checkCursor(context.db, member.id, since);
 
-      const stored = await push(context, member, batch, by);
+      const stored = await push(context, member, batch, { by, profile });
       const answer: PushAnswer = {
         accepted: [...new Set(stored.accepted)],
         rejected: [...rejected, ...stored.rejected],

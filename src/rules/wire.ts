@@ -103,7 +103,9 @@ export interface PullAnswer extends RecordLists {
 export const CHANGES_HOLD_MS = 50_000;
 
 export interface ChangesAnswer extends Pick<PullAnswer, 'format' | 'mark'> {
-  /** Only when they are not those that the app holds. */
+  /** When the app lacks only the newest. */
+  newQuiz?: Quiz;
+  /** When the app's list differs in any other way. */
   quizzes?: Quiz[];
 }
 

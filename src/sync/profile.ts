@@ -5,7 +5,7 @@ import type { Snapshot } from '@/replica/snapshot';
 import { DEFAULT_PROFILE, NEVER_EDITED, STATUS_FIELDS, type MemberProfile, type Profile } from '@/rules';
 
 type Field = keyof Profile;
-type Unsent = Pick<Documents, 'profileEdits' | 'profileEditedAt'>;
+export type Unsent = Pick<Documents, 'profileEdits' | 'profileEditedAt'>;
 
 const NOTHING: Unsent = { profileEdits: {}, profileEditedAt: {} };
 
@@ -63,14 +63,16 @@ export const takeMember =
     return { documents: { member, ...part(unsent, queued), refusedEdits: only(unsent, refusedEdits) } };
   };
 
-async function exchangeProfile(replica: Replica, api: ApiClient, sent?: Unsent): Promise<void> {
-  const { documents, history } = replica.snapshot();
+export function patchBody({ history }: Snapshot, { profileEdits, profileEditedAt }: Unsent): object {
   // Version 0.1 queued a status without its date, which the server would take for today.
-  const status = sent?.profileEdits.periodStatus && only([...STATUS_FIELDS], history.profile);
-  const request: ApiRequest = sent
-    ? { method: 'PUT', body: { ...status, ...sent.profileEdits, editedAt: sent.profileEditedAt } }
-    : {};
-  await replica.apply(takeMember(await api<MemberProfile>('/profile', request), documents.member, sent));
+  const status = profileEdits.periodStatus && only([...STATUS_FIELDS], history.profile);
+  return { ...status, ...profileEdits, editedAt: profileEditedAt };
+}
+
+async function exchangeProfile(replica: Replica, api: ApiClient, sent?: Unsent): Promise<void> {
+  const snapshot = replica.snapshot();
+  const request: ApiRequest = sent ? { method: 'PUT', body: patchBody(snapshot, sent) } : {};
+  await replica.apply(takeMember(await api<MemberProfile>('/profile', request), snapshot.documents.member, sent));
 }
 
 export const pullProfile = (replica: Replica, api: ApiClient): Promise<void> => exchangeProfile(replica, api);

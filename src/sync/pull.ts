@@ -6,7 +6,7 @@ import type { Edit, Replica } from '@/replica/replica';
 import { pendingRowOf, type Snapshot } from '@/replica/snapshot';
 import { DATA_FORMAT, RECORD_KINDS, type MemberProfile, type PullAnswer } from '@/rules';
 
-import { requeueProfile, takeMember } from './profile';
+import { requeueProfile, takeMember, type Unsent } from './profile';
 
 /** A server of an older format leaves out what it does not know, and format 1 does not name itself. */
 export type Page = Partial<PullAnswer> & Pick<PullAnswer, 'cursor' | 'more'>;
@@ -24,7 +24,12 @@ function rowsOf(page: Page, snapshot: Snapshot, sent: RecordRow[] = []): RecordR
   );
 }
 
-export const takePage = (page: Page, memberWhenAsked: MemberProfile | null, sent?: RecordRow[]): Edit =>
+export const takePage = (
+  page: Page,
+  memberWhenAsked: MemberProfile | null,
+  sent?: RecordRow[],
+  sentProfile?: Unsent,
+): Edit =>
   notingUntoldAwards((snapshot, stamps) => {
     const held = snapshot.documents;
     const position = {
@@ -38,7 +43,7 @@ export const takePage = (page: Page, memberWhenAsked: MemberProfile | null, sent
       write: rowsOf(page, snapshot, sent),
       documents: {
         ...(hasMoved && position),
-        ...(page.profile && takeMember(page.profile, memberWhenAsked)(snapshot, stamps).documents),
+        ...(page.profile && takeMember(page.profile, memberWhenAsked, sentProfile)(snapshot, stamps).documents),
       },
     };
   });

@@ -4,7 +4,7 @@ import { makeMember } from '../../server/testing/members';
 import { aDraft } from '../../testing/builders';
 import { aReplica, cleanups, serve } from '../../testing/simulation/setUp';
 import { ApiError, createClient, type ApiClient } from '../api/client';
-import { finishCheck } from '../replica/edits';
+import { editProfile, finishCheck } from '../replica/edits';
 import { CHANGES_HOLD_MS, DATA_FORMAT, DEFAULT_PROFILE } from '../rules';
 import { pullList } from './lists';
 import { Scheduler } from './scheduler';
@@ -33,6 +33,16 @@ test('an open app uploads in one request, and hears of a quiz, a rename and a ha
   expect(calls).toEqual(['GET /sync', 'GET /changes', 'POST /sync']);
   expect([replica.snapshot().pending.size, replica.snapshot().records.pointEntries.length]).toEqual([0, 1]);
 
+  await replica.apply(editProfile({ birthYear: 1985 }));
+  await scheduler.syncNow();
+  expect(calls.slice(3)).toEqual(['POST /sync']);
+  expect(replica.snapshot().pending.size).toBe(0);
+  // A mark under her own phone's name does not wake it.
+  expect(replica.snapshot().documents).toMatchObject({
+    member: { birthYear: 1985 },
+    changeMark: expect.stringContaining(replica.instanceId),
+  });
+
   const { id } = (await member.call('POST /rewards/sample-bookmark/redeem')).body;
   await admin(`POST /admin/redemptions/${id}/fulfil`);
   await member.call('PUT /username', { username: 'elsewhere' });
@@ -43,6 +53,7 @@ test('an open app uploads in one request, and hears of a quiz, a rename and a ha
   const documents = () => replica.snapshot().documents;
   await until(() => documents().quizzes?.[0].title === 'New' && documents().redemptions?.[0].closedAt);
   await until(() => documents().member?.username === 'elsewhere');
+  expect(documents().quizzes).toEqual(await client('/quizzes'));
   expect(documents().redemptions).toMatchObject([{ id, status: 'fulfilled' }]);
 }, 30_000);
 
@@ -91,16 +102,19 @@ describe('on a moving clock', () => {
     expect(calls).toBeLessThanOrEqual(30);
   });
 
-  test('a silent held request means offline only when an ordinary call is silent too', async () => {
-    let isDown = false;
-    const { onSilence, callsIn } = await openApp(
-      () => failing('timeout', 65_000),
-      async () => (isDown ? failing('timeout', 15_000) : PAGE),
-    );
-    await callsIn(100_000);
-    expect(onSilence).not.toHaveBeenCalled();
-    isDown = true;
-    await callsIn(80_000);
-    expect(onSilence).toHaveBeenCalled();
-  });
+  test.each(['timeout', 'offline'] as const)(
+    'a held request ending in %s means offline only if an ordinary call is silent',
+    async (code) => {
+      let isDown = false;
+      const { onSilence, callsIn } = await openApp(
+        () => failing(code, 55_000),
+        async () => (isDown ? failing('timeout', 15_000) : PAGE),
+      );
+      await callsIn(100_000);
+      expect(onSilence).not.toHaveBeenCalled();
+      isDown = true;
+      await callsIn(70_000);
+      expect(onSilence).toHaveBeenCalled();
+    },
+  );
 });

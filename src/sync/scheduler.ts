@@ -94,11 +94,12 @@ export class Scheduler {
     const { replica, api } = this;
     const seen = replica.snapshot().documents;
     const query = `mark=${encodeURIComponent(seen.changeMark)}&quizzes=${seen.quizzes ? listMark(seen.quizzes) : ''}`;
-    const { format, mark, quizzes } = await api<ChangesAnswer>(`/changes?${query}&by=${replica.instanceId}`, {
+    const { format, mark, newQuiz, quizzes } = await api<ChangesAnswer>(`/changes?${query}&by=${replica.instanceId}`, {
       held: { ms: CHANGES_HOLD_MS, signal },
     });
 
-    if (quizzes) await replica.apply(() => ({ documents: { quizzes } }));
+    const published = newQuiz ? [newQuiz, ...(seen.quizzes ?? [])] : quizzes;
+    if (published) await replica.apply(() => ({ documents: { quizzes: published } }));
     const { changeMark, serverFormat } = replica.snapshot().documents;
     if (mark !== changeMark || format !== serverFormat) await this.syncNow();
     // This makes a call only if an earlier transfer failed.
@@ -117,7 +118,8 @@ export class Scheduler {
       // A held request can break on a sound connection, so an ordinary round decides what she is told.
       if (error !== this.status.lastError) {
         await this.trySync();
-        if ([error, this.status.lastError].every((each) => hasFailed(each, 'timeout'))) this.listeners.onSilence?.();
+        if (hasFailed(error, 'timeout', 'offline') && hasFailed(this.status.lastError, 'timeout'))
+          this.listeners.onSilence?.();
       }
       again(retryMs(failures + 1, error), failures + 1);
     }

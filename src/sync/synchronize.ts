@@ -18,12 +18,13 @@ const hasProfileEdits = ({ documents }: Snapshot): boolean => Object.keys(docume
 async function uploadAtOnce(replica: Replica, api: ApiClient): Promise<Page | null> {
   const snapshot = replica.snapshot();
   const { restored, serverFormat } = snapshot.documents;
-  if (!restored || serverFormat !== DATA_FORMAT || hasProfileEdits(snapshot)) return null;
+  if (!restored || serverFormat !== DATA_FORMAT) return null;
   try {
-    const page = await pushRecords(replica, api, queuedRows(snapshot));
+    const profile = hasProfileEdits(snapshot) ? snapshot.documents : undefined;
+    const page = await pushRecords(replica, api, queuedRows(snapshot), profile);
     return hasProfileEdits(replica.snapshot()) ? null : page;
   } catch (error) {
-    if (hasFailed(error, 'conflict', 'quota_exceeded', 'too_large')) return null;
+    if (hasFailed(error, 'conflict', 'invalid_input', 'quota_exceeded', 'too_large')) return null;
     throw error;
   }
 }

@@ -16,22 +16,24 @@ const today = new Date().toISOString().slice(0, 10);
 const asSets = (lists: RecordLists) => RECORD_KINDS.map((kind) => new Set<unknown>(lists[kind]));
 
 test.each([
-  { format: 1, refusal: 'server_behind', checksMeanwhile: 2 },
-  { format: DATA_FORMAT + 1, refusal: 'app_behind', checksMeanwhile: 1 },
+  { format: 1, refusal: 'server_behind', checksMeanwhile: 2, stepsSent: 0 },
+  { format: DATA_FORMAT + 1, refusal: 'app_behind', checksMeanwhile: 1, stepsSent: 1 },
 ])('against format $format her work waits on the phone, and all of it crosses once they match', async (row) => {
   const member = await makeMember((await serve()).server);
   const replica = await aReplica();
   await synchronize(replica, apiOver(member.call));
   await member.call('POST /sync', { checks: [aCheck(today)] });
+  const mismatched = apiOver(speaking(row.format, member.call));
+  await synchronize(replica, mismatched).catch(() => undefined);
   await replica.apply(finishCheck(aDraft(today)));
   await replica.apply(editProfile({ hormones: 'combined_pill' }));
   await replica.apply(() => ({ write: PLAIN_KINDS.map((kind) => rowOf(kind, aPlainRecord(kind, today), 'pending')) }));
   const unsent = unsentWork(replica.snapshot());
 
-  await expect(synchronize(replica, apiOver(speaking(row.format, member.call)))).rejects.toThrow(row.refusal);
+  await expect(synchronize(replica, mismatched)).rejects.toThrow(row.refusal);
   expect(unsentWork(replica.snapshot())).toEqual(unsent);
   expect(replica.snapshot().records.checks).toHaveLength(row.checksMeanwhile);
-  expect((await pullAll(member)).clinicianContacts).toEqual([]);
+  expect((await pullAll(member)).clinicianContacts).toHaveLength(row.stepsSent);
 
   await synchronize(replica, apiOver(member.call));
   const held = await pullAll(member);
