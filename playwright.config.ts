@@ -1,6 +1,8 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { launchOptions, PHONE } from './scripts/lib/browser';
+import { launchOptions, lightLaunchOptions, PHONE } from './scripts/lib/browser';
+
+const NEEDS_FULL_BROWSER = /notification/;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -10,5 +12,9 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 15_000, screenshot: 'only-on-failure' },
+  use: { ...PHONE, actionTimeout: 15_000, screenshot: 'only-on-failure' },
+  projects: [
+    { grepInvert: NEEDS_FULL_BROWSER, use: { launchOptions: lightLaunchOptions() } },
+    { grep: NEEDS_FULL_BROWSER, use: { launchOptions: launchOptions() } },
+  ],
 });

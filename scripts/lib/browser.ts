@@ -39,11 +39,20 @@ export function launchOptions(): LaunchOptions {
       '--disable-sync',
       '--disable-quic',
       '--disable-gpu',
+      // Hinting rounds each letter's width, which a phone does not.
+      '--font-render-hinting=none',
       `--disable-features=${UNUSED_FEATURES.join(',')}`,
       // No name resolves, so nothing that a page asks for can leave this machine.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],
   };
+}
+
+/** Chromium's headless shell, where it is installed, opens a page for far less work. It has no notifications. */
+export function lightLaunchOptions(): LaunchOptions {
+  const options = launchOptions();
+  const shell = process.env.CHROME_PATH ? undefined : findProgram('chromium-headless-shell');
+  return { ...options, executablePath: shell ?? options.executablePath };
 }
 
 export const PHONE = {
