@@ -14,6 +14,7 @@ import {
   hasFurtherLump,
   marksOn,
   outcomeOfLump,
+  outcomeOfSign,
   REPORTED_SIGNS,
   SCALE_SYMPTOMS,
   SIDES,
@@ -38,11 +39,11 @@ interface Editable {
 /** What she reported, then its details. */
 type Line = [name: string, ...details: (string | false | undefined)[]];
 
-function answerLines(draft: Draft, side: Side, state: SideState, { lumps }: SideAgenda): Line[] {
+function answerLines(draft: Draft, side: Side, state: SideState, { lumps, lastSeen }: SideAgenda): Line[] {
   const answers = draft.answers[side];
   const lines: Line[] = [];
   for (const sign of REPORTED_SIGNS) {
-    const outcome = answers.signOutcomes[sign];
+    const outcome = outcomeOfSign(answers, sign, lastSeen[sign]);
     if (!answers.signs[sign] && !outcome) continue;
     const fluid = sign === 'fluid' && outcome !== 'gone' && fluidInWords(answers.fluid);
     lines.push([signName(sign, state), outcome && t(`check.earlier.signOutcomes.${outcome}`), fluid]);

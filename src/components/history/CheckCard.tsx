@@ -19,6 +19,7 @@ import {
   cycleOfCheck,
   findingOf,
   isUrgentSign,
+  lumpCount,
   reportedSigns,
   SCALE_SYMPTOMS,
   SIDES,
@@ -32,7 +33,7 @@ import { useToday } from '@/store/today';
 /** A side in a few words: its most pressing answer, and how many other signs there were. */
 function sideInBrief(check: SelfCheck, side: Side): string {
   const finding = findingOf(check, side);
-  const lumps = Math.max(finding.lesionsReported, Number(finding.newLump)) + Number(finding.furtherLump ?? false);
+  const lumps = lumpCount(check, side);
   const signs = reportedSigns(finding).filter((sign) => sign !== 'lump');
   const named = (urgent: boolean): string[] =>
     signs.filter((sign) => isUrgentSign(sign) === urgent).map((sign) => signName(sign, finding.state));

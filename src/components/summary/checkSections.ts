@@ -6,6 +6,7 @@ import {
   compareText,
   cycleOfCheck,
   findingOf,
+  lumpCount,
   reportedSigns,
   SCALE_SYMPTOMS,
   SIDES,
@@ -13,18 +14,19 @@ import {
   type HealthHistory,
   type LocalDate,
   type SelfCheck,
-  type SideFinding,
+  type Side,
 } from '@/rules';
 import type { Handover } from '@/rules/concerns/handover';
 
 import { dated, given, labelled, linesOf, quoted, sectionOf, type Line, type SummarySection } from './content';
 
-function sideCell(finding: SideFinding): Line {
-  const count = finding.lesionsReported;
+function sideCell(check: SelfCheck, side: Side): Line {
+  const finding = findingOf(check, side);
+  const count = lumpCount(check, side);
   const signs = given([
     count > 0 && t('summary.checks.lumps', { count }),
     // A new lump is among those counted, and naming both would read as two.
-    ...reportedSigns(finding).map((sign) => (sign !== 'lump' || count === 0) && signName(sign, finding.state)),
+    ...reportedSigns(finding).map((sign) => sign !== 'lump' && signName(sign, finding.state)),
   ]);
   const scales = SCALE_SYMPTOMS.filter((symptom) => finding[symptom] > 0).map((symptom) =>
     t('summary.checks.scale', {
@@ -53,7 +55,7 @@ export function checksSection(
     ]);
     return {
       name: [dated(check.localDate), ...tags].join(', '),
-      cells: [...SIDES.map((side) => sideCell(findingOf(check, side))), { text: cycle ? cycleInWords(cycle) : '' }],
+      cells: [...SIDES.map((side) => sideCell(check, side)), { text: cycle ? cycleInWords(cycle) : '' }],
     };
   });
   const hasCycle = rows.some(({ cells }) => cells.at(-1)?.text);

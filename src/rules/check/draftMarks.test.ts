@@ -7,6 +7,7 @@ import {
   denySigns,
   editMark,
   firstNoticedFault,
+  lumpCount,
   MARK_OUTCOMES,
   mergeWithEarlierLump,
   outcomeOfLump,
@@ -131,6 +132,7 @@ test('a sixth lump is reported beside five that are still there, and the next ch
   expect(later.checks[1].findings[0]).toMatchObject({ lesionsReported: 5, newLump: true, furtherLump: true });
   expect(lumpsIn(later).find(({ number }) => number === 6)).toMatchObject({ state: 'act', firstNoticed: TODAY });
   expect(agendaFor({ lesions: [] }, later).right.unmarkedLump).toBe(true);
+  expect(lumpCount(later.checks[1], 'right')).toBe(6);
 
   const again = after(pickSign(aDraft(TODAY, {}, later), 'right', 'lump', true), later);
   expect(lumpsIn(again)).toHaveLength(6);
@@ -153,7 +155,7 @@ test('each of six lumps is recorded, so five that were examined cannot hide one 
   const later = withCheck({ ...found, clinicianContacts }, TODAY);
   const check = later.checks[1];
   expect(lumpsIn(later).filter(({ state }) => state === 'act')).toMatchObject([{ number: 6 }]);
-  expect(check.findings[0].lesionsReported).toBe(5);
+  expect([check.findings[0].lesionsReported, lumpCount(check, 'right')]).toEqual([5, 6]);
 
   const accepts = (lesions) => RECORD_SCHEMAS.checks.isValidSync({ ...check, lesions }, { strict: true });
   expect([check.lesions, check.lesions.map(({ side }) => aLesion(side))].map(accepts)).toEqual([true, false]);

@@ -9,7 +9,15 @@ export * from './mapGeometry';
 export * from './markPosition';
 export * from './markSize';
 export { checkById, latestCheckDate, originalId } from './order';
-export { advisoryLevel, answerAdvisories, findingOf, isInformation, reasonsFor, recommend } from './recommendation';
+export {
+  advisoryLevel,
+  answerAdvisories,
+  findingOf,
+  isInformation,
+  lumpCount,
+  reasonsFor,
+  recommend,
+} from './recommendation';
 export {
   baselineResetNeedsWarning,
   readReport,

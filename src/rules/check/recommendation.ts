@@ -17,6 +17,13 @@ export function findingOf(check: Answered, side: Side): SideFinding {
   return finding;
 }
 
+/** Every lump that a check reports on a side, which can be more than the five of `lesionsReported`. */
+export function lumpCount(check: SelfCheck, side: Side): number {
+  const { lesionsReported, newLump, furtherLump = false } = findingOf(check, side);
+  const marked = check.lesions.filter((mark) => mark.side === side).length;
+  return Math.max(lesionsReported, marked, Number(newLump)) + Number(furtherLump);
+}
+
 export function reasonsFor(check: Answered, baseline: Answered | null, previous: Answered | null): Reason[] {
   const reasons: Reason[] = [];
   for (const finding of check.findings) {
