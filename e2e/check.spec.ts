@@ -6,7 +6,6 @@ import {
   button,
   checkStatus,
   choice,
-  expectStep,
   markCard,
   nextStep,
   question,
