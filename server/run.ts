@@ -16,7 +16,8 @@ async function start(overrides: ServerOptions): Promise<void> {
       setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
     });
   }
-  await app.listen({ host, port });
+  // Every open app reconnects after a restart, and Node's own queue holds only 511.
+  await app.listen({ host, port, backlog: 4096 });
 
   const address = `http://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
   console.log(`${overrides.standIn ? 'The stand-in' : 'Breast Health'} is running at ${address}`);
