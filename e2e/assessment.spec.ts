@@ -44,7 +44,7 @@ test('acceptance 9: each explanation links a source, also offline', async ({ pag
   await expect(page.getByTestId('article').first()).toContainText('Breast cancer in the family');
 });
 
-test('beside an open red flag the Assessment gives no comfort, and her articles follow the finding', async ({
+test('beside an open concern the Assessment gives no comfort, and her articles follow the finding', async ({
   page,
   api,
   member,
@@ -58,7 +58,7 @@ test('beside an open red flag the Assessment gives no comfort, and her articles 
   await shoot(page, 'assessment-flagged');
 
   await page.getByRole('tab', { name: 'Home' }).click();
-  await page.getByRole('button', { name: /Fluid from a nipple, Because you recorded discharge/ }).click();
+  await page.getByTestId('suggested-article').getByRole('button', { name: 'Fluid from a nipple' }).click();
   const articles = page.getByTestId('article');
   await expect(articles.first()).toContainText('Because you recorded discharge');
   await expect(articles.filter({ hasText: 'After menopause' })).not.toContainText('Because');
@@ -67,12 +67,17 @@ test('beside an open red flag the Assessment gives no comfort, and her articles 
 });
 
 test('articles that fail to download say so, and come with Retry', async ({ page, member }) => {
-  await page.route('**/api/education', (route) => route.fulfill({ status: 500, json: { error: 'server_error' } }));
+  // The app also asks again by itself, so the server mends only at her press.
+  await page.addInitScript(() => addEventListener('pointerdown', () => sessionStorage.setItem('pressed', 'yes'), true));
+  await page.route('**/api/education', async (route) =>
+    (await page.evaluate(() => sessionStorage.getItem('pressed')).catch(() => null))
+      ? route.fallback()
+      : route.fulfill({ status: 500, json: { error: 'server_error' } }),
+  );
   await signIn(page, member, '/education');
   await expect(page.getByText('The server had a problem')).toBeVisible();
   await shoot(page, 'education-failed');
 
-  await page.unroute('**/api/education');
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByTestId('article').first()).toBeVisible();
 });
