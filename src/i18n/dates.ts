@@ -20,7 +20,7 @@ const MONTH_FIRST = {
 };
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH', 'PR', 'GU', 'VI', 'AS'];
 
-export type DateStyle = keyof typeof DAY_FIRST;
+type DateStyle = keyof typeof DAY_FIRST;
 
 const monthFirst = MONTH_FIRST_REGIONS.includes(getLocales()[0]?.regionCode ?? '');
 const [calendar] = getCalendars();

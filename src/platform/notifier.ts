@@ -1,12 +1,12 @@
 /** `unasked` means that the system would still show its question. */
 export type NotificationPermission = 'granted' | 'unasked' | 'denied';
 
-export interface NotificationWords {
+interface NotificationWords {
   title: string;
   body: string;
 }
 
-export interface DatedNotification extends NotificationWords {
+interface DatedNotification extends NotificationWords {
   id: string;
   /** Milliseconds since 1970. */
   moment: number;

@@ -9,7 +9,7 @@ import { circle, flippedAbout, type Stroke } from './drawing';
 export const UNITS = 1000;
 
 const { nipple, breastboneX } = MAP_GEOMETRY.right;
-export const MIDLINE = breastboneX * UNITS;
+const MIDLINE = breastboneX * UNITS;
 const aroundNipple = (radius: number): string => circle(nipple.x * UNITS, nipple.y * UNITS, radius);
 
 const NECK_TO_ELBOW =

@@ -15,7 +15,7 @@ const PAPER: Palette = {
   primary: light.text,
 };
 
-export function drawingMarkup({ frame, shapes }: Drawing, palette: Palette): Markup {
+function drawingMarkup({ frame, shapes }: Drawing, palette: Palette): Markup {
   const ink = (name?: ColorName): string => (name ? palette[name] : 'none');
   const shapeMarkup = (shape: Shape): Markup =>
     'text' in shape

@@ -3,7 +3,7 @@ import type { Side } from '@/rules';
 import { inSequence, type ChapterId } from './chapters';
 
 /** Paths on the body map's figure. An area may run over the figure's edge, which trims it. */
-export interface FeltRegion {
+interface FeltRegion {
   area: string;
   /** The way that her fingers take through it. */
   route: string;

@@ -4,7 +4,7 @@ import { G, Path } from 'react-native-svg';
 import type { Side } from '@/rules';
 import { useColors } from '@/theme';
 
-export interface SeriesPoint {
+interface SeriesPoint {
   x: number;
   y: number;
   hollow?: boolean;

@@ -10,7 +10,7 @@ import {
   type SelfCheck,
 } from '@/rules';
 
-export interface TrendEntry {
+interface TrendEntry {
   check: SelfCheck;
   cycle: CycleReading | null;
 }

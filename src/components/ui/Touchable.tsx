@@ -6,7 +6,7 @@ import { TOUCH_TARGET } from '@/theme';
 
 import { acceptTap, tapOf } from './doubleTap';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'role'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'role'> {
   role?: 'button' | 'link' | 'radio' | 'checkbox' | 'switch' | 'tab';
   label: string;
   onPress: () => void;

@@ -12,7 +12,7 @@ const BOX = {
   fontSize,
 };
 
-export type FieldStyle = typeof BOX & Record<'color' | 'backgroundColor' | 'borderColor', string>;
+type FieldStyle = typeof BOX & Record<'color' | 'backgroundColor' | 'borderColor', string>;
 
 /** The box of a text, date or time field. */
 export function useFieldStyle(invalid: boolean): FieldStyle {

@@ -4,7 +4,7 @@ import { checkById } from './order';
 import type { BaselineReset, BaselineSnapshot, SelfCheck } from './types';
 import type { HealthHistory, Instant } from '../types';
 
-export type CheckHistory = Pick<HealthHistory, 'checks' | 'baselineResets'>;
+type CheckHistory = Pick<HealthHistory, 'checks' | 'baselineResets'>;
 
 // The id settles a tie, so that every phone picks the same reset.
 const newestFirst = cachedOn((resets: BaselineReset[]) =>

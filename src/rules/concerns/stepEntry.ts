@@ -29,7 +29,7 @@ export function noticedAfter(date: LocalDate, concerns: Concern[], today: LocalD
   return concerns.filter(({ firstNoticed }) => date < firstNoticed && date !== today);
 }
 
-export interface StepFaults {
+interface StepFaults {
   concerns?: 'required';
   step?: 'required';
   result?: 'required';

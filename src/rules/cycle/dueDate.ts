@@ -45,7 +45,7 @@ function dueDate(
 export const nextDueDate = (history: HealthHistory, today: LocalDate): LocalDate =>
   dueDate(latestCheckDate(inForce(history).checks, today), history, today);
 
-export interface DueCheck {
+interface DueCheck {
   /** The date that Home, the report and the reminder give. */
   date: LocalDate;
   /** Where it ends up if she logs no further period. */

@@ -9,7 +9,7 @@ export const PAID_CHECKS_A_MONTH = 5;
 /** Her calendar is never more than a day from UTC. */
 export const ZONE_SLACK_DAYS = 1;
 
-export type DatedCheck = Pick<SelfCheck, 'id' | 'localDate' | 'corrects'>;
+type DatedCheck = Pick<SelfCheck, 'id' | 'localDate' | 'corrects'>;
 
 /** All that her earlier checks mean for the next. */
 export interface CheckTally {
