@@ -30,8 +30,7 @@ import { editDraft, useDraftPart } from '@/store/draft';
 
 import { giveAnswer } from './advice';
 import { useAgenda, useSideState } from './agenda';
-import { lumpPast } from './lumpPast';
-import { signName } from './signWords';
+import { lumpPast, signName } from './signWords';
 import { TileChoice } from './Tile';
 
 function Subject({ picture, name, lines = [] }: { picture: ReactNode; name: string; lines?: string[] }): ReactElement {

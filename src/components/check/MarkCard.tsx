@@ -12,8 +12,8 @@ import { t } from '@/i18n';
 import type { FollowedLump, LocalDate } from '@/rules';
 
 import { useSideState } from './agenda';
-import { lumpPast } from './lumpPast';
 import { FeelField, FirstNoticedField, SizeField, type MarkProps } from './MarkFields';
+import { lumpPast } from './signWords';
 
 interface MarkCardProps extends MarkProps {
   /** The lump that the mark continues. Such a mark goes only when she says that the lump has. */
