@@ -9,7 +9,8 @@ export const history = {
   brief: {
     lumps_one: '1 lump',
     lumps_other: '{{count}} lumps',
-    more: '{{first}}, and {{count}} more',
+    more_one: '{{first}} and 1 other change',
+    more_other: '{{first}} and {{count}} other changes',
     symptom: '{{scale}} {{symptom}}',
     note: 'A note',
     nothing: 'Nothing noted',
