@@ -55,7 +55,7 @@ function Place({ concern }: { concern: Concern }): ReactElement | null {
       }),
     feelInWords(feel),
     fluidInWords(fluid),
-    t('concerns.news.first', { date: dayInWords(firstNoticed, today) }),
+    !concern.latest.why && t('concerns.news.first', { date: dayInWords(firstNoticed, today) }),
   ];
   return (
     <Card testID="concern-place">
@@ -63,11 +63,13 @@ function Place({ concern }: { concern: Concern }): ReactElement | null {
         <ConcernPicture concern={concern} size={PICTURE_SIZE} />
         <View accessible style={styles.words}>
           <AppText bold>{mark ? placeInWords(mark, state) : t(`bodyMap.side.${side}`)}</AppText>
-          {details.filter(Boolean).map((detail) => (
-            <AppText key={detail} variant="secondary" color="muted">
-              {detail}
-            </AppText>
-          ))}
+          {details
+            .flatMap((detail) => detail || [])
+            .map((detail) => (
+              <AppText key={detail} variant="secondary" color="muted">
+                {detail}
+              </AppText>
+            ))}
         </View>
       </Row>
     </Card>

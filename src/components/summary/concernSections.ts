@@ -27,7 +27,7 @@ function courseOf({ firstNoticed, sightings, latest, gone }: Concern): string {
   const grown = sightings.findLast((one) => !one.quiet && ['larger', 'changed'].includes(changeIn(one, sightings)));
   const told = [...new Set([grown ?? latest, latest])].filter((sighting) => sighting !== first);
   return given([
-    t('summary.reasons.firstNoticed', { date: dated(firstNoticed) }),
+    t(first.why ? 'summary.reasons.reported' : 'summary.reasons.firstNoticed', { date: dated(firstNoticed) }),
     ...told.map((one) => t(`summary.reasons.changes.${changeIn(one, sightings)}`, { date: dated(one.date) })),
     gone && t('summary.reasons.gone', { date: dated(gone.date) }),
   ]).join(' ');

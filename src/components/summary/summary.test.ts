@@ -133,3 +133,9 @@ test('her words stay text on the page, wherever she typed them', () => {
   expect(textOf(typed).split(note)).toHaveLength(5);
   expect(summaryHtml(summaryOf(typed))).not.toMatch(/<img|&amp;/);
 });
+
+test('pain in two checks is not said to have been first noticed in the second', () => {
+  const sore = { right: { pain: 2 } };
+  const lead = leadOf(withChecks(aHistory(), { '2027-07-08': sore, '2027-08-08': sore }));
+  expect(lead).toContain('Pain, right side\n  Reported on 8 Aug 2027.');
+});

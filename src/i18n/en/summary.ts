@@ -20,6 +20,7 @@ export const summary = {
     none: 'I have no open change recorded in the app.',
     caption: 'Clock hours are as the examiner sees them. Places and sizes are my own estimates.',
     firstNoticed: 'First noticed {{date}}.',
+    reported: 'Reported on {{date}}.',
     changes: {
       new: 'New on {{date}}.',
       larger: 'Larger on {{date}}.',
