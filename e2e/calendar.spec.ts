@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { aLog, logsFrom } from '../testing/builders';
 import { auditScreen, expect, shoot, signIn, test } from './support';
+import { press } from './support/report';
 
 const day = (page: Page, date: string) => page.getByTestId(`day-${date}`);
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const profile = { cycleLength: 28, periodLength: 5, lastPeriodStart: '2027-03-01' };
 
 test.beforeEach(({ setClock }) => setClock('2027-03-20T09:00:00Z'));

@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import { auditScreen, expect, openApp, shoot, test } from './support';
 import { enterCredentials } from './support/credentials';
+import { press } from './support/report';
 
 const NEW_PASSWORD = 'a longer evening walk';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
 async function askForCode(page: Page, email: string): Promise<void> {
   await field(page, 'E-mail').fill(email);

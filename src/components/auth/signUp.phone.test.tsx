@@ -1,8 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { launchApp, phone, standIn } from '../../../testing/phone';
+import { launchApp, phone, press, standIn } from '../../../testing/phone';
 
 const EMAIL = 'new.member@example.com';
-const press = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('she signs up, confirms her code, and is still signed in after a restart', async () => {
   const api = await standIn();

@@ -3,12 +3,10 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addDaysTo, localDateOf } from '@/rules';
 
 import { aHistory, aLog, aProfile, logsFrom, nextId } from '../../../testing/builders';
-import { launchApp, pickDate, setAppState, standIn } from '../../../testing/phone';
+import { launchApp, pickDate, press, setAppState, standIn } from '../../../testing/phone';
 import { periodStarts, withChecks } from '../../../testing/stories';
 
 const day = (days: number) => addDaysTo(localDateOf(new Date()), days);
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
 const history = () => require('@/store/member').useMember.getState().history;
 
 async function open(path: string, profile: object, records: object = {}) {

@@ -4,10 +4,9 @@ import { addDaysTo, localDateOf } from '@/rules';
 
 import { aHistory, withCheck } from '../../../testing/builders';
 import { withNoticed } from '../../../testing/care';
-import { launchApp, phone, pickDate, standIn } from '../../../testing/phone';
+import { launchApp, phone, pickDate, press, standIn } from '../../../testing/phone';
 
 const today = localDateOf(new Date());
-const press = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function launchWith({ checks, sightings }, path = '/') {
   const api = await standIn();

@@ -4,9 +4,8 @@ import { addDaysTo, localDateOf, readConcerns } from '@/rules';
 
 import { aCheck, aHistory, nextId, noonOf } from '../../../testing/builders';
 import { makesSound, momentOf } from '../../../testing/phone/notifications';
-import { launchApp, phone, setAppState, setOnline, standIn } from '../../../testing/phone';
+import { launchApp, phone, press, setAppState, setOnline, standIn } from '../../../testing/phone';
 
-const press = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 const moments = (kind: string) =>
   phone.scheduled.filter(({ identifier }) => identifier.startsWith(kind)).map((request) => new Date(momentOf(request)));
 const expectReminder = (day: number, hour: number, minute: number) =>

@@ -1,11 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { launchApp, phone, standIn } from '../../../testing/phone';
+import { launchApp, phone, press, standIn } from '../../../testing/phone';
 import { imagePicker } from '../../../testing/phone/media';
 import { cachedFiles, offerPhoto, sendFormsAsAPhone } from '../../../testing/phone/pictures';
 import { allOver, cameraPhoto, clearPicture, quartersOf, storedPicture, UPRIGHT } from '../../../testing/photos';
-
-const press = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function openEditor() {
   const api = await standIn();

@@ -1,11 +1,8 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { aCheck } from '../../../testing/builders';
-import { launchApp, phone, setOnline, standIn } from '../../../testing/phone';
+import { launchApp, phone, press, setOnline, standIn } from '../../../testing/phone';
 import { localDateOf } from '../../rules';
-
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 test('a quiz hides the answer until hers is saved, and its points are read out offline', async () => {
   const api = await standIn();

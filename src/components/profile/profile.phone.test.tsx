@@ -1,7 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { launchApp, phone, pickDate, standIn } from '../../../testing/phone';
-
-const press = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
+import { launchApp, phone, pickDate, press, standIn } from '../../../testing/phone';
 
 test('the system pickers set her last period and her reminder time', async () => {
   const api = await standIn();

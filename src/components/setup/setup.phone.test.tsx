@@ -1,8 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
-import { launchApp, pickDate, pressBack, setOnline, standIn } from '../../../testing/phone';
+import { launchApp, pickDate, press, pressBack, setOnline, standIn } from '../../../testing/phone';
 
-const press = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
 const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('a new install opens on creating an account, and on Sign in once she has been signed in', async () => {

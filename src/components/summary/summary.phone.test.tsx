@@ -1,9 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { launchApp, phone, standIn } from '../../../testing/phone';
+import { screen, waitFor } from '@testing-library/react-native';
+import { launchApp, phone, press, standIn } from '../../../testing/phone';
 import { aLumpSinceJuly } from '../../../testing/stories';
 
 const MARK = 'Lump 1: Right side, 10 o’clock, upper outer quadrant, midway out';
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function openSummary() {
   const api = await standIn();
