@@ -8,7 +8,7 @@ export const privacy = {
       title: 'What is kept',
       paragraphs: [
         'Your account: e-mail address, username and picture. Your password is kept only as a hash, from which it cannot be read. Your picture is made smaller, and loses its location and camera details.',
-        'Your health records: your profile, self-checks with their notes and marks, changes that you noticed, day logs, and your contacts with a clinician with what you were told.',
+        'Your health records: your profile, self-checks with their notes and marks, changes noticed between checks, follow-up answers, day logs, and your appointments with their results and your notes.',
         'Your quiz answers, points and the rewards that you redeem. Each redemption keeps your time zone, for monthly limits.',
       ],
     },
