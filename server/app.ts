@@ -23,6 +23,7 @@ import { rewardAdminRoutes } from './rewards/adminRoutes';
 import { rewardRoutes } from './rewards/routes';
 import type { ServerOptions } from './settings';
 import { createSwitches, switchRoutes } from './switches/routes';
+import { changesRoute } from './sync/changes';
 import { syncRoutes } from './sync/routes';
 import { serveDesk } from './web/desk';
 
@@ -38,6 +39,7 @@ const MEMBER_FEATURES = [
 
 function addRoutes(api: Api, context: Context, adminToken: string | undefined): void {
   authRoutes(api, context);
+  changesRoute(api, context);
 
   api.register(async (members: Api) => {
     requireMember(members, context);

@@ -10,6 +10,17 @@ const QUIZ = { title: 'New', questions: [{ text: '?', options: ['a', 'b'], corre
 describeEngines((engine) => {
   const server = useServer(engine);
 
+  test('an unknown or expired token is told nothing', async () => {
+    const { token, userId } = await server.member();
+    await server.database.run(
+      `update sessions set expires_at = '2020-01-01T00:00:00.000Z' where member_id = '${userId}'`,
+    );
+    const answers = await Promise.all(
+      [token, 'unknown', undefined].map((each) => clientOf(server.app, each)('GET /changes')),
+    );
+    expect(answers.map(({ status }) => status)).toEqual([401, 401, 401]);
+  });
+
   test('150 apps at one address wait on another server, and each wakes for its own news alone', async () => {
     const other = await buildServer({ ...server.database.options, rateLimits: true });
     const quiet = await server.member();

@@ -44,7 +44,7 @@ function isNews({ seen }: Waiter, mark: string): boolean {
   return mark !== seen.mark && !isOwn;
 }
 
-async function sweep(db: Database, waiters: Waiter[]): Promise<void> {
+async function sweep(db: Database, waiters: Waiter[], at: Date): Promise<void> {
   const quizzes = (await listItems(db, 'quizzes')).filter((row) => !row.retired_at).map(toItem) as Quiz[];
   const [quizzesMark, markBeforeNewest] = [quizzes, quizzes.slice(1)].map(listMark);
   for (let start = 0; start < waiters.length; start += SESSIONS_AT_ONCE) {
@@ -56,6 +56,7 @@ async function sweep(db: Database, waiters: Waiter[]): Promise<void> {
       // A join would let PostgreSQL read every member for each group.
       .select((row) => row.selectFrom('members').select('change_mark').whereRef('id', '=', 'member_id').as('mark'))
       .where('token_hash', 'in', tokenHashes)
+      .where('expires_at', '>', at.toISOString())
       .execute();
     const markOf = new Map(rows.map((row) => [row.token_hash, row.mark]));
     const now = performance.now();
@@ -70,7 +71,8 @@ async function sweep(db: Database, waiters: Waiter[]): Promise<void> {
   }
 }
 
-export function changesRoute(api: Api, { db, log, outage }: Context): void {
+/** Its guard is the sweep, which tells nothing without a session. A query for each request would starve her uploads. */
+export function changesRoute(api: Api, { db, log, now, outage }: Context): void {
   const waiting = new Set<Waiter>();
   /** Each app asks again, and so meets whatever is wrong. */
   const releaseAll = (): void => waiting.forEach(({ seen, release }) => release({ mark: seen.mark }));
@@ -80,7 +82,7 @@ export function changesRoute(api: Api, { db, log, outage }: Context): void {
     if (outage()) releaseAll();
     if (sweeping || waiting.size === 0) return;
     sweeping = true;
-    void sweep(db, [...waiting])
+    void sweep(db, [...waiting], now())
       .catch((error) => {
         log(`Looking for changes failed: ${describeFault(error)}`);
         releaseAll();

@@ -9,7 +9,6 @@ import { parseInput, type Api } from '../http/validation';
 import { settleChecks } from '../points/checks';
 import { profilePatch } from '../profile/routes';
 import { readBatch } from './batch';
-import { changesRoute } from './changes';
 import { checkCursor, CURSOR_SHAPE, pull } from './pull';
 import { push } from './push';
 
@@ -19,7 +18,6 @@ const pullQuery = object({ since: string().matches(CURSOR_SHAPE).default('') });
 const pushOptions = object({ since: string().strict().matches(CURSOR_SHAPE), by: idSchema });
 
 export function syncRoutes(api: Api, context: Context): void {
-  changesRoute(api, context);
   const patch = profilePatch(context);
 
   api.post(
