@@ -154,9 +154,9 @@ describeEngines((engine) => {
       'GET /health',
     ]);
     for (const { route, access } of guarded) {
-      for (const call of [...strangers, access === 'admin' ? member.call : server.admin]) {
-        expect([route, (await call(route.replace('{id}', 'sample-bookmark'))).status]).toEqual([route, 401]);
-      }
+      const callers = [...strangers, access === 'admin' ? member.call : server.admin];
+      const answers = await Promise.all(callers.map((call) => call(route.replace('{id}', 'sample-bookmark'))));
+      for (const { status } of answers) expect([route, status]).toEqual([route, 401]);
     }
   });
 
