@@ -57,7 +57,8 @@ test('with nothing to report, Home to the report takes at most 12 taps and 350 w
   const effort = countEffort(page);
   const { read, total, screens } = effort;
 
-  await expect(page.getByText(/^New quiz/)).toBeVisible();
+  // These arrive after Home's first frame.
+  for (const late of [/^New quiz/, 'Reminders off', 'Counting your cycle']) await page.getByText(late).waitFor();
   await read('home');
   await countUsualCheck(page, effort, async (step) => {
     await shoot(page, `check-${step}`);

@@ -18,9 +18,8 @@ export const notices = {
     offer: 'Turn on reminders',
     browserOffer: 'Allow notifications',
     off: 'Reminders off',
-    denied: 'Notifications are not allowed, so you will get no monthly reminder and no word of a new quiz.',
-    browserDenied:
-      'Notifications are blocked, so you will not hear of a new quiz. The monthly reminder needs the phone app.',
+    denied: 'Notifications are blocked: no monthly reminder or quiz news.',
+    browserDenied: 'Notifications are blocked. Monthly reminders need the phone app.',
     openSettings: 'Open settings',
     settingsByHand: 'The settings cannot be opened from here. Allow this app’s notifications there yourself.',
     failed: 'This phone did not accept the reminder.',
