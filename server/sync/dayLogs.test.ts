@@ -53,13 +53,17 @@ describeEngines((engine) => {
     expect(await send(edit(merged, { flow: 'medium' }))).toMatchObject({ flow: 'medium', note: merged.note });
   });
 
-  test('a deleted log stays deleted when a stale phone syncs, and leaves none of its words', async () => {
+  test('a deleted log leaves none of its words and outlasts a stale copy, but not an edit that it never saw', async () => {
     const send = await newPhone();
     const log = newLog({ note: 'a planted note' });
     await send(log);
     await send(edit(log, { deleted: true }));
-    expect(await send(edit(log, { flow: 'heavy' }))).toMatchObject({ deleted: true, note: '' });
+    expect(await send(log)).toMatchObject({ deleted: true, note: '' });
     expect(JSON.stringify(await server.database.dump())).not.toContain('a planted note');
+    const revived = await send(edit(log, { flow: 'heavy' }));
+    expect(revived).toMatchObject({ flow: 'heavy', note: 'a planted note' });
+    expect(revived.deleted).toBeFalsy();
+    await send(edit(revived, { deleted: true }));
     expect(await send(newLog({ flow: 'light' }))).toMatchObject({ flow: 'light' });
   });
 

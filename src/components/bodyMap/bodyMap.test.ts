@@ -74,7 +74,7 @@ test('any tap gets the same side and region on her map, in the report and in the
       const [cause] = readReport(history.checks[0], history, concerns).concerns;
       expect([cause.side, causeInWords(cause, check).detail]).toEqual([side, place]);
 
-      const summary = buildSummary(readHandover(history, concerns, '2027-01-08', false), history, '2027-01-08');
+      const summary = buildSummary(readHandover(history, concerns, '2027-01-08', 'none'), history, '2027-01-08');
       const [line] = /Lump 1: .*/.exec(summaryText(summary));
       expect(line.toLowerCase()).toContain(`${side} side, `);
       expect(line).toContain(SAME_PLACE[place] ?? place.toLowerCase());

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { launchApp, phone } from '../../../testing/phone';
 
@@ -9,7 +9,8 @@ test('the Beta notice shows until she continues, and again after an update', asy
   await screen.findByText(TITLE);
 
   await launchApp();
-  expect(await screen.findByText(/This app does not diagnose/)).toBeOnTheScreen();
+  await screen.findByText(TITLE);
+  expect(within(screen.UNSAFE_getByType('Modal')).getByText(/This app does not diagnose/)).toBeOnTheScreen();
   await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
   await waitFor(() => expect(phone.storage.get('app-meta')).toContain(phone.appVersion));
 

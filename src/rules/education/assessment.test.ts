@@ -72,12 +72,12 @@ describe('addresses', () => {
   });
 
   test('are written in one table, and nowhere else in the app', () => {
-    const root = path.join(__dirname, '..', '..');
+    const root = path.join(__dirname, '..', '..', '..');
     const filesWithAddresses = ['app', 'src']
       .flatMap((folder) => readdirSync(path.join(root, folder), { recursive: true }).map((file) => `${folder}/${file}`))
       .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
       .filter((file) => /https?:\/\/(?!www\.w3\.org\/)\w/.test(readFileSync(path.join(root, file), 'utf8')));
 
-    expect(filesWithAddresses).toEqual(['src/rules/sources.ts']);
+    expect(filesWithAddresses).toEqual(['src/rules/education/sources.ts']);
   });
 });
