@@ -12,6 +12,8 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
+  // The server's bundle needs no compiling, which would take each worker many seconds.
+  build: { external: ['**/dist/**'] },
   use: { ...PHONE, actionTimeout: 15_000, screenshot: 'only-on-failure' },
   projects: [
     { grepInvert: NEEDS_FULL_BROWSER, use: { launchOptions: lightLaunchOptions() } },
