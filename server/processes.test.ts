@@ -106,7 +106,7 @@ describeEngines((engine) => {
       const call = clientOf(server.url, token);
       let wrote;
       const writing = new Promise((resolve) => (wrote = resolve));
-      // Like a phone, each writer first repeats what got no answer. Half add a day log, which takes a transaction.
+      // Like a phone, each writer first repeats what got no answer. Half add a day log.
       const writers = [0, 1, 2, 3].map(async (writer) => {
         for (let body = unanswered[writer]; ; body = undefined) {
           body ??= {
