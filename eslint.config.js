@@ -53,7 +53,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
   },
   {
     // A mock's factory loads what it needs itself, and Playwright's fixtures have a `use` that is not React's.

@@ -9,8 +9,9 @@ import {
   type CheckStep,
   type MarkOutcome,
   type RequiredQuestion,
+  Side,
+  Sign,
 } from '../../src/rules';
-import type { Side, Sign } from '../../src/rules';
 import { signsMeantBy, type SideReport } from '../../testing/builders';
 import { tapMap } from './map';
 
