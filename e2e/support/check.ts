@@ -9,8 +9,8 @@ import {
   type CheckStep,
   type MarkOutcome,
   type RequiredQuestion,
-  Side,
-  Sign,
+  type Side,
+  type Sign,
 } from '../../src/rules';
 import { signsMeantBy, type SideReport } from '../../testing/builders';
 import { tapMap } from './map';
