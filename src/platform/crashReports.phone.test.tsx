@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { launchApp, standIn } from '../../testing/phone';
+import { testOnBothPhones } from '../../testing/phone/bothPhones';
 
 const NOTE = 'a ridge under the left arm';
 const ADDRESS = 'planted@example.com';
@@ -51,7 +52,6 @@ afterEach(() => {
   delete process.env.EXPO_PUBLIC_SENTRY_DSN;
   delete globalThis.__SENTRY__;
   ErrorUtils.setGlobalHandler(appHandler);
-  jest.mocked(console.error).mockRestore();
   mockSdkLoads = 0;
   mockFault = null;
 });
@@ -59,7 +59,7 @@ afterEach(() => {
 const launchMember = async () => launchApp({ member: await (await standIn()).createMember({ email: ADDRESS }) });
 const eventOf = (request: string) => JSON.parse(request.split('\n').at(-1));
 
-test('an uncaught error is reported with its kind and place, and with nothing of hers', async () => {
+testOnBothPhones('an uncaught error is reported with its kind and place, and with nothing of hers', async () => {
   const passedOn = jest.fn();
   ErrorUtils.setGlobalHandler(passedOn);
   await launchMember();

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { aCheck, aDraft } from '../../testing/builders';
-import { interceptCalls, launchApp, launchStores, phone, setOnline, standIn } from '../../testing/phone';
+import { interceptCalls, launchApp, launchStores, phone, setOnline, standIn, untilGone } from '../../testing/phone';
 import { netInfo } from '../../testing/phone/network';
 import { databaseFile, secureStore } from '../../testing/phone/storage';
 import { latestTimer } from '../../testing/phone/timers';
@@ -103,7 +103,7 @@ test('a slow server is named on Home, and the check that it took too late is kep
 
   slow = false;
   await require('@/store/syncing').syncNow();
-  await waitFor(() => expect(screen.queryByText(/^Not synced yet/)).toBeNull());
+  await untilGone(/^Not synced yet/);
   const { checks, pointEntries } = await api.pull(member);
   expect([checks.length, pointEntries.filter(({ source }) => source === 'exam').length]).toEqual([1, 1]);
 });

@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { aCheck, aDraft } from '../../testing/builders';
-import { interceptCalls, launchApp, launchStores, phone, setOnline, standIn } from '../../testing/phone';
+import { interceptCalls, launchApp, launchStores, phone, setOnline, standIn, untilGone } from '../../testing/phone';
 import { system } from '../../testing/phone/state';
 import { databaseFile } from '../../testing/phone/storage';
 import { RELEASED_MEMBER, RELEASED_STORAGE, releasedPhoneDatabase } from '../../testing/released';
@@ -51,7 +51,7 @@ test('with nothing unsent she is not alarmed, and signing out erases the damaged
   await screen.findByText('Your records were restored');
   expect(screen.queryByText(/may be missing/)).toBeNull();
   await userEvent.press(screen.getByRole('button', { name: 'Got it' }));
-  await waitFor(() => expect(screen.queryByText('Your records were restored')).toBeNull());
+  await untilGone('Your records were restored');
 
   await (await launchStores()).signOut();
   await waitFor(() =>

@@ -16,12 +16,6 @@ interface Launch {
   firstRun?: boolean;
 }
 
-// A launch loads every module afresh but these, which the test's own `screen` and `userEvent` share with the app.
-for (const name of ['react', 'react/jsx-runtime', 'react-test-renderer', '@testing-library/react-native']) {
-  const loaded = jest.requireActual(name);
-  jest.doMock(name, () => loaded);
-}
-
 const realFetch = fetch;
 let root: ReactElement;
 let server: Promise<RunningServer> | undefined;
@@ -74,7 +68,7 @@ export async function launchApp({ path = '/', ...launch }: Launch = {}) {
 
   require('@/store/launch');
   // This is expo-router's `renderRouter` without its fake timers, under which no real call would return.
-  const { getMockContext } = require('expo-router/testing-library');
+  const { getMockContext } = require('expo-router/build/testing-library/mock-config');
   const { ExpoRoot, router } = require('expo-router') as typeof import('expo-router');
   root = <ExpoRoot context={getMockContext('app')} location={path} />;
   render(root);

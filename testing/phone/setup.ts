@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import './timers';
 import { configure } from '@testing-library/react-native';
 import { randomBytes, randomUUID } from 'node:crypto';
+import * as localization from '../localization';
 import { datePicker } from './datePicker';
 import { fileSystem, print, sharing } from './documents';
 import { appState, backHandler, screenCapture } from './lifecycle';
@@ -37,6 +38,7 @@ const FAKES = {
     notificationAsync: async () => void (phone.vibrations += 1),
   },
   'expo-image-picker': imagePicker,
+  'expo-localization': localization,
   'expo-keep-awake': keepAwake,
   'expo-notifications': notifications,
   'expo-print': print,
@@ -51,7 +53,8 @@ const FAKES = {
 };
 for (const [name, fake] of Object.entries(FAKES)) jest.doMock(name, () => ({ __esModule: true, ...fake }));
 
-jest.doMock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// The bundles leave it out too.
+jest.doMock('react-native-reanimated', () => ({}));
 
 // Nothing has a size here, and FlashList draws no row until it has measured.
 jest.doMock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -61,6 +64,16 @@ jest.doMock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => (
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+// Each of React Native's exports is a getter that calls `require`, which is slow in Jest.
+const native = require('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(native))) {
+  let loaded: unknown;
+  if (get) Object.defineProperty(native, name, { get: () => (loaded ??= get()) });
+}
+
+// React takes a stack for every element, and Jest makes each 100 frames deep.
+Error.stackTraceLimit = 10;
+
 // The first sight of a screen can include compiling it.
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -69,5 +82,5 @@ afterEach(() => {
   system.removeAllListeners();
   eraseDatabases();
   resetPhone();
-  jest.clearAllMocks();
+  jest.clearAllMocks().restoreAllMocks();
 });

@@ -5,7 +5,8 @@ import { shownAt } from '@/components/bodyMap/mapViews';
 import { pointAt, type SelfCheck } from '@/rules';
 
 import { aCheck } from '../../../testing/builders';
-import { launchApp, phone, pickDate, pressBack, standIn } from '../../../testing/phone';
+import { launchApp, phone, pickDate, pressBack, standIn, untilGone } from '../../../testing/phone';
+import { testOnBothPhones } from '../../../testing/phone/bothPhones';
 
 const MAP = { width: 360, height: 300 };
 
@@ -58,14 +59,13 @@ function onScreen(hour: number) {
 }
 
 async function gesture(testId: string, finger: { x: number; y: number }) {
-  // Each launch has a gesture registry of its own.
   const { fireGestureHandler, getByGestureTestId } = require('react-native-gesture-handler/jest-utils');
   const { BEGAN, ACTIVE, END } = require('react-native-gesture-handler').State;
   const events = [BEGAN, ACTIVE, END].map((state) => ({ ...finger, state }));
   await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
-test('a whole check with a lump that she taps, drags, sizes and dates', async () => {
+testOnBothPhones('a whole check with a lump that she taps, drags, sizes and dates', async () => {
   const { native, savedChecks } = await openQuestions();
   await answerNothingFound();
   await tick('Lump or thickening');
@@ -129,7 +129,7 @@ test('an answer that a full disk refuses is shown as unsaved, and Retry saves it
 
   phone.diskFull = false;
   await press('Retry');
-  await waitFor(() => expect(screen.queryByText(/^Not saved/)).toBeNull());
+  await untilGone(/^Not saved/);
   await answer('swelling', 'None');
   await launchApp();
   await press('Resume check, Right side: questions');
@@ -163,15 +163,15 @@ test('a full disk at Finish keeps the draft, and a double tap on Retry makes one
   expect(await screen.findByRole('button', { name: 'Start self-check' })).toBeOnTheScreen();
 });
 
-test('the back button offers to stay, keep or discard', async () => {
+testOnBothPhones('the back button offers to stay, keep or discard', async () => {
   await openQuestions();
   await tick('Nipple fluid');
   pressBack();
   await press('Stay');
-  await waitFor(() => expect(screen.queryByText('Leave this check?')).toBeNull());
+  await untilGone('Leave this check?');
   pressBack();
   await press('Keep for later');
-  await waitFor(() => expect(screen.queryByTestId('question-pain')).toBeNull());
+  await untilGone('None of these');
 
   await press('Resume check, Right side: questions');
   await atStep('Right side: questions');

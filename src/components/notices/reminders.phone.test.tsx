@@ -4,7 +4,8 @@ import { addDaysTo, localDateOf, readConcerns } from '@/rules';
 
 import { aCheck, aHistory, nextId, noonOf } from '../../../testing/builders';
 import { makesSound, momentOf } from '../../../testing/phone/notifications';
-import { launchApp, phone, press, setAppState, setOnline, standIn } from '../../../testing/phone';
+import { launchApp, phone, press, setAppState, setOnline, standIn, untilGone } from '../../../testing/phone';
+import { testOnBothPhones } from '../../../testing/phone/bothPhones';
 
 const moments = (kind: string) =>
   phone.scheduled.filter(({ identifier }) => identifier.startsWith(kind)).map((request) => new Date(momentOf(request)));
@@ -17,27 +18,30 @@ const expectReminder = (day: number, hour: number, minute: number) =>
 const memberRemindedOn = async (reminderDay: number, reminderTime: string) =>
   (await standIn()).createMember({ profile: { reminderDay, reminderTime } });
 
-test('the reminder is set once she asks for it, follows her profile, and is restored at launch', async () => {
-  const member = await memberRemindedOn(12, '20:30');
-  await launchApp({ member });
-  await screen.findByText('Turn on reminders');
-  expect(phone.permissions.notifications).toBe('ask');
+testOnBothPhones(
+  'the reminder is set once she asks for it, follows her profile, and is restored at launch',
+  async () => {
+    const member = await memberRemindedOn(12, '20:30');
+    await launchApp({ member });
+    await screen.findByText('Turn on reminders');
+    expect(phone.permissions.notifications).toBe('ask');
 
-  await press('Turn on reminders');
-  await expectReminder(12, 20, 30);
-  await waitFor(() => expect(screen.queryByText('Turn on reminders')).toBeNull());
-  expect(phone.channels).toContain(phone.scheduled[0].trigger.channelId);
-  expect(phone.scheduled.every(makesSound)).toBe(true);
+    await press('Turn on reminders');
+    await expectReminder(12, 20, 30);
+    await untilGone('Turn on reminders');
+    expect(phone.channels).toContain(phone.scheduled[0].trigger.channelId);
+    expect(phone.scheduled.every(makesSound)).toBe(true);
 
-  await (await standIn()).call('PUT', '/profile', member.token, { reminderDay: 28, reminderTime: '07:05' });
-  setAppState('active');
-  await expectReminder(28, 7, 5);
+    await (await standIn()).call('PUT', '/profile', member.token, { reminderDay: 28, reminderTime: '07:05' });
+    setAppState('active');
+    await expectReminder(28, 7, 5);
 
-  phone.scheduled = [];
-  setOnline(false);
-  await launchApp();
-  await expectReminder(28, 7, 5);
-});
+    phone.scheduled = [];
+    setOnline(false);
+    await launchApp();
+    await expectReminder(28, 7, 5);
+  },
+);
 
 test('choosing a day in Profile asks for permission and sets the reminder', async () => {
   const { router } = await launchApp({ member: await memberRemindedOn(3, '09:00') });
@@ -66,7 +70,7 @@ test('a refusal shows Reminders off, which opens the settings and goes when she 
   phone.permissions.notifications = 'granted';
   setAppState('active');
   await expectReminder(5, 8, 0);
-  await waitFor(() => expect(screen.queryByText('Reminders off')).toBeNull());
+  await untilGone('Reminders off');
 });
 
 test('her reminder goes when she signs out, and the next member’s when her account is deleted', async () => {
@@ -82,8 +86,7 @@ test('her reminder goes when she signs out, and the next member’s when her acc
   await waitFor(() => expect(phone.scheduled).toEqual([]));
 });
 
-// What the system does with a moment that has passed depends on the Platform.
-test('a reminder that is merely late survives a launch, and the first release’s repeating one is replaced', async () => {
+testOnBothPhones('a late reminder survives a launch, and the first release’s repeating one goes', async () => {
   const repeating = { type: 'monthly', day: 1, hour: 0, minute: 0 };
   const date = `${localDateOf(new Date()).slice(0, 7)}-01`;
   const late = {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchApp, phone, press, standIn } from '../../../testing/phone';
+import { testOnBothPhones } from '../../../testing/phone/bothPhones';
 import { imagePicker } from '../../../testing/phone/media';
 import { cachedFiles, offerPhoto, sendFormsAsAPhone } from '../../../testing/phone/pictures';
 import { allOver, cameraPhoto, clearPicture, quartersOf, storedPicture, UPRIGHT } from '../../../testing/photos';
@@ -14,7 +15,7 @@ async function openEditor() {
   return { api, member, native };
 }
 
-test('with photo access denied she keeps her initials, and can open Settings', async () => {
+testOnBothPhones('with photo access denied she keeps her initials, and can open Settings', async () => {
   phone.answer = 'denied';
   offerPhoto(await cameraPhoto());
   const { native } = await openEditor();
@@ -31,7 +32,7 @@ test('with photo access denied she keeps her initials, and can open Settings', a
   expect(screen.queryByText(/not allowed/)).toBeNull();
 });
 
-test('a picked photo is uploaded upright, leaves no file behind, and reaches a new phone', async () => {
+testOnBothPhones('a picked photo is uploaded upright, leaves no file behind, and reaches a new phone', async () => {
   const { api, member, native } = await openEditor();
   if (Platform.OS === 'android') {
     // Android 12 refuses the storage permissions that the app has given up, yet its picker works.
@@ -53,7 +54,7 @@ test('a picked photo is uploaded upright, leaves no file behind, and reaches a n
   expect(await screen.findByLabelText('Your picture')).toBeOnTheScreen();
 });
 
-test('an unusable photo is refused with its cause, and a transparent one ends on white', async () => {
+testOnBothPhones('an unusable photo is refused with its cause, and a transparent one ends on white', async () => {
   const { api, member } = await openEditor();
   imagePicker.launchImageLibraryAsync.mockRejectedValueOnce(new Error('The photo is not downloaded'));
   await press('Choose a photo');

@@ -9,6 +9,7 @@ import {
   setAppState,
   setOnline,
   standIn,
+  untilGone,
 } from '../../../testing/phone';
 import { localDateOf } from '../../rules';
 
@@ -116,7 +117,7 @@ test('a second phone has the code offline, and its receipt follows a return to t
   expect(phone.clipboard).toBe(claimCode);
 
   setOnline(true);
-  await waitFor(() => expect(screen.queryByText(/offline/i)).toBeNull());
+  await untilGone(/offline/i);
   setAppState('background');
   await api.admin('POST', `/redemptions/${id}/fulfil`);
   setAppState('active');

@@ -7,6 +7,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useToday, watchToday } from '@/store/today';
 
 import { phone, pickDate, setAppState, travelTo } from '../../../testing/phone';
+import { testOnBothPhones } from '../../../testing/phone/bothPhones';
 import { textsForReader } from '../../../testing/phone/screenReader';
 import { AppText } from './AppText';
 import { ask } from './ask';
@@ -36,7 +37,7 @@ async function show(content: ReactNode) {
 const press = (name: string | RegExp) => userEvent.press(screen.getByRole('button', { name }));
 const heard = () => jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock.calls.map(([text]) => text);
 
-test('a screen reader announces advice and errors, and skips icons and hidden text', async () => {
+testOnBothPhones('a screen reader announces advice and errors, and skips icons and hidden text', async () => {
   await show(
     <>
       <Notice alert tone="danger" title="A new lump" text="Contact a clinician" />
@@ -58,20 +59,23 @@ test('a page is announced when she turns to it', async () => {
   expect(heard()).toEqual(['April']);
 });
 
-test('a time can be picked after a date that had a limit, in whatever zone she has travelled to', async () => {
-  travelTo('Pacific/Kiritimati');
-  const onChange = jest.fn();
-  await show(<DateField label="Day" value="2027-03-01" latest="2027-03-08" onChange={onChange} />);
-  for (const day of [4, 20]) {
-    if (!screen.queryByTestId('date-picker')) await press(/^Day/);
-    act(() => pickDate(new Date(2027, 2, day)));
-  }
+testOnBothPhones(
+  'a time can be picked after a date that had a limit, in whatever zone she has travelled to',
+  async () => {
+    travelTo('Pacific/Kiritimati');
+    const onChange = jest.fn();
+    await show(<DateField label="Day" value="2027-03-01" latest="2027-03-08" onChange={onChange} />);
+    for (const day of [4, 20]) {
+      if (!screen.queryByTestId('date-picker')) await press(/^Day/);
+      act(() => pickDate(new Date(2027, 2, day)));
+    }
 
-  screen.rerender(<DateField key="time" mode="time" label="Time" value="09:00" onChange={onChange} />);
-  await press(/^Time/);
-  act(() => pickDate(new Date(2027, 2, 8, 19, 5)));
-  expect(onChange.mock.calls.flat()).toEqual(['2027-03-04', '2027-03-08', '19:05']);
-});
+    screen.rerender(<DateField key="time" mode="time" label="Time" value="09:00" onChange={onChange} />);
+    await press(/^Time/);
+    act(() => pickDate(new Date(2027, 2, 8, 19, 5)));
+    expect(onChange.mock.calls.flat()).toEqual(['2027-03-04', '2027-03-08', '19:05']);
+  },
+);
 
 test('today follows her across time zones without a restart', () => {
   jest.useFakeTimers({ now: new Date('2027-03-08T11:30:00Z') });
@@ -86,7 +90,7 @@ test('today follows her across time zones without a restart', () => {
   expect(days).toEqual(['2027-03-09', '2027-03-07']);
 });
 
-test('the screen makes room for the keyboard, and takes all of it back', async () => {
+testOnBothPhones('the screen makes room for the keyboard, and takes all of it back', async () => {
   await show(null);
   const room = () => screen.UNSAFE_root.find(({ type, props }) => String(type) === 'View' && props.role === 'main');
   const layout = { x: 0, y: 0, width: 390, height: 844 - BARS.bottom };
@@ -104,14 +108,17 @@ test('the screen makes room for the keyboard, and takes all of it back', async (
   expect(room()).toHaveStyle({ paddingBottom: 0 });
 });
 
-test('an answer is acted on only once iOS has dismissed its dialog, so that its screen can close', async () => {
-  await show(null);
-  const outcome = jest.fn();
-  await act(async () => {
-    const answer = ask({ title: 'Leave?', answers: [{ value: 'leave', label: 'Leave' }] });
-    void answer.then((value) => outcome(value, phone.presentedDialogs.size));
-  });
-  await press('Leave');
-  await waitFor(() => expect(outcome).toHaveBeenCalled());
-  expect(outcome.mock.calls).toEqual([['leave', 0]]);
-});
+testOnBothPhones(
+  'an answer is acted on only once iOS has dismissed its dialog, so that its screen can close',
+  async () => {
+    await show(null);
+    const outcome = jest.fn();
+    await act(async () => {
+      const answer = ask({ title: 'Leave?', answers: [{ value: 'leave', label: 'Leave' }] });
+      void answer.then((value) => outcome(value, phone.presentedDialogs.size));
+    });
+    await press('Leave');
+    await waitFor(() => expect(outcome).toHaveBeenCalled());
+    expect(outcome.mock.calls).toEqual([['leave', 0]]);
+  },
+);
