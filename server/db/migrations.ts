@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
 import { isPostgres } from './engine';
-import { renameOwnFields } from './ownFields';
 import type { Database } from './tables';
+import { upgradeRecords } from './upgradeRecords';
 
 const MEMBER = 'member_id text not null references members (id) on delete cascade';
 
@@ -87,7 +87,7 @@ export async function migrate(
         .values({ format: index + 1 })
         .execute();
     }
-    if (format === 1 && to > 1) await renameOwnFields(trx);
+    if (format === 1 && to > 1) await upgradeRecords(trx);
     if (format === 0) await seed?.(trx);
   });
 }

@@ -44,16 +44,38 @@ test('the app can read every record that the server accepts', async () => {
 });
 
 describeEngines((engine) => {
-  test("a client's own field that 0.1 kept is renamed if its name now means something else", async () => {
+  async function pullAfterUpgrade(changeStored: string) {
     const database = await scratchDatabase(engine);
     cleanups.push(database.drop);
     await database.run(releasedServerScript(engine));
-    await database.run(`
-      update journal set body = replace(body, '"textureNote":', '"fluid":"none","textureNote":') where kind = 'checks';
-      update journal set body = replace(body, '"flagKeys":', '"result":"fine","note":"Dr Roy","flagKeys":')`);
+    await database.run(changeStored);
     const { body } = await clientOf((await serve(database.options)).server, RELEASED_MEMBER.token)('GET /sync');
     expect(isAnswerTo('GET /sync', body)).toBe(true);
+    return body;
+  }
+
+  test("a client's own field that 0.1 kept is renamed if its name now means something else", async () => {
+    const body = await pullAfterUpgrade(`
+      update journal set body = replace(body, '"textureNote":', '"fluid":"none","textureNote":') where kind = 'checks';
+      update journal set body = replace(body, '"flagKeys":', '"result":"fine","note":"Dr Roy","flagKeys":')`);
     expect(body.checks[0].findings[0].fluid_v1).toBe('none');
     expect(body.clinicianContacts[0]).toMatchObject({ result_v1: 'fine', note: 'Dr Roy' });
+  });
+
+  test('a time that 0.1 kept and no clock shows is rewritten as the same moment', async () => {
+    const body = await pullAfterUpgrade(
+      ODD_TIMES.map((time, index) => {
+        const check = JSON.stringify(aCheck(DAY, { id: `odd-${index}`, completedAt: `${DAY}T${time}` }));
+        return `insert into journal (member_id, seq, stamp, kind, key, body)
+          select id, seq + 1, 1, 'checks', 'odd-${index}', '${check}' from members;
+          update members set seq = seq + 1;`;
+      }).join(''),
+    );
+    expect(body.checks.slice(-4).map(({ completedAt }) => completedAt)).toEqual([
+      `${DAY}T23:59:00.000Z`,
+      `${DAY}T23:59:00.000Z`,
+      '2027-01-06T00:00:00.000Z',
+      `${DAY}T${ODD_TIMES[3]}`,
+    ]);
   });
 });
