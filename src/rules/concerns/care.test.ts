@@ -174,6 +174,16 @@ describe('entering a step', () => {
     expect(['2027-03-21', '2028-02-10'].map(asks)).toEqual([false, true]);
   });
 
+  test('made with the clock far ahead keeps no lump quiet in the months between', () => {
+    const after = (date, fields) => states(withLump(withStep(lump, date, fields), '2027-03-08', 'same'))[0];
+    // The first came from a phone that did not have her check yet.
+    expect([after('2027-03-19'), after('2028-02-10'), after('2028-02-10', { nextDate: '2028-02-20' })]).toEqual([
+      'lump waiting',
+      'lump act',
+      'lump act',
+    ]);
+  });
+
   test('made today covers what travel has dated tomorrow', () => {
     expect(enter(rash, {}, '2027-02-07').fields.flagKeys).toEqual(read(rash)[0].keys);
   });

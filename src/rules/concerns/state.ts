@@ -39,8 +39,9 @@ function keepsQuiet(step: ClinicianContact, date: LocalDate, lastCovered: LocalD
   const stage = stageOf(step);
   if (stage === 'declined') return false;
   if (stage === 'nothing_needed' || stage === 'treatment') return true;
-  // A sighting dated before the one that it follows had a wrong clock, so it may be past the date.
-  return date >= addDaysTo(lastCovered, -1) && date <= (step.nextDate ?? addDaysTo(step.date, QUIET_DAYS));
+  // If it is dated before the sighting that it follows, or long before the step, a clock was wrong and it may be overdue.
+  const inOrder = date >= addDaysTo(lastCovered, -1) && date >= addDaysTo(step.date, -QUIET_DAYS);
+  return inOrder && date <= (step.nextDate ?? addDaysTo(step.date, QUIET_DAYS));
 }
 
 /** The last size that a step covered or, if she had given none by then, the first that she gave afterwards. */
