@@ -69,7 +69,7 @@ export const cycle = {
     lookBack: 'Answer for the days just after your period.',
     answers: { gone: 'Gone', usual: 'Back to my usual', still_there: 'Still there' },
     noPeriod: {
-      title: 'Has your period come?',
+      title: 'When your period comes',
       text: 'Log it, and once it is over the app asks about your {{symptom}}.',
     },
     saved: 'Answer saved',
