@@ -1,6 +1,6 @@
 /** What a check or a sighting has to ask about, given what she has reported before. */
-import { stillPresent } from '../concerns/concerns';
-import { lumpNumberOf, nextLumpNumber } from '../concerns/lumps';
+import { savedTrails, stillPresent } from '../concerns/concerns';
+import { lumpNumberOf, nextLumpNumber, unmarkedLumpIn, type UnmarkedLump } from '../concerns/lumps';
 import type { LumpSize } from '../concerns/types';
 import { asRecorded, inForce } from '../inForce';
 import { cachedOn } from '../lookup';
@@ -10,7 +10,7 @@ import { freeSlot } from './draftMarks';
 import { checkById } from './order';
 import { isSign, REPORTED_SIGNS, signsAskedOn, type ReportedSign, type Sign } from './questions';
 import { findingOf } from './recommendation';
-import type { Draft, DraftMark, Lesion, SelfCheck } from './types';
+import type { Draft, DraftMark, Lesion, SelfCheck, SightingDraft } from './types';
 
 export interface FollowedLump {
   number: number;
@@ -22,8 +22,8 @@ export interface FollowedLump {
 
 export interface SideAgenda {
   lumps: FollowedLump[];
-  /** Her latest check reported a lump that its map could not hold. */
-  unmarkedLump: boolean;
+  /** The lump that her latest check's map could not hold. The next check's first new mark is of it. */
+  unmarkedLump?: UnmarkedLump;
   /** Last seen present, and so asked about one by one. */
   earlierSigns: ReportedSign[];
   /** The key of each one's latest sighting. */
@@ -78,8 +78,9 @@ function lumpsOn(side: Side, marks: DraftMark[], before: HealthHistory, history:
   return [...lumps.values()].sort((a, b) => a.number - b.number);
 }
 
-export function agendaFor(draft: Pick<Draft, 'corrects' | 'lesions'>, history: HealthHistory): Agenda {
-  const before = historyBefore(draft, history);
+export function agendaFor(draft: Pick<Draft, 'corrects' | 'lesions'> | SightingDraft, history: HealthHistory): Agenda {
+  const isCheck = !('side' in draft);
+  const before = isCheck ? historyBefore(draft, history) : history;
   const latest = before.checks.at(-1);
   return bySide((side) => {
     const marks = draft.lesions.filter((mark) => mark.side === side);
@@ -87,14 +88,18 @@ export function agendaFor(draft: Pick<Draft, 'corrects' | 'lesions'>, history: H
     const present = stillPresent(before).filter((concern) => concern.side === side && concern.kind !== 'lump');
     const lastSeen = Object.fromEntries(present.map((concern) => [concern.kind, concern.latest.key]));
     const earlierSigns = REPORTED_SIGNS.filter((sign) => lastSeen[sign] && (!isSign(sign) || asked.includes(sign)));
+    const wasFull = isCheck && latest && findingOf(latest, side).furtherLump;
+    const unmarkedLump = wasFull ? unmarkedLumpIn(savedTrails(before), side) : undefined;
     const numberAt = (slot: number): number => {
-      // The marks of a check that she is correcting hold slots, but have their numbers already.
+      if (unmarkedLump && slot === 0) return unmarkedLump.number;
+      // That lump, and the marks of a check that she is correcting, hold slots but have their numbers already.
       const numbered = marks.filter((mark) => (mark.slot ?? slot) < slot && lumpNumberOf(mark, history));
-      return nextLumpNumber(history, side) + slot - numbered.length;
+      const taken = new Set([...numbered.map((mark) => mark.slot), ...(unmarkedLump ? [0] : [])]);
+      return Math.max(nextLumpNumber(history, side), (unmarkedLump?.number ?? 0) + 1) + slot - taken.size;
     };
     return {
       lumps: lumpsOn(side, marks, before, history),
-      unmarkedLump: Boolean(latest && findingOf(latest, side).furtherLump),
+      unmarkedLump,
       earlierSigns,
       lastSeen,
       otherSigns: asked.filter((sign) => !earlierSigns.includes(sign)),

@@ -40,7 +40,12 @@ function recordedMarks(draft: Draft, side: Side, agenda: SideAgenda, day: LocalD
     .sort((a, b) => agenda.numberOf(a) - agenda.numberOf(b))
     .map((mark) => {
       const lump = lumpContinuedBy(mark, agenda);
-      return { ...finishedMark(mark, day), ...(lump && { continues: lump.mark.id }) };
+      const reportedAs = agenda.numberOf(mark) === agenda.unmarkedLump?.number && agenda.unmarkedLump.id;
+      return {
+        ...finishedMark(mark, day),
+        ...(lump && { continues: lump.mark.id }),
+        ...(reportedAs && { reportedAs }),
+      };
     });
 }
 

@@ -63,6 +63,8 @@ export interface Lesion {
   continues?: string;
   /** What she said of that earlier mark. */
   outcome?: Exclude<MarkOutcome, 'gone'>;
+  /** The lump that she had reported with no room to mark it, if this is its first mark. */
+  reportedAs?: string;
   /** Absent means the day of this check. */
   firstNoticed?: LocalDate;
 }

@@ -11,13 +11,17 @@ import { traceOn, type Occasion, type Trace, type Trail } from './trail';
 type MarkHistory = Pick<HealthHistory, 'checks' | 'sightings'>;
 type Answers = Occasion['findings'][number];
 
+const TRAIL_PREFIX = 'lump-';
+
 const unmarkedId = (keyId: string, side: Side, nth: number): string => `${keyId}-${side}-${nth}`;
 
-/** Call it for each check in turn. A lump that a full map cannot hold is the same one while she goes on reporting it. */
-function furtherLumps(): (keyId: string, answers: Answers) => string | undefined {
+/** Call it for each check in turn. A lump that a full map cannot hold stays the same one until she marks it. */
+function furtherLumps(): (keyId: string, answers: Answers, marks: Lesion[]) => string | undefined {
   const latest: Partial<Record<Side, string>> = {};
-  return (keyId, { side, furtherLump }) =>
-    (latest[side] = furtherLump ? (latest[side] ?? unmarkedId(keyId, side, 0)) : undefined);
+  return (keyId, { side, furtherLump }, marks) => {
+    const earlier = marks.some(({ reportedAs }) => reportedAs === latest[side]) ? undefined : latest[side];
+    return (latest[side] = furtherLump ? (earlier ?? unmarkedId(keyId, side, 0)) : undefined);
+  };
 }
 
 /** How many lumps she reported on a side beyond those that she marked. */
@@ -40,14 +44,15 @@ const registerOf = cachedOn((checks: SelfCheck[]) =>
     for (const { lesions } of records) for (const mark of lesions) marks.set(mark.id, mark);
 
     const roots = new Map<string, string>();
-    const lumpOf = (mark: Lesion): string => rootOf(mark.continues ?? mark.id, (id) => marks.get(id)?.continues, roots);
+    const linkOf = (mark?: Lesion): string | undefined => mark?.continues ?? mark?.reportedAs;
+    const lumpOf = (mark: Lesion): string => rootOf(linkOf(mark) ?? mark.id, (id) => linkOf(marks.get(id)), roots);
     const numbered: Record<Side, Set<string>> = { right: new Set(), left: new Set() };
     const furtherIn = furtherLumps();
     for (const record of records) {
       for (const mark of record.lesions) numbered[mark.side].add(lumpOf(mark));
       if (!('findings' in record) || record.corrects) continue;
       for (const answers of record.findings) {
-        const further = furtherIn(record.id, answers);
+        const further = furtherIn(record.id, answers, record.lesions);
         if (further) numbered[answers.side].add(further);
       }
     }
@@ -101,6 +106,19 @@ function inOrderOfMarks(traces: Trace[]): Trace[] {
   });
 }
 
+export interface UnmarkedLump {
+  id: string;
+  number: number;
+}
+
+/** The latest lump on that side that is still there and has no mark. */
+export function unmarkedLumpIn(trails: Trail[], side: Side): UnmarkedLump | undefined {
+  const lump = trails.findLast(
+    (one) => one.kind === 'lump' && one.side === side && !one.gone && !one.traces.at(-1)?.mark,
+  );
+  return lump?.number ? { id: lump.id.slice(TRAIL_PREFIX.length), number: lump.number } : undefined;
+}
+
 export function lumpTrails(occasions: Occasion[], { checks, sightings }: MarkHistory): Trail[] {
   const { marks, lumpOf, numbered } = registerOf(checks)(sightings);
   const numbers = { right: [...numbered.right], left: [...numbered.left] };
@@ -111,8 +129,16 @@ export function lumpTrails(occasions: Occasion[], { checks, sightings }: MarkHis
 
   const add = (lumpId: string, side: Side, trace: Trace): Trail => {
     const number = numbers[side].indexOf(lumpId) + 1 || numbers[side].push(lumpId);
-    const trail = trails.get(lumpId) ?? { id: `lump-${lumpId}`, kind: 'lump', side, number, gone: null, traces: [] };
+    const trail = trails.get(lumpId) ?? {
+      id: TRAIL_PREFIX + lumpId,
+      kind: 'lump',
+      side,
+      number,
+      gone: null,
+      traces: [],
+    };
     trail.traces.push(trace);
+    trail.gone = null;
     trails.set(lumpId, trail);
     return trail;
   };
@@ -123,7 +149,7 @@ export function lumpTrails(occasions: Occasion[], { checks, sightings }: MarkHis
 
     for (const answers of occasion.findings) {
       const { side } = answers;
-      const further = occasion.source === 'noticed' ? undefined : furtherIn(occasion.keyId, answers);
+      const further = occasion.source === 'noticed' ? undefined : furtherIn(occasion.keyId, answers, occasion.lesions);
       // No check can ask about a lump without a mark, so it lasts until one has room to mark it.
       if (occasion.source === 'check' && (answers.lesionsReported ?? 0) < LIMITS.lesionsPerSide) {
         for (const trail of unmarked) if (trail.side === side && unmarked.delete(trail)) trail.gone = gone;

@@ -67,6 +67,7 @@ const lesion = object({
   sizeMm: wholeNumber(LIMITS.sizeMm).nullable().defined(),
   continues: idSchema,
   outcome: choice(MARK_OUTCOMES.filter((outcome) => outcome !== 'gone')),
+  reportedAs: string(),
   sizeLike: choice(Object.keys(SIZE_COMPARISONS)),
   feel: object({ firm: boolean(), moves: boolean(), sore: boolean() }).default(undefined),
   firstNoticed: localDateSchema,
