@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ConcernPicture } from '@/components/shell/onDemand';
 import { openConcern } from '@/components/shell/routes';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
-import { Touchable } from '@/components/ui/Touchable';
+import { ListRow } from '@/components/ui/ListRow';
 import { useLargeText } from '@/components/ui/useLargeText';
 import type { Concern, ConcernName, ConcernState } from '@/rules';
 import { useProfile } from '@/store/member';
 import { useToday } from '@/store/today';
-import { space, type ColorName, type Tone } from '@/theme';
+import type { ColorName, Tone } from '@/theme';
 
 import { concernName } from './concernName';
 import { statusOf } from './concernWords';
@@ -38,28 +37,20 @@ export function NamedRow({ concern, line, detail, ink = 'text', icon }: NamedRow
   const name = concernName(concern, useProfile());
   const largeText = useLargeText();
   return (
-    <Touchable
+    <ListRow
+      title={name}
+      detail={detail}
       label={[name, line, detail].filter(Boolean).join('. ')}
+      picture={!largeText && <ConcernPicture concern={concern} size={PICTURE_SIZE} />}
       onPress={() => openConcern(concern.id)}
-      style={styles.row}
     >
-      {!largeText && <ConcernPicture concern={concern} size={PICTURE_SIZE} />}
-      <View style={styles.words}>
-        <AppText bold>{name}</AppText>
-        <Row gap="xs">
-          {icon && <Icon name={icon} size={16} color={ink} />}
-          <AppText variant="secondary" color={ink}>
-            {line}
-          </AppText>
-        </Row>
-        {detail ? (
-          <AppText variant="secondary" color="muted">
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
-      <Icon name="chevron-forward" size={20} color="muted" />
-    </Touchable>
+      <Row gap="xs">
+        {icon && <Icon name={icon} size={16} color={ink} />}
+        <AppText variant="secondary" color={ink}>
+          {line}
+        </AppText>
+      </Row>
+    </ListRow>
   );
 }
 
@@ -68,8 +59,3 @@ export function ConcernRow({ concern }: { concern: Concern }): ReactElement {
   const { tone, icon } = STATE_LOOKS[concern.state];
   return <NamedRow concern={concern} line={statusOf(concern, useToday())} ink={tone ?? 'muted'} icon={tone && icon} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md - space.xs },
-  words: { flex: 1 },
-});

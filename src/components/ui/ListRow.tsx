@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
@@ -11,16 +11,30 @@ interface ListRowProps {
   title: string;
   detail?: string;
   icon?: IconName;
+  /** In an icon's place. */
+  picture?: ReactNode;
+  /** Between the title and the detail. `label` must then say it too. */
+  children?: ReactNode;
+  label?: string;
   onPress: () => void;
 }
 
 /** A row inside a card that leads somewhere. */
-export function ListRow({ title, detail, icon, onPress }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  detail,
+  icon,
+  picture,
+  children,
+  label = detail ? `${title}, ${detail}` : title,
+  onPress,
+}: ListRowProps): ReactElement {
   return (
-    <Touchable label={detail ? `${title}, ${detail}` : title} onPress={onPress} style={styles.row}>
-      {icon && <Icon name={icon} color="primary" />}
+    <Touchable label={label} onPress={onPress} style={styles.row}>
+      {icon ? <Icon name={icon} color="primary" /> : picture}
       <View style={styles.words}>
         <AppText bold>{title}</AppText>
+        {children}
         {detail ? (
           <AppText variant="secondary" color="muted">
             {detail}
