@@ -36,6 +36,8 @@ const babelInputs = [
 config.cacheVersion = createHash('sha256').update(JSON.stringify(babelInputs)).digest('hex');
 
 config.transformer.minifierPath = require.resolve('./scripts/metro/minifier');
+// That shortens each module's own names too, for which Metro would walk every file seven more times.
+config.transformer.unstable_disableNormalizePseudoGlobals = true;
 
 // Sentry's session replay is never used, so it is left out of the bundle.
 module.exports = withSentryResolver(config, false);
