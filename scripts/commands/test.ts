@@ -19,7 +19,8 @@ const STAGES = {
   async jest(): Promise<void> {
     const url = await testDatabaseUrl();
     if (!url) console.log('PostgreSQL is not installed, so the API is tested on SQLite alone.');
-    await runTool('jest', [`--maxWorkers=${Math.max(2, availableParallelism() - 1)}`], { TEST_DATABASE_URL: url });
+    // A third of their time goes on waiting, so two cores have room for three.
+    await runTool('jest', [`--maxWorkers=${Math.max(3, availableParallelism() - 1)}`], { TEST_DATABASE_URL: url });
   },
 
   web: buildWeb,

@@ -52,7 +52,9 @@ export function launchOptions(): LaunchOptions {
 export function lightLaunchOptions(): LaunchOptions {
   const options = launchOptions();
   const shell = process.env.CHROME_PATH ? undefined : findProgram('chromium-headless-shell');
-  return { ...options, executablePath: shell ?? options.executablePath };
+  // No page of a test lives long enough to repay optimising its code.
+  const args = [...(options.args ?? []), '--js-flags=--disable-optimizing-compilers'];
+  return { args, executablePath: shell ?? options.executablePath };
 }
 
 export const PHONE = {
