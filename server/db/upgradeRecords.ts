@@ -3,7 +3,7 @@ import { add } from 'date-fns/add';
 import { ArraySchema, ObjectSchema, type AnySchema } from 'yup';
 
 import { RECORD_KINDS, type RecordKind } from '../../src/rules';
-import { RECORD_SCHEMAS } from '../../src/rules/schemas';
+import { instantSchema, RECORD_SCHEMAS } from '../../src/rules/schemas';
 import type { Database } from './tables';
 
 /** Format 1 kept any field that a client added. Under one of these names, another shape now moves to `NAME_v1`. */
@@ -39,9 +39,9 @@ function renameMisfits(schema: unknown, value: unknown, names: string[]): unknow
 /** Format 1 took a leap second, and some times such as 24:59. */
 function onTheClock(value: unknown): unknown {
   const parts = typeof value === 'string' && /^(.{10})T(\d\d):(\d\d):([\d.]+)(.+)$/.exec(value);
-  if (!parts || !Number.isNaN(Date.parse(value))) return value;
+  if (!parts || instantSchema.isValidSync(value)) return value;
   const [, day, hours, minutes, seconds, zone] = parts;
-  const sinceMidnight = { hours: Number(hours), minutes: Number(minutes), seconds: Number(seconds) };
+  const sinceMidnight = { hours: Number(hours), minutes: Number(minutes), seconds: Math.min(Number(seconds), 59) };
   return add(`${day}T00:00${zone}`, sinceMidnight).toJSON() ?? value;
 }
 

@@ -13,7 +13,7 @@ import { makeMember } from '../testing/members';
 import { describeEngines } from '../testing/suites';
 
 const DAY = '2027-01-05';
-const ODD_TIMES = ['24:59:00+01:00', '22:99:00-00:20', '23:59:60Z', '07:00:00.123456789-23:59'];
+const ODD_TIMES = ['24:59:00+01:00', '24:00:00+00:01', '22:99:00-00:20', '23:59:60Z', '07:00:00.123456789-23:59'];
 const ODD_JSON = ['null', '""', '1e400', '1e21', '-0.5', '[]', '[null]', '{}', '"0000-01-01"', '"9999-12-31"'].concat(
   ODD_TIMES.map((time) => `"${DAY}T${time}"`),
 );
@@ -71,11 +71,12 @@ describeEngines((engine) => {
           update members set seq = seq + 1;`;
       }).join(''),
     );
-    expect(body.checks.slice(-4).map(({ completedAt }) => completedAt)).toEqual([
+    expect(body.checks.slice(-ODD_TIMES.length).map(({ completedAt }) => completedAt)).toEqual([
       `${DAY}T23:59:00.000Z`,
       `${DAY}T23:59:00.000Z`,
-      '2027-01-06T00:00:00.000Z',
-      `${DAY}T${ODD_TIMES[3]}`,
+      `${DAY}T23:59:00.000Z`,
+      `${DAY}T23:59:59.000Z`,
+      `${DAY}T${ODD_TIMES.at(-1)}`,
     ]);
   });
 });
