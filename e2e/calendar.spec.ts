@@ -48,6 +48,7 @@ test('she adds, edits and deletes a day, but cannot log a future one', async ({ 
 
   await day(page, '2027-03-21').click();
   await expect(page.getByText('This day has not come yet')).toBeVisible();
+  await auditScreen(page);
   await shoot(page, 'day-log-future');
   await press(page, 'Back');
 

@@ -74,6 +74,8 @@ testOnBothPhones(
     await press(/^Time/);
     act(() => pickDate(new Date(2027, 2, 8, 19, 5)));
     expect(onChange.mock.calls.flat()).toEqual(['2027-03-04', '2027-03-08', '19:05']);
+    // Android's dialog would open again at the next drawing, while iOS's wheels wait for Done.
+    expect(screen.queryAllByTestId('date-picker').length).toBe(Platform.OS === 'ios' ? 1 : 0);
   },
 );
 
