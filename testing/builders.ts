@@ -112,7 +112,7 @@ export function aCheck(
 }
 
 /** What she says of one side. `lesionsReported` counts earlier lumps too. */
-export type SideReport = Partial<Omit<SideFinding, 'side' | 'state' | 'furtherLump'>>;
+export type SideReport = Partial<Omit<SideFinding, 'side' | 'state' | 'furtherLump' | 'reportedAs'>>;
 
 /** What she says in a check. Anything left out is "no": earlier lumps have not changed, and earlier signs have gone. */
 export type CheckAnswers = BySide<SideReport> & { earlier?: MarkOutcome };

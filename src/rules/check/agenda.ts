@@ -3,6 +3,7 @@ import { savedTrails, stillPresent } from '../concerns/concerns';
 import { lumpNumberOf, nextLumpNumber, unmarkedLumpIn, type UnmarkedLump } from '../concerns/lumps';
 import type { LumpSize } from '../concerns/types';
 import { asRecorded, inForce } from '../inForce';
+import { LIMITS } from '../limits';
 import { cachedOn } from '../lookup';
 import type { HealthHistory, Side } from '../types';
 import { bySide } from './draft';
@@ -22,7 +23,7 @@ export interface FollowedLump {
 
 export interface SideAgenda {
   lumps: FollowedLump[];
-  /** The lump that her latest check's map could not hold. The next check's first new mark is of it. */
+  /** A lump that her full map could not hold. The first other lump that a check reports is taken to be it. */
   unmarkedLump?: UnmarkedLump;
   /** Last seen present, and so asked about one by one. */
   earlierSigns: ReportedSign[];
@@ -88,7 +89,7 @@ export function agendaFor(draft: Pick<Draft, 'corrects' | 'lesions'> | SightingD
     const present = stillPresent(before).filter((concern) => concern.side === side && concern.kind !== 'lump');
     const lastSeen = Object.fromEntries(present.map((concern) => [concern.kind, concern.latest.key]));
     const earlierSigns = REPORTED_SIGNS.filter((sign) => lastSeen[sign] && (!isSign(sign) || asked.includes(sign)));
-    const wasFull = isCheck && latest && findingOf(latest, side).furtherLump;
+    const wasFull = isCheck && latest && findingOf(latest, side).lesionsReported >= LIMITS.lesionsPerSide;
     const unmarkedLump = wasFull ? unmarkedLumpIn(savedTrails(before), side) : undefined;
     const numberAt = (slot: number): number => {
       if (unmarkedLump && slot === 0) return unmarkedLump.number;

@@ -2,7 +2,7 @@
 import { cycleToday } from '../cycle/cycle';
 import { LIMITS } from '../limits';
 import { SIDES, type HealthHistory, type Instant, type LocalDate, type Side } from '../types';
-import { agendaFor, checkCorrectedBy, lumpContinuedBy, type SideAgenda } from './agenda';
+import { agendaFor, checkCorrectedBy, lumpContinuedBy, type Agenda, type SideAgenda } from './agenda';
 import { signsPresent } from './draft';
 import { finishedMark, hasFurtherLump, marksOn, outcomeOfLump, remainingMarks } from './draftMarks';
 import { fieldsFromSigns, isSign } from './questions';
@@ -49,6 +49,18 @@ function recordedMarks(draft: Draft, side: Side, agenda: SideAgenda, day: LocalD
     });
 }
 
+/** Her answers and marks, each tied to the lump that it is of. */
+export function reportedSoFar(draft: Draft, agenda: Agenda, day: LocalDate): Pick<SelfCheck, 'findings' | 'lesions'> {
+  const lesions = SIDES.flatMap((side) => recordedMarks(draft, side, agenda[side], day));
+  const findings = findingsSoFar(draft).map((finding) => {
+    const reportedAs = agenda[finding.side].unmarkedLump?.id;
+    const isStillUnmarked =
+      reportedAs && finding.furtherLump && lesions.every((mark) => mark.reportedAs !== reportedAs);
+    return isStillUnmarked ? { ...finding, reportedAs } : finding;
+  });
+  return { findings, lesions };
+}
+
 type Dating = Pick<SelfCheck, 'completedAt' | 'localDate' | 'cycleDay' | 'phase' | 'cycleEstimated' | 'cycleProfile'>;
 
 function datedNow(history: HealthHistory, now: Instant, today: LocalDate): Dating {
@@ -76,6 +88,7 @@ export function completeDraft(draft: Draft, history: HealthHistory, now: Instant
   const stateOf = (side: Side): SideFinding['state'] =>
     (corrected && findingOf(corrected, side).state) ?? history.profile[`${side}SideState`];
   const lumps = SIDES.flatMap((side) => agenda[side].lumps);
+  const { findings, lesions } = reportedSoFar(draft, agenda, localDate);
   return withVerdict(
     {
       id: draft.id,
@@ -87,8 +100,8 @@ export function completeDraft(draft: Draft, history: HealthHistory, now: Instant
       phase,
       cycleEstimated,
       cycleProfile,
-      findings: findingsSoFar(draft).map((finding) => ({ ...finding, state: stateOf(finding.side) })),
-      lesions: SIDES.flatMap((side) => recordedMarks(draft, side, agenda[side], localDate)),
+      findings: findings.map((finding) => ({ ...finding, state: stateOf(finding.side) })),
+      lesions,
       goneLesionIds: lumps.filter((lump) => outcomeOfLump(draft, lump) === 'gone').map(({ mark }) => mark.id),
       ...(draft.corrects && { corrects: corrected?.id ?? draft.corrects }),
     },

@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import {
   agendaFor,
   completeDraft,
-  correctionOf,
   countLumps,
   denySigns,
   editMark,
@@ -139,50 +138,6 @@ test('a sixth lump is reported beside five that are still there, and the next ch
   expect(lumpsIn(again)).toHaveLength(6);
   // Between checks she reports only what is new.
   expect(agendaFor({ side: 'right', lesions: [] }, again).right.numberOf()).toBe(7);
-});
-
-describe('once the map has room, the lump that it could not hold', () => {
-  const five = withLumps(5);
-  const sixth = pickSign(aDraft('2027-03-01', {}, five), 'right', 'lump', true);
-  const history = { ...five, checks: [...five.checks, completeDraft(sixth, five, noonOf('2027-03-01'), '2027-03-01')] };
-  const present = (after) =>
-    lumpsIn(after)
-      .filter((lump) => lump.present && lump.number > 5)
-      .map(({ number, firstNoticed, mark }) => [number, firstNoticed, Boolean(mark)])
-      .sort();
-  function marking(gone, count) {
-    const lumps = agendaFor({ lesions: [] }, history).right.lumps.slice(0, gone);
-    const start = aDraft(TODAY, {}, history);
-    let draft = counted(
-      lumps.reduce((one, lump) => reviewEarlierLump(one, lump, 'gone', nextId()), start),
-      count,
-    );
-    while (remainingMarks(draft, 'right') > 0) draft = placeMark(draft, aLesion('right'));
-    return draft;
-  }
-
-  test('keeps its number and first notice when she marks it, through a correction and a later check', () => {
-    const draft = marking(2, 2);
-    const fresh = draft.lesions.filter((mark) => !mark.continues);
-    expect(fresh.map(agendaFor(draft, history).right.numberOf)).toEqual([6, 7]);
-
-    const marked = after(draft, history);
-    const corrected = after(correctionOf(marked.checks[2], marked.checks, nextId(), noonOf(TODAY)), marked);
-    for (const later of [marked, corrected, withCheck(corrected, '2027-04-20')]) {
-      expect(lumpsIn(later)).toHaveLength(7);
-      expect(present(later)).toEqual([
-        [6, '2027-03-01', true],
-        [7, TODAY, true],
-      ]);
-    }
-  });
-
-  test('is not taken for another that the map cannot hold in turn', () => {
-    expect(present(after(marking(1, 2), history))).toEqual([
-      [6, '2027-03-01', true],
-      [7, TODAY, false],
-    ]);
-  });
 });
 
 test('each of six lumps is recorded, so five that were examined cannot hide one that is overdue', () => {

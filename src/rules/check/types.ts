@@ -31,6 +31,8 @@ export interface SideFinding extends Record<ScaleSymptom, Scale> {
   fluid?: Fluid;
   /** She has a new lump beyond the five that a side can mark. */
   furtherLump?: boolean;
+  /** That lump's id, if an earlier check reported it. */
+  reportedAs?: string;
   /** The profile's state of this side on the day. */
   state?: SideState;
 }

@@ -1,5 +1,5 @@
 /** Follows each lump from mark to mark. */
-import { everyVersion, parentsFirst, rootOf } from '../check/order';
+import { everyVersion, originalId, parentsFirst, rootOf } from '../check/order';
 import type { Lesion, SelfCheck, Sighting } from '../check/types';
 import { asRecorded, oldestFirst } from '../inForce';
 import { LIMITS } from '../limits';
@@ -15,14 +15,9 @@ const TRAIL_PREFIX = 'lump-';
 
 const unmarkedId = (keyId: string, side: Side, nth: number): string => `${keyId}-${side}-${nth}`;
 
-/** Call it for each check in turn. A lump that a full map cannot hold stays the same one until she marks it. */
-function furtherLumps(): (keyId: string, answers: Answers, marks: Lesion[]) => string | undefined {
-  const latest: Partial<Record<Side, string>> = {};
-  return (keyId, { side, furtherLump }, marks) => {
-    const earlier = marks.some(({ reportedAs }) => reportedAs === latest[side]) ? undefined : latest[side];
-    return (latest[side] = furtherLump ? (earlier ?? unmarkedId(keyId, side, 0)) : undefined);
-  };
-}
+/** The lump that a full map could not hold. */
+const furtherLumpId = (keyId: string, { side, furtherLump, reportedAs }: Answers): string | undefined =>
+  furtherLump ? (reportedAs ?? unmarkedId(keyId, side, 0)) : undefined;
 
 /** How many lumps she reported on a side beyond those that she marked. */
 function unmarkedCount(answers: Answers, marks: Lesion[]): number {
@@ -47,12 +42,10 @@ const registerOf = cachedOn((checks: SelfCheck[]) =>
     const linkOf = (mark?: Lesion): string | undefined => mark?.continues ?? mark?.reportedAs;
     const lumpOf = (mark: Lesion): string => rootOf(linkOf(mark) ?? mark.id, (id) => linkOf(marks.get(id)), roots);
     const numbered: Record<Side, Set<string>> = { right: new Set(), left: new Set() };
-    const furtherIn = furtherLumps();
     for (const record of records) {
       for (const mark of record.lesions) numbered[mark.side].add(lumpOf(mark));
-      if (!('findings' in record) || record.corrects) continue;
-      for (const answers of record.findings) {
-        const further = furtherIn(record.id, answers, record.lesions);
+      for (const answers of 'findings' in record ? record.findings : []) {
+        const further = furtherLumpId(originalId(checks, record.id), answers);
         if (further) numbered[answers.side].add(further);
       }
     }
@@ -125,9 +118,8 @@ export function lumpTrails(occasions: Occasion[], { checks, sightings }: MarkHis
   const trails = new Map<string, Trail>();
   const goneMarks = new Map<string, Trail['gone']>();
   const unmarked = new Set<Trail>();
-  const furtherIn = furtherLumps();
 
-  const add = (lumpId: string, side: Side, trace: Trace): Trail => {
+  const add = (lumpId: string, side: Side, trace: Trace): void => {
     const number = numbers[side].indexOf(lumpId) + 1 || numbers[side].push(lumpId);
     const trail = trails.get(lumpId) ?? {
       id: TRAIL_PREFIX + lumpId,
@@ -140,7 +132,8 @@ export function lumpTrails(occasions: Occasion[], { checks, sightings }: MarkHis
     trail.traces.push(trace);
     trail.gone = null;
     trails.set(lumpId, trail);
-    return trail;
+    if (trace.mark) unmarked.delete(trail);
+    else unmarked.add(trail);
   };
 
   for (const occasion of occasions) {
@@ -149,7 +142,7 @@ export function lumpTrails(occasions: Occasion[], { checks, sightings }: MarkHis
 
     for (const answers of occasion.findings) {
       const { side } = answers;
-      const further = occasion.source === 'noticed' ? undefined : furtherIn(occasion.keyId, answers, occasion.lesions);
+      const further = furtherLumpId(occasion.keyId, answers);
       // No check can ask about a lump without a mark, so it lasts until one has room to mark it.
       if (occasion.source === 'check' && (answers.lesionsReported ?? 0) < LIMITS.lesionsPerSide) {
         for (const trail of unmarked) if (trail.side === side && unmarked.delete(trail)) trail.gone = gone;
@@ -167,7 +160,7 @@ export function lumpTrails(occasions: Occasion[], { checks, sightings }: MarkHis
           ? aliasesOf(occasion, answers, own.length + nth, fresh.length + nth)
           : [[`${occasion.keyId}:new_lump:${side}`]];
         const trace = { ...traceOn(occasion, `unmarked:${side}:${fresh.length + nth}`), aliases };
-        unmarked.add(add((nth === 0 && further) || unmarkedId(occasion.keyId, side, nth), side, trace));
+        add((nth === 0 && further) || unmarkedId(occasion.keyId, side, nth), side, trace);
       }
     }
   }

@@ -1,4 +1,5 @@
-import { findingsSoFar } from '../check/draftCompletion';
+import { agendaFor } from '../check/agenda';
+import { reportedSoFar } from '../check/draftCompletion';
 import { everyVersion } from '../check/order';
 import type { Draft, SelfCheck } from '../check/types';
 import { inForce } from '../inForce';
@@ -8,7 +9,7 @@ import { readConcerns } from './concerns';
 import { isUnresolved, needsAction } from './state';
 import type { Concern } from './types';
 
-function asFarAsAnswered(draft: Draft): SelfCheck {
+function asFarAsAnswered(draft: Draft, history: HealthHistory): SelfCheck {
   return {
     ...draft,
     status: 'completed',
@@ -17,7 +18,7 @@ function asFarAsAnswered(draft: Draft): SelfCheck {
     phase: null,
     isBaseline: false,
     recommendation: 'routine',
-    findings: findingsSoFar(draft),
+    ...reportedSoFar(draft, agendaFor(draft, history), draft.localDate),
   };
 }
 
@@ -27,7 +28,7 @@ export const concernsWithDraft = cachedLatest(
     if (!draft || everyVersion(inForce(history).checks).some(({ id }) => id === draft.id))
       return readConcerns(history, today);
     const swellingOpen = SIDES.some((side) => draft.answers[side].swelling === null);
-    return readConcerns(history, today, { ...asFarAsAnswered(draft), swellingOpen });
+    return readConcerns(history, today, { ...asFarAsAnswered(draft, history), swellingOpen });
   },
 );
 

@@ -53,6 +53,7 @@ const findings = array(
     signOutcomes,
     fluid,
     furtherLump: boolean(),
+    reportedAs: string(),
     state: choice(SIDE_STATES),
   }).required(),
 )
