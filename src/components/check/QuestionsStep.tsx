@@ -51,7 +51,7 @@ function SignQuestions({ side }: { side: Side }): ReactElement {
       {unnamed.map((yes) => (
         <Notice key={yes} text={t('check.signs.which', { name: signName(yes, state) })} />
       ))}
-      {unmarkedLump && <Notice text={t('check.signs.unmarked')} />}
+      {unmarkedLump && <Notice text={t('check.signs.unmarked', { number: unmarkedLump.number })} />}
       <SignGrid
         title={t(lumps.length + earlierSigns.length > 0 ? 'check.signs.titleBesides' : 'check.signs.title')}
         state={state}

@@ -29,7 +29,7 @@ export const check = {
     none: 'None of these',
     noOthers: 'Nothing else',
     unmarked:
-      'Last time you reported a lump that the map could not hold. If it is still there, pick it as another lump, and mark it first if there is room.',
+      'The map could not hold lump {{number}}. If it is still there, pick it as another lump, and mark it first if there is room.',
     whatCounts: 'What counts',
     which: 'You answered yes to “{{name}}”. Pick which it was.',
   },

@@ -54,8 +54,7 @@ export function reportedSoFar(draft: Draft, agenda: Agenda, day: LocalDate): Pic
   const lesions = SIDES.flatMap((side) => recordedMarks(draft, side, agenda[side], day));
   const findings = findingsSoFar(draft).map((finding) => {
     const reportedAs = agenda[finding.side].unmarkedLump?.id;
-    const isStillUnmarked =
-      reportedAs && finding.furtherLump && lesions.every((mark) => mark.reportedAs !== reportedAs);
+    const isStillUnmarked = reportedAs && finding.newLump && lesions.every((mark) => mark.reportedAs !== reportedAs);
     return isStillUnmarked ? { ...finding, reportedAs } : finding;
   });
   return { findings, lesions };

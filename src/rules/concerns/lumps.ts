@@ -17,7 +17,7 @@ const unmarkedId = (keyId: string, side: Side, nth: number): string => `${keyId}
 
 /** The lump that a full map could not hold. */
 const furtherLumpId = (keyId: string, { side, furtherLump, reportedAs }: Answers): string | undefined =>
-  furtherLump ? (reportedAs ?? unmarkedId(keyId, side, 0)) : undefined;
+  reportedAs ?? (furtherLump ? unmarkedId(keyId, side, 0) : undefined);
 
 /** How many lumps she reported on a side beyond those that she marked. */
 function unmarkedCount(answers: Answers, marks: Lesion[]): number {

@@ -49,6 +49,8 @@ test('it keeps its number and first notice as she marks it, and through a correc
   const expected = ['6 marked, from month 3', '7 marked, from month 4'];
   expect(draft.lesions.filter((mark) => !mark.continues).map(agendaFor(draft, march).right.numberOf)).toEqual([6, 7]);
   expect(beyondFive(march, draft)).toEqual(expected);
+  const beforeTheMap = { ...draft, lesions: draft.lesions.filter((mark) => mark.continues) };
+  expect(beyondFive(march, beforeTheMap)).toEqual(['6 unmarked, from month 3', '7 unmarked, from month 4']);
 
   const april = saved(draft, march);
   const corrected = saved(correcting(april), april);
