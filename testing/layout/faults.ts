@@ -81,6 +81,8 @@ async function show(look: Look): Promise<Box[]> {
 /** Broken words, clipped text or controls, and small targets in what is rendered now, on both phones and text sizes. */
 export async function layoutFaults(): Promise<string[]> {
   const faults = new Set<string>();
+  // Jest's stand-ins for native parts note every call, which comes to hundreds of megabytes here.
+  jest.clearAllMocks();
   for (const look of LOOKS) {
     for (const fault of (await show(look)).flatMap(faultsOf)) {
       faults.add(`${look.width} pt, ${look.fontScale * 100}%: ${fault}`);
