@@ -20,7 +20,7 @@ const TAKEN_NAMES = {
     'sizeLike',
     'feel',
   ],
-  clinicianContacts: ['step', 'result', 'nextDate', 'note'],
+  clinicianContacts: ['step', 'result', 'nextDate', 'note', 'follows'],
 };
 
 function renameMisfits(schema: unknown, value: unknown, names: string[]): unknown {

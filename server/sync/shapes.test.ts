@@ -57,9 +57,9 @@ describeEngines((engine) => {
   test("a client's own field that 0.1 kept is renamed if its name now means something else", async () => {
     const body = await pullAfterUpgrade(`
       update journal set body = replace(body, '"textureNote":', '"fluid":"none","textureNote":') where kind = 'checks';
-      update journal set body = replace(body, '"flagKeys":', '"result":"fine","note":"Dr Roy","flagKeys":')`);
+      update journal set body = replace(body, '"flagKeys":', '"result":"fine","follows":"a call","note":"Dr Roy","flagKeys":')`);
     expect(body.checks[0].findings[0].fluid_v1).toBe('none');
-    expect(body.clinicianContacts[0]).toMatchObject({ result_v1: 'fine', note: 'Dr Roy' });
+    expect(body.clinicianContacts[0]).toMatchObject({ result_v1: 'fine', follows_v1: 'a call', note: 'Dr Roy' });
   });
 
   test('a time that 0.1 kept and no clock shows is rewritten as the same moment', async () => {
