@@ -174,6 +174,19 @@ test('the database of version 0.1 has none at first, and then one with her conce
   expect((await phone.launch()).preview.digest.concerns).toContainEqual(expect.objectContaining({ state: 'act' }));
 });
 
+test('a launch writes a new digest only if it showed none made today', async () => {
+  const { phone } = await restoredPhone();
+  const changes = async () => (await phone.sql.getAllAsync('SELECT total_changes() AS count'))[0].count;
+  const writes = [];
+  for (const days of [0, 1, 1]) {
+    phone.today = addDaysTo(START, days);
+    const before = await changes();
+    await (await phone.launch()).replica.renewDigest();
+    writes.push((await changes()) - before);
+  }
+  expect(writes).toEqual([0, 1, 0]);
+});
+
 test('a change whose digest cannot be written is not saved either', async () => {
   const { phone, replica } = await restoredPhone();
   await phone.sql.execAsync(`CREATE TRIGGER full BEFORE INSERT ON digest BEGIN SELECT RAISE(ABORT, 'full'); END`);

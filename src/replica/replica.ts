@@ -56,9 +56,11 @@ export async function openReplica(
   stamps: Stamps,
   { onChange, freshFile, appVersion = '', onPreview }: ReplicaOptions = {},
 ): Promise<Replica> {
+  let shownDigestDay: LocalDate | undefined;
   async function readSnapshot(sql: Sql): Promise<Snapshot> {
     const documents = readDocuments(sql);
     const preview = onPreview && (await readPreview(sql, documents, appVersion, stamps.today()));
+    shownDigestDay = preview?.digest.madeOn;
     if (preview) await onPreview(preview);
     return makeSnapshot(...(await Promise.all([readRecords(sql), readPendingRows(sql), documents])));
   }
@@ -104,7 +106,9 @@ export async function openReplica(
       return change;
     });
 
-  const renewDigest = (): Promise<void> => database.inTurn((sql) => commit(sql, {}, snapshot));
+  async function renewDigest(): Promise<void> {
+    if (shownDigestDay !== stamps.today()) await database.inTurn((sql) => commit(sql, {}, snapshot));
+  }
 
   return { instanceId: stamps.newId(), snapshot: () => snapshot, apply, renewDigest, close: database.close };
 }
