@@ -104,11 +104,12 @@ export interface UnmarkedLump {
   number: number;
 }
 
-/** The latest lump on that side that is still there and has no mark. */
+/** A lump on that side that is still there, and whose latest report has no mark. */
+const awaitsMark = (trail: Trail, side: Side): boolean =>
+  trail.kind === 'lump' && trail.side === side && !trail.gone && !trail.traces.at(-1)?.mark;
+
 export function unmarkedLumpIn(trails: Trail[], side: Side): UnmarkedLump | undefined {
-  const lump = trails.findLast(
-    (one) => one.kind === 'lump' && one.side === side && !one.gone && !one.traces.at(-1)?.mark,
-  );
+  const lump = trails.findLast((trail) => awaitsMark(trail, side));
   return lump?.number ? { id: lump.id.slice(TRAIL_PREFIX.length), number: lump.number } : undefined;
 }
 
@@ -117,7 +118,6 @@ export function lumpTrails(occasions: Occasion[], { checks, sightings }: MarkHis
   const numbers = { right: [...numbered.right], left: [...numbered.left] };
   const trails = new Map<string, Trail>();
   const goneMarks = new Map<string, Trail['gone']>();
-  const unmarked = new Set<Trail>();
 
   const add = (lumpId: string, side: Side, trace: Trace): void => {
     const number = numbers[side].indexOf(lumpId) + 1 || numbers[side].push(lumpId);
@@ -132,8 +132,6 @@ export function lumpTrails(occasions: Occasion[], { checks, sightings }: MarkHis
     trail.traces.push(trace);
     trail.gone = null;
     trails.set(lumpId, trail);
-    if (trace.mark) unmarked.delete(trail);
-    else unmarked.add(trail);
   };
 
   for (const occasion of occasions) {
@@ -145,7 +143,7 @@ export function lumpTrails(occasions: Occasion[], { checks, sightings }: MarkHis
       const further = furtherLumpId(occasion.keyId, answers);
       // No check can ask about a lump without a mark, so it lasts until one has room to mark it.
       if (occasion.source === 'check' && (answers.lesionsReported ?? 0) < LIMITS.lesionsPerSide) {
-        for (const trail of unmarked) if (trail.side === side && unmarked.delete(trail)) trail.gone = gone;
+        for (const trail of trails.values()) if (awaitsMark(trail, side)) trail.gone = gone;
       }
       if (occasion.lesions.length === 0 && !mentionsLump(answers)) continue;
 
