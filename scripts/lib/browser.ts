@@ -54,7 +54,7 @@ export function lightLaunchOptions(): LaunchOptions {
   const shell = process.env.CHROME_PATH ? undefined : findProgram('chromium-headless-shell');
   // No page of a test lives long enough to repay optimising its code.
   const args = [...(options.args ?? []), '--js-flags=--disable-optimizing-compilers'];
-  return { args, executablePath: shell ?? options.executablePath };
+  return { ...options, args, executablePath: shell ?? options.executablePath };
 }
 
 export const PHONE = {
