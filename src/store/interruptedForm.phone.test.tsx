@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { aCheck } from '../../testing/builders';
-import { launchApp, phone, setOnline, standIn } from '../../testing/phone';
+import { launchApp, phone, press, setOnline, standIn } from '../../testing/phone';
 
 // The day log's note is shown in the browser, with a restart.
 test('every other form that she types in gets its text back after a 401', async () => {
@@ -33,7 +33,7 @@ test('every other form that she types in gets its text back after a 401', async 
   // Set-up reopens on the name, which she had skipped while offline.
   setOnline(false);
   router.push('/profile-setup');
-  await userEvent.press(await screen.findByRole('button', { name: 'Skip this step' }));
+  await press('Skip this step');
   await typeAndLoseSession('Birth year', '1979');
   await userEvent.paste(await screen.findByLabelText('Username'), 'ana_check');
   await userEvent.press(screen.getByRole('button', { name: 'Next' }));

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { aHistory, withCheck } from '../../testing/builders';
-import { launchApp, launchStores, phone, standIn } from '../../testing/phone';
+import { launchApp, launchStores, phone, press, standIn } from '../../testing/phone';
 
 /** A returning launch on a disk that gives up her records only when told to. */
 async function launchSlowly(newLump: boolean, pathOf = (_checkId: string) => '/') {
@@ -24,7 +24,7 @@ test('the first frame has her warning, and a period logged on it is saved once h
   expect(screen.queryByTestId('points-card')).toBeNull();
 
   await userEvent.press(screen.getByRole('button', { name: 'Log period' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Started today' }));
+  await press('Started today');
   release();
   await screen.findByText(/^Period logged/);
   expect(screen.getByTestId('points-card')).toBeOnTheScreen();

@@ -1,12 +1,12 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { launchApp, phone, standIn } from '../../../testing/phone';
+import { launchApp, phone, press, standIn } from '../../../testing/phone';
 
 test('her export goes to the share sheet, and its file goes when she leaves Profile', async () => {
   const member = await (await standIn()).createMember();
   await launchApp({ member, path: '/profile' });
-  await userEvent.press(await screen.findByRole('button', { name: 'Export my data' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Everything (JSON)' }));
+  await press('Export my data');
+  await press('Everything (JSON)');
   await waitFor(() => expect(phone.shared).toMatchObject([{ mimeType: 'application/json' }]));
   expect(JSON.parse(phone.shared[0].content).profile.email).toBe(member.email);
   expect(phone.files.size).toBe(1);
